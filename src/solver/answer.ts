@@ -1,0 +1,13 @@
+import type { Move } from '@/yard/move';
+import type { Obstacle } from '@/yard/obstacles';
+
+export interface Answer {
+  /** `shortest` and `impossible` are proven. */
+  status: 'shortest' | 'found' | 'impossible' | 'unknown';
+  /** The best plan so far, already replayed through the yard's own rules. */
+  moves: readonly Move[];
+  /** No plan is shorter than this. */
+  lowerBound: number;
+  /** The plain causes, where there are any, of an impossible job. */
+  obstacles: readonly Obstacle[];
+}

@@ -1,0 +1,16 @@
+import { carOf, type Layout } from '@/yard/layout';
+import type { YardState } from '@/yard/state';
+import { countMet, type Target } from '@/yard/target';
+import { trackTitle } from './names';
+
+/** "Track B, position 1" */
+export const describeDestination = (layout: Layout, { trackId, order }: Target): string =>
+  trackTitle(layout, trackId) + (order === null ? '' : `, position ${order}`);
+
+/** "X to Track B, position 1" */
+export const describeTarget = (layout: Layout, target: Target): string =>
+  `${carOf(layout, target.carId).label} to ${describeDestination(layout, target)}`;
+
+/** "7/9 met" */
+export const targetStatus = (state: YardState, targets: readonly Target[]): string =>
+  targets.length === 0 ? 'No targets' : `${countMet(state, targets)}/${targets.length} met`;

@@ -1,0 +1,63 @@
+import type { Millimetres } from './length';
+
+/** Track and car ids are unique within their layout. */
+export type TrackId = string;
+export type CarId = string;
+
+/** The lead's id in every layout. */
+export const LEAD: TrackId = 'lead';
+
+export interface Track {
+  id: TrackId;
+  name: string;
+  length: Millimetres;
+  connected: boolean;
+}
+
+export interface Car {
+  id: CarId;
+  label: string;
+  length: Millimetres;
+  clearance: Millimetres;
+}
+
+/** Never changed in place: look-ups and replays are cached by identity. */
+export interface Layout {
+  id: string;
+  name: string;
+  locoLength: Millimetres;
+  leadLength: Millimetres;
+  /** The yard tracks, without the lead. */
+  tracks: readonly Track[];
+  cars: readonly Car[];
+  createdAt: string;
+  updatedAt: string;
+}
+
+/** A fresh id and the time as an ISO string, passed in so that the rules stay pure. */
+export interface Stamp {
+  id: string;
+  now: string;
+}
+
+const indexes = new WeakMap<readonly object[], Map<string, object>>();
+
+function byId<Item extends { id: string }>(items: readonly Item[], id: string): Item {
+  let index = indexes.get(items);
+  if (!index) indexes.set(items, (index = new Map(items.map((item) => [item.id, item]))));
+  const item = index.get(id);
+  if (!item) throw new Error(`The layout has nothing with the id ${id}`);
+  return item as Item;
+}
+
+export const carOf = (layout: Layout, id: CarId): Car => byId(layout.cars, id);
+export const trackOf = (layout: Layout, id: TrackId): Track => byId(layout.tracks, id);
+
+/** The track length that a car takes up. */
+export const spaceFor = (car: Car): Millimetres => car.length + car.clearance;
+
+export function lengthOfCars(layout: Layout, carIds: readonly CarId[]): Millimetres {
+  let total = 0;
+  for (const id of carIds) total += spaceFor(carOf(layout, id));
+  return total;
+}

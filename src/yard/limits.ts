@@ -1,0 +1,11 @@
+export const LIMITS = {
+  tracks: 100,
+  cars: 1000,
+  steps: 5000,
+  layoutName: 60,
+  planName: 60,
+  trackName: 30,
+  carLabel: 12,
+  rosterBytes: 20_000_000,
+  backupBytes: 200_000_000,
+} as const;

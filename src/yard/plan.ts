@@ -1,0 +1,91 @@
+import type { CarId, Layout, Stamp, TrackId } from './layout';
+import { LIMITS } from './limits';
+import type { Move, Rules } from './move';
+import { withSuffix } from './names';
+import { carsOn, positionOf, type YardState } from './state';
+import type { Target } from './target';
+
+/** The solver's move count for a dealt job. */
+export interface Par {
+  moves: number;
+  proven: boolean;
+}
+
+/** Never changed in place: replays are cached by identity. */
+export interface Plan extends Rules {
+  id: string;
+  layoutId: string;
+  name: string;
+  parentPlanId: string | null;
+  branchedAtStep: number | null;
+  start: YardState;
+  moves: readonly Move[];
+  /** At most one a car, and only for cars that `start` places. */
+  targets: readonly Target[];
+  par: Par | null;
+  /** The steps done on the real layout so far; null until the start has been checked. */
+  stepsRun: number | null;
+  createdAt: string;
+  updatedAt: string;
+}
+
+/** What a backup, an import or a ready-made yard is made of. */
+export interface LayoutWithPlans {
+  layout: Layout;
+  plans: readonly Plan[];
+}
+
+export function newPlan(
+  { id, now }: Stamp,
+  fields: Pick<Plan, 'layoutId' | 'name'> & Partial<Plan>,
+): Plan {
+  return {
+    parentPlanId: null,
+    branchedAtStep: null,
+    countLocoOnLead: true,
+    holdOnLead: false,
+    start: {},
+    moves: [],
+    targets: [],
+    par: null,
+    ...fields,
+    id,
+    stepsRun: null,
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+export const addMoves = (plan: Plan, moves: readonly Move[], now: string): Plan => ({
+  ...plan,
+  moves: [...plan.moves, ...moves],
+  updatedAt: now,
+});
+
+/** Keeps the first `stepCount` steps, and the place in a run within them. */
+export const truncatePlan = (plan: Plan, stepCount: number, now: string): Plan => ({
+  ...plan,
+  moves: plan.moves.slice(0, stepCount),
+  stepsRun: plan.stepsRun === null ? null : Math.min(plan.stepsRun, stepCount),
+  updatedAt: now,
+});
+
+export const branchPlan = (plan: Plan, step: number, stamp: Stamp): Plan =>
+  newPlan(stamp, {
+    ...plan,
+    name: withSuffix(plan.name, ` (branch ${step})`, LIMITS.planName),
+    parentPlanId: plan.id,
+    branchedAtStep: step,
+    moves: plan.moves.slice(0, step),
+  });
+
+export const duplicatePlan = (plan: Plan, stamp: Stamp): Plan =>
+  newPlan(stamp, { ...plan, name: withSuffix(plan.name, ' (copy)', LIMITS.planName) });
+
+export const usesCar = (plan: Plan, carId: CarId): boolean =>
+  positionOf(plan.start, carId) !== null;
+
+export const usesTrack = (plan: Plan, trackId: TrackId): boolean =>
+  carsOn(plan.start, trackId).length > 0 ||
+  plan.targets.some((target) => target.trackId === trackId) ||
+  plan.moves.some((move) => move.from === trackId || move.to === trackId);

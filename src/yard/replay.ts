@@ -1,0 +1,71 @@
+import { LEAD, type Layout, type TrackId } from './layout';
+import type { Millimetres } from './length';
+import { applyMoves, leadUseOf, type Blocked, type Rules, type Step } from './move';
+import type { Plan } from './plan';
+import { carsOn, freeLength, type YardState } from './state';
+
+export interface Overfull {
+  kind: 'overfull';
+  trackId: TrackId;
+  by: Millimetres;
+}
+
+/** Why a plan needs review. Step 0 is the start. */
+export interface PlanFault {
+  step: number;
+  cause: Blocked | Overfull;
+}
+
+export interface Replay {
+  start: YardState;
+  end: YardState;
+  /** Step n is at index n - 1. */
+  steps: readonly Step[];
+  fault: PlanFault | null;
+}
+
+type Replayable = Rules & Pick<Plan, 'start' | 'moves'>;
+
+export function findOverfull(layout: Layout, rules: Rules, state: YardState): Overfull[] {
+  const isLeadInUse = carsOn(state, LEAD).length > 0;
+  const leadExcess = isLeadInUse ? leadUseOf(layout, rules, state) - layout.leadLength : 0;
+  return [
+    { trackId: LEAD, by: leadExcess },
+    ...layout.tracks.map(({ id }) => ({ trackId: id, by: -freeLength(layout, state, id) })),
+  ].flatMap((excess) => (excess.by > 0 ? [{ kind: 'overfull' as const, ...excess }] : []));
+}
+
+function firstFault(layout: Layout, plan: Replayable, steps: readonly Step[]): PlanFault | null {
+  const [overfull] = findOverfull(layout, plan, plan.start);
+  if (overfull) return { step: 0, cause: overfull };
+  const index = steps.findIndex((step) => step.blocked);
+  const cause = steps[index]?.blocked;
+  return cause ? { step: index + 1, cause } : null;
+}
+
+const lastReplays = new WeakMap<YardState, { layout: Layout; plan: Replayable; replay: Replay }>();
+
+/** Plays a plan on today's layout. Steps shared with the last replay of its start are reused. */
+export function replayPlan(layout: Layout, plan: Replayable): Replay {
+  const last = lastReplays.get(plan.start);
+  const isReusable =
+    last?.layout === layout &&
+    last.plan.countLocoOnLead === plan.countLocoOnLead &&
+    last.plan.holdOnLead === plan.holdOnLead;
+  if (isReusable && last.plan.moves === plan.moves) return last.replay;
+
+  const known = isReusable ? last.replay.steps : [];
+  let shared = 0;
+  while (shared < known.length && known[shared]?.move === plan.moves[shared]) shared++;
+  const resumeFrom = known[shared - 1]?.after ?? plan.start;
+  const steps = known
+    .slice(0, shared)
+    .concat(applyMoves(layout, plan, resumeFrom, plan.moves.slice(shared)));
+  const end = steps[steps.length - 1]?.after ?? plan.start;
+  const replay = { start: plan.start, end, steps, fault: firstFault(layout, plan, steps) };
+  lastReplays.set(plan.start, { layout, plan, replay });
+  return replay;
+}
+
+export const stateAt = (replay: Replay, step: number): YardState =>
+  replay.steps[step - 1]?.after ?? replay.start;

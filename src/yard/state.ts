@@ -1,0 +1,54 @@
+import { lengthOfCars, trackOf, type CarId, type Layout, type TrackId } from './layout';
+import type { Millimetres } from './length';
+
+/**
+ * Where the cars stand. A track lists its cars from the lead end, and the lead lists its own from
+ * the locomotive outwards. An empty track may be left out.
+ */
+export type YardState = Readonly<Record<TrackId, readonly CarId[]>>;
+
+export interface Position {
+  trackId: TrackId;
+  index: number;
+}
+
+const NO_CARS: readonly CarId[] = [];
+
+export const carsOn = (state: YardState, trackId: TrackId): readonly CarId[] =>
+  state[trackId] ?? NO_CARS;
+
+export const placedCars = (state: YardState): CarId[] => Object.values(state).flat();
+
+export const usedLength = (layout: Layout, state: YardState, trackId: TrackId): Millimetres =>
+  lengthOfCars(layout, carsOn(state, trackId));
+
+/** Negative when the track is overfull. */
+export const freeLength = (layout: Layout, state: YardState, trackId: TrackId): Millimetres =>
+  trackOf(layout, trackId).length - usedLength(layout, state, trackId);
+
+export function positionOf(state: YardState, carId: CarId): Position | null {
+  for (const [trackId, carIds] of Object.entries(state)) {
+    const index = carIds.indexOf(carId);
+    if (index >= 0) return { trackId, index };
+  }
+  return null;
+}
+
+/** Lifts a car off wherever it stands and sets it down at `position`, or out of the yard. */
+export function placeCar(state: YardState, carId: CarId, position: Position | null): YardState {
+  const next = { ...state };
+  const from = positionOf(state, carId);
+  if (from) next[from.trackId] = carsOn(state, from.trackId).filter((id) => id !== carId);
+  if (position) {
+    const carIds = carsOn(next, position.trackId);
+    const { trackId, index } = position;
+    next[trackId] = [...carIds.slice(0, index), carId, ...carIds.slice(index)];
+  }
+  return next;
+}
+
+export const sameCars = (a: readonly CarId[], b: readonly CarId[]): boolean =>
+  a === b || (a.length === b.length && a.every((id, index) => id === b[index]));
+
+export const sameState = (a: YardState, b: YardState): boolean =>
+  Object.keys({ ...a, ...b }).every((trackId) => sameCars(carsOn(a, trackId), carsOn(b, trackId)));

@@ -1,0 +1,47 @@
+import { fromCentimetres } from '@/yard/length';
+import { newPlan } from '@/yard/plan';
+
+export const NOW = '2027-01-01T00:00:00.000Z';
+
+/** A layout from centimetres, with names as ids. Cars are `[length, clearance]`. */
+export function makeLayout({
+  lead = 60,
+  loco = 15,
+  tracks = { A: 100, B: 80 },
+  disconnected = [],
+  cars = { X: [12, 1], Y: [12, 1], Z: [12, 1] },
+  ...fields
+} = {}) {
+  return {
+    id: 'layout',
+    name: 'Mill Yard',
+    leadLength: fromCentimetres(lead),
+    locoLength: fromCentimetres(loco),
+    tracks: Object.entries(tracks).map(([name, length]) => ({
+      id: name,
+      name,
+      length: fromCentimetres(length),
+      connected: !disconnected.includes(name),
+    })),
+    cars: Object.entries(cars).map(([label, [length, clearance]]) => ({
+      id: label,
+      label,
+      length: fromCentimetres(length),
+      clearance: fromCentimetres(clearance),
+    })),
+    createdAt: NOW,
+    updatedAt: NOW,
+    ...fields,
+  };
+}
+
+export const makePlan = ({ id = 'plan', ...fields } = {}) => ({
+  ...newPlan(
+    { id, now: NOW },
+    { layoutId: 'layout', name: 'Morning local', start: { A: ['X', 'Y', 'Z'] } },
+  ),
+  ...fields,
+});
+
+export const move = (from, to, ...carIds) => ({ from, to, carIds });
+export const target = (carId, trackId, order = null) => ({ carId, trackId, order });
