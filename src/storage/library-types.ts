@@ -12,6 +12,8 @@ export interface LibraryState {
   plans: ReadonlyMap<string, Plan>;
   /** Layouts and plans whose last write failed, and which live in memory alone until a retry. */
   unsaved: ReadonlySet<string>;
+  /** Stored layouts and plans found to be damaged. They are not shown, and are left as they are. */
+  unreadable: ReadonlySet<string>;
 }
 
 export type StorageNotice =
@@ -25,9 +27,14 @@ export interface Library {
   store: StoreApi<LibraryState>;
   /** Brings plans into `store`, and leaves out those that do not exist. */
   loadPlans(ids: readonly string[]): Promise<Plan[]>;
-  saveLayout(layout: Layout): void;
+  /**
+   * An editor that holds a draft passes the stored value that the draft began as. If another tab
+   * has replaced that value since, the draft is kept as a copy.
+   */
+  saveLayout(layout: Layout, basedOn?: Layout): void;
   deleteLayout(id: string): void;
-  savePlan(plan: Plan): void;
+  /** Throws when the plan is not consistent with its layout. `basedOn` is as for `saveLayout`. */
+  savePlan(plan: Plan, basedOn?: Plan): void;
   deletePlan(id: string): void;
   /** Stores new layouts with their plans, whole or not at all. Rejects when nothing was stored. */
   addAll(items: readonly LayoutWithPlans[]): Promise<void>;

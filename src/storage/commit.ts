@@ -1,0 +1,117 @@
+import { findInconsistency } from '@/yard/consistency';
+import type { Layout } from '@/yard/layout';
+import type { LayoutWithPlans, Plan } from '@/yard/plan';
+import { versionOf } from './collection';
+import type { Database } from './database';
+import { newGeneration } from './generation';
+import { makeLayoutDocuments } from './layout-documents';
+import { makePlanDocument, makeTargetsDocument } from './plan-documents';
+import { usesRemovedParts } from './removed-parts';
+import { isSameVersion, readLayout, readPlans, type Saved } from './saved';
+import { dropLayoutChildren, dropPlanChildren, dropPlansOf } from './sweep';
+import type { Write } from './write-queue';
+
+// Children are written first, under a new generation. The write of their parent is the commit.
+
+/** A conflict writes nothing. `leftovers` says that there is something to sweep. */
+export type Outcome = 'clean' | 'leftovers' | 'layout-conflict' | 'plan-conflict';
+
+/** Clearing up cannot fail a write that has committed: the sweep finds whatever it leaves. */
+async function clearUp(work: Promise<void>): Promise<Outcome> {
+  await work.catch(() => undefined);
+  return 'leftovers';
+}
+
+async function breaksStoredPlan(db: Database, saved: Saved, layout: Layout): Promise<boolean> {
+  const before = saved.layouts.get(layout.id)?.value;
+  const isBroken = before && usesRemovedParts(before, layout);
+  if (!isBroken) return false;
+  const plans = await readPlans(db, saved, await db.plans.find({ layoutId: layout.id }));
+  return [...plans.values()].some((plan) => plan && isBroken(plan));
+}
+
+async function saveLayout(db: Database, saved: Saved, layout: Layout): Promise<Outcome> {
+  const previous = await db.layouts.one(layout.id);
+  if (!isSameVersion(previous, saved.layouts.get(layout.id))) return 'layout-conflict';
+  if (await breaksStoredPlan(db, saved, layout)) return 'layout-conflict';
+  const documents = makeLayoutDocuments(layout, newGeneration());
+  await db.tracks.put(documents.tracks);
+  await db.cars.put(documents.cars);
+  const written = await db.layouts.put(documents.layout, previous);
+  saved.layouts.set(layout.id, { version: versionOf(written), value: layout });
+  return previous ? clearUp(dropLayoutChildren(db, previous)) : 'clean';
+}
+
+async function savePlan(db: Database, saved: Saved, plan: Plan, madeOn: Layout): Promise<Outcome> {
+  const [stored, previous] = await Promise.all([
+    readLayout(db, saved, plan.layoutId),
+    db.plans.one(plan.id),
+  ]);
+  const layout = stored?.value;
+  if (!layout || (layout !== madeOn && findInconsistency(layout, plan))) return 'layout-conflict';
+  const known = saved.plans.get(plan.id);
+  if (!isSameVersion(previous, known)) return 'plan-conflict';
+
+  const keepsTargets = previous && known?.value?.targets === plan.targets;
+  const generation = keepsTargets ? previous.generation : newGeneration();
+  if (!keepsTargets) await db.targets.put(makeTargetsDocument(plan, generation));
+  const written = await db.plans.put(makePlanDocument(plan, generation), previous);
+  saved.plans.set(plan.id, { version: versionOf(written), value: plan });
+  return previous && !keepsTargets ? clearUp(dropPlanChildren(db, [previous])) : 'clean';
+}
+
+async function deleteLayout(db: Database, saved: Saved, id: string): Promise<Outcome> {
+  const previous = await db.layouts.one(id);
+  if (previous) await db.layouts.remove([previous]);
+  saved.layouts.delete(id);
+  if (previous) await clearUp(dropLayoutChildren(db, previous));
+  return clearUp(dropPlansOf(db, id));
+}
+
+async function deletePlan(db: Database, saved: Saved, id: string): Promise<Outcome> {
+  const previous = await db.plans.get([id]);
+  await db.plans.remove(previous);
+  saved.plans.delete(id);
+  return clearUp(dropPlanChildren(db, previous));
+}
+
+export function commit(db: Database, saved: Saved, write: Write): Promise<Outcome> {
+  switch (write.kind) {
+    case 'save-layout':
+      return saveLayout(db, saved, write.layout);
+    case 'save-plan':
+      return savePlan(db, saved, write.plan, write.layout);
+    case 'delete-layout':
+      return deleteLayout(db, saved, write.id);
+    case 'delete-plan':
+      return deletePlan(db, saved, write.id);
+  }
+}
+
+/** The layouts go last and together, and until then nothing shows their plans. */
+export async function commitAll(
+  db: Database,
+  saved: Saved,
+  items: readonly LayoutWithPlans[],
+): Promise<void> {
+  const layouts = items.map(({ layout }) => layout);
+  const plans = items.flatMap((item) => item.plans);
+  const [taken] = await db.layouts.get(layouts.map(({ id }) => id));
+  if (taken) throw new Error(`A layout with the id ${taken.id} is already stored`);
+  // Plans that outlived a deleted layout, or an import cut short, must not return with it.
+  for (const { id } of layouts) await dropPlansOf(db, id);
+
+  const generation = newGeneration();
+  const documents = layouts.map((layout) => makeLayoutDocuments(layout, generation));
+  await db.tracks.insert(documents.map(({ tracks }) => tracks));
+  await db.cars.insert(documents.map(({ cars }) => cars));
+  await db.targets.insert(plans.map((plan) => makeTargetsDocument(plan, generation)));
+  const planRows = await db.plans.insert(plans.map((plan) => makePlanDocument(plan, generation)));
+  const layoutRows = await db.layouts.insert(documents.map(({ layout }) => layout));
+  layoutRows.forEach((row, index) =>
+    saved.layouts.set(row.id, { version: versionOf(row), value: layouts[index] ?? null }),
+  );
+  planRows.forEach((row, index) =>
+    saved.plans.set(row.id, { version: versionOf(row), value: plans[index] ?? null }),
+  );
+}

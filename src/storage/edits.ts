@@ -1,0 +1,146 @@
+import { randomToken } from 'rxdb/plugins/core';
+import { findInconsistency } from '@/yard/consistency';
+import type { Layout } from '@/yard/layout';
+import { LIMITS } from '@/yard/limits';
+import { withSuffix } from '@/yard/names';
+import type { Plan } from '@/yard/plan';
+import type { StorageNotice } from './library-types';
+import type { Past } from './past';
+import { usesRemovedParts } from './removed-parts';
+import type { Shelf } from './shelf';
+import type { WriteQueue } from './write-queue';
+
+interface Parts {
+  shelf: Shelf;
+  past: Past;
+  queue: WriteQueue;
+  notify(notice: StorageNotice): void;
+}
+
+const newId = (): string => randomToken(20);
+
+const asLayoutCopy = (layout: Layout, id: string): Layout => ({
+  ...layout,
+  id,
+  name: withSuffix(layout.name, ' (copy)', LIMITS.layoutName),
+});
+
+const asPlanCopy = (plan: Plan, place: { id: string; layoutId: string }): Plan => ({
+  ...plan,
+  ...place,
+  name: withSuffix(plan.name, ' (copy)', LIMITS.planName),
+});
+
+/** Shows the user's edits at once and queues them, as copies where another tab got there first. */
+export function createEdits({ shelf, past, queue, notify }: Parts) {
+  const isStale = (id: string, basedOn?: Layout | Plan): boolean =>
+    past.deleted.get(id) === 'elsewhere' || (basedOn !== undefined && past.outdated.has(basedOn));
+
+  function layoutFor(plan: Plan): Layout | undefined {
+    const layout = shelf.state.layouts.get(plan.layoutId);
+    return layout && !findInconsistency(layout, plan) ? layout : undefined;
+  }
+
+  function breaksLoadedPlan(layout: Layout): boolean {
+    const shown = shelf.state.layouts.get(layout.id);
+    const isBroken = shown && usesRemovedParts(shown, layout);
+    return !!isBroken && shelf.loadedPlans(shelf.planIdsOf(layout.id)).some(isBroken);
+  }
+
+  /** `redirects` sends later edits of the original to the copy too. */
+  function copyLayout(layout: Layout, redirects: boolean): string {
+    const copy = asLayoutCopy(layout, newId());
+    if (redirects) past.copies.set(layout.id, { id: copy.id, layoutId: copy.id });
+    saveLayout(copy);
+    const { id: copyId, name } = copy;
+    notify({ kind: 'kept-as-copy', what: 'layout', id: layout.id, copyId, name });
+    return copyId;
+  }
+
+  function copyPlan(plan: Plan, layoutId: string, redirects: boolean): void {
+    const place = { id: newId(), layoutId };
+    const copy = asPlanCopy(plan, place);
+    if (redirects) past.copies.set(plan.id, place);
+    savePlan(copy);
+    notify({ kind: 'kept-as-copy', what: 'plan', id: plan.id, copyId: copy.id, name: copy.name });
+  }
+
+  /** A copy of the layout on which these plans make sense: the one already made, if it will do. */
+  function layoutCopyFor(layout: Layout, plans: readonly Plan[], redirects: boolean): string {
+    const layoutId = past.copies.get(layout.id)?.id;
+    const suits = layoutId && plans.every((plan) => layoutFor({ ...plan, layoutId }));
+    return suits && shelf.state.layouts.has(layoutId) ? layoutId : copyLayout(layout, redirects);
+  }
+
+  function saveLayout(layout: Layout, basedOn?: Layout): void {
+    const { id } = layout;
+    if (past.deleted.get(id) === 'here') return;
+    const shown = shelf.state.layouts.get(id);
+    const copy = past.copies.get(id);
+    if (copy) {
+      if (shown && !breaksLoadedPlan(layout)) shelf.show({ layouts: [layout] });
+      saveLayout(asLayoutCopy(layout, copy.id));
+    } else if (isStale(id, basedOn) || breaksLoadedPlan(layout)) {
+      copyLayout(layout, !shown);
+    } else {
+      if (shown) past.retire(shown, layout);
+      queue.add({ kind: 'save-layout', id, layoutId: id, layout });
+      shelf.show({ layouts: [layout] });
+    }
+  }
+
+  function savePlan(plan: Plan, basedOn?: Plan): void {
+    const { id, layoutId } = plan;
+    if (past.deleted.get(id) === 'here' || past.deleted.get(layoutId) === 'here') return;
+    const isShown = shelf.state.planEntries.has(id);
+    const layout = layoutFor(plan);
+    const copy = past.copies.get(id);
+    if (copy) {
+      if (isShown && layout) shelf.show({ plans: [plan] });
+      savePlan(asPlanCopy(plan, copy));
+    } else if (!layout) {
+      const former = past.formerLayoutFor(plan);
+      if (!former) throw new Error(`The plan ${plan.name} is not consistent with its layout`);
+      copyPlan(plan, layoutCopyFor(former, [plan], !shelf.state.layouts.has(layoutId)), !isShown);
+    } else if (isStale(id, basedOn)) {
+      copyPlan(plan, layoutId, !isShown);
+    } else {
+      queue.add({ kind: 'save-plan', id, layoutId, plan, layout });
+      shelf.show({ plans: [plan] });
+    }
+  }
+
+  function deleteLayout(id: string): void {
+    if (!shelf.state.layouts.has(id)) return;
+    past.deleted.set(id, 'here');
+    queue.remove((write) => write.layoutId === id);
+    queue.add({ kind: 'delete-layout', id, layoutId: id });
+    shelf.show({ removed: [id] });
+  }
+
+  function deletePlan(id: string): void {
+    const entry = shelf.state.planEntries.get(id);
+    if (!entry) return;
+    past.deleted.set(id, 'here');
+    queue.add({ kind: 'delete-plan', id, layoutId: entry.layoutId });
+    shelf.show({ removed: [id] });
+  }
+
+  /** Another tab changed the plan first. */
+  function keepPlanAsCopy(id: string): void {
+    queue.remove((write) => write.id === id && write.kind === 'save-plan');
+    for (const plan of shelf.loadedPlans([id])) copyPlan(plan, plan.layoutId, true);
+  }
+
+  /** The stored layout or its plans no longer suit this tab's queued work, which all moves. */
+  function keepLayoutAsCopy(id: string): void {
+    const saves = queue.remove((write) => write.layoutId === id && write.kind.startsWith('save'));
+    const layout = shelf.state.layouts.get(id);
+    if (!layout) return;
+    const plans = shelf.loadedPlans([...new Set(saves.map((write) => write.id))]);
+    const copyId = layoutCopyFor(layout, plans, true);
+    for (const plan of plans) copyPlan(plan, copyId, true);
+  }
+
+  return { saveLayout, savePlan, deleteLayout, deletePlan, keepPlanAsCopy, keepLayoutAsCopy };
+}

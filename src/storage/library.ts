@@ -1,0 +1,139 @@
+import { findInconsistency } from '@/yard/consistency';
+import type { LayoutWithPlans } from '@/yard/plan';
+import { commit, commitAll } from './commit';
+import { connect } from './connection';
+import type { Database } from './database';
+import { createEdits } from './edits';
+import type { Library, StorageNotice } from './library-types';
+import { Past } from './past';
+import type { Platform } from './platform-types';
+import { createReader } from './reader';
+import type { Saved } from './saved';
+import { Shelf } from './shelf';
+import { createSweeper } from './sweeper';
+import { WriteQueue, type Write } from './write-queue';
+
+function assertStorable(items: readonly LayoutWithPlans[]): void {
+  const ids = items.flatMap(({ layout, plans }) => [layout, ...plans].map(({ id }) => id));
+  if (new Set(ids).size < ids.length) throw new Error('Two layouts or plans have the same id');
+  for (const { layout, plans } of items) {
+    const bad = plans.find(
+      (plan) => plan.layoutId !== layout.id || findInconsistency(layout, plan),
+    );
+    if (bad) throw new Error(`The plan ${bad.name} is not consistent with its layout`);
+  }
+}
+
+export async function openLibraryOn(platform: Platform): Promise<Library> {
+  const listeners = new Set<(notice: StorageNotice) => void>();
+  const notify = (notice: StorageNotice): void => listeners.forEach((listener) => listener(notice));
+  const shelf = new Shelf();
+  const past = new Past();
+  const saved: Saved = { layouts: new Map(), plans: new Map() };
+  const queue = new WriteQueue({ perform, onBusy: () => platform.onPendingChange?.(true), onIdle });
+  const edits = createEdits({ shelf, past, queue, notify });
+  const reader = createReader({ shelf, saved, past, queue });
+  const connection = connect(platform, {
+    onChange(layoutId, planId) {
+      reader.markStale(layoutId, planId);
+      void inBackground(reader.refreshStale);
+    },
+    onReopen: () => void inBackground(reader.refreshAll),
+  });
+  const sweeper = createSweeper(platform, connection);
+
+  /** A refresh that fails stays due, and meanwhile each write still checks what is stored. */
+  function inBackground(refresh: (db: Database) => Promise<void>): Promise<void> {
+    return connection.use(refresh).catch(() => undefined);
+  }
+
+  function perform(write: Write): Promise<void> {
+    return connection.use(async (db) => {
+      const outcome = await commit(db, saved, write).catch((error: unknown) => {
+        sweeper.schedule();
+        throw error;
+      });
+      if (outcome === 'leftovers') sweeper.schedule();
+      if (outcome.endsWith('conflict')) reader.markStale(write.layoutId);
+      if (outcome === 'layout-conflict') edits.keepLayoutAsCopy(write.layoutId);
+      if (outcome === 'plan-conflict') edits.keepPlanAsCopy(write.id);
+      if (write.kind === 'delete-layout') forgetPlansOf(write.id);
+    });
+  }
+
+  function forgetPlansOf(layoutId: string): void {
+    for (const [id, { value }] of saved.plans) {
+      if (value?.layoutId === layoutId) saved.plans.delete(id);
+    }
+  }
+
+  function onIdle(left: readonly Write[]): void {
+    platform.onPendingChange?.(left.length > 0);
+    if (reader.hasStale()) void inBackground(reader.refreshStale);
+    const before = shelf.state.unsaved;
+    const unsaved = new Set(left.map(({ id }) => id));
+    if (unsaved.size === before.size && left.every(({ id }) => before.has(id))) return;
+    shelf.store.setState({ unsaved });
+    if (before.size === 0) notify({ kind: 'write-failed' });
+    if (unsaved.size === 0) notify({ kind: 'write-recovered' });
+  }
+
+  async function addAll(items: readonly LayoutWithPlans[]): Promise<void> {
+    assertStorable(items);
+    await queue.flush();
+    await connection.use(async (db) => {
+      const layouts = items.map(({ layout }) => layout);
+      const plans = items.flatMap((item) => item.plans);
+      const isQueued = [...layouts, ...plans].some(({ id }) => shelf.state.unsaved.has(id));
+      if (isQueued) throw new Error('Earlier changes to these layouts are not saved yet');
+      sweeper.schedule();
+      await commitAll(db, saved, items);
+      for (const { id } of [...layouts, ...plans]) past.forget(id);
+      shelf.show({ layouts, plans });
+    });
+  }
+
+  async function flush(): Promise<void> {
+    await queue.flush();
+    if (reader.hasStale()) await inBackground(reader.refreshStale);
+  }
+
+  const stopWaitingForData = shelf.store.subscribe(({ layouts }) => {
+    if (layouts.size === 0) return;
+    stopWaitingForData();
+    platform.onFirstData?.();
+  });
+
+  try {
+    await connection.use(reader.refreshAll);
+  } catch (error) {
+    await connection.close().catch(() => undefined);
+    throw error;
+  }
+  sweeper.schedule();
+
+  return {
+    store: shelf.store,
+    saveLayout: edits.saveLayout,
+    savePlan: edits.savePlan,
+    deleteLayout: edits.deleteLayout,
+    deletePlan: edits.deletePlan,
+    addAll,
+    flush,
+    async loadPlans(ids) {
+      const isLoaded = ids.every((id) => shelf.state.plans.has(id));
+      if (!isLoaded) await connection.use((db) => reader.loadPlans(db, ids));
+      return shelf.loadedPlans(ids);
+    },
+    onNotice(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    async close() {
+      await flush();
+      queue.stopRetrying();
+      await sweeper.finish();
+      await connection.close();
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import { findInconsistency } from '@/yard/consistency';
+import type { Layout } from '@/yard/layout';
+import type { Plan } from '@/yard/plan';
+import { usesRemovedParts } from './removed-parts';
+
+const FORMER_LAYOUTS_KEPT = 20;
+
+/** What has been deleted, replaced or copied, by which a save that comes late is recognised. */
+export class Past {
+  readonly deleted = new Map<string, 'here' | 'elsewhere'>();
+  /** Values that another tab's change has replaced. */
+  readonly outdated = new WeakSet<Layout | Plan>();
+  /** Where this tab's edits of a thing go, until it shows the other tab's version. */
+  readonly copies = new Map<string, { id: string; layoutId: string }>();
+  private formerLayouts: Layout[] = [];
+
+  /** The id once more names just what is stored. */
+  forget(id: string): void {
+    this.deleted.delete(id);
+    this.copies.delete(id);
+  }
+
+  /** Keeps a layout that is losing parts, since an open draft of a plan may still use them. */
+  retire(layout: Layout, successor?: Layout | null): void {
+    if (successor && !usesRemovedParts(layout, successor)) return;
+    this.formerLayouts = [layout, ...this.formerLayouts].slice(0, FORMER_LAYOUTS_KEPT);
+  }
+
+  formerLayoutFor(plan: Plan): Layout | undefined {
+    return this.formerLayouts.find(
+      (layout) => layout.id === plan.layoutId && !findInconsistency(layout, plan),
+    );
+  }
+}

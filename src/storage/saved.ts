@@ -1,0 +1,58 @@
+import type { Layout } from '@/yard/layout';
+import type { Plan } from '@/yard/plan';
+import { versionOf, type Stored } from './collection';
+import type { Database } from './database';
+import { childrenKey } from './generation';
+import { parseLayout } from './layout-documents';
+import { parsePlan, type PlanDocument } from './plan-documents';
+
+/** `value` is null when the documents are damaged, or are a plan's that has not been loaded. */
+export interface Version<Value> {
+  version: string;
+  value: Value | null;
+}
+
+/** What this tab last read or wrote, which is what its next write must find still stored. */
+export interface Saved {
+  layouts: Map<string, Version<Layout>>;
+  plans: Map<string, Version<Plan>>;
+}
+
+export const isSameVersion = (document?: Stored<unknown>, known?: Version<unknown>): boolean =>
+  (document && versionOf(document)) === known?.version;
+
+/** The stored layout: the very object in `saved` when nobody has changed it. */
+export async function readLayout(
+  database: Database,
+  saved: Saved,
+  id: string,
+): Promise<Version<Layout> | undefined> {
+  const layout = await database.layouts.one(id);
+  if (!layout) return undefined;
+  const known = saved.layouts.get(id);
+  if (isSameVersion(layout, known)) return known;
+  const key = childrenKey(layout);
+  const [tracks, cars] = await Promise.all([database.tracks.one(key), database.cars.one(key)]);
+  return { version: versionOf(layout), value: parseLayout({ layout, tracks, cars }) };
+}
+
+/** The plans that these documents hold, by id, reusing those that are loaded and unchanged. */
+export async function readPlans(
+  database: Database,
+  saved: Saved,
+  documents: readonly Stored<PlanDocument>[],
+): Promise<Map<string, Plan | null>> {
+  const plans = new Map<string, Plan | null>();
+  for (const document of documents) {
+    const known = saved.plans.get(document.id);
+    if (known?.value && isSameVersion(document, known)) plans.set(document.id, known.value);
+  }
+  const unread = documents.filter(({ id }) => !plans.has(id));
+  if (unread.length === 0) return plans;
+  const found = await database.targets.get(unread.map(childrenKey));
+  const targets = new Map(found.map((document) => [document.id, document]));
+  for (const plan of unread) {
+    plans.set(plan.id, parsePlan({ plan, targets: targets.get(childrenKey(plan)) }));
+  }
+  return plans;
+}

@@ -1,0 +1,26 @@
+import type { Connection } from './connection';
+import type { Platform } from './platform-types';
+import { dropStrays, purgeTombstones } from './sweep';
+
+const SWEEP_DELAY_MS = 5000;
+
+/** Sweeps a while after it is asked to, so that a run of saves shares one sweep. */
+export function createSweeper(platform: Platform, connection: Connection) {
+  const isAlone = !platform.isShared || platform.lock !== undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function finish(): Promise<void> {
+    if (timer === undefined) return;
+    clearTimeout(timer);
+    timer = undefined;
+    // A failure costs only space, and every launch sweeps again.
+    if (isAlone) await connection.use(dropStrays).catch(() => undefined);
+    await connection.use(purgeTombstones).catch(() => undefined);
+  }
+
+  function schedule(): void {
+    timer ??= setTimeout(() => void finish(), SWEEP_DELAY_MS);
+  }
+
+  return { schedule, finish };
+}
