@@ -1,0 +1,3 @@
+import { expo } from './expo';
+
+expo('start', '--go', ...process.argv.slice(2));
