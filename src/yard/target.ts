@@ -1,6 +1,6 @@
 import type { CarId, Layout, TrackId } from './layout';
 import type { Rules } from './move';
-import { carsOn, type YardState } from './state';
+import { carsOn, type Position, type YardState } from './state';
 
 export interface Target {
   carId: CarId;
@@ -17,9 +17,12 @@ export interface Job {
   targets: readonly Target[];
 }
 
-export function isMet(state: YardState, { carId, trackId, order }: Target): boolean {
-  const carIds = carsOn(state, trackId);
-  return order === null ? carIds.includes(carId) : carIds[order - 1] === carId;
+export const isMetAt = ({ trackId, order }: Target, position: Position): boolean =>
+  position.trackId === trackId && (order === null || order === position.index + 1);
+
+export function isMet(state: YardState, target: Target): boolean {
+  const index = carsOn(state, target.trackId).indexOf(target.carId);
+  return index >= 0 && isMetAt(target, { trackId: target.trackId, index });
 }
 
 export const countMet = (state: YardState, targets: readonly Target[]): number =>

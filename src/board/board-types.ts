@@ -1,0 +1,20 @@
+import type { CarId, TrackId } from '@/yard/layout';
+import type { Position } from '@/yard/state';
+
+/** Stands in for a track wherever the board speaks of the cars that are not in the yard. */
+export const TRAY: TrackId = '(tray)';
+
+/** What a row says about the chosen cars. */
+export interface Verdict {
+  fits: boolean;
+  text: string;
+}
+
+/** The board only reports gestures. Its owner decides what they mean. */
+export interface BoardInput {
+  onTapCar(carId: CarId, trackId: TrackId): void;
+  onTapTrack(trackId: TrackId): void;
+  onPickUp(carId: CarId): void;
+  /** `index` counts the cars that the drop lies beyond, the dragged ones included. */
+  onDrop(position: Position, carId: CarId): void;
+}

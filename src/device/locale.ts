@@ -1,0 +1,3 @@
+import { getLocales } from 'expo-localization';
+
+export const deviceDecimalSeparator = (): string => getLocales()[0].decimalSeparator ?? '.';

@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ButtonRow, IconButton } from './button';
+import { Fill, Row } from './card';
+import { Overlay } from './overlay';
+import { Heading } from './text';
+import { makeStyles, RADIUS, SPACE } from './theme';
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  /** Buttons that stay in view below the scrolling content. */
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A sheet that rises from the bottom. Render it only while it is open. */
+export function Dialog({ title, onClose, actions, children }: DialogProps): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          style={[styles.sheet, { marginTop: top + SPACE.l, paddingBottom: bottom + SPACE.m }]}
+          onAccessibilityEscape={onClose}
+        >
+          <Row style={styles.header}>
+            <Fill>
+              <Heading variant="title" numberOfLines={3}>
+                {title}
+              </Heading>
+            </Fill>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+          <ScrollView
+            style={styles.body}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+          >
+            {children}
+          </ScrollView>
+          {actions ? (
+            <View style={styles.actions}>
+              <ButtonRow>{actions}</ButtonRow>
+            </View>
+          ) : null}
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADIUS.card + 6,
+    borderTopRightRadius: RADIUS.card + 6,
+  },
+  header: { paddingLeft: SPACE.l, paddingRight: SPACE.xs, paddingTop: SPACE.s },
+  body: { flexGrow: 0 },
+  content: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs, gap: SPACE.m },
+  actions: { paddingHorizontal: SPACE.l, paddingTop: SPACE.m },
+}));

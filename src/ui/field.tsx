@@ -1,0 +1,89 @@
+import { useId, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import type { TextInputInstance } from 'react-native';
+import { FONT } from './fonts';
+import { font, Text } from './text';
+import { makeStyles, RADIUS, SPACE, TOUCH, useTheme } from './theme';
+
+export interface FieldProps extends Omit<TextInputProps, 'style'> {
+  /** The accessible name, and the caption unless `caption` gives a shorter one or null. */
+  label: string;
+  caption?: string | null;
+  hint?: string;
+  error?: string | null;
+  unit?: string;
+  /** A button beside the input. */
+  accessory?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInputInstance>;
+}
+
+export function Field(props: FieldProps): ReactElement {
+  const { label, caption = label, hint, error, unit, accessory, style, ...input } = props;
+  const styles = useStyles();
+  const noteId = useId();
+  const note = error ?? hint;
+  return (
+    <View style={[styles.field, style]}>
+      {caption !== null && (
+        <Text variant="smallStrong" tone="muted" aria-hidden>
+          {caption}
+        </Text>
+      )}
+      <View style={styles.line}>
+        <View style={[styles.box, error ? styles.invalid : null]}>
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            aria-describedby={note ? noteId : undefined}
+            accessibilityHint={note}
+            allowFontScaling={false}
+            autoCorrect={false}
+            autoComplete="off"
+            placeholderTextColor={useTheme().colors.muted}
+            style={styles.input}
+            {...input}
+          />
+          {unit ? (
+            <Text variant="small" tone="muted" style={styles.unit} aria-hidden>
+              {unit}
+            </Text>
+          ) : null}
+        </View>
+        {accessory}
+      </View>
+      {note ? (
+        <Text id={noteId} variant="small" tone={error ? 'bad' : 'muted'} aria-live="polite">
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, textScale }) => ({
+  field: { gap: SPACE.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  box: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.control - 2,
+    backgroundColor: colors.surface,
+  },
+  invalid: { borderColor: colors.bad, backgroundColor: colors.badWash },
+  input: {
+    ...font(FONT.regular, 16, textScale),
+    // A line height makes iOS draw a single-line input's text too low.
+    lineHeight: undefined,
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH,
+    paddingHorizontal: 10,
+    borderRadius: RADIUS.control - 3,
+    color: colors.ink,
+  },
+  unit: { paddingRight: 10, paddingLeft: SPACE.xs },
+}));

@@ -1,0 +1,44 @@
+import { useEffect, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+import { Fill } from './card';
+
+// A native Modal would cover the toasts on Android, and on iOS it takes down a share sheet or a
+// second Modal opened while it closes. So overlays are ordinary views at the root.
+const useLayers = create<Record<string, ReactNode>>(() => ({}));
+
+export interface OverlayProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Overlay({ onClose, children }: OverlayProps): null {
+  const id = useId();
+  useLayoutEffect(() => useLayers.setState({ [id]: children }), [id, children]);
+  useLayoutEffect(() => () => useLayers.setState(({ [id]: _closed, ...rest }) => rest, true), [id]);
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+  return null;
+}
+
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const layers = Object.entries(useLayers());
+  return (
+    <>
+      <Fill aria-hidden={layers.length > 0} collapsable={false}>
+        {children}
+      </Fill>
+      {layers.map(([id, layer], index) => (
+        <View key={id} aria-hidden={index < layers.length - 1} style={StyleSheet.absoluteFill}>
+          {layer}
+        </View>
+      ))}
+    </>
+  );
+}

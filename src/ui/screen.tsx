@@ -1,0 +1,103 @@
+import { router, useIsFocused, type Href } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Fill } from './card';
+import { Text } from './text';
+import { COLUMN, makeStyles, SPACE, useTheme } from './theme';
+
+/** Goes back, or to `parent` when the screen was opened by a link and has nothing behind it. */
+export function goBack(parent: Href = '/'): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(parent);
+}
+
+/** Shown under the header of every screen. */
+export const AppNoticeContext = createContext<ReactNode>(null);
+
+export interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Where Back leads with no history; null for no Back button. */
+  parent?: Href | null;
+  /** Beside the title. */
+  actions?: ReactNode;
+  /** The main actions, in a bar under the thumb. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Screen(props: ScreenProps): ReactElement {
+  const { title, subtitle, parent = '/', actions, footer, children } = props;
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { isDark } = useTheme();
+  const sides = { paddingLeft: left, paddingRight: right };
+  return (
+    <View role="main" style={[styles.screen, { paddingTop: top }]}>
+      <FocusedStatusBar isDark={isDark} />
+      <Fill style={[sides, !footer && { paddingBottom: bottom }]}>
+        <View style={[styles.header, parent === null && styles.inset]}>
+          {parent !== null && (
+            <IconButton icon="back" label="Back" onPress={() => goBack(parent)} />
+          )}
+          <Fill>
+            <Text variant="title" role="heading" aria-level={1} numberOfLines={1}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="bar" tone="muted" numberOfLines={1} ellipsizeMode="middle">
+                {subtitle}
+              </Text>
+            ) : null}
+          </Fill>
+          {actions}
+        </View>
+        {use(AppNoticeContext)}
+        <Fill>{children}</Fill>
+      </Fill>
+      {footer ? (
+        <View style={[styles.footer, sides, { paddingBottom: bottom }]}>
+          <View style={styles.footerColumn}>{footer}</View>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const FocusedStatusBar = ({ isDark }: { isDark: boolean }): ReactElement | null =>
+  useIsFocused() ? <StatusBar style={isDark ? 'light' : 'dark'} /> : null;
+
+/** Centres a list item or a form at a readable width, with the screen's side margins. */
+export function Column({ style, ...props }: ViewProps): ReactElement {
+  return <View style={[useStyles().column, style]} {...props} />;
+}
+
+/** A scrolling column of cards. */
+export function Scroll({ children, ...props }: ScrollViewProps): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} {...props}>
+      <Column style={useStyles().cards}>{children}</Column>
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 2, padding: SPACE.xs },
+  inset: { paddingLeft: SPACE.l },
+  footer: { maxHeight: '62%', backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.line },
+  footerColumn: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: COLUMN,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+    gap: SPACE.xs,
+  },
+  column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center', paddingHorizontal: SPACE.m },
+  cards: { gap: SPACE.m, paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
+}));

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { Platform, View, type ViewProps } from 'react-native';
+import { toast, Toaster } from 'sonner-native';
+import { announce } from './announce';
+import { Icon } from './icon';
+import { Text } from './text';
+import { COLUMN, makeStyles, RADIUS, SPACE, TOUCH } from './theme';
+import { Touchable } from './touchable';
+
+interface ToastOptions {
+  isProblem?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+const OFFER = 'offer';
+/** Clears the bar of actions at the bottom of a screen. */
+const OFFSET = 124;
+let toastCount = 0;
+
+/** Shows a message in place of the last one. */
+export function showToast(message: string, { isProblem, action }: ToastOptions = {}): void {
+  toast.dismiss();
+  toast.custom(<ToastCard message={message} isProblem={isProblem} action={action} />, {
+    id: `${action ? OFFER : 'message'}-${++toastCount}`,
+    duration: action ? 10_000 : 3000 + message.length * 40,
+  });
+  // On the web, the live region in ToastHost reads it out.
+  if (Platform.OS !== 'web') announce(message);
+}
+
+export const showProblem = (message: string): void => showToast(message, { isProblem: true });
+
+export const dismissToast = (): void => void toast.dismiss();
+
+function ToastCard(props: ToastOptions & { message: string }): ReactElement {
+  const { message, isProblem, action } = props;
+  const styles = useStyles();
+  const act = (): void => {
+    dismissToast();
+    action?.onPress();
+  };
+  return (
+    <View style={styles.frame}>
+      <View style={styles.card}>
+        <Icon name={isProblem ? 'alert' : 'done'} tone="onInk" />
+        <Text variant="button" tone="onInk" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable label={action.label} style={styles.action} onPress={act}>
+            <Text variant="button" tone="onSignal">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** A toast with nothing to press lets taps through to the board beneath it. */
+function TapThrough({ toastId, children }: ViewProps & { toastId: string | number }): ReactElement {
+  const styles = useStyles();
+  const isOffer = String(toastId).startsWith(OFFER);
+  return <View style={[styles.wrapper, !isOffer && styles.inert]}>{children}</View>;
+}
+
+export function ToastHost(): ReactElement {
+  return (
+    <View aria-live="polite" style={useStyles().host}>
+      <Toaster position="bottom-center" offset={OFFSET} ToastWrapper={TapThrough} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  host: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  wrapper: { width: '100%' },
+  inert: { pointerEvents: 'none' },
+  frame: { width: '100%', maxWidth: COLUMN, alignSelf: 'center', paddingHorizontal: SPACE.m },
+  card: {
+    minHeight: TOUCH + SPACE.s,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    paddingLeft: SPACE.l,
+    paddingRight: 6,
+    paddingVertical: 6,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.ink,
+  },
+  message: { flex: 1 },
+  action: {
+    minHeight: TOUCH,
+    maxWidth: '45%',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.m,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.signal,
+  },
+}));

@@ -1,0 +1,28 @@
+import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
+import { confirm } from './confirm';
+
+/**
+ * Asks before the screen is left, by any route, while it has unsaved changes.
+ * Returns a function to call after saving and before navigating away.
+ */
+export function useLeaveGuard(hasChanges: boolean): () => void {
+  const [isReleased, setReleased] = useState(false);
+  if (isReleased && !hasChanges) setReleased(false);
+  const disable = usePreventRemove(hasChanges && !isReleased, async ({ repeat }) => {
+    const isDiscarded = await confirm({
+      title: 'Discard changes?',
+      message: 'Your changes here have not been saved.',
+      confirm: 'Discard',
+      cancel: 'Keep editing',
+      destructive: true,
+    });
+    if (!isDiscarded) return;
+    setReleased(true);
+    repeat();
+  });
+  return () => {
+    setReleased(true);
+    disable();
+  };
+}
