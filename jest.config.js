@@ -1,4 +1,35 @@
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
+
+const SHIPPED_AS_MODULES = ['sonner-native', 'lucide-react-native', '@shopify', '@noble'];
+
+/** The real screens, compiled as Metro compiles them for one platform. */
+function phone(displayName, preset) {
+  const { watchPlugins, passWithNoTests, maxWorkers, ...project } = preset;
+  const { '\\.[jt]sx?$': scripts, ...assets } = preset.transform;
+  const [babelJest, babel] = scripts;
+  const caller = { ...babel.caller, supportsReactCompiler: true };
+  const [untransformed, ...alsoUntransformed] = preset.transformIgnorePatterns;
+  return {
+    ...project,
+    displayName,
+    testMatch: ['<rootDir>/tests/screens/**/*.test.tsx'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setup.ts'],
+    transform: {
+      '/tests/.*\\.tsx?$': scripts,
+      '\\.m?[jt]sx?$': [babelJest, { ...babel, caller }],
+      ...assets,
+    },
+    transformIgnorePatterns: [
+      untransformed.replace('(?!(', `(?!(${SHIPPED_AS_MODULES.join('|')}|`),
+      ...alsoUntransformed,
+    ],
+  };
+}
+
 module.exports = {
+  testTimeout: 60_000,
   projects: [
     {
       displayName: 'core',
@@ -8,5 +39,7 @@ module.exports = {
       transformIgnorePatterns: ['/node_modules/(?!@noble/)'],
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     },
+    phone('ios', getIOSPreset()),
+    phone('android', getAndroidPreset()),
   ],
 };

@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+import { CHROMIUM_FLAGS, chromiumPath } from './tools/chromium';
+
+// Workers inherit this, so that each run has one folder of its own.
+process.env.RESULTS_DIR ??= `test-results/${Date.now()}-${process.pid}`;
+
+export default defineConfig({
+  testDir: 'tests/browser',
+  outputDir: process.env.RESULTS_DIR,
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-US',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: chromiumPath(), args: CHROMIUM_FLAGS },
+  },
+});

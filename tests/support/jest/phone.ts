@@ -1,0 +1,99 @@
+/** Stand-ins for the phone's own services. Files go through expo-file-system's in-memory mock. */
+import { File, Paths } from 'expo-file-system';
+import { useEffect } from 'react';
+import { Dimensions } from 'react-native';
+
+/** What the app has asked of the phone since the test began. */
+export const phone = {
+  /** `{ html, width, height, ... }` for each PDF made. */
+  printed: [],
+  /** `{ name, text, mimeType, ... }` for each share sheet opened. A PDF's text is its HTML. */
+  shared: [],
+  haptics: [],
+  /** The tags that are keeping the screen awake. */
+  awake: new Set(),
+};
+
+let locale;
+let picks = [];
+let fileCount = 0;
+
+/** Call before `renderApp`. */
+export function setLocale(languageTag) {
+  const { language, region } = new Intl.Locale(languageTag);
+  const decimalSeparator = (0.5).toLocaleString(languageTag)[1];
+  locale = { languageTag, languageCode: language, regionCode: region, decimalSeparator };
+}
+
+/** Call before `renderApp`. */
+export function setWindow({ width = 390, height = 844, fontScale = 1 } = {}) {
+  const size = { width, height, fontScale, scale: 3 };
+  Dimensions.set({ window: size, screen: size });
+}
+
+/** The file that the user picks next. With none waiting, the user cancels the picker. */
+export const willPick = (name, content) => void picks.push({ name, content });
+
+function cacheFile(extension, content) {
+  const file = new File(Paths.cache, `file-${++fileCount}.${extension}`);
+  file.create();
+  file.write(content);
+  return file;
+}
+
+const defaults = {
+  async printToFileAsync(options) {
+    phone.printed.push(options);
+    return { uri: cacheFile('pdf', options.html).uri, numberOfPages: 1 };
+  },
+  async shareAsync(uri, options) {
+    const name = decodeURIComponent(uri.split('/').pop());
+    phone.shared.push({ name, text: await new File(uri).text(), ...options });
+  },
+  isAvailableAsync: async () => true,
+  async getDocumentAsync() {
+    if (picks.length === 0) return { canceled: true, assets: null };
+    const { name, content } = picks.shift();
+    const { uri, size } = cacheFile(name.split('.').pop(), content);
+    return { canceled: false, assets: [{ name, uri, size }] };
+  },
+};
+
+// Each is a `jest.fn`, so that a test can make it fail: `printToFileAsync.mockRejectedValueOnce()`.
+export const expoPrint = { printToFileAsync: jest.fn() };
+export const expoSharing = { shareAsync: jest.fn(), isAvailableAsync: jest.fn() };
+export const expoDocumentPicker = { getDocumentAsync: jest.fn() };
+
+export const expoHaptics = {
+  ImpactFeedbackStyle: { Light: 'light' },
+  NotificationFeedbackType: { Success: 'success', Warning: 'warning' },
+  impactAsync: async (style) => void phone.haptics.push(style),
+  notificationAsync: async (type) => void phone.haptics.push(type),
+};
+
+export const expoKeepAwake = {
+  activateKeepAwakeAsync: async (tag) => void phone.awake.add(tag),
+  deactivateKeepAwake: async (tag) => void phone.awake.delete(tag),
+  useKeepAwake: function useKeepAwake(tag) {
+    useEffect(() => {
+      phone.awake.add(tag);
+      return () => void phone.awake.delete(tag);
+    }, [tag]);
+  },
+};
+
+export const expoLocalization = { getLocales: () => [locale], useLocales: () => [locale] };
+
+export function resetPhone() {
+  Object.assign(phone, { printed: [], shared: [], haptics: [], awake: new Set() });
+  picks = [];
+  const calls = { ...expoPrint, ...expoSharing, ...expoDocumentPicker };
+  for (const [name, call] of Object.entries(calls)) {
+    call.mockReset().mockImplementation(defaults[name]);
+  }
+  for (const entry of Paths.cache.list()) entry.delete();
+  setLocale('en-US');
+  setWindow();
+}
+
+setLocale('en-US');

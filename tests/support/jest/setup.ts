@@ -1,0 +1,43 @@
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+require('react-native-reanimated').setUpTests();
+// The router's test library mocks Reanimated in a way that hangs gestures, so that is undone.
+require('expo-router/testing-library');
+jest.dontMock('react-native-reanimated');
+
+jest.mock('expo-sqlite', () => require('../../storage/expo-sqlite'));
+jest.mock('expo-print', () => require('./phone').expoPrint);
+jest.mock('expo-sharing', () => require('./phone').expoSharing);
+jest.mock('expo-document-picker', () => require('./phone').expoDocumentPicker);
+jest.mock('expo-haptics', () => require('./phone').expoHaptics);
+jest.mock('expo-keep-awake', () => require('./phone').expoKeepAwake);
+jest.mock('expo-localization', () => require('./phone').expoLocalization);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+// Nothing is laid out under Jest. A tall window and short rows make a list draw its first 60.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(3000),
+    measureFirstChildLayout: box(3000),
+    measureItemLayout: box(50),
+  };
+});
+
+// The real library, remembered so that a relaunch can close it.
+jest.mock('@/storage/open-library', () => {
+  const { openLibrary } = jest.requireActual('@/storage/open-library');
+  const opened = [];
+  return {
+    opened,
+    openLibrary() {
+      opened.push(openLibrary());
+      return opened.at(-1);
+    },
+  };
+});
+
+beforeEach(() => require('./phone').resetPhone());
+afterEach(() => require('./app').uninstall());
