@@ -1,6 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { expo } from './expo';
+import { makeInstallable } from './installable';
 
 const folder = resolve(process.argv[2] ?? 'dist');
 
@@ -13,3 +14,4 @@ if (holdsOtherFiles && folder !== resolve('dist')) {
 }
 
 expo('export', '--platform', 'web', '--output-dir', folder);
+void makeInstallable(folder);

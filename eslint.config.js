@@ -1,0 +1,98 @@
+const { readdirSync } = require('node:fs');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+/** What each folder of src may import, besides itself. */
+const CORE = {
+  yard: [],
+  wording: ['yard'],
+  solver: ['yard'],
+  puzzles: ['solver', 'wording', 'yard'],
+  transfer: ['wording', 'yard'],
+  sheet: ['wording', 'yard'],
+};
+const BELOW_SCREENS = {
+  ...CORE,
+  storage: ['wording', 'yard'],
+  device: ['wording', 'yard'],
+  ui: [],
+  board: ['device', 'ui', 'wording', 'yard'],
+};
+const SCREENS = readdirSync(`${__dirname}/src/screens`).map((name) => [
+  `screens/${name}`,
+  ['screens/shared', ...Object.keys(BELOW_SCREENS)],
+]);
+const MAY_IMPORT = {
+  ...BELOW_SCREENS,
+  ...Object.fromEntries(SCREENS),
+  app: ['screens', 'storage', 'ui', 'device', 'wording'],
+};
+
+const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+  target: `src/${folder}`,
+  from: 'src',
+  except: [folder, ...allowed],
+  message: `src/${folder} may import only from: ${[folder, ...allowed].join(', ')}.`,
+}));
+
+const TESTS = ['tests/**', '**/*.test.{ts,tsx}'];
+const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+
+module.exports = defineConfig([
+  globalIgnores(['dist', 'android', 'ios', 'release', 'test-results', '.cache', '.expo']),
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    // The type checker covers these, and they parse every dependency to find out.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/ban-ts-comment': 'error',
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      'no-restricted-globals': [
+        'error',
+        ...NETWORK.map((name) => ({ name, message: 'The app makes no network request.' })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
+      ],
+    },
+  },
+  {
+    files: Object.keys(CORE).map((folder) => `src/${folder}/**`),
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(react|@?expo|node:)',
+              message: 'This folder is plain TypeScript that runs in Node and on Hermes.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: TESTS,
+    // A Jest mock's factory cannot use imports, and Playwright reads `({}, provide)` for fixtures.
+    rules: { '@typescript-eslint/no-require-imports': 'off', 'no-empty-pattern': 'off' },
+  },
+]);
