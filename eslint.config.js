@@ -31,7 +31,7 @@ const MAY_IMPORT = {
 const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   target: `src/${folder}`,
   from: 'src',
-  except: [folder, ...allowed],
+  except: [...new Set([folder, ...allowed])],
   message: `src/${folder} may import only from: ${[folder, ...allowed].join(', ')}.`,
 }));
 

@@ -10,8 +10,10 @@ const isLocal = (url, origin) => /^(data|blob|about):/.test(url) || new URL(url)
 
 /** Every test fails on a console error, a page error or a request that leaves the origin. */
 export const test = base.extend({
+  /** A static server for the build in WEB_DIR, unless APP_URL names an app that is running. */
   server: [
     async ({}, provide) => {
+      if (process.env.APP_URL) return provide({ url: process.env.APP_URL });
       const server = await serve(WEB_DIR);
       await provide(server);
       await server.close();
