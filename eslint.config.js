@@ -56,6 +56,8 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/ban-ts-comment': 'error',
+      // A schema and its type share a name. The type checker catches real clashes.
+      '@typescript-eslint/no-redeclare': 'off',
     },
   },
   {
