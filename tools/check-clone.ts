@@ -40,7 +40,8 @@ async function check(clone: string): Promise<void> {
     shell: true,
     detached: true,
     stdio: ['ignore', 'inherit', 'inherit'],
-    env: { ...process.env, RCT_METRO_PORT: String(port) },
+    // Headless, Expo does not fetch React Native's debugger.
+    env: { ...process.env, RCT_METRO_PORT: String(port), EXPO_UNSTABLE_HEADLESS: '1' },
   });
   const stopped = once(app, 'exit');
   const stop = (): void => {
