@@ -1,10 +1,11 @@
 import { test as base, expect } from '@playwright/test';
 import { serve } from '../../../tools/static-server';
 import { catchPrinting } from './sheet';
+import { userOf } from './user';
 
 export { expect };
 
-export const WEB_DIR = process.env.WEB_DIR ?? 'dist';
+const WEB_DIR = process.env.WEB_DIR ?? 'dist';
 
 const isLocal = (url, origin) => /^(data|blob|about):/.test(url) || new URL(url).origin === origin;
 
@@ -22,6 +23,8 @@ export const test = base.extend({
   ],
 
   baseURL: ({ server }, provide) => provide(server.url),
+
+  user: ({ page }, provide) => provide(userOf(page)),
 
   /** The service worker is left out unless a test asks for it with `test.use({ installs: true })`. */
   installs: [false, { option: true }],

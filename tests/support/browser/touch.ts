@@ -23,4 +23,6 @@ export async function drag(page, from, to, { whileHeld } = {}) {
   await whileHeld?.();
   await touch('touchEnd');
   await session.detach();
+  // No finger comes down again sooner, and the board takes a tap that does for part of the drag.
+  await page.waitForTimeout(150);
 }

@@ -1,0 +1,44 @@
+/** Someone using the web app by touch. Jest has the same user, so that drivers work in both. */
+import { expect } from '@playwright/test';
+import { printedSheet } from './sheet';
+import { drag } from './touch';
+
+export function userOf(page) {
+  // Screens lower in the stack stay in the page, hidden.
+  const shown = (locator) => locator.filter({ visible: true });
+  const control = (name, role = 'button') => page.getByRole(role, { name, exact: true });
+  const labelled = (name) => shown(page.getByLabel(name, { exact: true }));
+  return {
+    tap: (name, role) => control(name, role).tap(),
+    fill: (label, text) => control(label, 'textbox').fill(text),
+    dragCar: (carName, trackName) => drag(page, control(carName), control(trackName)),
+    sees: (text) => expect(shown(page.getByText(text, { exact: true })).first()).toBeVisible(),
+    hears: (name) => expect(labelled(name).first()).toBeVisible(),
+    hearsOnly: (pattern, expected, { selected } = {}) =>
+      expect
+        .poll(async () => {
+          const matches = labelled(pattern).and(
+            page.locator(selected ? '[aria-pressed=true]' : '*'),
+          );
+          const names = await matches.evaluateAll((all) => all.map((each) => each.ariaLabel));
+          return names.map((name) => name.match(pattern)[0]);
+        })
+        .toEqual(expected),
+
+    async readsSheet(patterns) {
+      const { text } = await printedSheet(page);
+      for (const pattern of patterns) expect(text).toMatch(pattern);
+    },
+
+    async relaunch(url = '/') {
+      await saved(page);
+      await page.goto(url);
+    },
+  };
+}
+
+/** Waits for pending writes, during which the app asks before the page is left. */
+const saved = (page) =>
+  expect
+    .poll(() => page.evaluate(() => dispatchEvent(new Event('beforeunload', { cancelable: true }))))
+    .toBe(true);
