@@ -20,6 +20,9 @@ export async function drag(page, from, to, { whileHeld } = {}) {
     const along = (axis) => start[axis] + ((end[axis] - start[axis]) * step) / STEPS;
     await touch('touchMove', { x: along('x'), y: along('y') });
   }
+  // Chromium takes a finger that lifts at speed for a fling, and spends the next tap stopping it.
+  await page.waitForTimeout(150);
+  await touch('touchMove', { x: end.x + 1, y: end.y });
   await whileHeld?.();
   await touch('touchEnd');
   await session.detach();
