@@ -1,6 +1,11 @@
 import { useCallback, useRef, useState, type RefObject } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent, type ScrollViewInstance } from 'react-native';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import {
+  useWindowDimensions,
+  type LayoutChangeEvent,
+  type ScrollViewInstance,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { SPACE } from '@/ui/theme';
 
 /** Scrolling redraws the board only each time it has gone this far. */

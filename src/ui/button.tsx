@@ -55,11 +55,12 @@ export function IconButton({ icon, ...action }: Action & { icon: IconName }): Re
 }
 
 /** An icon over a short label, for a toolbar. */
-export function ToolButton({ icon, ...action }: Action & { icon: IconName }): ReactElement {
+export function ToolButton(props: Action & { icon: IconName; name?: string }): ReactElement {
+  const { icon, label, name = label, ...action } = props;
   return (
-    <Touchable style={useStyles().tool} {...action}>
+    <Touchable label={name} style={useStyles().tool} {...action}>
       <Icon name={icon} />
-      <Text variant="barStrong">{action.label}</Text>
+      <Text variant="barStrong">{label}</Text>
     </Touchable>
   );
 }

@@ -1,6 +1,12 @@
 import { useId, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import type { TextInputInstance } from 'react-native';
+import {
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+  type TextInputInstance,
+} from 'react-native';
 import { FONT } from './fonts';
 import { font, Text } from './text';
 import { makeStyles, RADIUS, SPACE, TOUCH, useTheme } from './theme';

@@ -22,6 +22,8 @@ export interface ScreenProps {
   subtitle?: string;
   /** Where Back leads with no history; null for no Back button. */
   parent?: Href | null;
+  /** Shows a cross in place of the arrow, where Back means something else. */
+  closes?: boolean;
   /** Beside the title. */
   actions?: ReactNode;
   /** The main actions, in a bar under the thumb. */
@@ -30,7 +32,7 @@ export interface ScreenProps {
 }
 
 export function Screen(props: ScreenProps): ReactElement {
-  const { title, subtitle, parent = '/', actions, footer, children } = props;
+  const { title, subtitle, parent = '/', closes, actions, footer, children } = props;
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { isDark } = useTheme();
@@ -41,7 +43,11 @@ export function Screen(props: ScreenProps): ReactElement {
       <Fill style={[sides, !footer && { paddingBottom: bottom }]}>
         <View style={[styles.header, parent === null && styles.inset]}>
           {parent !== null && (
-            <IconButton icon="back" label="Back" onPress={() => goBack(parent)} />
+            <IconButton
+              icon={closes ? 'close' : 'back'}
+              label={closes ? 'Close' : 'Back'}
+              onPress={() => goBack(parent)}
+            />
           )}
           <Fill>
             <Text variant="title" role="heading" aria-level={1} numberOfLines={1}>
@@ -88,7 +94,12 @@ const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 2, padding: SPACE.xs },
   inset: { paddingLeft: SPACE.l },
-  footer: { maxHeight: '62%', backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.line },
+  footer: {
+    maxHeight: '62%',
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
   footerColumn: {
     flexShrink: 1,
     width: '100%',

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** The accessible name. It should contain whatever words are on show. */

@@ -1,8 +1,8 @@
-import type { CarId, Layout, Stamp, TrackId } from './layout';
+import { LEAD, type CarId, type Layout, type Stamp, type TrackId } from './layout';
 import { LIMITS } from './limits';
 import type { Move, Rules } from './move';
 import { withSuffix } from './names';
-import { carsOn, positionOf, type YardState } from './state';
+import { carsOn, placedCars, positionOf, type YardState } from './state';
 import type { Target } from './target';
 
 /** The solver's move count for a dealt job. */
@@ -81,6 +81,22 @@ export const branchPlan = (plan: Plan, step: number, stamp: Stamp): Plan =>
 
 export const duplicatePlan = (plan: Plan, stamp: Stamp): Plan =>
   newPlan(stamp, { ...plan, name: withSuffix(plan.name, ' (copy)', LIMITS.planName) });
+
+/** Drops from a setup what the layout no longer has, and the targets of cars left out of the yard. */
+export function withinLayout(layout: Layout, plan: Plan): Plan {
+  const carIds = new Set(layout.cars.map(({ id }) => id));
+  const trackIds = new Set([LEAD, ...layout.tracks.map(({ id }) => id)]);
+  const start = Object.fromEntries(
+    Object.entries(plan.start)
+      .filter(([trackId]) => trackIds.has(trackId))
+      .map(([trackId, standing]) => [trackId, standing.filter((id) => carIds.has(id))]),
+  );
+  const placed = new Set(placedCars(start));
+  const targets = plan.targets.filter(
+    ({ carId, trackId }) => placed.has(carId) && trackIds.has(trackId),
+  );
+  return { ...plan, start, targets };
+}
 
 export const usesCar = (plan: Plan, carId: CarId): boolean =>
   positionOf(plan.start, carId) !== null;

@@ -34,17 +34,25 @@ export function positionOf(state: YardState, carId: CarId): Position | null {
   return null;
 }
 
-/** Lifts a car off wherever it stands and sets it down at `position`, or out of the yard. */
-export function placeCar(state: YardState, carId: CarId, position: Position | null): YardState {
+/** Lifts cars off wherever they stand, and sets them down before the car at `position` or out of the yard. */
+export function placeCars(
+  state: YardState,
+  carIds: readonly CarId[],
+  position: Position | null,
+): YardState {
+  const others = (standing: readonly CarId[]): CarId[] =>
+    standing.filter((id) => !carIds.includes(id));
   const next = { ...state };
-  const from = positionOf(state, carId);
-  if (from) next[from.trackId] = carsOn(state, from.trackId).filter((id) => id !== carId);
-  if (position) {
-    const carIds = carsOn(next, position.trackId);
-    const { trackId, index } = position;
-    next[trackId] = [...carIds.slice(0, index), carId, ...carIds.slice(index)];
+  for (const [trackId, standing] of Object.entries(state)) {
+    if (others(standing).length < standing.length) next[trackId] = others(standing);
   }
-  return next;
+  if (!position) return next;
+  const { trackId, index } = position;
+  const standing = carsOn(state, trackId);
+  return {
+    ...next,
+    [trackId]: [...others(standing.slice(0, index)), ...carIds, ...others(standing.slice(index))],
+  };
 }
 
 export const sameCars = (a: readonly CarId[], b: readonly CarId[]): boolean =>

@@ -28,6 +28,10 @@ export function isMet(state: YardState, target: Target): boolean {
 export const countMet = (state: YardState, targets: readonly Target[]): number =>
   targets.filter((target) => isMet(state, target)).length;
 
+/** False with no targets, since there is then nothing to have finished. */
+export const allMet = (state: YardState, targets: readonly Target[]): boolean =>
+  targets.length > 0 && targets.every((target) => isMet(state, target));
+
 export const sameTargets = (a: readonly Target[], b: readonly Target[]): boolean => {
   const keyOf = ({ carId, trackId, order }: Target): string => `${carId}|${trackId}|${order}`;
   const keys = new Set(a.map(keyOf));

@@ -1,0 +1,122 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Missing } from '@/screens/shared/missing';
+import { routes } from '@/screens/shared/routes';
+import { useLayout, usePlans } from '@/storage/hooks';
+import { Badge, Banner } from '@/ui/notice';
+import { Screen, Scroll } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { makeStyles, RADIUS, SPACE, TOUCH } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { listOf } from '@/wording/names';
+import { cm, percent } from '@/wording/numbers';
+import { comparePlans, type Measure } from '@/yard/comparison';
+import type { Layout } from '@/yard/layout';
+import type { PlanMetrics } from '@/yard/metrics';
+import type { Plan } from '@/yard/plan';
+import { replayPlan } from '@/yard/replay';
+
+const ROWS: Record<Measure, [title: string, format: (metrics: PlanMetrics) => string]> = {
+  moveCount: ['Moves', ({ moveCount }) => `${moveCount}`],
+  locoTrips: ['Locomotive trips', ({ locoTrips }) => `${locoTrips}`],
+  carsMoved: ['Cars moved', ({ carsMoved }) => `${carsMoved}`],
+  peakLead: [
+    'Peak lead use',
+    ({ peakLead, peakLeadPct }) => `${cm(peakLead)} (${percent(peakLeadPct)})`,
+  ],
+  minFree: ['Minimum free length', ({ minFree }) => cm(minFree)],
+  crowdingPct: ['Crowding %', ({ crowdingPct }) => percent(crowdingPct)],
+  fullestTrackPct: ['Fullest track %', ({ fullestTrackPct }) => percent(fullestTrackPct)],
+  targetsMet: ['Targets met', ({ targetsMet, targetsTotal }) => `${targetsMet}/${targetsTotal}`],
+};
+
+function Compare({ layout, plans }: { layout: Layout; plans: readonly Plan[] }): ReactElement {
+  const styles = useStyles();
+  const { rows, differences } = comparePlans(layout, plans);
+  return (
+    <Screen title="Compare" subtitle={layout.name} parent={routes.plans(layout.id)}>
+      <Scroll>
+        <ScrollView horizontal style={styles.card} contentContainerStyle={styles.table}>
+          <View role="table" aria-label="Plans compared" style={styles.table}>
+            <View role="row" style={styles.row}>
+              <View role="columnheader" style={styles.cell}>
+                <Text variant="small" tone="muted">
+                  ★ marks the best
+                </Text>
+              </View>
+              {plans.map((plan) => (
+                <View key={plan.id} role="columnheader" style={styles.cell}>
+                  <Touchable
+                    label={`Open ${plan.name}`}
+                    style={styles.name}
+                    onPress={() => router.push(routes.planner(plan.id))}
+                  >
+                    <Text variant="button">{plan.name}</Text>
+                  </Touchable>
+                  {replayPlan(layout, plan).fault && <Badge label="Needs review" mood="caution" />}
+                </View>
+              ))}
+            </View>
+            {rows.map(({ measure, cells }) => {
+              const [title, format] = ROWS[measure];
+              return (
+                <View key={measure} role="row" style={[styles.row, styles.ruled]}>
+                  <View role="rowheader" style={styles.cell}>
+                    <Text variant="smallStrong">{title}</Text>
+                  </View>
+                  {cells.map(({ metrics, isBest }, index) => (
+                    <View
+                      key={index}
+                      role="cell"
+                      accessible
+                      aria-label={`${title}, ${plans[index]?.name}: ${format(metrics)}${isBest ? ', best' : ''}`}
+                      style={[styles.cell, isBest && styles.best]}
+                    >
+                      <Text variant={isBest ? 'strong' : 'body'} tone={isBest ? 'good' : 'ink'}>
+                        {`${isBest ? '★ ' : ''}${format(metrics)}`}
+                      </Text>
+                    </View>
+                  ))}
+                </View>
+              );
+            })}
+          </View>
+        </ScrollView>
+        {differences.length > 0 && (
+          <Banner
+            mood="caution"
+            title={`These plans differ in ${listOf(differences)}.`}
+            detail="A plan that does less can look best."
+          />
+        )}
+      </Scroll>
+    </Screen>
+  );
+}
+
+export function CompareScreen(): ReactElement {
+  const { plans: ids = '' } = useLocalSearchParams<{ plans?: string }>();
+  const plans = usePlans([...new Set(ids.split(','))]);
+  const layout = useLayout(plans?.[0]?.layoutId);
+  if (!plans) return <Screen title="Opening…" />;
+  if (!layout) return <Missing what="plan" />;
+  return <Compare layout={layout} plans={plans.filter(({ layoutId }) => layoutId === layout.id)} />;
+}
+
+const useStyles = makeStyles(({ colors, textScale }) => ({
+  card: { borderRadius: RADIUS.card, backgroundColor: colors.surface },
+  table: { flexGrow: 1 },
+  row: { flexDirection: 'row' },
+  ruled: { borderTopWidth: 1, borderColor: colors.line },
+  cell: {
+    width: 98 * textScale,
+    flexGrow: 1,
+    minHeight: 52,
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    paddingVertical: SPACE.xs,
+  },
+  name: { minHeight: TOUCH, justifyContent: 'center' },
+  best: { backgroundColor: colors.goodWash },
+}));

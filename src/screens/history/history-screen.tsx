@@ -1,0 +1,123 @@
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { newStamp, now } from '@/device/stamp';
+import { BoardScreen } from '@/screens/shared/board-screen';
+import { PlanGate, type PlanProps } from '@/screens/shared/plan-gate';
+import { routes, showInPlanner } from '@/screens/shared/routes';
+import { StepList } from '@/screens/shared/step-list';
+import { TargetsBadge } from '@/screens/shared/targets-card';
+import { useLibrary } from '@/storage/hooks';
+import { Button, ButtonRow, IconButton } from '@/ui/button';
+import { Row } from '@/ui/card';
+import { confirm } from '@/ui/confirm';
+import { MoreButton } from '@/ui/menu';
+import { Scrubber } from '@/ui/scrubber';
+import { countOf } from '@/wording/numbers';
+import { peakLeadUse } from '@/yard/metrics';
+import { branchPlan, truncatePlan } from '@/yard/plan';
+import { replayPlan, stateAt } from '@/yard/replay';
+
+const REPLAY_STEP_MS = 800;
+
+function History({ layout, plan }: PlanProps): ReactElement {
+  const library = useLibrary();
+  const replay = replayPlan(layout, plan);
+  const last = replay.steps.length;
+  const [cursor, setCursor] = useState({ step: last, isPlaying: false });
+  const step = Math.min(cursor.step, last);
+  const isPlaying = cursor.isPlaying && step < last;
+  const show = (shown: number): void => setCursor({ step: shown, isPlaying: false });
+
+  useEffect(() => {
+    if (!isPlaying) return;
+    const timer = setTimeout(() => setCursor({ step: step + 1, isPlaying }), REPLAY_STEP_MS);
+    return () => clearTimeout(timer);
+  }, [isPlaying, step]);
+
+  async function returnHere(): Promise<void> {
+    show(step);
+    const isAgreed = await confirm({
+      title: `Return to step ${step}?`,
+      message: `This removes the ${countOf(last - step, 'later step')}. To keep them, branch instead.`,
+      confirm: 'Remove steps',
+      destructive: true,
+    });
+    if (!isAgreed) return;
+    library.savePlan(truncatePlan(plan, step, now()));
+    showInPlanner(plan.id);
+  }
+
+  function branch(): void {
+    const branched = branchPlan(plan, step, newStamp());
+    library.savePlan(branched);
+    showInPlanner(branched.id);
+  }
+
+  const state = stateAt(replay, step);
+  const lastMove = replay.steps[step - 1]?.move;
+  const peak = peakLeadUse(layout, plan, plan.start, replay.steps.slice(0, step));
+  return (
+    <BoardScreen
+      title="History"
+      subtitle={`${plan.name} · step ${step} of ${last}`}
+      parent={routes.planner(plan.id)}
+      actions={
+        <>
+          <TargetsBadge state={state} targets={plan.targets} />
+          <MoreButton
+            label="More"
+            title={`Step ${step}`}
+            items={[
+              {
+                label: 'Next plan from here',
+                icon: 'next',
+                onPress: () => router.push(routes.nextPlan(plan.id, step)),
+              },
+            ]}
+          />
+        </>
+      }
+      board={{
+        layout,
+        rules: plan,
+        state,
+        targets: plan.targets,
+        lastMove,
+        follow: lastMove,
+        peak,
+      }}
+      controls={
+        <>
+          {last > 0 && (
+            <Row>
+              <IconButton
+                icon={isPlaying ? 'pause' : 'play'}
+                label={isPlaying ? 'Pause' : 'Play'}
+                onPress={() => setCursor({ step: step === last ? 0 : step, isPlaying: !isPlaying })}
+              />
+              <Scrubber label="Step" value={step} max={last} onChange={show} />
+            </Row>
+          )}
+          <StepList
+            layout={layout}
+            steps={replay.steps}
+            startTitle="Step 0: starting positions"
+            selected={step}
+            onSelect={show}
+          />
+          <ButtonRow>
+            <Button
+              label="Return here"
+              grow={1}
+              disabled={step === last}
+              onPress={() => void returnHere()}
+            />
+            <Button label="Branch from here" kind="primary" grow={1} onPress={branch} />
+          </ButtonRow>
+        </>
+      }
+    />
+  );
+}
+
+export const HistoryScreen = (): ReactElement => <PlanGate screen={History} />;

@@ -1,0 +1,46 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { EXAMPLE_YARD } from '@/puzzles/ready-made';
+import { useLayouts } from '@/storage/hooks';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { LayoutRow } from './layout-row';
+import { ReadyMadeYards, useAddReadyMade } from './ready-made-yards';
+
+const createLayout = (): void => router.push('/layout');
+
+function NoLayouts(): ReactElement {
+  const add = useAddReadyMade();
+  return (
+    <EmptyState
+      title="No layouts yet"
+      detail="Measure your yard once. Then try switching moves here, before you make them on the layout."
+    >
+      <Button label="Try an example" icon="play" kind="signal" onPress={() => add(EXAMPLE_YARD)} />
+      <Button label="Create a layout" kind="quiet" onPress={createLayout} />
+    </EmptyState>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const layouts = useLayouts();
+  return (
+    <Screen
+      title="Layouts"
+      subtitle="Shunting Planner"
+      parent={null}
+      footer={<Button label="New layout" icon="add" kind="primary" onPress={createLayout} />}
+    >
+      <FlashList
+        data={layouts}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <LayoutRow key={item.id} layout={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={NoLayouts}
+        ListFooterComponent={ReadyMadeYards}
+      />
+    </Screen>
+  );
+}

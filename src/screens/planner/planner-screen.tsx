@@ -1,0 +1,164 @@
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import type { BoardProps } from '@/board/board';
+import { BoardScreen } from '@/screens/shared/board-screen';
+import { PlanGate, type PlanProps } from '@/screens/shared/plan-gate';
+import { PlanMenu } from '@/screens/shared/plan-menu';
+import { ReviewBanner } from '@/screens/shared/review-banner';
+import { routes } from '@/screens/shared/routes';
+import { TargetsBadge, TargetsCard } from '@/screens/shared/targets-card';
+import { announce } from '@/ui/announce';
+import { Button } from '@/ui/button';
+import { Text } from '@/ui/text';
+import { cm, countOf } from '@/wording/numbers';
+import { describeFinish, describePar } from '@/wording/progress';
+import { describeMove, REAL_LAYOUT_REMINDER } from '@/wording/steps';
+import type { Cut } from '@/yard/cut';
+import { lengthOfCars } from '@/yard/layout';
+import { peakLeadUse } from '@/yard/metrics';
+import { applyMoves, type Move } from '@/yard/move';
+import { replayPlan } from '@/yard/replay';
+import { allMet, type Job } from '@/yard/target';
+import { SolvePanel } from './solve-panel';
+import { Toolbar } from './toolbar';
+import { useHint } from './use-hint';
+import { usePlanner } from './use-planner';
+import { useSearch } from './use-search';
+
+function Planner({ layout, plan }: PlanProps): ReactElement {
+  const { countLocoOnLead, holdOnLead, targets } = plan;
+  const { steps, end: state, fault } = replayPlan(layout, plan);
+  const rules = useMemo(() => ({ countLocoOnLead, holdOnLead }), [countLocoOnLead, holdOnLead]);
+  const job = useMemo(() => ({ layout, rules, state, targets }), [layout, rules, state, targets]);
+  const planner = usePlanner(layout, plan, state);
+  const { cut } = planner;
+
+  // Solve closes by itself when the position changes, so a stale answer can never be applied.
+  const [solving, setSolving] = useState<Job | null>(null);
+  const isSolving = solving === job;
+  const search = useSearch(isSolving ? job : null);
+  const found = search.answer?.moves;
+  const foundSteps = useMemo(
+    () => applyMoves(layout, rules, state, found ?? []),
+    [layout, rules, state, found],
+  );
+  const [preview, setPreview] = useState<{ found: unknown; step: number }>();
+  const previewed = found && preview?.found === found ? preview.step : 0;
+  const previewedStep = foundSteps[previewed - 1];
+
+  const [hinted, setHinted] = useState<{ cut: Cut; move: Move }>();
+  const hint = cut && hinted?.cut === cut ? hinted.move : undefined;
+  const hints = useHint(job, (move) => {
+    if (!move) return setSolving(job);
+    const hintedCut = { from: move.from, carIds: move.carIds };
+    planner.choose(hintedCut);
+    setHinted({ cut: hintedCut, move });
+    announce(`Try ${describeMove(layout, move)}`);
+  });
+
+  const isFinished = allMet(state, targets);
+  function describeStatus(): string | undefined {
+    if (hint) return `Hint: ${describeMove(layout, hint)}`;
+    if (hints.isThinking) return 'Looking for a hint…';
+    if (!cut)
+      return isFinished
+        ? `${describeFinish(steps.length, plan.par)}. ${REAL_LAYOUT_REMINDER}`
+        : undefined;
+    return `${countOf(cut.carIds.length, 'car')} chosen, ${cm(lengthOfCars(layout, cut.carIds))}. Now choose a track.`;
+  }
+
+  const shown = {
+    layout,
+    rules,
+    targets,
+    state,
+    lastMove: steps[steps.length - 1]?.move,
+    peak: peakLeadUse(layout, rules, plan.start, steps),
+  };
+  const board: BoardProps = isSolving
+    ? {
+        ...shown,
+        state: previewedStep?.after ?? state,
+        lastMove: previewedStep?.move,
+        follow: previewedStep?.move,
+      }
+    : {
+        ...shown,
+        chosen: cut?.carIds,
+        follow: hint,
+        input: planner.input,
+        prompt: holdOnLead
+          ? 'Tap a car, then the lead or a track'
+          : 'Tap a car, then a track. Or drag it.',
+        verdictFor: hint
+          ? (id) => (id === hint.to ? { fits: true, text: 'Move here' } : undefined)
+          : planner.verdictFor,
+      };
+
+  return (
+    <BoardScreen
+      title={plan.name}
+      subtitle={[layout.name, `step ${steps.length}`, plan.par && describePar(plan.par)]
+        .filter(Boolean)
+        .join(' · ')}
+      parent={routes.plans(layout.id)}
+      actions={
+        <>
+          <TargetsBadge state={board.state} targets={targets} />
+          <PlanMenu
+            label="More"
+            plan={plan}
+            extras={[
+              {
+                label: 'All plans',
+                icon: 'plans',
+                onPress: () => router.dismissTo(routes.plans(layout.id)),
+              },
+            ]}
+          />
+        </>
+      }
+      notice={fault && <ReviewBanner layout={layout} fault={fault} />}
+      board={board}
+      cards={
+        !isSolving && (
+          <TargetsCard layout={layout} state={state} targets={targets}>
+            <Text tone="muted">Give cars a target track, and Solve can find the moves.</Text>
+            <Button
+              label="Set targets"
+              icon="target"
+              onPress={() => router.push(routes.setup(plan.id))}
+            />
+          </TargetsCard>
+        )
+      }
+      controls={
+        isSolving ? (
+          <SolvePanel
+            layout={layout}
+            plan={plan}
+            job={job}
+            search={search}
+            steps={foundSteps}
+            previewed={previewed}
+            onPreview={(step) => setPreview({ found, step })}
+            onClose={() => setSolving(null)}
+          />
+        ) : (
+          <Toolbar
+            layout={layout}
+            plan={plan}
+            planner={planner}
+            status={describeStatus()}
+            hasWorkLeft={targets.length > 0 && !isFinished}
+            isThinking={hints.isThinking}
+            onHint={hints.ask}
+            onSolve={() => setSolving(job)}
+          />
+        )
+      }
+    />
+  );
+}
+
+export const PlannerScreen = (): ReactElement => <PlanGate screen={Planner} />;

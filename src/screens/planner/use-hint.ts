@@ -1,0 +1,49 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { runSliced } from '@/screens/shared/run-sliced';
+import { solve } from '@/solver/solve';
+import { applyMoves, type Move, type Step } from '@/yard/move';
+import { sameState } from '@/yard/state';
+import type { Job } from '@/yard/target';
+import { hasPlan } from './use-search';
+
+const POLISH_MS = 700;
+const GIVE_UP_MS = 6000;
+
+interface Hints {
+  isThinking: boolean;
+  ask(): void;
+}
+
+/** Hints follow one plan for as long as the user does, so they cannot lead round in circles. */
+export function useHint(job: Job, onHint: (move: Move | undefined) => void): Hints {
+  const [route, setRoute] = useState<{ job: Job; steps: Step[] }>();
+  const [asked, setAsked] = useState<Job>();
+  const isThinking = asked === job;
+  const report = useEffectEvent(onHint);
+
+  useEffect(() => {
+    if (!isThinking) return;
+    const began = performance.now();
+    const cancel = runSliced(solve(job), ({ value, done }) => {
+      if (!done && performance.now() - began < (hasPlan(value) ? POLISH_MS : GIVE_UP_MS)) return;
+      cancel();
+      setAsked(undefined);
+      setRoute({ job, steps: applyMoves(job.layout, job.rules, job.state, value.moves) });
+      report(value.moves[0]);
+    });
+    return cancel;
+  }, [job, isThinking]);
+
+  function ask(): void {
+    const holds =
+      route?.job.layout === job.layout &&
+      route.job.targets === job.targets &&
+      route.job.rules === job.rules;
+    const next = holds
+      ? route.steps.filter((step) => sameState(step.before, job.state)).pop()
+      : undefined;
+    if (next) onHint(next.move);
+    else setAsked(job);
+  }
+  return { isThinking, ask };
+}

@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import type { BoardInput, Verdict } from '@/board/board-types';
+import { feelBlock, feelMove } from '@/device/haptics';
+import { now } from '@/device/stamp';
+import { useLibrary } from '@/storage/hooks';
+import { announce } from '@/ui/announce';
+import { dismissToast, showProblem } from '@/ui/toast';
+import { describeBlocked } from '@/wording/faults';
+import { carLabels, trackTitle } from '@/wording/names';
+import { cm } from '@/wording/numbers';
+import { cutAt, sendCut, type Cut } from '@/yard/cut';
+import { LEAD, type CarId, type Layout, type TrackId } from '@/yard/layout';
+import { LIMITS } from '@/yard/limits';
+import type { Blocked, Move } from '@/yard/move';
+import { addMoves, truncatePlan, type Plan } from '@/yard/plan';
+import type { YardState } from '@/yard/state';
+
+export interface Planner {
+  cut: Cut | null;
+  choose(cut: Cut | null): void;
+  input: BoardInput;
+  verdictFor(trackId: TrackId): Verdict | undefined;
+  undo(): void;
+  /** Undefined with nothing to redo. */
+  redo: (() => void) | undefined;
+}
+
+/** Says so when the plan cannot take that many more steps. */
+export function hasRoomFor(plan: Plan, moves: readonly Move[]): boolean {
+  const hasRoom = plan.moves.length + moves.length <= LIMITS.steps;
+  if (!hasRoom)
+    showProblem(`A plan holds ${LIMITS.steps} steps at most. Use “Next plan from here”.`);
+  return hasRoom;
+}
+
+function verdictOn(blocked: Blocked): Verdict | undefined {
+  if (blocked.kind === 'track-lacks') return { fits: false, text: `Lacks ${cm(blocked.lacks)}` };
+  if (blocked.kind === 'lead-too-short') return { fits: false, text: 'Lead too short' };
+  return blocked.kind === 'not-connected' ? { fits: false, text: 'Not connected' } : undefined;
+}
+
+export function usePlanner(layout: Layout, plan: Plan, state: YardState): Planner {
+  const library = useLibrary();
+  // A choice and the undone moves each hold only for the position that they were made in.
+  const [choice, setChoice] = useState<{ cut: Cut | null; state: YardState }>();
+  const [undone, setUndone] = useState<{ moves: Move[]; after: Plan['moves']; layout: Layout }>();
+  const cut = choice?.state === state ? choice.cut : null;
+  const redoable = undone?.after === plan.moves && undone.layout === layout ? undone.moves : [];
+
+  function choose(chosen: Cut | null): void {
+    setChoice({ cut: chosen, state });
+    announce(chosen ? `${carLabels(layout, chosen.carIds)} chosen` : 'Nothing chosen');
+  }
+
+  function send(sent: Cut, to: TrackId): void {
+    const moves = sendCut(layout, plan, state, sent, to);
+    if (!moves.ok) {
+      feelBlock();
+      return showProblem(describeBlocked(layout, moves.fault));
+    }
+    if (!hasRoomFor(plan, moves.value)) return;
+    library.savePlan(addMoves(plan, moves.value, now()));
+    setChoice(undefined);
+    dismissToast();
+    feelMove();
+    announce(`Moved ${carLabels(layout, sent.carIds)} to ${trackTitle(layout, to)}`);
+  }
+
+  function retrace(next: Plan, moves: Move[], outcome: string): void {
+    library.savePlan(next);
+    setUndone({ moves, after: next.moves, layout });
+    setChoice(undefined);
+    dismissToast();
+    announce(outcome);
+  }
+
+  function tapCar(carId: CarId, trackId: TrackId): void {
+    if (cut && cut.from !== trackId) return send(cut, trackId);
+    const tapped = cutAt(state, carId);
+    choose(tapped?.carIds.length === cut?.carIds.length ? null : tapped);
+  }
+
+  const count = plan.moves.length;
+  return {
+    cut,
+    choose,
+    input: {
+      onTapCar: tapCar,
+      onTapTrack: (trackId) => cut && (cut.from === trackId ? choose(null) : send(cut, trackId)),
+      onPickUp: (carId) => choose(cutAt(state, carId)),
+      onDrop({ trackId }, carId) {
+        const dropped = cutAt(state, carId);
+        if (dropped && dropped.from !== trackId) send(dropped, trackId);
+      },
+    },
+    verdictFor(trackId) {
+      if (!cut || trackId === cut.from || (trackId === LEAD && !plan.holdOnLead)) return undefined;
+      const moves = sendCut(layout, plan, state, cut, trackId);
+      return moves.ok ? { fits: true, text: 'Fits' } : verdictOn(moves.fault);
+    },
+    undo: () =>
+      retrace(
+        truncatePlan(plan, count - 1, now()),
+        [...plan.moves.slice(-1), ...redoable],
+        `Undid step ${count}`,
+      ),
+    redo: redoable.length
+      ? () =>
+          retrace(
+            addMoves(plan, redoable.slice(0, 1), now()),
+            redoable.slice(1),
+            `Redid step ${count + 1}`,
+          )
+      : undefined,
+  };
+}

@@ -1,0 +1,131 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { newStamp } from '@/device/stamp';
+import { PlanMenu } from '@/screens/shared/plan-menu';
+import { routes } from '@/screens/shared/routes';
+import { useLibrary, usePlans } from '@/storage/hooks';
+import type { PlanEntry } from '@/storage/library-types';
+import { Row } from '@/ui/card';
+import { confirm } from '@/ui/confirm';
+import { Icon } from '@/ui/icon';
+import { Badge } from '@/ui/notice';
+import { Column } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { makeStyles, RADIUS, SPACE, TOUCH } from '@/ui/theme';
+import { showToast } from '@/ui/toast';
+import { Touchable } from '@/ui/touchable';
+import { countOf } from '@/wording/numbers';
+import { describeRunPlace } from '@/wording/progress';
+import { targetStatus } from '@/wording/targets';
+import type { Layout } from '@/yard/layout';
+import { duplicatePlan, type Plan } from '@/yard/plan';
+import { replayPlan } from '@/yard/replay';
+import { runPlaceOf } from '@/yard/run-place';
+
+function summarise(layout: Layout, plan: Plan): { status: string; review?: string; run?: string } {
+  const { end, fault } = replayPlan(layout, plan);
+  const place = describeRunPlace(runPlaceOf(plan, fault), plan.moves.length);
+  return {
+    status: `${countOf(plan.moves.length, 'step')} · ${targetStatus(end, plan.targets)}`,
+    review: fault ? 'Needs review' : undefined,
+    run: plan.stepsRun === null ? undefined : `Run: ${place.toLowerCase()}`,
+  };
+}
+
+function RowMenu({ plan }: { plan: Plan }): ReactElement {
+  const library = useLibrary();
+  function duplicate(): void {
+    const copy = duplicatePlan(plan, newStamp());
+    library.savePlan(copy);
+    showToast(`Added “${copy.name}”`);
+  }
+  async function askToDelete(): Promise<void> {
+    const isAgreed = await confirm({
+      title: `Delete “${plan.name}”?`,
+      message: `Its setup and ${countOf(plan.moves.length, 'step')} will be lost. Its branches and copies stay.`,
+      confirm: 'Delete',
+      destructive: true,
+    });
+    if (isAgreed) library.deletePlan(plan.id);
+  }
+  return (
+    <PlanMenu
+      label={`More for ${plan.name}`}
+      plan={plan}
+      extras={[
+        { label: 'Duplicate', icon: 'copy', onPress: duplicate },
+        { label: 'Delete', icon: 'delete', destructive: true, onPress: () => void askToDelete() },
+      ]}
+    />
+  );
+}
+
+interface PlanRowProps {
+  layout: Layout;
+  entry: PlanEntry;
+  isTicked: boolean;
+  onTick: (id: string) => void;
+}
+
+export const PlanRow = memo(function PlanRow({ layout, entry, isTicked, onTick }: PlanRowProps) {
+  const styles = useStyles();
+  const plan = usePlans([entry.id])?.[0];
+  const { status, review, run } = plan ? summarise(layout, plan) : { status: '…' };
+  return (
+    <Column style={styles.item}>
+      <Row style={styles.card}>
+        <Touchable
+          role="checkbox"
+          label={`Select ${entry.name}`}
+          aria-checked={isTicked}
+          style={styles.side}
+          onPress={() => onTick(entry.id)}
+        >
+          <Icon
+            name={isTicked ? 'ticked' : 'unticked'}
+            tone={isTicked ? 'ink' : 'muted'}
+            size={22}
+          />
+        </Touchable>
+        <Touchable
+          label={[entry.name, status, review, run].filter(Boolean).join(', ')}
+          style={styles.main}
+          onPress={() => router.push(routes.planner(entry.id))}
+        >
+          <Text variant="strong">{entry.name}</Text>
+          <Text variant="small" tone="muted">
+            {status}
+          </Text>
+          <View style={styles.badges}>
+            {review && <Badge label={review} mood="caution" />}
+            {run && <Badge label={run} />}
+          </View>
+        </Touchable>
+        {plan && plan.moves.length > 0 && (
+          <Touchable
+            label={`Run ${entry.name}`}
+            style={styles.side}
+            onPress={() => router.push(routes.run(entry.id))}
+          >
+            <Icon name="play" />
+          </Touchable>
+        )}
+        {plan && <RowMenu key={plan.id} plan={plan} />}
+      </Row>
+    </Column>
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  item: { paddingBottom: SPACE.s },
+  card: { gap: 0, borderRadius: RADIUS.card, backgroundColor: colors.surface },
+  side: {
+    width: TOUCH + SPACE.xs,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  main: { flex: 1, paddingTop: SPACE.m, paddingBottom: SPACE.s + 2, gap: 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+}));

@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
+import { Missing } from '@/screens/shared/missing';
+import { routes } from '@/screens/shared/routes';
+import { useLayout, usePlanEntries } from '@/storage/hooks';
+import { Button, ButtonRow, IconButton, ToolButton } from '@/ui/button';
+import { EmptyState } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { showProblem } from '@/ui/toast';
+import type { Layout } from '@/yard/layout';
+import { PlanRow } from './plan-row';
+
+const NoPlans = (): ReactElement => (
+  <EmptyState
+    title="No plans yet"
+    detail="A plan says where the cars stand and where they should go."
+  />
+);
+
+function Plans({ layout }: { layout: Layout }): ReactElement {
+  const entries = usePlanEntries(layout.id);
+  const [ticked, setTicked] = useState<readonly string[]>([]);
+  const toggle = useCallback(
+    (id: string) =>
+      setTicked((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])),
+    [],
+  );
+  const selected = entries.map(({ id }) => id).filter((id) => ticked.includes(id));
+  const compare = (): void =>
+    selected.length < 2
+      ? showProblem('Tick two or more plans to compare them')
+      : router.push(routes.compare(selected));
+
+  return (
+    <Screen
+      title="Plans"
+      subtitle={layout.name}
+      actions={
+        <IconButton
+          icon="measure"
+          label="Edit layout"
+          onPress={() => router.navigate(routes.layout(layout.id))}
+        />
+      }
+      footer={
+        <ButtonRow>
+          <ToolButton
+            label={selected.length < 2 ? 'Compare' : `Compare ${selected.length}`}
+            icon="compare"
+            disabled={entries.length < 2}
+            onPress={compare}
+          />
+          <Button
+            label="New plan"
+            icon="add"
+            kind="primary"
+            grow={2}
+            onPress={() => router.push(routes.newPlan(layout.id))}
+          />
+        </ButtonRow>
+      }
+    >
+      <FlashList
+        data={entries}
+        extraData={ticked}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <PlanRow
+            layout={layout}
+            entry={item}
+            isTicked={ticked.includes(item.id)}
+            onTick={toggle}
+          />
+        )}
+        ListEmptyComponent={NoPlans}
+      />
+    </Screen>
+  );
+}
+
+export function PlansScreen(): ReactElement {
+  const layout = useLayout(useLocalSearchParams<{ layout?: string }>().layout);
+  return layout ? <Plans layout={layout} /> : <Missing what="layout" />;
+}

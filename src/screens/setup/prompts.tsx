@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { useLibrary, usePlanEntries } from '@/storage/hooks';
+import { Button } from '@/ui/button';
+import { Fill, Row } from '@/ui/card';
+import { Menu } from '@/ui/menu';
+import { Text } from '@/ui/text';
+import { TOUCH } from '@/ui/theme';
+import { showProblem } from '@/ui/toast';
+import { Toggle } from '@/ui/toggle';
+import { trackTitle } from '@/wording/names';
+import type { Layout } from '@/yard/layout';
+import type { Plan } from '@/yard/plan';
+import type { Targeting } from './use-targeting';
+
+export const Prompt = ({
+  text,
+  children,
+}: {
+  text: string;
+  children?: React.ReactNode;
+}): ReactElement => (
+  <Row style={{ minHeight: TOUCH }}>
+    <Fill>
+      <Text variant="bar">{text}</Text>
+    </Fill>
+    {children}
+  </Row>
+);
+
+export function TargetingPrompt({
+  layout,
+  targeting,
+}: {
+  layout: Layout;
+  targeting: Targeting;
+}): ReactElement {
+  const { trackId, inOrder, setInOrder } = targeting;
+  if (trackId === null)
+    return <Prompt text="Tap a car to set its target, or a track to send several cars there." />;
+  const how = inOrder ? 'Tap the cars in order, from the lead end of' : 'Tap the cars to send to';
+  return (
+    <Prompt text={`${how} ${trackTitle(layout, trackId)}.`}>
+      <Text variant="barStrong" aria-hidden>
+        In order
+      </Text>
+      <Toggle label="In order" caption={null} value={inOrder} onChange={setInOrder} />
+    </Prompt>
+  );
+}
+
+/** Offers the start of an earlier plan, so that nobody places thirty cars twice. */
+export function CopyStart({
+  layout,
+  onCopy,
+}: {
+  layout: Layout;
+  onCopy: (plan: Plan) => void;
+}): ReactElement | null {
+  const library = useLibrary();
+  const entries = usePlanEntries(layout.id);
+  const [isOpen, setOpen] = useState(false);
+  if (entries.length === 0) return null;
+  const copy = (id: string): void =>
+    void library.loadPlans([id]).then(
+      (plans) => plans.forEach(onCopy),
+      () => showProblem('That plan could not be opened'),
+    );
+  return (
+    <>
+      <Button label="Copy a start" onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Menu
+          title="Start as an earlier plan does"
+          items={entries.map(({ id, name }) => ({
+            label: name,
+            icon: 'copy',
+            onPress: () => copy(id),
+          }))}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,155 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { BoardScreen } from '@/screens/shared/board-screen';
+import { routes, showInPlanner } from '@/screens/shared/routes';
+import { useLibrary } from '@/storage/hooks';
+import { Button } from '@/ui/button';
+import { Choice } from '@/ui/choice';
+import { Banner } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { useLeaveGuard } from '@/ui/use-leave-guard';
+import { describeBlocked, describeNameFault } from '@/wording/faults';
+import { countOf } from '@/wording/numbers';
+import { describeObstacle } from '@/wording/obstacles';
+import { LEAD, type Layout } from '@/yard/layout';
+import { LIMITS } from '@/yard/limits';
+import { parseName } from '@/yard/names';
+import { findObstacles } from '@/yard/obstacles';
+import { withinLayout, type Plan } from '@/yard/plan';
+import { findOverfull } from '@/yard/replay';
+import { carsOn, placedCars, sameState } from '@/yard/state';
+import { CopyStart, Prompt, TargetingPrompt } from './prompts';
+import { saveSetup } from './save-setup';
+import { SetupOptions } from './setup-options';
+import { TargetDialog } from './target-dialog';
+import { usePlacing } from './use-placing';
+import { useTargeting } from './use-targeting';
+
+const TABS = (['Cars', 'Targets', 'Options'] as const).map((tab) => ({ value: tab, label: tab }));
+const MOST_WARNINGS = 10;
+
+export function SetupForm({ layout, begin }: { layout: Layout; begin: () => Plan }): ReactElement {
+  const library = useLibrary();
+  const [initial] = useState(begin);
+  const [edited, setEdited] = useState(initial);
+  const draft = useMemo(() => withinLayout(layout, edited), [layout, edited]);
+  const { start, targets } = draft;
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>(
+    placedCars(initial.start).length > 0 ? 'Targets' : 'Cars',
+  );
+  const change = (fields: Partial<Plan>): void => setEdited({ ...edited, ...fields });
+  const release = useLeaveGuard(edited !== initial);
+  const placing = usePlacing(layout, start, (next) => change({ start: next }));
+  const targeting = useTargeting(layout, targets, (next) => change({ targets: next }));
+
+  const placed = new Set(placedCars(start));
+  const tray = layout.cars.map(({ id }) => id).filter((id) => !placed.has(id));
+  const name = parseName(draft.name, LIMITS.planName);
+  const overfull = findOverfull(layout, draft, start).map((fault) =>
+    describeBlocked(layout, fault),
+  );
+  const obstacles = findObstacles({ layout, rules: draft, state: start, targets });
+  const [warning, ...moreWarnings] = [
+    ...overfull,
+    ...obstacles.map((obstacle) => describeObstacle(layout, obstacle)),
+  ];
+  // A plan that needs review keeps its overfull start, and its name and targets can still be edited.
+  const isBlocked =
+    overfull.length > 0 && !(initial.moves.length > 0 && sameState(initial.start, start));
+
+  async function save(): Promise<void> {
+    if (!name.ok) return setTab('Options');
+    const saved = await saveSetup(library, { ...draft, name: name.value });
+    if (!saved) return;
+    release();
+    showInPlanner(saved.id);
+  }
+
+  const copyStart = (plan: Plan): void =>
+    change({
+      start: plan.start,
+      holdOnLead: draft.holdOnLead || carsOn(plan.start, LEAD).length > 0,
+    });
+  const placingPrompt =
+    placing.chosen.length > 0 ? (
+      <Prompt
+        text={`${countOf(placing.chosen.length, 'car')} chosen. Tap a track, or the car to stand in front of.`}
+      >
+        <Button label="Cancel" kind="quiet" onPress={() => placing.choose([])} />
+      </Prompt>
+    ) : (
+      <Prompt
+        text={
+          layout.cars.length
+            ? 'Tap cars in order from the lead end, then their track. Or drag them.'
+            : 'This layout has no cars yet. Add some in its editor.'
+        }
+      >
+        {placed.size === 0 && <CopyStart layout={layout} onCopy={copyStart} />}
+      </Prompt>
+    );
+
+  const screen = {
+    title: 'Plan setup',
+    subtitle: `${draft.name} · ${layout.name}`,
+    parent: routes.plans(layout.id),
+  };
+  const controls = (
+    <>
+      {warning && <Banner mood={overfull.length ? 'bad' : 'caution'} title={warning} />}
+      {tab === 'Cars' && placingPrompt}
+      {tab === 'Targets' && <TargetingPrompt layout={layout} targeting={targeting} />}
+      <Choice label="What to set up" caption={null} options={TABS} value={tab} onChange={setTab} />
+      <Button
+        label={initial.moves.length > 0 ? 'Save' : 'Start'}
+        kind="signal"
+        disabled={isBlocked}
+        onPress={() => void save()}
+      />
+      {targeting.edited !== null && (
+        <TargetDialog
+          layout={layout}
+          carId={targeting.edited}
+          target={targets.find(({ carId }) => carId === targeting.edited)}
+          onSet={targeting.setTarget}
+          onClose={() => targeting.setEdited(null)}
+        />
+      )}
+    </>
+  );
+
+  if (tab === 'Options') {
+    return (
+      <Screen {...screen} footer={controls}>
+        <SetupOptions
+          draft={draft}
+          nameError={name.ok ? null : describeNameFault(name.fault)}
+          onChange={change}
+        />
+      </Screen>
+    );
+  }
+  const isPlacing = tab === 'Cars';
+  return (
+    <BoardScreen
+      {...screen}
+      board={{
+        layout,
+        rules: draft,
+        state: start,
+        targets,
+        tray,
+        chosen: isPlacing ? placing.chosen : undefined,
+        input: isPlacing ? placing.input : targeting.input,
+        verdictFor: (id) =>
+          !isPlacing && id === targeting.trackId ? { fits: true, text: 'Send here' } : undefined,
+      }}
+      cards={
+        moreWarnings.length > 0 &&
+        moreWarnings
+          .slice(0, MOST_WARNINGS)
+          .map((text, index) => <Banner key={index} mood="caution" title={text} />)
+      }
+      controls={controls}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { router, type Href } from 'expo-router';
+
+const to = (pathname: string, params: Record<string, string | number>): Href => ({
+  pathname,
+  params,
+});
+
+export const routes = {
+  layout: (id: string) => to('/layout', { id }),
+  plans: (layout: string) => to('/plans', { layout }),
+  newPlan: (layout: string) => to('/setup', { layout }),
+  nextPlan: (plan: string, step: number) => to('/setup', { plan, step }),
+  setup: (plan: string) => to('/setup', { plan }),
+  planner: (plan: string) => to('/planner', { plan }),
+  history: (plan: string) => to('/history', { plan }),
+  run: (plan: string) => to('/run', { plan }),
+  sheets: (plan: string) => to('/sheets', { plan }),
+  compare: (plans: readonly string[]) => to('/compare', { plans: plans.join(',') }),
+};
+
+/** Shows a plan in the Planner that is already open, or else in place of the current screen. */
+export const showInPlanner = (planId: string): void => router.dismissTo(routes.planner(planId));

@@ -1,0 +1,84 @@
+import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/ui/button';
+import { Card, Row } from '@/ui/card';
+import { Badge } from '@/ui/notice';
+import { Heading, Text } from '@/ui/text';
+import { makeStyles, SPACE } from '@/ui/theme';
+import { describeTarget, targetStatus } from '@/wording/targets';
+import type { Layout } from '@/yard/layout';
+import type { YardState } from '@/yard/state';
+import { allMet, isMet, type Target } from '@/yard/target';
+
+const SHOWN_AT_FIRST = 30;
+
+interface TargetsProps {
+  state: YardState;
+  targets: readonly Target[];
+}
+
+export function TargetsBadge({ state, targets }: TargetsProps): ReactElement {
+  return (
+    <Badge label={targetStatus(state, targets)} mood={allMet(state, targets) ? 'good' : 'muted'} />
+  );
+}
+
+const TargetLine = memo(function TargetLine({ text, isDone }: { text: string; isDone: boolean }) {
+  return (
+    <View accessible role="listitem" aria-label={`${text}, ${isDone ? 'met' : 'remaining'}`}>
+      <Text tone={isDone ? 'good' : 'ink'}>{`${isDone ? '✓' : '○'}  ${text}`}</Text>
+    </View>
+  );
+});
+
+/** Lists the remaining targets and then those met. Its children show when there are none. */
+export function TargetsCard(
+  props: TargetsProps & { layout: Layout; children?: ReactNode },
+): ReactElement {
+  const { layout, state, targets, children } = props;
+  const styles = useStyles();
+  const [showsAll, setShowsAll] = useState(false);
+  const ordered = useMemo(() => {
+    const ranks = new Map(layout.tracks.map(({ id }, index) => [id, index]));
+    const rank = ({ trackId }: Target): number => ranks.get(trackId) ?? 0;
+    const place = ({ order }: Target): number => order ?? Number.MAX_SAFE_INTEGER;
+    return [...targets].sort((a, b) => rank(a) - rank(b) || place(a) - place(b));
+  }, [layout, targets]);
+  const met = ordered.filter((target) => isMet(state, target));
+  const remaining = ordered.filter((target) => !isMet(state, target));
+  const shown = [...remaining, ...met].slice(0, showsAll ? undefined : SHOWN_AT_FIRST);
+  return (
+    <Card>
+      <Row style={styles.header}>
+        <Heading>Targets</Heading>
+        {targets.length > 0 && (
+          <Text
+            variant="small"
+            tone="muted"
+          >{`${remaining.length} remaining · ${met.length} met`}</Text>
+        )}
+      </Row>
+      {targets.length === 0 ? (
+        children
+      ) : (
+        <View role="list" aria-label="Targets" style={styles.list}>
+          {shown.map((target, index) => (
+            <TargetLine
+              key={target.carId}
+              text={describeTarget(layout, target)}
+              isDone={index >= remaining.length}
+            />
+          ))}
+        </View>
+      )}
+      {shown.length < targets.length && (
+        <Button label={`Show all ${targets.length}`} onPress={() => setShowsAll(true)} />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  header: { justifyContent: 'space-between', flexWrap: 'wrap' },
+  list: { gap: SPACE.xs + 2 },
+}));

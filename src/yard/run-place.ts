@@ -1,0 +1,20 @@
+import type { Plan } from './plan';
+import type { PlanFault } from './replay';
+
+/** Where a run on the real layout stands. `done` counts the steps behind it, and is -1 before the start check. */
+export type RunPlace =
+  | { kind: 'check-start' | 'step' | 'finished'; done: number }
+  | { kind: 'stopped'; done: number; fault: PlanFault };
+
+export function runPlaceOf(plan: Plan, fault: PlanFault | null): RunPlace {
+  const done = plan.stepsRun ?? -1;
+  if (fault && done >= fault.step - 1) return { kind: 'stopped', done: fault.step - 1, fault };
+  if (done < 0) return { kind: 'check-start', done };
+  return { kind: done < plan.moves.length ? 'step' : 'finished', done };
+}
+
+/** Moves the bookmark alone: the plan does not count as changed. */
+export const withRunPlace = (plan: Plan, done: number): Plan => ({
+  ...plan,
+  stepsRun: done < 0 ? null : done,
+});
