@@ -15,6 +15,7 @@ import { unzipSync } from 'fflate';
 import { filesIn, writeServiceWorker } from '../../tools/installable';
 import { serve } from '../../tools/static-server';
 import { expect, test as base } from '../support/browser/test';
+import { doMainJob, move, seeCars, startPlan } from '../support/drivers';
 
 /** Each test has the release archive to itself, unpacked outside the checkout. */
 const test = base.extend({
@@ -45,11 +46,6 @@ async function install(page) {
     .toBe('activated');
 }
 
-async function openExample(user) {
-  await user.tap('Try an example');
-  await user.sees('Not to scale');
-}
-
 /** The same app under a new script name, which says that it is the new one. */
 async function publishUpdate(folder) {
   const files = filesIn(folder);
@@ -66,10 +62,10 @@ async function publishUpdate(folder) {
   await writeServiceWorker(folder);
 }
 
-test('the unpacked archive opens a plan', async ({ page, user, site }) => {
+test('the unpacked archive does the main job', async ({ page, user, site }) => {
   expect(readFileSync(join(site.folder, 'LICENSE.txt'), 'utf8')).toContain('MIT License');
   await page.goto('/');
-  await openExample(user);
+  await doMainJob(user);
 });
 
 test('a plain server has a page for every route', async ({ site, request }) => {
@@ -119,16 +115,20 @@ test('with its server gone, it starts, works and opens a deep link', async ({
   await site.close();
   await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
   await page.reload();
-  await openExample(user);
+  await startPlan(user);
+  await move(user, 'Y', 'B');
   await user.relaunch(page.url());
-  await user.sees('Not to scale');
+  await seeCars(user, { A: 'Z', B: 'XY' });
   const fonts = await page.evaluate(() => [...document.fonts].map(({ status }) => status));
   expect(new Set(fonts)).toEqual(new Set(['loaded']));
+  await user.tap('Export PDF');
+  await user.readsSheet([/Mill Yard/]);
 });
 
 test('an update waits for the next launch and keeps the work', async ({ page, user, site }) => {
   await install(page);
-  await openExample(user);
+  await startPlan(user);
+  await move(user, 'X', 'B');
   await publishUpdate(site.folder);
   await page.evaluate(() => {
     navigator.serviceWorker.addEventListener(
@@ -145,11 +145,11 @@ test('an update waits for the next launch and keeps the work', async ({ page, us
     ]);
   await expect.poll(state).toEqual([true, 'activated', undefined]);
 
-  await user.sees('Not to scale');
+  await move(user, 'Y', 'B');
   expect(await state()).toEqual([true, 'activated', undefined]);
 
   await site.close();
   await user.relaunch(page.url());
-  await user.sees('Not to scale');
+  await seeCars(user, { A: 'Z', B: 'YX' });
   expect(await page.evaluate(() => window.isUpdated)).toBe(true);
 });

@@ -27,7 +27,7 @@ import { useSearch } from './use-search';
 
 function Planner({ layout, plan }: PlanProps): ReactElement {
   const { countLocoOnLead, holdOnLead, targets } = plan;
-  const { steps, end: state, fault } = replayPlan(layout, plan);
+  const { steps, end: state, fault } = useMemo(() => replayPlan(layout, plan), [layout, plan]);
   const rules = useMemo(() => ({ countLocoOnLead, holdOnLead }), [countLocoOnLead, holdOnLead]);
   const job = useMemo(() => ({ layout, rules, state, targets }), [layout, rules, state, targets]);
   const planner = usePlanner(layout, plan, state);

@@ -51,6 +51,11 @@ function Plans({ layout }: { layout: Layout }): ReactElement {
             disabled={entries.length < 2}
             onPress={compare}
           />
+          <ToolButton
+            label="Deal a job"
+            icon="deal"
+            onPress={() => router.push(routes.dealOnLayout(layout.id))}
+          />
           <Button
             label="New plan"
             icon="add"

@@ -37,6 +37,11 @@ export function PlanMenu({ label, plan, extras }: PlanMenuProps): ReactElement {
       icon: 'next',
       onPress: () => router.push(routes.nextPlan(plan.id, plan.moves.length)),
     },
+    {
+      label: 'Deal a job from here',
+      icon: 'deal',
+      onPress: () => router.push(routes.dealFromPlan(plan.id)),
+    },
     { label: 'Rename', icon: 'edit', onPress: () => setRenaming(true) },
     ...extras,
   ];

@@ -15,6 +15,8 @@ export const routes = {
   history: (plan: string) => to('/history', { plan }),
   run: (plan: string) => to('/run', { plan }),
   sheets: (plan: string) => to('/sheets', { plan }),
+  dealFromPlan: (plan: string) => to('/deal', { plan }),
+  dealOnLayout: (layout: string) => to('/deal', { layout }),
   compare: (plans: readonly string[]) => to('/compare', { plans: plans.join(',') }),
 };
 

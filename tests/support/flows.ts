@@ -1,0 +1,190 @@
+/** Whole jobs beyond the acceptance checks, written once for Jest and the browser. */
+import { car, enterLayout, move, seeCars, seeSteps, startPlan, track } from './drivers';
+
+const LEAD = /^Lead, /;
+const TRAIN = [
+  ['Z', 'B', 1],
+  ['X', 'B', 2],
+];
+
+async function openPlan(user, summary) {
+  await user.relaunch();
+  await user.tap('Plans for Mill Yard');
+  await user.tap(summary);
+}
+
+async function editLayout(user, field, text) {
+  await user.relaunch();
+  await user.tap(/^Mill Yard, /);
+  await user.fill(field, text);
+  await user.tap('Save');
+  await user.tap('Plans for Mill Yard');
+}
+
+export const FLOWS = Object.entries({
+  async 'the example opens with its targets still to meet'(user) {
+    await user.tap('Try an example');
+    await user.sees(/^0\/[6-9] met$/);
+  },
+
+  async 'redo brings back an undone move'(user) {
+    await startPlan(user);
+    await move(user, 'Y', 'B');
+    await user.tap('Undo');
+    await user.tap('Redo');
+    await seeCars(user, { A: 'Z', B: 'XY' });
+  },
+
+  async 'a preview changes nothing, and returning asks first'(user) {
+    await startPlan(user);
+    await move(user, 'X', 'B');
+    await move(user, 'Y', 'B');
+    await user.tap('History');
+    await user.tap(/^Step 1:/);
+    await user.tap('Return here');
+    await user.sees(/removes the 1 later step/);
+    await user.tap('Remove steps');
+    await seeSteps(user, ['car X from Track A to Track B']);
+  },
+
+  async 'an overfull start is named, and can be mended'(user) {
+    await enterLayout(user, { tracks: { A: 30, B: 80 } });
+    await user.tap('Plans for Mill Yard');
+    await user.tap('New plan');
+    for (const label of 'XYZ') await user.tap(car(label));
+    await user.tap(track('A'));
+    await user.sees('Track A overfull by 9 cm');
+    await user.dragCar(car('Y'), track('B'));
+    await user.tap('Start');
+    await user.hears('Undo');
+    await seeCars(user, { A: 'XZ', B: 'Y' });
+  },
+
+  async 'two cars with one order are warned of, and Solve says why'(user) {
+    await startPlan(user, {
+      targets: [
+        ['X', 'B', 1],
+        ['Y', 'B', 1],
+      ],
+    });
+    await user.tap('Solve');
+    await user.sees('Impossible');
+    await user.sees('Cars X and Y cannot both be in position 1 on Track B');
+  },
+
+  async 'a plan needs review while a track is too short for it'(user) {
+    await startPlan(user);
+    await move(user, 'Y', 'B');
+    await editLayout(user, 'Track 2 length', '20');
+    await user.tap(/Needs review/);
+    await user.sees('Step 1: Track B lacks 6 cm');
+    await user.tap('Run');
+    await user.tap('Done, next');
+    await user.sees('Stopped before step 1 of 1');
+    await editLayout(user, 'Track 2 length', '26');
+    await user.hears('Plan 1, 1 step · No targets, Run: step 1 of 1');
+  },
+
+  async 'deleting a layout names the plans that go'(user) {
+    await startPlan(user);
+    await user.relaunch();
+    await user.tap('More for Mill Yard');
+    await user.tap('Delete');
+    await user.sees('Its 1 plan will be lost: “Plan 1”.');
+    await user.tap('Delete');
+    await user.relaunch();
+    await user.sees('No layouts yet');
+  },
+
+  async 'a link to a missing plan leads home'(user) {
+    await user.relaunch('/planner?plan=gone');
+    await user.tap('Go to layouts');
+    await user.sees('No layouts yet');
+  },
+
+  async 'cars wait on the lead, through a relaunch'(user) {
+    await enterLayout(user);
+    await user.tap('Plans for Mill Yard');
+    await user.tap('New plan');
+    for (const label of 'XYZ') await user.tap(car(label));
+    await user.tap(track('A'));
+    await user.tap('Options', 'radio');
+    await user.tap('Cars may wait on the lead', 'switch');
+    await user.tap('Start');
+    await user.hears('Undo');
+    await user.tap(car('Y'));
+    await user.tap(LEAD);
+    await openPlan(user, /1 step/);
+    await user.hears(/^Car Y, Lead position 2/);
+    await move(user, 'Y', 'B');
+    await move(user, 'Z', 'B');
+    await seeSteps(user, [
+      'pull cars X,Y from Track A',
+      'push car Y to Track B',
+      'pull car Z from Track A',
+      'push car Z to Track B',
+    ]);
+  },
+
+  async 'a solution is previewed, added and removed'(user) {
+    await startPlan(user, { targets: TRAIN });
+    await user.tap('Solve');
+    await user.sees('Shortest possible');
+    await user.sees('2 more moves');
+    await user.tap(/^Step 1:/);
+    await seeCars(user, { A: 'Z', B: 'XY' });
+    await user.tap('Add to this plan');
+    await user.sees('2/2 met');
+    await user.tap('Remove');
+    await seeCars(user, { A: 'XYZ' });
+  },
+
+  async 'hints lead to the targets, and a run keeps its place'(user) {
+    await startPlan(user, { targets: TRAIN });
+    for (const cars of ['cars X,Y', 'car Z']) {
+      await user.tap('Hint');
+      await user.sees(`Hint: ${cars} from Track A to Track B`);
+      await user.tap(track('B'));
+    }
+    await user.tap('Run');
+    await user.tap('Done, next');
+    await user.sees('Uncouple between Y and Z');
+    await user.tap('Done, next');
+    await user.relaunch();
+    await user.tap('Plans for Mill Yard');
+    await user.sees('Run: step 2 of 2');
+    await user.tap('Run Plan 1');
+    await user.tap('Done, next');
+    await user.tap('Next plan');
+    await user.tap('Start');
+    await user.hears('Undo');
+    await seeCars(user, { B: 'ZXY' });
+  },
+
+  async 'a whole evening: deal, solve, run, carry on and deal again'(user) {
+    await user.tap('Try an example');
+    await user.tap('More');
+    await user.tap('Deal a job from here');
+    await user.tap('Easy', 'radio');
+    await user.tap('Deal');
+    await user.sees(/step 0 · Par \d+/);
+    await user.tap('Solve');
+    await user.sees('Shortest possible');
+    await user.tap('Add to this plan');
+    await user.sees(/All targets met in \d+ moves?: (on|\d+ under) par/);
+    await user.tap('Run');
+    await user.tap('Done, next');
+    await user.relaunch();
+    await user.tap('Plans for Mill Yard');
+    await user.sees(/^Run: step 1 of/);
+    await user.tap('More for Build a train (easy)');
+    await user.tap('Next plan from here');
+    await user.tap('Start');
+    await user.hears('Undo');
+    await user.tap('More');
+    await user.tap('Deal a job from here');
+    await user.tap('Sort the yard', 'radio');
+    await user.tap('Deal');
+    await user.sees('Sort the yard (medium)');
+  },
+}).map(([title, run]) => ({ title, run }));
