@@ -65,7 +65,7 @@ async function deleteLayout(db: Database, saved: Saved, id: string): Promise<Out
   if (previous) await db.layouts.remove([previous]);
   saved.layouts.delete(id);
   if (previous) await clearUp(dropLayoutChildren(db, previous));
-  return clearUp(dropPlansOf(db, id));
+  return clearUp(dropPlansOf(db, saved, id));
 }
 
 async function deletePlan(db: Database, saved: Saved, id: string): Promise<Outcome> {
@@ -99,7 +99,7 @@ export async function commitAll(
   const [taken] = await db.layouts.get(layouts.map(({ id }) => id));
   if (taken) throw new Error(`A layout with the id ${taken.id} is already stored`);
   // Plans that outlived a deleted layout, or an import cut short, must not return with it.
-  for (const { id } of layouts) await dropPlansOf(db, id);
+  for (const { id } of layouts) await dropPlansOf(db, saved, id);
 
   const generation = newGeneration();
   const documents = layouts.map((layout) => makeLayoutDocuments(layout, generation));

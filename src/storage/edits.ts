@@ -25,11 +25,18 @@ const asLayoutCopy = (layout: Layout, id: string): Layout => ({
   name: withSuffix(layout.name, ' (copy)', LIMITS.layoutName),
 });
 
-const asPlanCopy = (plan: Plan, place: { id: string; layoutId: string }): Plan => ({
+const asPlanCopy = (plan: Plan, id: string, layoutId: string): Plan => ({
   ...plan,
-  ...place,
+  id,
+  layoutId,
   name: withSuffix(plan.name, ' (copy)', LIMITS.planName),
 });
+
+/** A copy that has since been edited in its own right must not be written over. */
+const ifUntouched = <Item extends { id: string }>(
+  copy: Item | undefined,
+  shown: ReadonlyMap<string, Item>,
+): Item | undefined => (copy && shown.get(copy.id) === copy ? copy : undefined);
 
 /** Shows the user's edits at once and queues them, as copies where another tab got there first. */
 export function createEdits({ shelf, past, queue, notify }: Parts) {
@@ -50,7 +57,7 @@ export function createEdits({ shelf, past, queue, notify }: Parts) {
   /** `redirects` sends later edits of the original to the copy too. */
   function copyLayout(layout: Layout, redirects: boolean): string {
     const copy = asLayoutCopy(layout, newId());
-    if (redirects) past.copies.set(layout.id, { id: copy.id, layoutId: copy.id });
+    if (redirects) past.layoutCopies.set(layout.id, copy);
     saveLayout(copy);
     const { id: copyId, name } = copy;
     notify({ kind: 'kept-as-copy', what: 'layout', id: layout.id, copyId, name });
@@ -58,28 +65,29 @@ export function createEdits({ shelf, past, queue, notify }: Parts) {
   }
 
   function copyPlan(plan: Plan, layoutId: string, redirects: boolean): void {
-    const place = { id: newId(), layoutId };
-    const copy = asPlanCopy(plan, place);
-    if (redirects) past.copies.set(plan.id, place);
+    const copy = asPlanCopy(plan, newId(), layoutId);
+    if (redirects) past.planCopies.set(plan.id, copy);
     savePlan(copy);
     notify({ kind: 'kept-as-copy', what: 'plan', id: plan.id, copyId: copy.id, name: copy.name });
   }
 
   /** A copy of the layout on which these plans make sense: the one already made, if it will do. */
   function layoutCopyFor(layout: Layout, plans: readonly Plan[], redirects: boolean): string {
-    const layoutId = past.copies.get(layout.id)?.id;
-    const suits = layoutId && plans.every((plan) => layoutFor({ ...plan, layoutId }));
-    return suits && shelf.state.layouts.has(layoutId) ? layoutId : copyLayout(layout, redirects);
+    const copy = ifUntouched(past.layoutCopies.get(layout.id), shelf.state.layouts);
+    const suits = copy && plans.every((plan) => !findInconsistency(copy, plan));
+    return suits ? copy.id : copyLayout(layout, redirects);
   }
 
   function saveLayout(layout: Layout, basedOn?: Layout): void {
     const { id } = layout;
     if (past.deleted.get(id) === 'here') return;
     const shown = shelf.state.layouts.get(id);
-    const copy = past.copies.get(id);
+    const copy = ifUntouched(past.layoutCopies.get(id), shelf.state.layouts);
     if (copy) {
       if (shown && !breaksLoadedPlan(layout)) shelf.show({ layouts: [layout] });
-      saveLayout(asLayoutCopy(layout, copy.id));
+      const next = asLayoutCopy(layout, copy.id);
+      past.layoutCopies.set(id, next);
+      saveLayout(next);
     } else if (isStale(id, basedOn) || breaksLoadedPlan(layout)) {
       copyLayout(layout, !shown);
     } else {
@@ -94,10 +102,12 @@ export function createEdits({ shelf, past, queue, notify }: Parts) {
     if (past.deleted.get(id) === 'here' || past.deleted.get(layoutId) === 'here') return;
     const isShown = shelf.state.planEntries.has(id);
     const layout = layoutFor(plan);
-    const copy = past.copies.get(id);
-    if (copy) {
+    const copy = ifUntouched(past.planCopies.get(id), shelf.state.plans);
+    const next = copy && asPlanCopy(plan, copy.id, copy.layoutId);
+    if (next && layoutFor(next)) {
       if (isShown && layout) shelf.show({ plans: [plan] });
-      savePlan(asPlanCopy(plan, copy));
+      past.planCopies.set(id, next);
+      savePlan(next);
     } else if (!layout) {
       const former = past.formerLayoutFor(plan);
       if (!former) throw new Error(`The plan ${plan.name} is not consistent with its layout`);

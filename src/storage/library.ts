@@ -2,7 +2,6 @@ import { findInconsistency } from '@/yard/consistency';
 import type { LayoutWithPlans } from '@/yard/plan';
 import { commit, commitAll } from './commit';
 import { connect } from './connection';
-import type { Database } from './database';
 import { createEdits } from './edits';
 import type { Library, StorageNotice } from './library-types';
 import { Past } from './past';
@@ -36,15 +35,15 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
   const connection = connect(platform, {
     onChange(layoutId, planId) {
       reader.markStale(layoutId, planId);
-      void inBackground(reader.refreshStale);
+      void catchUp();
     },
-    onReopen: () => void inBackground(reader.refreshAll),
+    onReopen: reader.markAllStale,
   });
   const sweeper = createSweeper(platform, connection);
 
   /** A refresh that fails stays due, and meanwhile each write still checks what is stored. */
-  function inBackground(refresh: (db: Database) => Promise<void>): Promise<void> {
-    return connection.use(refresh).catch(() => undefined);
+  function catchUp(): Promise<void> {
+    return connection.use(reader.refreshStale).catch(() => undefined);
   }
 
   function perform(write: Write): Promise<void> {
@@ -57,19 +56,12 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
       if (outcome.endsWith('conflict')) reader.markStale(write.layoutId);
       if (outcome === 'layout-conflict') edits.keepLayoutAsCopy(write.layoutId);
       if (outcome === 'plan-conflict') edits.keepPlanAsCopy(write.id);
-      if (write.kind === 'delete-layout') forgetPlansOf(write.id);
     });
-  }
-
-  function forgetPlansOf(layoutId: string): void {
-    for (const [id, { value }] of saved.plans) {
-      if (value?.layoutId === layoutId) saved.plans.delete(id);
-    }
   }
 
   function onIdle(left: readonly Write[]): void {
     platform.onPendingChange?.(left.length > 0);
-    if (reader.hasStale()) void inBackground(reader.refreshStale);
+    if (reader.hasStale()) void catchUp();
     const before = shelf.state.unsaved;
     const unsaved = new Set(left.map(({ id }) => id));
     if (unsaved.size === before.size && left.every(({ id }) => before.has(id))) return;
@@ -95,7 +87,7 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
 
   async function flush(): Promise<void> {
     await queue.flush();
-    if (reader.hasStale()) await inBackground(reader.refreshStale);
+    await catchUp();
   }
 
   const stopWaitingForData = shelf.store.subscribe(({ layouts }) => {
@@ -105,7 +97,7 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
   });
 
   try {
-    await connection.use(reader.refreshAll);
+    await connection.use(reader.refreshStale);
   } catch (error) {
     await connection.close().catch(() => undefined);
     throw error;

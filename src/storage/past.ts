@@ -10,14 +10,16 @@ export class Past {
   readonly deleted = new Map<string, 'here' | 'elsewhere'>();
   /** Values that another tab's change has replaced. */
   readonly outdated = new WeakSet<Layout | Plan>();
-  /** Where this tab's edits of a thing go, until it shows the other tab's version. */
-  readonly copies = new Map<string, { id: string; layoutId: string }>();
+  /** The copies that take this tab's edits of an id, until it shows the other tab's version. */
+  readonly layoutCopies = new Map<string, Layout>();
+  readonly planCopies = new Map<string, Plan>();
   private formerLayouts: Layout[] = [];
 
   /** The id once more names just what is stored. */
   forget(id: string): void {
     this.deleted.delete(id);
-    this.copies.delete(id);
+    this.layoutCopies.delete(id);
+    this.planCopies.delete(id);
   }
 
   /** Keeps a layout that is losing parts, since an open draft of a plan may still use them. */

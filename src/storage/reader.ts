@@ -22,10 +22,16 @@ type Scope = ReadonlySet<string> | 'all';
 /** Brings what is stored onto the shelf: at launch, on demand, and after another tab writes. */
 export function createReader({ shelf, saved, past, queue }: Parts) {
   const stale = new Map<string, Scope>();
+  let isAllStale = true;
 
   function markStale(layoutId: string, planId?: string): void {
     const scope = stale.get(layoutId) ?? new Set();
     stale.set(layoutId, !planId || scope === 'all' ? 'all' : new Set(scope).add(planId));
+  }
+
+  function noteDeletedElsewhere(id: string): void {
+    past.deleted.set(id, 'elsewhere');
+    saved.plans.delete(id);
   }
 
   /** Records the documents as the versions that this tab has seen, and says what to show. */
@@ -79,15 +85,17 @@ export function createReader({ shelf, saved, past, queue }: Parts) {
     const expected = shelf.planIdsOf(layoutId).filter((id) => scope === 'all' || scope.has(id));
     const removed = [...(shown ? [layoutId] : []), ...expected].filter((id) => !present.has(id));
     for (const id of present) past.forget(id);
-    for (const id of removed) {
-      past.deleted.set(id, 'elsewhere');
-      saved.plans.delete(id);
-    }
+    removed.forEach(noteDeletedElsewhere);
     if (layout) shelf.show({ layouts: [layout], removed, ...adopt(layout, documents, read) });
     else shelf.show({ removed, unreadable: stored ? [layoutId] : [] });
   }
 
   async function refreshStale(db: Database): Promise<void> {
+    if (isAllStale) {
+      for (const { id } of [...(await db.layouts.find()), ...shelf.state.layouts.values()])
+        markStale(id);
+      isAllStale = false;
+    }
     for (const [layoutId, scope] of [...stale]) {
       if (queue.touches(layoutId)) continue;
       stale.delete(layoutId);
@@ -98,12 +106,6 @@ export function createReader({ shelf, saved, past, queue }: Parts) {
         throw error;
       }
     }
-  }
-
-  async function refreshAll(db: Database): Promise<void> {
-    const stored = (await db.layouts.find()).map(({ id }) => id);
-    for (const id of [...stored, ...shelf.state.layouts.keys()]) markStale(id);
-    await refreshStale(db);
   }
 
   async function loadPlans(db: Database, ids: readonly string[]): Promise<void> {
@@ -124,7 +126,17 @@ export function createReader({ shelf, saved, past, queue }: Parts) {
       const wanted = documents.filter(({ id }) => isWanted(id));
       shelf.show(adopt(layout, wanted, read));
     }
+    // Listed, but gone before word of it came from the other tab.
+    const removed = ids.filter((id) => isWanted(id) && shelf.state.planEntries.has(id));
+    removed.forEach(noteDeletedElsewhere);
+    shelf.show({ removed });
   }
 
-  return { markStale, hasStale: () => stale.size > 0, refreshStale, refreshAll, loadPlans };
+  return {
+    markStale,
+    markAllStale: () => void (isAllStale = true),
+    hasStale: () => isAllStale || stale.size > 0,
+    refreshStale,
+    loadPlans,
+  };
 }

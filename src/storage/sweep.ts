@@ -1,6 +1,7 @@
 import type { Collection } from './collection';
 import type { Database } from './database';
 import { childrenKey, type Parent } from './generation';
+import type { Saved } from './saved';
 
 async function dropChildren<Doc extends { id: string }>(
   children: Collection<Doc>,
@@ -17,9 +18,10 @@ export async function dropLayoutChildren(db: Database, layout: Parent): Promise<
 export const dropPlanChildren = (db: Database, plans: readonly Parent[]): Promise<void> =>
   dropChildren(db.targets, plans);
 
-export async function dropPlansOf(db: Database, layoutId: string): Promise<void> {
+export async function dropPlansOf(db: Database, saved: Saved, layoutId: string): Promise<void> {
   const plans = await db.plans.find({ layoutId });
   await db.plans.remove(plans);
+  for (const { id } of plans) saved.plans.delete(id);
   await dropPlanChildren(db, plans);
 }
 

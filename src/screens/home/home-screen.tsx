@@ -19,7 +19,7 @@ function NoLayouts(): ReactElement {
       detail="Measure your yard once. Then try switching moves here, before you make them on the layout."
     >
       <Button label="Try an example" icon="play" kind="signal" onPress={() => add(EXAMPLE_YARD)} />
-      <Button label="Create a layout" kind="quiet" onPress={createLayout} />
+      <Button label="Create a layout" onPress={createLayout} />
     </EmptyState>
   );
 }

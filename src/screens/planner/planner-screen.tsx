@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import type { BoardProps } from '@/board/board';
 import { BoardScreen } from '@/screens/shared/board-screen';
@@ -10,6 +10,7 @@ import { TargetsBadge, TargetsCard } from '@/screens/shared/targets-card';
 import { announce } from '@/ui/announce';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
+import { dismissToast } from '@/ui/toast';
 import { cm, countOf } from '@/wording/numbers';
 import { describeFinish, describePar } from '@/wording/progress';
 import { describeMove, REAL_LAYOUT_REMINDER } from '@/wording/steps';
@@ -25,6 +26,9 @@ import { useHint } from './use-hint';
 import { usePlanner } from './use-planner';
 import { useSearch } from './use-search';
 
+/** The Planner's toasts mean nothing on another screen. */
+const dismissOnLeaving = (): (() => void) => dismissToast;
+
 function Planner({ layout, plan }: PlanProps): ReactElement {
   const { countLocoOnLead, holdOnLead, targets } = plan;
   const { steps, end: state, fault } = useMemo(() => replayPlan(layout, plan), [layout, plan]);
@@ -32,6 +36,7 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
   const job = useMemo(() => ({ layout, rules, state, targets }), [layout, rules, state, targets]);
   const planner = usePlanner(layout, plan, state);
   const { cut } = planner;
+  useFocusEffect(dismissOnLeaving);
 
   // Solve closes by itself when the position changes, so a stale answer can never be applied.
   const [solving, setSolving] = useState<Job | null>(null);

@@ -30,7 +30,7 @@ async function prepare(sqlite: SQLiteDatabase): Promise<void> {
 
 /** An RxStorage on one SQLite connection, with one queue for every statement. */
 export async function openSqliteBackend(fileName: string): Promise<Backend> {
-  // A cached connection could still be inside a transaction begun before the JavaScript reloaded.
+  // A cached connection could be shared with another queue, whose statements would interleave.
   const sqlite = await openDatabaseAsync(fileName, { useNewConnection: true });
   try {
     await prepare(sqlite);

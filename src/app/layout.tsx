@@ -1,0 +1,1 @@
+export { LayoutEditorScreen as default } from '@/screens/layout-editor/editor-screen';

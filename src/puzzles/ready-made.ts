@@ -1,0 +1,144 @@
+import type { Layout, Stamp } from '@/yard/layout';
+import { fromCentimetres } from '@/yard/length';
+import { newPlan, type Plan } from '@/yard/plan';
+
+export interface ReadyMadeYard {
+  key: string;
+  name: string;
+  blurb: string;
+  build(newStamp: () => Stamp): { layout: Layout; plan: Plan };
+}
+
+type CarSketch = [label: string, centimetres: number, target?: string, order?: number];
+
+/** Lengths are in centimetres, and each track lists its cars from the lead end. */
+interface Sketch {
+  name: string;
+  blurb: string;
+  planName: string;
+  lead: number;
+  loco: number;
+  holdOnLead?: boolean;
+  tracks: Record<string, [centimetres: number, ...cars: CarSketch[]]>;
+}
+
+const CLEARANCE = fromCentimetres(0.5);
+const idOf = (name: string): string => name.replace(/\W/g, '');
+
+function readyMade({
+  name,
+  blurb,
+  planName,
+  lead,
+  loco,
+  holdOnLead = false,
+  ...sketch
+}: Sketch): ReadyMadeYard {
+  const tracks = Object.entries(sketch.tracks).map(([trackName, [length, ...cars]]) => ({
+    id: idOf(trackName),
+    trackName,
+    length,
+    cars,
+  }));
+  const cars = tracks.flatMap((track) => track.cars);
+  function build(newStamp: () => Stamp): { layout: Layout; plan: Plan } {
+    const { id, now } = newStamp();
+    const layout: Layout = {
+      id,
+      name,
+      leadLength: fromCentimetres(lead),
+      locoLength: fromCentimetres(loco),
+      tracks: tracks.map((track) => ({
+        id: track.id,
+        name: track.trackName,
+        length: fromCentimetres(track.length),
+        connected: true,
+      })),
+      cars: cars.map(([label, length]) => ({
+        id: idOf(label),
+        label,
+        length: fromCentimetres(length),
+        clearance: CLEARANCE,
+      })),
+      createdAt: now,
+      updatedAt: now,
+    };
+    const start = Object.fromEntries(
+      tracks.map((track) => [track.id, track.cars.map(([label]) => idOf(label))]),
+    );
+    const targets = cars.flatMap(([label, , track, order = null]) =>
+      track ? [{ carId: idOf(label), trackId: idOf(track), order }] : [],
+    );
+    return {
+      layout,
+      plan: newPlan(newStamp(), { layoutId: id, name: planName, holdOnLead, start, targets }),
+    };
+  }
+  return { key: idOf(name), name, blurb, build };
+}
+
+export const EXAMPLE_YARD = readyMade({
+  name: 'Mill Yard',
+  blurb: 'A shelf yard. Make up a four-car train and spot two more.',
+  planName: 'Morning local',
+  lead: 60,
+  loco: 15,
+  tracks: {
+    A: [70, ['SP 1204', 15, 'B', 2], ['UP 77', 17.5, 'B', 3], ['GN 310', 17.5, 'C']],
+    B: [70, ['CN 88', 14, 'D']],
+    C: [50, ['B&O 3', 14, 'B', 1], ['NP 5', 14, 'B', 4]],
+    D: [40, ['MW 9', 14]],
+  },
+});
+
+export const READY_MADE_YARDS: readonly ReadyMadeYard[] = [
+  EXAMPLE_YARD,
+  readyMade({
+    name: 'Inglenook 5-3-3',
+    blurb: 'The classic puzzle: put five cars out of eight in order.',
+    planName: 'Five-car train',
+    lead: 38,
+    loco: 11,
+    holdOnLead: true,
+    tracks: {
+      Main: [44, ['A', 8, 'Main', 4], ['B', 8], ['C', 8, 'Main', 1], ['D', 8], ['E', 8, 'Main', 3]],
+      Middle: [27, ['F', 8], ['G', 8, 'Main', 5], ['H', 8, 'Main', 2]],
+      Back: [27],
+    },
+  }),
+  readyMade({
+    name: 'Inglenook 3-2-2',
+    blurb: 'The small one: three cars out of five, in a few minutes.',
+    planName: 'Three-car train',
+    lead: 29.5,
+    loco: 11,
+    holdOnLead: true,
+    tracks: {
+      Main: [27, ['A', 8, 'Main', 3], ['B', 8], ['C', 8, 'Main', 1]],
+      Middle: [18.5, ['D', 8], ['E', 8, 'Main', 2]],
+      Back: [18.5],
+    },
+  }),
+  readyMade({
+    name: 'Club Yard',
+    blurb: 'Six tracks and fourteen cars to sort by destination.',
+    planName: 'Sort the arrivals',
+    lead: 90,
+    loco: 20,
+    tracks: {
+      Arrival: [
+        110,
+        ['SP 61', 14, 'East'],
+        ['UP 204', 17.5, 'West'],
+        ['RI 18', 14, 'East'],
+        ['WP 7', 14, 'Local'],
+        ['GN 52', 17.5, 'West'],
+      ],
+      East: [100, ['NP 33', 14, 'West'], ['CN 410', 17.5, 'East'], ['IC 96', 14, 'Local']],
+      West: [100, ['MP 25', 14, 'Local'], ['CP 140', 17.5, 'Repair'], ['NH 8', 14, 'East']],
+      Local: [80, ['PRR 71', 14, 'West'], ['SOO 2', 14, 'Local']],
+      Repair: [45, ['LV 39', 14, 'East']],
+      Spare: [60],
+    },
+  }),
+];

@@ -1,0 +1,30 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import type { TextInputInstance } from 'react-native';
+import type { Form } from './form-field';
+
+/** Moves the focus between fields. `focus` also takes a field that the next render will add. */
+export function useForm(
+  order: readonly string[],
+  isChecked: boolean,
+): { form: Form; focus(key: string): void } {
+  const [inputs] = useState(() => new Map<string, TextInputInstance>());
+  const [wanted, setWanted] = useState<{ key: string }>();
+  const latestOrder = useRef(order);
+  useEffect(() => {
+    latestOrder.current = order;
+  }, [order]);
+  useEffect(() => wanted && inputs.get(wanted.key)?.focus(), [wanted, inputs]);
+  const form = useMemo(
+    (): Form => ({
+      isChecked,
+      register: (key, input) => void (input ? inputs.set(key, input) : inputs.delete(key)),
+      focusAfter(key) {
+        const next = latestOrder.current[latestOrder.current.indexOf(key) + 1];
+        if (next) setWanted({ key: next });
+        else inputs.get(key)?.blur();
+      },
+    }),
+    [inputs, isChecked],
+  );
+  return { form, focus: (key) => setWanted({ key }) };
+}

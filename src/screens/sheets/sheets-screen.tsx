@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+import { devicePaper } from '@/device/locale';
+import { PlanGate, type PlanProps } from '@/screens/shared/plan-gate';
+import { routes } from '@/screens/shared/routes';
+import { useExportPdf } from '@/screens/shared/use-export-pdf';
+import { sheetHtml, type SheetKind } from '@/sheet/sheet';
+import { Button } from '@/ui/button';
+import { Choice } from '@/ui/choice';
+import { Screen } from '@/ui/screen';
+import { SheetView } from './sheet-view';
+
+const KINDS: { value: SheetKind; label: string }[] = [
+  { value: 'full', label: 'Full sheet' },
+  { value: 'compact', label: 'Compact sheet' },
+];
+
+function Sheets({ layout, plan }: PlanProps): ReactElement {
+  const [kind, setKind] = useState<SheetKind>('full');
+  const { exportPdf, isBusy } = useExportPdf(layout, plan);
+  const footer = (
+    <>
+      <Choice label="Sheet" caption={null} options={KINDS} value={kind} onChange={setKind} />
+      <Button
+        label="Share PDF"
+        icon="share"
+        kind="signal"
+        disabled={isBusy}
+        onPress={() => void exportPdf(kind)}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title="Preview sheets"
+      subtitle={plan.name}
+      parent={routes.planner(plan.id)}
+      footer={footer}
+    >
+      <SheetView html={sheetHtml(layout, plan, kind, devicePaper())} />
+    </Screen>
+  );
+}
+
+export const SheetsScreen = (): ReactElement => <PlanGate screen={Sheets} />;

@@ -1,0 +1,35 @@
+import type { Answer } from '@/solver/answer';
+import { solve } from '@/solver/solve';
+import { toJob, type Problem } from './solve-problem';
+
+export interface TimedAnswer extends Pick<Answer, 'status' | 'lowerBound'> {
+  name: string;
+  moves: { from: string; to: string; count: number }[];
+  firstPlanMs: number | null;
+  /** The longest that the solver ran without yielding. */
+  longestStepMs: number;
+  ms: number;
+}
+
+function solveWithin(problem: Problem, budgetMs: number): TimedAnswer {
+  const start = Date.now();
+  const search = solve(toJob(problem));
+  let firstPlanMs: number | null = null;
+  let longestStepMs = 0;
+  for (let before = Date.now() - start; ;) {
+    const { done, value } = search.next();
+    const ms = Date.now() - start;
+    longestStepMs = Math.max(longestStepMs, ms - before);
+    before = ms;
+    const { status, lowerBound } = value;
+    if (status === 'found' || status === 'shortest') firstPlanMs ??= ms;
+    if (!done && ms < budgetMs) continue;
+    const moves = value.moves.map(({ from, to, carIds }) => ({ from, to, count: carIds.length }));
+    return { name: problem.name, status, moves, lowerBound, firstPlanMs, longestStepMs, ms };
+  }
+}
+
+/** Runs inside the engine that is being timed. */
+export function main(input: { problems: Problem[]; ms: number }, print: (line: string) => void) {
+  for (const problem of input.problems) print(JSON.stringify(solveWithin(problem, input.ms)));
+}
