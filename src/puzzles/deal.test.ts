@@ -2,15 +2,9 @@ import fc from 'fast-check';
 import { solve } from '@/solver/solve';
 import { applyMoves } from '@/yard/move';
 import { allMet } from '@/yard/target';
+import { finish } from '../../tests/support/search';
 import { makeLayout } from '../../tests/support/yards';
 import { dealJob, spreadCars } from './deal';
-
-function finish(work) {
-  for (;;) {
-    const { done, value } = work.next();
-    if (done) return value;
-  }
-}
 
 const seeded = (seed) => () => (seed = (seed * 48271) % 2147483647) / 2147483647;
 const carsOf = (labels, length) =>

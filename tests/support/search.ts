@@ -1,0 +1,74 @@
+import fc from 'fast-check';
+import { LEAD } from '@/yard/layout';
+import { applyMove } from '@/yard/move';
+import { carsOn } from '@/yard/state';
+import { makeLayout } from './yards';
+
+export function finish(work) {
+  for (;;) {
+    const { done, value } = work.next();
+    if (done) return value;
+  }
+}
+
+const placesOf = (layout) => [...layout.tracks.map(({ id }) => id), LEAD];
+
+/** Every step that the rules allow. */
+export const stepsFrom = (layout, rules, state) =>
+  placesOf(layout).flatMap((from) =>
+    carsOn(state, from).flatMap((_, index, cars) => {
+      const carIds = from === LEAD ? cars.slice(index) : cars.slice(0, index + 1);
+      return placesOf(layout)
+        .filter((to) => rules.holdOnLead === (from === LEAD || to === LEAD))
+        .map((to) => applyMove(layout, rules, state, { from, to, carIds }))
+        .filter(({ blocked }) => !blocked);
+    }),
+  );
+
+/** Plain breadth-first search: each position that can be reached, nearest first. */
+export function* walk({ layout, rules, state }) {
+  const keyOf = (each) => placesOf(layout).map((id) => carsOn(each, id).join('')).join();
+  const found = new Map([[keyOf(state), { state, depth: 0 }]]);
+  for (const position of found.values()) {
+    yield position;
+    for (const { after } of stepsFrom(layout, rules, position.state)) {
+      const key = keyOf(after);
+      if (!found.has(key)) found.set(key, { state: after, depth: position.depth + 1 });
+    }
+  }
+}
+
+const TRACKS = ['A', 'B', 'C'];
+const smallCar = fc.record({
+  length: fc.constantFrom(10, 10, 12.3),
+  clearance: fc.constantFrom(0, 0, 1),
+  on: fc.constantFrom(...TRACKS),
+  trackId: fc.constantFrom(null, 'A', 'A', 'B'),
+  order: fc.constantFrom(null, null, null, 1, 2, 3),
+});
+
+/** Small jobs with gaps in orders, exact fits, short leads and disconnected tracks. */
+export const smallJobs = fc
+  .record({
+    cars: fc.array(smallCar, { minLength: 1, maxLength: 5, size: 'max' }),
+    spare: fc.tuple(...TRACKS.map(() => fc.constantFrom(0, 10, 13.3, 20, 30, 40))),
+    lead: fc.constantFrom(12, 28.3, 28.3, 35, 35, 60, 60),
+    disconnected: fc.constantFrom([], [], [], [], ['C'], ['B']),
+    rules: fc.record({ countLocoOnLead: fc.boolean(), holdOnLead: fc.boolean() }),
+  })
+  .map(({ cars, spare, lead, disconnected, rules }) => {
+    const named = cars.map((car, index) => ({ ...car, carId: 'VWXYZ'[index] }));
+    const on = (track) => named.filter((car) => car.on === track);
+    const lengthOf = (track, index) => on(track).reduce((sum, car) => sum + car.length + car.clearance, spare[index]) || 5;
+    return {
+      rules,
+      layout: makeLayout({
+        lead,
+        disconnected,
+        tracks: Object.fromEntries(TRACKS.map((track, index) => [track, lengthOf(track, index)])),
+        cars: Object.fromEntries(named.map((car) => [car.carId, [car.length, car.clearance]])),
+      }),
+      state: Object.fromEntries(TRACKS.map((track) => [track, on(track).map((car) => car.carId)])),
+      targets: named.filter((car) => car.trackId).map(({ carId, trackId, order }) => ({ carId, trackId, order })),
+    };
+  });
