@@ -23,12 +23,18 @@ function toastFor(fields, carId, to, rules = plan) {
 }
 
 test('occupied length counts clearance', () => {
-  expect([usedLength(layout, plan.start, 'A'), freeLength(layout, plan.start, 'A')]).toEqual([390, 610]);
+  expect([usedLength(layout, plan.start, 'A'), freeLength(layout, plan.start, 'A')]).toEqual([
+    390, 610,
+  ]);
 });
 
 test('a cut keeps its order at the lead end of its destination', () => {
   const step = applyMove(layout, plan, { A: ['X', 'Y'], B: ['Z'] }, move('A', 'B', 'X', 'Y'));
-  expect(step).toMatchObject({ after: { A: [], B: ['X', 'Y', 'Z'] }, cutLength: 260, leadUse: 410 });
+  expect(step).toMatchObject({
+    after: { A: [], B: ['X', 'Y', 'Z'] },
+    cutLength: 260,
+    leadUse: 410,
+  });
 });
 
 const exact = { cars: { X: [12.3, 1], Y: [12.3, 1], Z: [12.3, 1] }, lead: 54.9 };
@@ -56,15 +62,33 @@ test('a target is met on its track and in its order', () => {
 });
 
 test('metrics follow their formulas', () => {
-  const metrics = measurePlan(makeLayout({ lead: 82, tracks: { A: 100, B: 56 } }), { ...plan, moves: [move('A', 'B', 'X', 'Y')] });
-  expect(metrics).toMatchObject({ carsMoved: 2, peakLead: 410, peakLeadPct: 50, minFree: 300, crowdingPct: 25 });
+  const metrics = measurePlan(makeLayout({ lead: 82, tracks: { A: 100, B: 56 } }), {
+    ...plan,
+    moves: [move('A', 'B', 'X', 'Y')],
+  });
+  expect(metrics).toMatchObject({
+    carsMoved: 2,
+    peakLead: 410,
+    peakLeadPct: 50,
+    minFree: 300,
+    crowdingPct: 25,
+  });
 });
 
 test('plans under different lead rules are ranked by trips', () => {
   const emptied = { ...plan, moves: [move('A', 'B', 'X'), move('A', 'B', 'Y')] };
-  const held = { ...plan, holdOnLead: true, moves: [move('A', 'lead', 'X', 'Y'), move('lead', 'B', 'Y'), move('lead', 'B', 'X')] };
-  const [moves, trips] = comparePlans(layout, [emptied, held]).rows.map(({ cells }) => cells.map(({ isBest }) => isBest));
-  expect([moves, trips]).toEqual([[false, false], [false, true]]);
+  const held = {
+    ...plan,
+    holdOnLead: true,
+    moves: [move('A', 'lead', 'X', 'Y'), move('lead', 'B', 'Y'), move('lead', 'B', 'X')],
+  };
+  const [moves, trips] = comparePlans(layout, [emptied, held]).rows.map(({ cells }) =>
+    cells.map(({ isBest }) => isBest),
+  );
+  expect([moves, trips]).toEqual([
+    [false, false],
+    [false, true],
+  ]);
 });
 
 test('words follow the locale and the name', () => {

@@ -26,7 +26,11 @@ test('the example has six targets, none yet met', () => {
 function emptiedLeadTrains() {
   const { layout, plan } = build(READY_MADE_YARDS.find(({ name }) => name === 'Inglenook 5-3-3'));
   const trains = new Map();
-  for (const { state, depth } of walk({ layout, rules: { ...plan, holdOnLead: false }, state: plan.start })) {
+  for (const { state, depth } of walk({
+    layout,
+    rules: { ...plan, holdOnLead: false },
+    state: plan.start,
+  })) {
     const train = carsOn(state, 'Main').join('');
     if (train.length === 5 && !trains.has(train)) trains.set(train, depth);
   }
@@ -47,9 +51,14 @@ test('an Inglenook with cars waiting on the lead makes all 6,720 trains, in 17 s
   function movesAt(key) {
     const shape = key.replace(/\w/g, 'x');
     if (!reorderings.has(shape)) {
-      const state = Object.fromEntries(key.split(',').map((cars, index) => [places[index], [...cars]]));
+      const state = Object.fromEntries(
+        key.split(',').map((cars, index) => [places[index], [...cars]]),
+      );
       const steps = stepsFrom(layout, plan, state);
-      reorderings.set(shape, steps.map(({ after }) => [...keyOf(after)].map((character) => key.indexOf(character))));
+      reorderings.set(
+        shape,
+        steps.map(({ after }) => [...keyOf(after)].map((character) => key.indexOf(character))),
+      );
     }
     return reorderings.get(shape);
   }

@@ -25,7 +25,7 @@ p { margin: 1pt 0 }
 .compact .step { padding: 3pt 0; font-size: 9pt }
 .compact + .compact { break-before: page }
 .track { display: flex; margin: 2pt 0; font-size: 8pt; break-inside: avoid }
-.track > b { flex: none; width: 26%; padding-right: 4pt }
+.track > b { flex: none; width: 32%; padding-right: 4pt }
 .rail { flex: 1; min-width: 0; border-left: 1.5pt solid; padding-left: 2pt }
 .car { display: inline-block; margin: 0 2pt 1pt 0; padding: 0 3pt; border: 0.6pt solid; border-radius: 2pt; white-space: pre }
 .moved { border-width: 1.8pt; font-weight: bold }

@@ -1,4 +1,12 @@
-import { isSolved, WORK_A_SLICE, type Pile, type Position, type Progress, type Space, type Visit } from './positions';
+import {
+  isSolved,
+  WORK_A_SLICE,
+  type Pile,
+  type Position,
+  type Progress,
+  type Space,
+  type Visit,
+} from './positions';
 
 const WIDEST = 1500;
 /** Runs take turns with these weights, since no one ranking suits every yard. */
@@ -16,12 +24,21 @@ interface Candidate {
 const byScore = (a: Candidate, b: Candidate): number => a.score - b.score;
 
 /** Keeps the `width` most promising positions at each depth, and stops at the first plan. */
-function* runBeam(space: Space, progress: Progress, width: number, run: number): Generator<void, void> {
+function* runBeam(
+  space: Space,
+  progress: Progress,
+  width: number,
+  run: number,
+): Generator<void, void> {
   const { model, root } = space;
   const { leaver, blocked } = WEIGHTS[run % WEIGHTS.length]!;
   const trip = model.lead < 0 ? 0.1 : 0.6;
   const scoreOf = (pile: Pile): number =>
-    pile.parts + leaver * pile.leavers + trip * (pile.pulls + pile.pushes) + (pile.leavers > 0 ? blocked * pile.pushes : 0) + ((pile.hash >>> run % 20) & 255) / 8192;
+    pile.parts +
+    leaver * pile.leavers +
+    trip * (pile.pulls + pile.pushes) +
+    (pile.leavers > 0 ? blocked * pile.pushes : 0) +
+    ((pile.hash >>> (run % 20)) & 255) / 8192;
   const seen = new Set([root.hash]);
   let beam: Candidate[] = [{ score: 0, position: root }];
   let parent = beam[0]!;
@@ -32,7 +49,8 @@ function* runBeam(space: Space, progress: Progress, width: number, run: number):
 
   const visit: Visit = (from, to, count, left, made) => {
     const { piles } = parent.position;
-    const score = parent.score + scoreOf(left) + scoreOf(made) - scoreOf(piles[from]!) - scoreOf(piles[to]!);
+    const score =
+      parent.score + scoreOf(left) + scoreOf(made) - scoreOf(piles[from]!) - scoreOf(piles[to]!);
     if (score >= cutOff) return;
     const position = space.after(parent.position, from, to, count, left, made);
     if (position.depth + position.bound >= (progress.best?.depth ?? Infinity)) return;

@@ -14,7 +14,14 @@ export interface Terms {
 const UNKNOWN = -1e9;
 
 /** Whether the cars from `first` to `last` could stand together, the car at index i in position i + shift. */
-function fitsOrders(model: Model, cars: string, first: number, last: number, target: number, shift: number): boolean {
+function fitsOrders(
+  model: Model,
+  cars: string,
+  first: number,
+  last: number,
+  target: number,
+  shift: number,
+): boolean {
   const { orders } = model.places[target]!;
   for (let index = first; index <= last; index++) {
     const { order } = model.kinds[cars.charCodeAt(index)]!;
@@ -42,9 +49,11 @@ function firstStayer(model: Model, track: number, cars: string): number {
     if (shift === UNKNOWN) {
       // These cars all stand behind the ordered ones, so others must fill any gaps in the order.
       const isTooMany = place.lastOrder + last - index + 1 > place.wanted + model.freeCars;
-      if (isTooMany || (gapsUnfilled > 0 && gapsUnfilled * model.shortestFree > room)) return index + 1;
+      if (isTooMany || (gapsUnfilled > 0 && gapsUnfilled * model.shortestFree > room))
+        return index + 1;
     } else if (last + shift < Math.max(place.lastOrder, place.wanted)) return index + 1;
-    else if (!fitsOrders(model, cars, index, isFirstOrder ? last : index, track, shift)) return index + 1;
+    else if (!fitsOrders(model, cars, index, isFirstOrder ? last : index, track, shift))
+      return index + 1;
   }
   return 0;
 }
@@ -65,7 +74,11 @@ function countRuns(model: Model, cars: string, room: number): number {
       else if (kind.target !== NO_TARGET && kind.target !== target) break;
       const isFirstOrder = kind.order > 0 && shift === UNKNOWN;
       if (isFirstOrder) shift = kind.order - index;
-      if (shift !== UNKNOWN && !fitsOrders(model, cars, isFirstOrder ? first : index, index, target, shift)) break;
+      if (
+        shift !== UNKNOWN &&
+        !fitsOrders(model, cars, isFirstOrder ? first : index, index, target, shift)
+      )
+        break;
     }
   }
   return runs;
@@ -74,8 +87,14 @@ function countRuns(model: Model, cars: string, room: number): number {
 export function termsOf(model: Model, place: number, cars: string): Terms {
   if (place === model.lead) {
     let first = 0;
-    while (first < cars.length && model.kinds[cars.charCodeAt(first)]!.target === NO_TARGET) first++;
-    return { parts: countRuns(model, cars.slice(first), Infinity), pulls: 0, pushes: 0, leavers: cars.length - first };
+    while (first < cars.length && model.kinds[cars.charCodeAt(first)]!.target === NO_TARGET)
+      first++;
+    return {
+      parts: countRuns(model, cars.slice(first), Infinity),
+      pulls: 0,
+      pushes: 0,
+      leavers: cars.length - first,
+    };
   }
   const leavers = firstStayer(model, place, cars);
   let pulls = 0;
@@ -90,7 +109,12 @@ export function termsOf(model: Model, place: number, cars: string): Terms {
     }
   }
   const pushes = settled < model.places[place]!.wanted ? 1 : 0;
-  return { parts: countRuns(model, cars.slice(0, leavers), model.leadRoom), pulls, pushes, leavers };
+  return {
+    parts: countRuns(model, cars.slice(0, leavers), model.leadRoom),
+    pulls,
+    pushes,
+    leavers,
+  };
 }
 
 /** Never more than the moves that are really needed. */

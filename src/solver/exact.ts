@@ -1,4 +1,11 @@
-import { isSolved, WORK_A_SLICE, type Position, type Progress, type Space, type Visit } from './positions';
+import {
+  isSolved,
+  WORK_A_SLICE,
+  type Position,
+  type Progress,
+  type Space,
+  type Visit,
+} from './positions';
 
 const MOST_BYTES = 45e6;
 

@@ -40,10 +40,29 @@ export interface Model {
 /** Leaves out disconnected tracks, where nothing can change. */
 export function makeModel({ layout, rules, state, targets }: Job): Model {
   const leadRoom = layout.leadLength - leadUseOf(layout, rules, {});
-  const tracks = [...layout.tracks.filter(({ connected }) => connected), ...(rules.holdOnLead ? [{ id: LEAD, length: leadRoom }] : [])];
-  const places = tracks.map(({ id, length }): Place => ({ id, capacity: length, start: '', wanted: 0, wantedLength: 0, orders: new Set(), lastOrder: 0 }));
+  const tracks = [
+    ...layout.tracks.filter(({ connected }) => connected),
+    ...(rules.holdOnLead ? [{ id: LEAD, length: leadRoom }] : []),
+  ];
+  const places = tracks.map(({ id, length }): Place => ({
+    id,
+    capacity: length,
+    start: '',
+    wanted: 0,
+    wantedLength: 0,
+    orders: new Set(),
+    lastOrder: 0,
+  }));
   const lead = rules.holdOnLead ? places.length - 1 : -1;
-  const model: Model = { kinds: [], places, lead, leadRoom, carCount: 0, freeCars: 0, shortestFree: Infinity };
+  const model: Model = {
+    kinds: [],
+    places,
+    lead,
+    leadRoom,
+    carCount: 0,
+    freeCars: 0,
+    shortestFree: Infinity,
+  };
   const targetOf = new Map(targets.map((target) => [target.carId, target]));
   const indexOf = new Map<TrackId | undefined, number>(places.map(({ id }, index) => [id, index]));
   const codes = new Map<string, number>();

@@ -36,14 +36,22 @@ export interface Space {
   root: Position;
   /** Visits each move that starts on `from`, and returns the work done. */
   expand(position: Position, from: number, visit: Visit): number;
-  after(parent: Position, from: number, to: number, count: number, left: Pile, made: Pile): Position;
+  after(
+    parent: Position,
+    from: number,
+    to: number,
+    count: number,
+    left: Pile,
+    made: Pile,
+  ): Position;
 }
 
 /** About a millisecond on a phone. */
 export const WORK_A_SLICE = 200;
 const MOST_CACHED_BYTES = 20e6;
 
-export const isSolved = ({ parts, piles }: Position): boolean => parts === 0 && piles.every((pile) => pile.isSolved);
+export const isSolved = ({ parts, piles }: Position): boolean =>
+  parts === 0 && piles.every((pile) => pile.isSolved);
 
 function makePile(model: Model, place: number, cars: string): Pile {
   let length = 0;
@@ -53,12 +61,26 @@ function makePile(model: Model, place: number, cars: string): Pile {
     const code = cars.charCodeAt(index);
     const kind = model.kinds[code]!;
     length += kind.length;
-    if (kind.target !== NO_TARGET && kind.target === place && (!kind.order || kind.order === index + 1)) met++;
+    if (
+      kind.target !== NO_TARGET &&
+      kind.target === place &&
+      (!kind.order || kind.order === index + 1)
+    )
+      met++;
     hash = Math.imul(hash ^ (hash >>> 15), 0x2c1b3c6d) + code + 1;
   }
   const { parts, pulls, pushes, leavers } = termsOf(model, place, cars);
   hash = Math.imul(hash ^ (hash >>> 13), 0x297a2d39);
-  return { cars, length, isSolved: met === model.places[place]!.wanted, hash, parts, pulls, pushes, leavers };
+  return {
+    cars,
+    length,
+    isSolved: met === model.places[place]!.wanted,
+    hash,
+    parts,
+    pulls,
+    pushes,
+    leavers,
+  };
 }
 
 export function makeSpace(model: Model): Space {
@@ -101,7 +123,14 @@ export function makeSpace(model: Model): Space {
     return work;
   }
 
-  function after(parent: Position, from: number, to: number, count: number, left: Pile, made: Pile): Position {
+  function after(
+    parent: Position,
+    from: number,
+    to: number,
+    count: number,
+    left: Pile,
+    made: Pile,
+  ): Position {
     const piles = parent.piles.slice();
     const a = piles[from]!;
     const b = piles[to]!;
@@ -113,13 +142,42 @@ export function makeSpace(model: Model): Space {
     const leavers = parent.leavers + left.leavers + made.leavers - a.leavers - b.leavers;
     const hash = parent.hash + left.hash + made.hash - a.hash - b.hash;
     const bound = boundOf(model, parts, pulls, pushes);
-    return { piles, depth: parent.depth + 1, bound, hash, parent, from, to, count, parts, pulls, pushes, leavers };
+    return {
+      piles,
+      depth: parent.depth + 1,
+      bound,
+      hash,
+      parent,
+      from,
+      to,
+      count,
+      parts,
+      pulls,
+      pushes,
+      leavers,
+    };
   }
 
   const piles = places.map(({ start }, place) => pileOf(place, start));
-  const sum = (term: keyof Terms | 'hash'): number => piles.reduce((total, pile) => total + pile[term], 0);
-  const terms = { parts: sum('parts'), pulls: sum('pulls'), pushes: sum('pushes'), leavers: sum('leavers') };
+  const sum = (term: keyof Terms | 'hash'): number =>
+    piles.reduce((total, pile) => total + pile[term], 0);
+  const terms = {
+    parts: sum('parts'),
+    pulls: sum('pulls'),
+    pushes: sum('pushes'),
+    leavers: sum('leavers'),
+  };
   const bound = boundOf(model, terms.parts, terms.pulls, terms.pushes);
-  const root = { piles, depth: 0, bound, hash: sum('hash'), parent: null, from: 0, to: 0, count: 0, ...terms };
+  const root = {
+    piles,
+    depth: 0,
+    bound,
+    hash: sum('hash'),
+    parent: null,
+    from: 0,
+    to: 0,
+    count: 0,
+    ...terms,
+  };
   return { model, root, expand, after };
 }

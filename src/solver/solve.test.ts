@@ -20,7 +20,9 @@ test('agrees with breadth-first search, and its bound never overshoots', () => {
         expect(latest.value.lowerBound).toBeLessThanOrEqual(length);
       }
       const { status, moves } = latest.value;
-      expect([status, moves.length]).toEqual(length < Infinity ? ['shortest', length] : ['impossible', 0]);
+      expect([status, moves.length]).toEqual(
+        length < Infinity ? ['shortest', length] : ['impossible', 0],
+      );
     }),
     { seed: 4, numRuns: 600 },
   );

@@ -17,13 +17,15 @@ function movesTo(job: Job, { places }: Model, goal: Position): Move[] {
   const moves = path.reverse().map((position) => {
     const [from, to] = [places[position.from]!.id, places[position.to]!.id];
     const standing = carsOn(state, from);
-    const carIds = from === LEAD ? standing.slice(-position.count) : standing.slice(0, position.count);
+    const carIds =
+      from === LEAD ? standing.slice(-position.count) : standing.slice(0, position.count);
     const step = applyMove(job.layout, job.rules, state, { from, to, carIds });
     if (step.blocked) throw new Error('The solver made a move that the rules refuse');
     state = step.after;
     return step.move;
   });
-  if (countMet(state, job.targets) < job.targets.length) throw new Error('The solver missed a target');
+  if (countMet(state, job.targets) < job.targets.length)
+    throw new Error('The solver missed a target');
   return moves;
 }
 
@@ -44,9 +46,11 @@ export function* solve(job: Job): Generator<Answer, Answer, void> {
   for (let slice = 1; ; slice++) {
     if (slice % exactEvery !== 0 || exact.next().done) beams.next();
     const { best, lowerBound, isExhausted } = progress;
-    if (best && best !== shown) answer = { ...answer, status: 'found', moves: movesTo(job, space.model, best) };
+    if (best && best !== shown)
+      answer = { ...answer, status: 'found', moves: movesTo(job, space.model, best) };
     shown = best;
-    if (best && (isExhausted || lowerBound >= best.depth)) return { ...answer, status: 'shortest', lowerBound: best.depth };
+    if (best && (isExhausted || lowerBound >= best.depth))
+      return { ...answer, status: 'shortest', lowerBound: best.depth };
     if (isExhausted) return { ...answer, status: 'impossible' };
     if (lowerBound !== answer.lowerBound) answer = { ...answer, lowerBound };
     yield answer;

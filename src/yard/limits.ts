@@ -6,6 +6,4 @@ export const LIMITS = {
   planName: 60,
   trackName: 30,
   carLabel: 12,
-  rosterBytes: 20_000_000,
-  backupBytes: 200_000_000,
 } as const;

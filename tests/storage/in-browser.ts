@@ -17,7 +17,9 @@ export async function serveStorage(entry) {
   const server = createServer(({ url }, response) => {
     const isScript = url === '/storage.js';
     response.setHeader('content-type', isScript ? 'text/javascript' : 'text/html');
-    response.end(isScript ? script.text : '<script src="/storage.js"></script><button>Tap</button>');
+    response.end(
+      isScript ? script.text : '<script src="/storage.js"></script><button>Tap</button>',
+    );
   });
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
   return { url: `http://127.0.0.1:${server.address().port}/`, close: () => server.close() };

@@ -27,7 +27,10 @@ export const stepsFrom = (layout, rules, state) =>
 
 /** Plain breadth-first search: each position that can be reached, nearest first. */
 export function* walk({ layout, rules, state }) {
-  const keyOf = (each) => placesOf(layout).map((id) => carsOn(each, id).join('')).join();
+  const keyOf = (each) =>
+    placesOf(layout)
+      .map((id) => carsOn(each, id).join(''))
+      .join();
   const found = new Map([[keyOf(state), { state, depth: 0 }]]);
   for (const position of found.values()) {
     yield position;
@@ -59,7 +62,8 @@ export const smallJobs = fc
   .map(({ cars, spare, lead, disconnected, rules }) => {
     const named = cars.map((car, index) => ({ ...car, carId: 'VWXYZ'[index] }));
     const on = (track) => named.filter((car) => car.on === track);
-    const lengthOf = (track, index) => on(track).reduce((sum, car) => sum + car.length + car.clearance, spare[index]) || 5;
+    const lengthOf = (track, index) =>
+      on(track).reduce((sum, car) => sum + car.length + car.clearance, spare[index]) || 5;
     return {
       rules,
       layout: makeLayout({
@@ -69,6 +73,8 @@ export const smallJobs = fc
         cars: Object.fromEntries(named.map((car) => [car.carId, [car.length, car.clearance]])),
       }),
       state: Object.fromEntries(TRACKS.map((track) => [track, on(track).map((car) => car.carId)])),
-      targets: named.filter((car) => car.trackId).map(({ carId, trackId, order }) => ({ carId, trackId, order })),
+      targets: named
+        .filter((car) => car.trackId)
+        .map(({ carId, trackId, order }) => ({ carId, trackId, order })),
     };
   });

@@ -1,32 +1,42 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { memo, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/ui/text';
-import { makeStyles, RADIUS, SPACE, TOUCH, useIsWide } from '@/ui/theme';
+import { makeStyles, RADIUS, SPACE, TOUCH, useIsWide, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { describeBlocked } from '@/wording/faults';
 import { describeStep } from '@/wording/steps';
 import type { Layout } from '@/yard/layout';
 import type { Step } from '@/yard/move';
 
+const MOST_LINES = 5;
+const FIRST_DRAWN = 12;
+
 interface StepRowProps {
   title: string;
   fault: string | undefined;
   index: number;
+  height: number;
   isSelected: boolean;
   onSelect: (index: number) => void;
 }
 
-const StepRow = memo(function StepRow({ title, fault, index, isSelected, onSelect }: StepRowProps) {
+const StepRow = memo(function StepRow({
+  title,
+  fault,
+  index,
+  height,
+  isSelected,
+  onSelect,
+}: StepRowProps) {
   const styles = useStyles();
   return (
     <Touchable
       label={fault ? `${title}. ${fault}` : title}
       selected={isSelected}
       onPress={() => onSelect(index)}
-      style={[styles.row, isSelected && styles.selected]}
+      style={[styles.row, { height }, isSelected && styles.selected]}
     >
-      <Text variant={isSelected ? 'strong' : 'body'}>{title}</Text>
+      <Text numberOfLines={MOST_LINES}>{title}</Text>
       {fault ? (
         <Text variant="smallStrong" tone="bad">
           {fault}
@@ -51,36 +61,48 @@ interface StepListProps {
 export function StepList(props: StepListProps): ReactElement {
   const { layout, steps, stepsBefore = 0, startTitle, selected, onSelect } = props;
   const styles = useStyles();
-  const { height } = useWindowDimensions();
-  const list = useRef<FlashListRef<Step | null>>(null);
-  const [firstShown] = useState(Math.max(0, selected - 2));
+  const { width, height } = useWindowDimensions();
+  const { textScale } = useTheme();
+  const isWide = useIsWide();
+  const list = useRef<FlatList<Pick<StepRowProps, 'title' | 'fault'>>>(null);
+  const rows = [
+    { title: startTitle, fault: undefined },
+    ...steps.map(({ move, blocked }, index) => ({
+      title: describeStep(layout, stepsBefore + index + 1, move),
+      fault: blocked ? describeBlocked(layout, blocked) : undefined,
+    })),
+  ];
+  // Rows of one height can be scrolled to unmeasured, and keep their order for screen readers.
+  const perLine = ((isWide ? 310 : width) - 40) / (9.5 * textScale);
+  const linesOf = (text = ''): number => Math.min(MOST_LINES, Math.ceil(text.length / perLine));
+  const lines = rows.reduce(
+    (most, row) => Math.max(most, linesOf(row.title) + linesOf(row.fault)),
+    1,
+  );
+  const rowHeight = Math.max(TOUCH, Math.ceil(lines * 21 * textScale) + SPACE.xs);
+  const [firstShown] = useState(rows.length > FIRST_DRAWN ? Math.max(0, selected - 4) : 0);
 
-  useEffect(() => {
-    const inView = list.current?.computeVisibleIndices();
-    if (
-      inView &&
-      inView.endIndex > 0 &&
-      (selected <= inView.startIndex || selected >= inView.endIndex)
-    ) {
-      void list.current?.scrollToIndex({ index: selected, viewPosition: 0.5 });
-    }
-  }, [selected]);
+  const showSelected = (): void =>
+    list.current?.scrollToIndex({ index: selected, viewPosition: 0.5, animated: false });
+  const show = useEffectEvent(showSelected);
+  useEffect(() => show(), [selected]);
 
   return (
-    <View
-      style={[styles.frame, useIsWide() ? styles.fills : { height: Math.min(240, height * 0.24) }]}
-    >
-      <FlashList
+    <View style={[styles.frame, isWide ? styles.fills : { height: Math.min(240, height * 0.24) }]}>
+      <FlatList
         ref={list}
-        data={[null, ...steps]}
+        data={rows}
         extraData={selected}
+        initialNumToRender={FIRST_DRAWN}
         initialScrollIndex={firstShown}
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={9}
+        getItemLayout={(_, index) => ({ length: rowHeight, offset: rowHeight * index, index })}
+        onLayout={showSelected}
         renderItem={({ item, index }) => (
           <StepRow
-            title={item ? describeStep(layout, stepsBefore + index, item.move) : startTitle}
-            fault={item?.blocked ? describeBlocked(layout, item.blocked) : undefined}
+            {...item}
             index={index}
+            height={rowHeight}
             isSelected={index === selected}
             onSelect={onSelect}
           />
@@ -94,10 +116,8 @@ const useStyles = makeStyles(({ colors }) => ({
   frame: { flexShrink: 1, minHeight: TOUCH + SPACE.m },
   fills: { flex: 1 },
   row: {
-    minHeight: TOUCH,
     justifyContent: 'center',
     paddingHorizontal: SPACE.s,
-    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
   },
   selected: { backgroundColor: colors.cautionWash },

@@ -27,8 +27,6 @@ export async function relaunch(url = '/') {
   return renderApp(url);
 }
 
-export const currentUrl = () => app.getPathnameWithParams();
-
 /** The running app's library, for reading what it holds. */
 export const runningLibrary = () => opened.at(-1);
 

@@ -15,7 +15,6 @@ export const phone = {
 };
 
 let locale;
-let picks = [];
 let fileCount = 0;
 
 /** Call before `renderApp`. */
@@ -25,14 +24,10 @@ export function setLocale(languageTag) {
   locale = { languageTag, languageCode: language, regionCode: region, decimalSeparator };
 }
 
-/** Call before `renderApp`. */
-export function setWindow({ width = 390, height = 844, fontScale = 1 } = {}) {
+function setWindow({ width = 390, height = 844, fontScale = 1 } = {}) {
   const size = { width, height, fontScale, scale: 3 };
   Dimensions.set({ window: size, screen: size });
 }
-
-/** The file that the user picks next. With none waiting, the user cancels the picker. */
-export const willPick = (name, content) => void picks.push({ name, content });
 
 function cacheFile(extension, content) {
   const file = new File(Paths.cache, `file-${++fileCount}.${extension}`);
@@ -51,18 +46,11 @@ const defaults = {
     phone.shared.push({ name, text: await new File(uri).text(), ...options });
   },
   isAvailableAsync: async () => true,
-  async getDocumentAsync() {
-    if (picks.length === 0) return { canceled: true, assets: null };
-    const { name, content } = picks.shift();
-    const { uri, size } = cacheFile(name.split('.').pop(), content);
-    return { canceled: false, assets: [{ name, uri, size }] };
-  },
 };
 
 // Each is a `jest.fn`, so that a test can make it fail: `printToFileAsync.mockRejectedValueOnce()`.
 export const expoPrint = { printToFileAsync: jest.fn() };
 export const expoSharing = { shareAsync: jest.fn(), isAvailableAsync: jest.fn() };
-export const expoDocumentPicker = { getDocumentAsync: jest.fn() };
 
 export const expoHaptics = {
   ImpactFeedbackStyle: { Light: 'light' },
@@ -86,8 +74,7 @@ export const expoLocalization = { getLocales: () => [locale], useLocales: () => 
 
 export function resetPhone() {
   Object.assign(phone, { printed: [], shared: [], haptics: [], awake: new Set() });
-  picks = [];
-  const calls = { ...expoPrint, ...expoSharing, ...expoDocumentPicker };
+  const calls = { ...expoPrint, ...expoSharing };
   for (const [name, call] of Object.entries(calls)) {
     call.mockReset().mockImplementation(defaults[name]);
   }

@@ -19,7 +19,7 @@ async function dragCar(carName, trackName) {
   const car = await screen.findByRole('button', { name: carName });
   const track = await screen.findByRole('button', { name: trackName });
   const { layouts } = (await runningLibrary()).store.getState();
-  const [, from] = nameOf(car).match(/, Track (.+) position/);
+  const [, from] = nameOf(car).match(/, Track (.+?) position/);
   const { id } = [...layouts.values()]
     .flatMap(({ tracks }) => tracks)
     .find(({ name }) => name === from);

@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+import { failWrites } from '../storage/expo-sqlite';
+import { car, move, seeCars, track } from '../support/drivers';
+import { renderApp, seed } from '../support/jest/app';
+import { expoPrint, phone, setLocale } from '../support/jest/phone';
+import { user } from '../support/jest/user';
+import { makeLayout, makePlan } from '../support/yards';
+
+async function openOn(url, fields) {
+  await seed({ layout: makeLayout(fields), plans: [makePlan()] });
+  await renderApp(url);
+}
+const PLANNER = '/planner?plan=plan';
+const EDITOR = '/layout?id=layout';
+
+test('a failed write keeps the move, says so, and is retried', async () => {
+  await openOn(PLANNER);
+  await user.hears('Undo');
+  failWrites();
+  await move(user, 'Y', 'B');
+  await user.sees(/^Could not save/);
+  await user.sees(/^Not saved yet/);
+  failWrites(false);
+  await user.tap('Retry');
+  await user.relaunch(PLANNER);
+  await seeCars(user, { A: 'Z', B: 'XY' });
+});
+
+test('a PDF that fails is reported, and the next is named after its plan', async () => {
+  await openOn(PLANNER);
+  expoPrint.printToFileAsync.mockRejectedValueOnce(new Error('no printer'));
+  await user.tap('Export PDF');
+  await user.sees('Could not create PDF');
+  await user.tap('Export PDF');
+  expect(phone.shared.map(({ name }) => name)).toEqual(['Mill Yard - Morning local.pdf']);
+});
+
+test('numbers and paper follow the locale', async () => {
+  setLocale('de-DE');
+  await openOn(PLANNER, { tracks: { A: 100, B: 80.5 } });
+  await user.sees('0 cm used · 80,5 free');
+  await user.tap('Export PDF');
+  expect(phone.printed).toMatchObject([{ width: 595, height: 842 }]);
+});
+
+test('what a plan uses cannot be deleted, and the rest can', async () => {
+  await openOn(EDITOR);
+  for (const name of ['Delete car 1', 'Delete track 1']) {
+    await user.tap(name);
+    await user.sees('It is used by “Morning local”.');
+    await user.tap('OK');
+  }
+  await user.tap('Delete track 2');
+  await user.hearsOnly(/^Track \d name/, ['Track 1 name']);
+});
+
+test('the editor names each mistake, and asks before dropping changes', async () => {
+  await openOn('/');
+  await user.tap(/^Mill Yard, /);
+  await user.fill('Lead length', '');
+  await user.sees('Enter a length in cm');
+  await user.fill('Car 2 label', ' x ');
+  await user.sees('This label is already in use');
+  await user.tap('Back');
+  await user.tap('Discard');
+  await user.hears('Mill Yard, 2 tracks · 1 plan');
+});
+
+test('several cars are added like the last, and numbered', async () => {
+  await openOn(EDITOR, { cars: { X: [12, 1], Y: [12, 1], Z: [14.5, 0.5] } });
+  await user.tap('Add several like this');
+  await user.fill('How many', '2');
+  await user.tap('Add');
+  const values = ['label', 'length', 'clearance'].map(
+    (field) => screen.getByLabelText(`Car 5 ${field}`).props.value,
+  );
+  expect(values).toEqual(['Z 3', '14.5', '0.5']);
+});
+
+test('setup warns of two cars with one order, and makes up a train by taps', async () => {
+  await openOn('/setup?plan=plan');
+  await user.tap(track('B'));
+  await user.tap('In order', 'switch');
+  for (const label of 'ZX') await user.tap(car(label));
+  await user.hears(/^Car X,.*target Track B, position 2/);
+  await user.tap(track('B'));
+  await user.tap(car('Y'));
+  await user.tap('Track B', 'radio');
+  await user.fill('Target order', '2');
+  await user.tap('Done');
+  await user.sees(/cannot both be in position 2 on Track B/);
+});
