@@ -9,11 +9,13 @@ import {
 } from './positions';
 
 const WIDEST = 1500;
+/** Depths without progress before a run gives way to a wider one. Later runs wait longer. */
+const PATIENCE = 10;
 /** Runs take turns with these weights, since no one ranking suits every yard. */
 const WEIGHTS = [
-  { leaver: 0.3, blocked: 0.6 },
-  { leaver: 0.1, blocked: 0.5 },
-  { leaver: 0.7, blocked: 0.3 },
+  { leaver: 0.03, missing: 0.1, blocked: 0.1 },
+  { leaver: 0, missing: 0.3, blocked: 0 },
+  { leaver: 0.15, missing: 0.1, blocked: 0.2 },
 ];
 
 interface Candidate {
@@ -31,11 +33,12 @@ function* runBeam(
   run: number,
 ): Generator<void, void> {
   const { model, root } = space;
-  const { leaver, blocked } = WEIGHTS[run % WEIGHTS.length]!;
+  const { leaver, missing, blocked } = WEIGHTS[run % WEIGHTS.length]!;
   const trip = model.lead < 0 ? 0.1 : 0.6;
   const scoreOf = (pile: Pile): number =>
     pile.parts +
     leaver * pile.leavers +
+    missing * pile.missing +
     trip * (pile.pulls + pile.pushes) +
     (pile.leavers > 0 ? blocked * pile.pushes : 0) +
     ((pile.hash >>> (run % 20)) & 255) / 8192;
@@ -62,7 +65,11 @@ function* runBeam(
     cutOff = next[width - 1]!.score;
   };
 
-  for (let depth = 0; beam.length > 0 && depth < 6 * model.carCount + 30; depth++) {
+  for (
+    let lowest = Infinity, stalled = 0;
+    beam.length > 0 && stalled < PATIENCE + 2 * run;
+    stalled++
+  ) {
     for (parent of beam) {
       for (let from = 0; from < model.places.length; from++) {
         if ((work += space.expand(parent.position, from, visit)) < WORK_A_SLICE) continue;
@@ -71,6 +78,7 @@ function* runBeam(
       }
     }
     beam = next.sort(byScore).slice(0, width);
+    if (beam[0] && beam[0].score < lowest - 0.05) [lowest, stalled] = [beam[0].score, 0];
     for (const { position } of beam) seen.add(position.hash);
     next = [];
     offered = new Set();

@@ -9,6 +9,8 @@ export interface Terms {
   pushes: number;
   /** Cars that cannot stay where they stand. */
   leavers: number;
+  /** Cars that must still come here. */
+  missing: number;
 }
 
 const UNKNOWN = -1e9;
@@ -31,31 +33,39 @@ function fitsOrders(
   return true;
 }
 
-/** The index of the first of the cars that could stay against the buffer for good. */
-function firstStayer(model: Model, track: number, cars: string): number {
+/** How many cars cannot stay against the buffer for good, and how many must still come in front of the rest. */
+function settle(model: Model, track: number, cars: string): { leavers: number; missing: number } {
   const place = model.places[track]!;
   const last = cars.length - 1;
   let room = place.capacity - place.wantedLength;
-  let gapsUnfilled = place.lastOrder - place.wanted;
+  let wanted = place.wanted;
+  let freeCars = model.freeCars;
+  let missing = Math.max(wanted, place.lastOrder);
   let shift = UNKNOWN;
-  for (let index = last; index >= 0; index--) {
+  let index = last;
+  for (; index >= 0; index--) {
     const { length, target, order } = model.kinds[cars.charCodeAt(index)]!;
-    if (target === NO_TARGET) room -= length;
-    else if (target !== track) return index + 1;
-    else if (!order) gapsUnfilled++;
-    if (room < 0) return index + 1;
+    if (target === track) wanted--;
+    else if (target !== NO_TARGET) break;
+    else {
+      room -= length;
+      freeCars--;
+    }
     const isFirstOrder = order > 0 && shift === UNKNOWN;
     if (isFirstOrder) shift = order - index;
-    if (shift === UNKNOWN) {
-      // These cars all stand behind the ordered ones, so others must fill any gaps in the order.
-      const isTooMany = place.lastOrder + last - index + 1 > place.wanted + model.freeCars;
-      if (isTooMany || (gapsUnfilled > 0 && gapsUnfilled * model.shortestFree > room))
-        return index + 1;
-    } else if (last + shift < Math.max(place.lastOrder, place.wanted)) return index + 1;
-    else if (!fitsOrders(model, cars, index, isFirstOrder ? last : index, track, shift))
-      return index + 1;
+    if (isFirstOrder && order < place.lastOrder) break;
+    if (
+      shift !== UNKNOWN &&
+      !fitsOrders(model, cars, index, isFirstOrder ? last : index, track, shift)
+    )
+      break;
+    const ahead = shift === UNKNOWN ? Math.max(wanted, place.lastOrder) : index + shift - 1;
+    const fillers = ahead - wanted;
+    if (fillers < 0 || fillers > freeCars || room < (fillers && fillers * model.shortestFree))
+      break;
+    missing = ahead;
   }
-  return 0;
+  return { leavers: index + 1, missing };
 }
 
 /** The fewest runs that could each stand unbroken in a finished yard, and be no longer than `room`. */
@@ -94,27 +104,20 @@ export function termsOf(model: Model, place: number, cars: string): Terms {
       pulls: 0,
       pushes: 0,
       leavers: cars.length - first,
+      missing: 0,
     };
   }
-  const leavers = firstStayer(model, place, cars);
+  const { leavers, missing } = settle(model, place, cars);
   let pulls = 0;
   let load = Infinity;
-  let settled = 0;
-  for (let index = 0; index < cars.length; index++) {
-    const { length, target } = model.kinds[cars.charCodeAt(index)]!;
-    if (index >= leavers) settled += target === place ? 1 : 0;
-    else if ((load += length) > model.leadRoom) {
-      pulls++;
-      load = length;
-    }
+  for (let index = 0; index < leavers; index++) {
+    const { length } = model.kinds[cars.charCodeAt(index)]!;
+    if ((load += length) <= model.leadRoom) continue;
+    pulls++;
+    load = length;
   }
-  const pushes = settled < model.places[place]!.wanted ? 1 : 0;
-  return {
-    parts: countRuns(model, cars.slice(0, leavers), model.leadRoom),
-    pulls,
-    pushes,
-    leavers,
-  };
+  const parts = countRuns(model, cars.slice(0, leavers), model.leadRoom);
+  return { parts, pulls, pushes: missing > 0 ? 1 : 0, leavers, missing };
 }
 
 /** Never more than the moves that are really needed. */

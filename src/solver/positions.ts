@@ -9,7 +9,7 @@ export interface Pile extends Terms {
   hash: number;
 }
 
-export interface Position extends Terms {
+export interface Position extends Pick<Terms, 'parts' | 'pulls' | 'pushes'> {
   piles: Pile[];
   depth: number;
   bound: number;
@@ -69,7 +69,7 @@ function makePile(model: Model, place: number, cars: string): Pile {
       met++;
     hash = Math.imul(hash ^ (hash >>> 15), 0x2c1b3c6d) + code + 1;
   }
-  const { parts, pulls, pushes, leavers } = termsOf(model, place, cars);
+  const { parts, pulls, pushes, leavers, missing } = termsOf(model, place, cars);
   hash = Math.imul(hash ^ (hash >>> 13), 0x297a2d39);
   return {
     cars,
@@ -80,6 +80,7 @@ function makePile(model: Model, place: number, cars: string): Pile {
     pulls,
     pushes,
     leavers,
+    missing,
   };
 }
 
@@ -139,7 +140,6 @@ export function makeSpace(model: Model): Space {
     const parts = parent.parts + left.parts + made.parts - a.parts - b.parts;
     const pulls = parent.pulls + left.pulls + made.pulls - a.pulls - b.pulls;
     const pushes = parent.pushes + left.pushes + made.pushes - a.pushes - b.pushes;
-    const leavers = parent.leavers + left.leavers + made.leavers - a.leavers - b.leavers;
     const hash = parent.hash + left.hash + made.hash - a.hash - b.hash;
     const bound = boundOf(model, parts, pulls, pushes);
     return {
@@ -154,7 +154,6 @@ export function makeSpace(model: Model): Space {
       parts,
       pulls,
       pushes,
-      leavers,
     };
   }
 
@@ -165,7 +164,6 @@ export function makeSpace(model: Model): Space {
     parts: sum('parts'),
     pulls: sum('pulls'),
     pushes: sum('pushes'),
-    leavers: sum('leavers'),
   };
   const bound = boundOf(model, terms.parts, terms.pulls, terms.pushes);
   const root = {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { PlanProps } from '@/screens/shared/plan-gate';
 import { routes } from '@/screens/shared/routes';
 import { useExportPdf } from '@/screens/shared/use-export-pdf';
-import { Button, ButtonRow, ToolButton } from '@/ui/button';
+import { Button, ToolButton } from '@/ui/button';
 import { Fill, Row } from '@/ui/card';
 import { Text } from '@/ui/text';
 import { TOUCH } from '@/ui/theme';
@@ -43,7 +43,7 @@ export function Toolbar(props: ToolbarProps): ReactElement {
           )
         )}
       </Row>
-      <ButtonRow>
+      <Row style={{ flexWrap: 'wrap', gap: 2 }}>
         <ToolButton
           label="Undo"
           icon="undo"
@@ -77,7 +77,7 @@ export function Toolbar(props: ToolbarProps): ReactElement {
             onPress={() => router.push(routes.run(plan.id))}
           />
         )}
-      </ButtonRow>
+      </Row>
     </>
   );
 }

@@ -11,7 +11,7 @@ import { useLibrary } from '@/storage/hooks';
 import { Button, ButtonRow } from '@/ui/button';
 import { Banner } from '@/ui/notice';
 import { Heading, Text } from '@/ui/text';
-import { makeStyles, SPACE, ThemeProvider } from '@/ui/theme';
+import { makeStyles, SPACE, ThemeProvider, useIsWide } from '@/ui/theme';
 import { describePlanFault } from '@/wording/faults';
 import { describeRunPlace } from '@/wording/progress';
 import {
@@ -52,6 +52,7 @@ const StepOrders = ({ layout, step }: { layout: Layout; step: Step }): ReactElem
 function Run({ layout, plan }: PlanProps): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const styles = useStyles();
+  const isWide = useIsWide();
   const library = useLibrary();
   const replay = replayPlan(layout, plan);
   const place = runPlaceOf(plan, replay.fault);
@@ -98,7 +99,7 @@ function Run({ layout, plan }: PlanProps): ReactElement {
       subtitle={describeRunPlace(place, plan.moves.length)}
       parent={routes.planner(plan.id)}
       closes
-      notice={orders}
+      notice={!isWide && orders}
       board={{
         layout,
         rules: plan,
@@ -109,10 +110,12 @@ function Run({ layout, plan }: PlanProps): ReactElement {
         verdictFor: (id) => (id === step?.move.to ? { fits: true, text: 'To here' } : undefined),
       }}
       cards={
-        kind === 'finished' &&
-        plan.targets.length > 0 && (
-          <TargetsCard layout={layout} state={state} targets={plan.targets} />
-        )
+        <>
+          {isWide && orders}
+          {kind === 'finished' && plan.targets.length > 0 && (
+            <TargetsCard layout={layout} state={state} targets={plan.targets} />
+          )}
+        </>
       }
       controls={
         <ButtonRow>
