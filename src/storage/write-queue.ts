@@ -61,7 +61,7 @@ export class WriteQueue {
   }
 
   stopRetrying(): void {
-    clearTimeout(this.retry);
+    if (this.retry !== undefined) clearTimeout(this.retry);
   }
 
   private drain(): Promise<void> {

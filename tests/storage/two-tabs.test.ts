@@ -231,7 +231,7 @@ test('over random work in two tabs with failing writes, no move is lost and both
   const action = fc.tuple(fc.constantFrom(...kinds), fc.constantFrom('a', 'b'), fc.nat(20));
   const walks = fc.sample(fc.array(action, { minLength: 40, maxLength: 40 }), {
     seed: 7,
-    numRuns: Number(process.env.RUNS ?? 12),
+    numRuns: 12,
   });
   for (const walk of walks) {
     const tabs = await openTabs(yard);
@@ -270,4 +270,4 @@ test('over random work in two tabs with failing writes, no move is lost and both
     expect(library.state().unreadable.size).toBe(0);
     await cleanUp();
   }
-}, 600_000);
+});

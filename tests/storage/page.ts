@@ -1,0 +1,2 @@
+export { openLibrary } from '@/storage/open-library';
+export { contentsOf, yard } from './samples';
