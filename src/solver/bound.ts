@@ -37,7 +37,8 @@ function fitsOrders(
 function settle(model: Model, track: number, cars: string): { leavers: number; missing: number } {
   const place = model.places[track]!;
   const last = cars.length - 1;
-  let room = place.capacity - place.wantedLength;
+  // A track that was shortened under its cars may stay overfull.
+  let room = Math.max(place.capacity, place.startLength) - place.wantedLength;
   let wanted = place.wanted;
   let freeCars = model.freeCars;
   let missing = Math.max(wanted, place.lastOrder);

@@ -19,6 +19,7 @@ export interface Place {
   capacity: Millimetres;
   /** Its cars at the start, one character each: the index of the car's kind. */
   start: string;
+  startLength: Millimetres;
   wanted: number;
   wantedLength: Millimetres;
   orders: Set<number>;
@@ -48,6 +49,7 @@ export function makeModel({ layout, rules, state, targets }: Job): Model {
     id,
     capacity: length,
     start: '',
+    startLength: 0,
     wanted: 0,
     wantedLength: 0,
     orders: new Set(),
@@ -74,6 +76,7 @@ export function makeModel({ layout, rules, state, targets }: Job): Model {
       const key = `${length} ${target} ${order}`;
       if (!codes.has(key)) codes.set(key, model.kinds.push({ length, target, order }) - 1);
       place.start += String.fromCharCode(codes.get(key)!);
+      place.startLength += length;
       model.carCount++;
       const home = places[target];
       if (home) {

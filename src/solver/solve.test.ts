@@ -12,7 +12,12 @@ function shortestLength(job) {
 
 test('agrees with breadth-first search, and its bound never overshoots', () => {
   fc.assert(
-    fc.property(smallJobs, (job) => {
+    fc.property(smallJobs, fc.constantFrom(0, 0, 0, 120), (drawn, shortening) => {
+      const tracks = drawn.layout.tracks.map((track) => ({
+        ...track,
+        length: Math.max(1, track.length - shortening),
+      }));
+      const job = { ...drawn, layout: { ...drawn.layout, tracks } };
       const length = shortestLength(job);
       const search = solve(job);
       let latest = search.next();
@@ -24,6 +29,6 @@ test('agrees with breadth-first search, and its bound never overshoots', () => {
         length < Infinity ? ['shortest', length] : ['impossible', 0],
       );
     }),
-    { seed: 4, numRuns: 600 },
+    { seed: 4, numRuns: 1000 },
   );
 });

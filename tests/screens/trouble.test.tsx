@@ -90,3 +90,16 @@ test('setup warns of two cars with one order, and makes up a train by taps', asy
   await user.tap('Done');
   await user.sees(/cannot both be in position 2 on Track B/);
 });
+
+test('a screen that throws gives a way home', async () => {
+  const complaints = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const replay = jest.spyOn(require('@/yard/metrics'), 'peakLeadUse').mockImplementation(() => {
+    throw new Error('derailed');
+  });
+  await openOn(PLANNER);
+  await user.sees('This screen could not be shown');
+  await user.tap('Go to layouts');
+  await user.hears('Mill Yard, 2 tracks · 1 plan');
+  replay.mockRestore();
+  complaints.mockRestore();
+});

@@ -21,6 +21,34 @@ async function editLayout(user, field, text) {
   await user.tap('Plans for Mill Yard');
 }
 
+/** Deals, solves, runs with a relaunch halfway, carries on from there and deals again. */
+async function spendEvening(user, yardName) {
+  await user.tap(new RegExp(`^Add ${yardName}`));
+  await user.tap('More');
+  await user.tap('Deal a job from here');
+  await user.tap('Easy', 'radio');
+  await user.tap('Deal');
+  await user.sees(/step 0 · Par \d+/);
+  await user.tap('Solve');
+  await user.sees('Shortest possible');
+  await user.tap('Add to this plan');
+  await user.sees(/All targets met in \d+ moves?: (on|\d+ under) par/);
+  await user.tap('Run');
+  await user.tap('Done, next');
+  await user.relaunch();
+  await user.tap(`Plans for ${yardName}`);
+  await user.sees(/^Run: step 1 of/);
+  await user.tap('More for Build a train (easy)');
+  await user.tap('Next plan from here');
+  await user.tap('Start');
+  await user.hears('Undo');
+  await user.tap('More');
+  await user.tap('Deal a job from here');
+  await user.tap('Sort the yard', 'radio');
+  await user.tap('Deal');
+  await user.sees('Sort the yard (medium)');
+}
+
 export const FLOWS = Object.entries({
   async 'the example opens with its targets still to meet'(user) {
     await user.tap('Try an example');
@@ -161,30 +189,32 @@ export const FLOWS = Object.entries({
     await seeCars(user, { B: 'ZXY' });
   },
 
-  async 'a whole evening: deal, solve, run, carry on and deal again'(user) {
-    await user.tap('Try an example');
+  'a whole evening with an emptied lead': (user) => spendEvening(user, 'Mill Yard'),
+  'a whole evening with cars waiting on the lead': (user) => spendEvening(user, 'Inglenook 3-2-2'),
+
+  async 'replay plays from the start, and the next plan can begin with cars on the lead'(user) {
+    await user.tap(/^Add Inglenook 3-2-2/);
+    await move(user, 'A', 'Back');
+    await user.tap('History');
+    await user.tap('Play');
+    await user.hears('Pause');
+    await user.hears('Play');
+    await user.sees('Three-car train · step 2 of 2');
+    await user.tap(/^Step 1:/);
     await user.tap('More');
-    await user.tap('Deal a job from here');
-    await user.tap('Easy', 'radio');
-    await user.tap('Deal');
-    await user.sees(/step 0 · Par \d+/);
-    await user.tap('Solve');
-    await user.sees('Shortest possible');
-    await user.tap('Add to this plan');
-    await user.sees(/All targets met in \d+ moves?: (on|\d+ under) par/);
-    await user.tap('Run');
-    await user.tap('Done, next');
-    await user.relaunch();
-    await user.tap('Plans for Mill Yard');
-    await user.sees(/^Run: step 1 of/);
-    await user.tap('More for Build a train (easy)');
     await user.tap('Next plan from here');
     await user.tap('Start');
-    await user.hears('Undo');
+    await user.sees('No targets');
+    await user.hears(/^Car A, Lead position 1/);
+  },
+
+  async 'the compact sheet is shared from the preview'(user) {
+    await startPlan(user);
+    await move(user, 'Y', 'B');
     await user.tap('More');
-    await user.tap('Deal a job from here');
-    await user.tap('Sort the yard', 'radio');
-    await user.tap('Deal');
-    await user.sees('Sort the yard (medium)');
+    await user.tap('Preview sheets');
+    await user.tap('Compact sheet', 'radio');
+    await user.tap('Share PDF');
+    await user.readsSheet([/Switch list Step 1: cars X,Y from Track A to Track B/]);
   },
 }).map(([title, run]) => ({ title, run }));
