@@ -59,3 +59,5 @@ export function usePlans(ids: readonly string[]): Plan[] | undefined {
 }
 
 export const useUnsaved = (): ReadonlySet<string> => useSelected(({ unsaved }) => unsaved);
+
+export const useUnreadableCount = (): number => useSelected(({ unreadable }) => unreadable.size);

@@ -2,10 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EXAMPLE_YARD } from '@/puzzles/ready-made';
-import { useLayouts } from '@/storage/hooks';
+import { useLayouts, useUnreadableCount } from '@/storage/hooks';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/notice';
+import { Banner, EmptyState } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
+import { countOf } from '@/wording/numbers';
 import { LayoutRow } from './layout-row';
 import { ReadyMadeYards, useAddReadyMade } from './ready-made-yards';
 
@@ -26,6 +27,7 @@ function NoLayouts(): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const layouts = useLayouts();
+  const unreadable = useUnreadableCount();
   return (
     <Screen
       title="Layouts"
@@ -33,6 +35,13 @@ export function HomeScreen(): ReactElement {
       parent={null}
       footer={<Button label="New layout" icon="add" kind="primary" onPress={createLayout} />}
     >
+      {unreadable > 0 && (
+        <Banner
+          mood="caution"
+          title={`${countOf(unreadable, 'saved item')} could not be read`}
+          detail="Damaged layouts and plans are not shown, and have been left untouched."
+        />
+      )}
       <FlashList
         data={layouts}
         keyExtractor={({ id }) => id}

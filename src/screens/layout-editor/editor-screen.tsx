@@ -14,7 +14,6 @@ import { showProblem } from '@/ui/toast';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
 import type { Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
-import { withSuffix } from '@/yard/names';
 import { AddSeveral } from './add-several';
 import { draftOf, fieldKey, labelsAfter, readDraft, type Draft } from './draft';
 import { FormContext, FormField } from './form-field';
@@ -80,19 +79,13 @@ function Editor({ id }: { id: string }): ReactElement {
       return null;
     }
     if (!hasChanges) return id;
-    const isOvertaken = base.layout !== undefined && stored?.updatedAt !== base.layout.updatedAt;
-    const name = isOvertaken
-      ? withSuffix(measured.name, ' (copy)', LIMITS.layoutName)
-      : measured.name;
     const layout = {
       ...measured,
-      name,
-      id: isOvertaken ? newId() : id,
-      createdAt: stored?.createdAt ?? now(),
+      id,
+      createdAt: base.layout?.createdAt ?? now(),
       updatedAt: now(),
     };
-    library.saveLayout(layout);
-    if (isOvertaken) showProblem(`This layout was changed elsewhere. Yours is kept as “${name}”.`);
+    library.saveLayout(layout, base.layout);
     setBase({ layout, draft });
     release();
     return layout.id;

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
@@ -33,13 +34,12 @@ interface LibraryGateProps {
 /** Opens the stored work, and shows nothing that could write until it is open. */
 export function LibraryGate({ isReady, children }: LibraryGateProps): ReactElement | null {
   const [opened, setOpened] = useState<Result<Library, unknown>>();
-  const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
     const opening = openLibrary().then(succeed, fail);
     void opening.then(setOpened);
     return () => void opening.then((result) => (result.ok ? result.value.close() : undefined));
-  }, [attempt]);
+  }, []);
 
   useEffect(() => {
     if (!opened?.ok) return;
@@ -65,7 +65,7 @@ export function LibraryGate({ isReady, children }: LibraryGateProps): ReactEleme
       detail="They have been left untouched. Free some storage or update the app, and try again."
       error={opened.fault}
     >
-      <Button label="Try again" kind="primary" onPress={() => setAttempt(attempt + 1)} />
+      <Button label="Try again" kind="primary" onPress={() => void reloadAppAsync()} />
     </Trouble>
   );
 }

@@ -7,7 +7,11 @@ import { sameState } from '@/yard/state';
 import { sameTargets } from '@/yard/target';
 
 /** Stores a setup and returns its plan, or null when the user backs out. It never drops steps. */
-export async function saveSetup(library: Library, draft: Plan): Promise<Plan | null> {
+export async function saveSetup(
+  library: Library,
+  draft: Plan,
+  basedOn: Plan,
+): Promise<Plan | null> {
   // Steps may have been added in another tab since the draft was begun.
   const stored = library.store.getState().plans.get(draft.id) ?? draft;
   const { name, countLocoOnLead, holdOnLead, targets } = draft;
@@ -40,6 +44,6 @@ export async function saveSetup(library: Library, draft: Plan): Promise<Plan | n
     if (!isAgreed) return null;
     plan = duplicatePlan({ ...plan, moves: [] }, newStamp());
   }
-  library.savePlan(plan);
+  library.savePlan(plan, plan.id === basedOn.id ? basedOn : undefined);
   return plan;
 }

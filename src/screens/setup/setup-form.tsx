@@ -58,7 +58,7 @@ export function SetupForm({ layout, begin }: { layout: Layout; begin: () => Plan
 
   async function save(): Promise<void> {
     if (!name.ok) return setTab('Options');
-    const saved = await saveSetup(library, { ...draft, name: name.value });
+    const saved = await saveSetup(library, { ...draft, name: name.value }, initial);
     if (!saved) return;
     release();
     showInPlanner(saved.id);
