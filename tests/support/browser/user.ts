@@ -32,7 +32,12 @@ export function userOf(page) {
 
     async relaunch(url = '/') {
       await saved(page);
-      await page.goto(url);
+      // A tap that goes back steps through the browser's history, which can overtake this load.
+      await expect(async () => {
+        await page.goto(url);
+        await page.getByRole('main').first().waitFor();
+        expect(new URL(page.url()).pathname).toBe(url.split('?')[0]);
+      }).toPass({ timeout: 30_000 });
     },
   };
 }
