@@ -1,6 +1,12 @@
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
-const SHIPPED_AS_MODULES = ['sonner-native', 'lucide-react-native', '@shopify', '@noble'];
+const SHIPPED_AS_MODULES = [
+  'sonner-native',
+  'lucide-react-native',
+  '@shopify',
+  '@noble',
+  '@nodable',
+];
 
 /** The real screens, compiled as Metro compiles them for one platform. */
 function phone(displayName, preset) {
@@ -37,7 +43,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,tests,tools}/**/*.test.ts'],
       transform: { '\\.[jt]s$': ['babel-jest', { presets: ['expo/internal/babel-preset'] }] },
-      transformIgnorePatterns: ['/node_modules/(?!@noble/)'],
+      transformIgnorePatterns: ['/node_modules/(?!@noble/|@nodable/)'],
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     },
     phone('ios', getIOSPreset()),

@@ -1,5 +1,5 @@
+import type { ConversionFault } from '@/yard/convert';
 import { LEAD, type Layout } from '@/yard/layout';
-import type { LengthFault } from '@/yard/length';
 import type { Blocked } from '@/yard/move';
 import type { NameFault } from '@/yard/names';
 import type { Overfull, PlanFault } from '@/yard/replay';
@@ -33,10 +33,16 @@ export function describeBlocked(layout: Layout, blocked: Blocked | Overfull): st
 export const describePlanFault = (layout: Layout, { step, cause }: PlanFault): string =>
   `${step === 0 ? 'At the start' : `Step ${step}`}: ${describeBlocked(layout, cause)}`;
 
-export function describeLengthFault(fault: LengthFault): string {
+export function describeLengthFault(fault: ConversionFault): string {
   switch (fault.kind) {
     case 'not-a-length':
       return 'Enter a length in cm';
+    case 'not-a-number':
+      return 'Enter a number';
+    case 'needs-unit':
+      return 'Choose the unit';
+    case 'needs-scale':
+      return 'Choose the scale';
     case 'thousands-separator':
       return 'Leave out the thousands separator, and use one decimal place at most';
     case 'too-precise':

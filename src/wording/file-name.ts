@@ -8,5 +8,5 @@ export function fileName(parts: readonly string[], extension: string): string {
       .slice(0, LONGEST_PART)
       .join('')
       .trim();
-  return `${parts.map(clean).filter(Boolean).join(' - ') || 'Sheet'}.${extension}`;
+  return `${parts.map(clean).filter(Boolean).join(' - ') || 'Untitled'}.${extension}`;
 }

@@ -1,4 +1,13 @@
-import { carOf, LEAD, trackOf, type CarId, type Layout, type TrackId } from '@/yard/layout';
+import {
+  carOf,
+  LEAD,
+  trackOf,
+  type Car,
+  type CarId,
+  type Layout,
+  type TrackId,
+} from '@/yard/layout';
+import { cm } from './numbers';
 
 /** "Track A" for a track named "A", and "Track 2" for one named "Track 2". */
 export const titleOfTrack = (name: string): string =>
@@ -18,3 +27,7 @@ export function listOf(items: readonly string[], max = items.length): string {
     ? shown.join('')
     : `${shown.slice(0, -1).join(', ')} and ${shown[shown.length - 1]}`;
 }
+
+/** "16.1 cm + 1.1 cm clearance" */
+export const carMeasurements = ({ length, clearance }: Pick<Car, 'length' | 'clearance'>): string =>
+  `${cm(length)} + ${cm(clearance)} clearance`;

@@ -8,7 +8,7 @@ export function setDecimalSeparator(separator: string): void {
 }
 
 /** One decimal at most, and no grouping, so that what is shown can be typed back. */
-const formatNumber = (value: number): string =>
+export const formatNumber = (value: number): string =>
   String(Math.round(value * 10) / 10).replace('.', decimalSeparator);
 
 /** "26.5" */

@@ -20,6 +20,9 @@ export type LengthFault =
 export const toCentimetres = (length: Millimetres): number => length / 10;
 export const fromCentimetres = (centimetres: number): Millimetres => Math.round(centimetres * 10);
 
+export const withinRange = (length: Millimetres, { min, max }: LengthRange): boolean =>
+  length >= min && length <= max;
+
 const GROUPED = /^[1-9]\d{0,2}([.,'\s]\d{3})+([.,]\d+)?$/;
 const DECIMAL = /^(-?)(?=[.,]?\d)(\d*)(?:[.,](\d*))?$/;
 
@@ -32,6 +35,6 @@ export function parseLength(text: string, range = LENGTH_RANGE): Result<Millimet
   const [, minus, whole, fraction = ''] = match;
   if (/[1-9]/.test(fraction.slice(1))) return fail({ kind: 'too-precise' });
   const length = Number(whole) * 10 + Number(fraction.slice(0, 1));
-  const isOutside = (minus && length > 0) || length < range.min || length > range.max;
+  const isOutside = (minus && length > 0) || !withinRange(length, range);
   return isOutside ? fail({ kind: 'out-of-range', range }) : succeed(length);
 }

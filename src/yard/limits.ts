@@ -1,3 +1,5 @@
+const MEGABYTE = 2 ** 20;
+
 export const LIMITS = {
   tracks: 100,
   cars: 1000,
@@ -6,4 +8,6 @@ export const LIMITS = {
   planName: 60,
   trackName: 30,
   carLabel: 12,
+  rosterBytes: 20 * MEGABYTE,
+  backupBytes: 200 * MEGABYTE,
 } as const;

@@ -45,3 +45,21 @@ export const makePlan = ({ id = 'plan', ...fields } = {}) => ({
 
 export const move = (from, to, ...carIds) => ({ from, to, carIds });
 export const target = (carId, trackId, order = null) => ({ carId, trackId, order });
+
+/** Cars in a muddle, each bound for a place in a train: far too many ways for a proof. */
+export function crowdedYard(trackCount = 8, carsEach = 6) {
+  const names = Array.from({ length: trackCount }, (_, at) => `T${at + 1}`);
+  const labels = Array.from({ length: trackCount * carsEach }, (_, at) => `C${at + 1}`);
+  const layout = makeLayout({
+    tracks: Object.fromEntries(names.map((name) => [name, 22 * carsEach])),
+    cars: Object.fromEntries(labels.map((label) => [label, [12, 1]])),
+  });
+  const start = Object.fromEntries(
+    names.map((name, at) => [name, labels.slice(at * carsEach, (at + 1) * carsEach)]),
+  );
+  const targets = labels.map((label, at) => {
+    const place = (at * 29) % labels.length;
+    return target(label, names[place % trackCount], Math.floor(place / trackCount) + 1);
+  });
+  return { layout, plans: [makePlan({ start, targets })] };
+}

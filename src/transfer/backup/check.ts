@@ -1,0 +1,69 @@
+import { describeBlocked } from '@/wording/faults';
+import { findInconsistency, type Inconsistency } from '@/yard/consistency';
+import type { Layout } from '@/yard/layout';
+import { LIMITS } from '@/yard/limits';
+import { nameKey } from '@/yard/names';
+import type { LayoutWithPlans, Plan } from '@/yard/plan';
+import type { Refusal } from '../refusal';
+import { findRepeat } from '../repeats';
+
+function describeInconsistency(layout: Layout, fault: Inconsistency): string {
+  const car = (carId: string): string =>
+    `Car ${layout.cars.find(({ id }) => id === carId)?.label ?? `“${carId}”`}`;
+  switch (fault.kind) {
+    case 'unknown-track':
+      return `The layout has no track with the id “${fault.trackId}”`;
+    case 'unknown-car':
+      return `The layout has no car with the id “${fault.carId}”`;
+    case 'car-placed-twice':
+      return `${car(fault.carId)} stands in two places`;
+    case 'target-for-absent-car':
+      return `${car(fault.carId)} has a target but is not in the yard`;
+    case 'two-targets':
+      return `${car(fault.carId)} has two targets`;
+    case 'cars-on-lead':
+      return describeBlocked(layout, { kind: 'lead-must-empty' });
+    case 'impossible-step':
+      return `Step ${fault.step} cannot be made. ${describeBlocked(layout, fault.blocked)}`;
+  }
+}
+
+function checkPlan(layout: Layout, plan: Plan): Refusal | null {
+  const where = `Plan “${plan.name}” of “${layout.name}”`;
+  if (plan.moves.length > LIMITS.steps) return { kind: 'too-many', what: 'steps', where };
+  if ((plan.stepsRun ?? 0) > plan.moves.length) {
+    return { kind: 'invalid', where, cause: 'More steps have been run than it has' };
+  }
+  const fault = findInconsistency(layout, plan);
+  return fault && { kind: 'invalid', where, cause: describeInconsistency(layout, fault) };
+}
+
+function checkLayout({ name, tracks, cars }: Layout): Refusal | null {
+  const where = `Layout “${name}”`;
+  if (tracks.length > LIMITS.tracks) return { kind: 'too-many', what: 'tracks', where };
+  if (cars.length > LIMITS.cars) return { kind: 'too-many', what: 'cars', where };
+  const repeats = Object.entries({
+    'tracks have the id': findRepeat(tracks, ({ id }) => id)?.id,
+    'tracks have the name': findRepeat(tracks, (track) => nameKey(track.name))?.name,
+    'cars have the id': findRepeat(cars, ({ id }) => id)?.id,
+    'cars have the label': findRepeat(cars, ({ label }) => nameKey(label))?.label,
+  });
+  const [what, value] = repeats.find(([, repeat]) => repeat !== undefined) ?? [];
+  return what ? { kind: 'invalid', where, cause: `Two ${what} “${value}”` } : null;
+}
+
+/** What a schema cannot see. A plan that merely no longer fits passes, and will need review. */
+export function checkContents(items: readonly LayoutWithPlans[]): Refusal | null {
+  const everything = items.flatMap(({ layout, plans }) => [layout, ...plans]);
+  const repeat = findRepeat(everything, ({ id }) => id);
+  if (repeat) {
+    const cause = `Another layout or plan has its id, “${repeat.id}”`;
+    return { kind: 'invalid', where: `“${repeat.name}”`, cause };
+  }
+  for (const { layout, plans } of items) {
+    let refusal = checkLayout(layout);
+    for (const plan of plans) refusal ??= checkPlan(layout, plan);
+    if (refusal) return refusal;
+  }
+  return null;
+}

@@ -1,0 +1,71 @@
+import { nameKey } from '@/yard/names';
+import { readHeading } from '../roster/headings';
+import type { Row } from '../roster/table';
+import { carLabel, type JmriCar, type JmriLocation, type JmriTrack } from './railway';
+
+/** Headings are translated, so columns go by position. A track is two after its location. */
+export const JMRI_COLUMNS = {
+  number: 0,
+  road: 1,
+  type: 2,
+  length: 3,
+  location: 8,
+  destination: 31,
+} as const;
+
+const { number, road, type, length, location, destination } = JMRI_COLUMNS;
+
+const isCar = ({ cells }: Row): boolean => /^\d+([.,]0+)?$/.test(cells[length] ?? '');
+
+/** Number, road and type, then a whole length: nothing else that people keep looks like it. */
+export function isJmriTable(rows: readonly Row[]): boolean {
+  const cars = rows.filter(isCar);
+  const isWord = (cell = ''): boolean => /[a-z]/i.test(cell);
+  const typical = cars.filter(
+    ({ cells }) => /^\d/.test(cells[number]!) && isWord(cells[road]) && isWord(cells[type]),
+  );
+  const above = rows.slice(0, rows.indexOf(cars[0]!));
+  // Someone's own sheet gives itself away by a unit, or by headings in another order.
+  const isOwnSheet = above.some(({ cells }) =>
+    cells.some((cell, index) => {
+      const heading = readHeading(cell);
+      const isLength = heading?.role === 'length' && cells.length > 1;
+      return heading?.role === 'clearance' || (isLength && (index !== length || heading.unit));
+    }),
+  );
+  return !isOwnSheet && typical.length * 2 >= Math.max(rows.length - above.length, 1);
+}
+
+/** The cars, and the locations and tracks that they name. `known` come from the XML, if chosen. */
+export function readJmriTable(
+  rows: readonly Row[],
+  known: readonly JmriLocation[],
+): { cars: JmriCar[]; locations: JmriLocation[] } {
+  const locations = new Map(
+    known.map((each) => [nameKey(each.name), { ...each, tracks: [...each.tracks] }]),
+  );
+  function placeAt({ cells }: Row, column: number): { locationId?: string; trackId?: string } {
+    const [name, dash, trackName] = cells.slice(column, column + 3);
+    if (!name || (dash ?? '-') !== '-') return {};
+    const key = nameKey(name);
+    const place = locations.get(key) ?? { id: `csv ${key}`, name, tracks: [] as JmriTrack[] };
+    locations.set(key, place);
+    if (!trackName) return { locationId: place.id };
+    let track = place.tracks.find((each) => nameKey(each.name) === nameKey(trackName));
+    if (!track) {
+      track = { id: `${place.id}\n${trackName}`, name: trackName, length: null };
+      place.tracks.push(track);
+    }
+    return { locationId: place.id, trackId: track.id };
+  }
+  // A heading has no digit where the number and the length go.
+  const cars = rows
+    .filter(({ cells }) => /\d/.test(`${cells[number]}${cells[length] ?? ''}`) && cells.length > 1)
+    .map((row) => ({
+      label: carLabel(row.cells[road]!, row.cells[number]!),
+      length: row.cells[length] ?? '',
+      ...placeAt(row, location),
+      destinationTrackId: placeAt(row, destination).trackId,
+    }));
+  return { cars, locations: [...locations.values()] };
+}

@@ -1,0 +1,49 @@
+import { toMillimetres, type Scale } from '@/yard/convert';
+import type { Millimetres } from '@/yard/length';
+
+export type JmriUnit = 'ft' | 'm';
+
+/** Lengths stay as JMRI wrote them, in prototype feet or metres. Its car CSV gives none for tracks. */
+export interface JmriTrack {
+  id: string;
+  name: string;
+  length: string | null;
+}
+
+export interface JmriLocation {
+  id: string;
+  name: string;
+  tracks: readonly JmriTrack[];
+}
+
+export interface JmriCar {
+  label: string;
+  length: string;
+  locationId?: string;
+  trackId?: string;
+  destinationTrackId?: string;
+}
+
+/** What JMRI's files say, together. Null is what none of the chosen files says. */
+export interface Railway {
+  locations: readonly JmriLocation[];
+  cars: readonly JmriCar[] | null;
+  unit: JmriUnit | null;
+  scale: Scale | null;
+}
+
+export const carLabel = (road: string, number: string): string =>
+  `${road} ${number}`.replace(/\s+/g, ' ').trim();
+
+/** What JMRI adds to each car's body. */
+export const COUPLERS: Record<JmriUnit, number> = { ft: 4, m: 1 };
+
+export const couplerAllowance = (unit: JmriUnit, ratio: number): Millimetres =>
+  toMillimetres(COUPLERS[unit], unit, ratio);
+
+export function carsAt({ cars }: Railway, location: JmriLocation): JmriCar[] {
+  const trackIds = new Set(location.tracks.map(({ id }) => id));
+  return (cars ?? []).filter(
+    ({ locationId, trackId }) => locationId === location.id || trackIds.has(trackId ?? ''),
+  );
+}

@@ -1,0 +1,126 @@
+import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
+import { planArrivals } from '@/transfer/arrivals';
+import { writeBackup } from '@/transfer/backup/backup';
+import { checkSize, readFiles } from '@/transfer/files';
+import { describeRefusal } from '@/transfer/refusal';
+import { replayPlan } from '@/yard/replay';
+import { cleanUp, open, storedContents } from '../storage/harness';
+import { contents } from '../support/arbitraries';
+import { FORMAT_1 } from './format-1';
+
+jest.mock('expo-sqlite', () => require('../storage/expo-sqlite'));
+afterEach(cleanUp);
+
+const TEXT = readFileSync(require.resolve('./backup-1.json'), 'utf8');
+const read = (text) => readFiles([{ name: 'backup.json', text }]);
+
+function arrivals(incoming, items, unreadable = []) {
+  let count = 0;
+  return planArrivals(incoming, { items, unreadable: new Set(unreadable) }, () => `new${++count}`);
+}
+
+test('a backup of format 1 opens whole, and a plan that no longer fits needs review', () => {
+  const { items } = read(TEXT).value;
+  expect(items).toEqual(FORMAT_1);
+  const [{ layout, plans }] = items;
+  expect(plans.map((plan) => replayPlan(layout, plan).fault?.step)).toEqual([undefined, 2]);
+});
+
+test('any data, backed up and imported into an empty app, is identical', async () => {
+  const property = fc.asyncProperty(contents, async (items) => {
+    const text = new TextDecoder().decode(Buffer.from(writeBackup(items).value));
+    const library = await open();
+    await library.addAll(arrivals(read(text).value.items, []).map(({ item }) => item));
+    expect(await storedContents()).toEqual(items);
+    await cleanUp();
+  });
+  await fc.assert(property, { seed: 3, numRuns: 30 });
+});
+
+test.each([
+  [(file) => (file.version = 2), /newer version of the app/],
+  [(file) => (file.format = 'other'), /not a Shunting Planner backup/],
+  [(file) => delete file.layouts, /In the backup, layouts: This is missing/],
+  [(file, layout) => file.layouts.push(layout), /Another layout or plan has its id, “layout”/],
+  [(_, { cars }) => (cars[3].id = 'X'), /Two cars have the id “X”/],
+  [(_, { cars }) => (cars[3].label = 'x'), /Two cars have the label “x”/],
+  [(_, { cars }) => (cars[1].lengthCm = 12.55), /cars 2, lengthCm: Use one decimal place/],
+  [(_, { cars }) => (cars[1].label = 'Thirteen long'), /Use 12 characters at most/],
+  [(_, { tracks }) => (tracks[2].id = 'lead'), /belongs to the lead/],
+  [(_, { tracks }) => (tracks[2].id = 'constructor'), /Not a usable id/],
+  [(_, __, plan) => (plan.initialState = JSON.parse('{"__proto__":["X"]}')), /Not a usable id/],
+  [(_, __, plan) => (plan.initialState.B = ['Y']), /Car Y stands in two places/],
+  [(_, __, plan) => plan.steps.reverse(), /Step 1 cannot be made\. Those cars are not within/],
+  [(_, __, plan) => (plan.steps[0].toTrackId = 'Q'), /no track with the id “Q”/],
+  [(_, __, plan) => (plan.targets[0].carId = 'W'), /Car W has a target but is not in the yard/],
+  [(_, __, plan) => (plan.stepsRun = 3), /More steps have been run/],
+  [(_, __, plan) => (plan.steps = Array(5001).fill(plan.steps[0])), /5000 steps at most/],
+  [(_, layout) => (layout.cars = Array(1001).fill(layout.cars[0])), /1000 cars at most/],
+  [(_, layout) => (layout.tracks = Array(101).fill(layout.tracks[0])), /100 tracks at most/],
+])('bad backup %# is refused with its cause', (spoil, cause) => {
+  const file = JSON.parse(TEXT);
+  spoil(file, file.layouts[0], file.layouts[0].plans[0]);
+  expect(describeRefusal(read(JSON.stringify(file)).fault)).toMatch(cause);
+});
+
+test('a backup that is cut short anywhere says so', () => {
+  for (let end = 1; end < TEXT.length - 1; end += 37) {
+    expect(read(TEXT.slice(0, end)).fault.kind).toBe('cut-short');
+  }
+});
+
+test('files past the limits are neither read nor written', () => {
+  const megabytes = (count) => count * 2 ** 20;
+  expect(checkSize('a.JSON', megabytes(200))).toBeNull();
+  expect(describeRefusal(checkSize('a.json', megabytes(200) + 1))).toMatch('200 MB');
+  expect(describeRefusal(checkSize('a.csv', megabytes(20) + 1))).toMatch('20 MB');
+  expect(writeBackup(FORMAT_1, TEXT.length).fault.kind).toBe('too-large');
+});
+
+describe('nothing is overwritten', () => {
+  const [mine] = FORMAT_1;
+  const theirs = { ...mine, plans: [{ ...mine.plans[0], name: 'Evening' }, mine.plans[1]] };
+
+  test('an identical layout is skipped', () => {
+    expect(arrivals([mine], [{ ...mine, plans: [...mine.plans].reverse() }])[0].fate).toBe(
+      'skipped',
+    );
+  });
+
+  test('one that differs is a copy, whose branches keep their parents', () => {
+    const [{ fate, item }] = arrivals([theirs], [mine]);
+    expect([fate, item.layout.id, item.layout.name]).toEqual([
+      'copied',
+      'new1',
+      'Mühle & <Söhne> (copy)',
+    ]);
+    expect(
+      item.plans.map(({ id, layoutId, parentPlanId }) => [id, layoutId, parentPlanId]),
+    ).toEqual([
+      ['new2', 'new1', null],
+      ['new3', 'new1', 'new2'],
+    ]);
+    expect(arrivals([theirs], [mine, item])[0].fate).toBe('skipped');
+    const third = arrivals([{ ...mine, plans: [] }], [mine, item])[0].item;
+    expect(third.layout.name).toBe('Mühle & <Söhne> (copy 2)');
+  });
+
+  test('any difference that a user could see makes a copy', () => {
+    const [plan] = mine.plans;
+    const changes = [{ moves: [] }, { targets: [] }, { stepsRun: 2 }, { countLocoOnLead: false }];
+    const others = [
+      ...changes.map((change) => ({ ...mine, plans: [{ ...plan, ...change }, mine.plans[1]] })),
+      ...[{ name: 'Renamed' }, { leadLength: 1 }].map((change) => ({
+        ...mine,
+        layout: { ...mine.layout, ...change },
+      })),
+    ];
+    for (const other of others) expect(arrivals([mine], [other])[0].fate).toBe('copied');
+  });
+
+  test('ids that damaged work holds are left to it', () => {
+    const [{ fate, item }] = arrivals([mine], [], ['plan']);
+    expect([fate, item.layout.name, item.plans[0].id]).toEqual(['added', mine.layout.name, 'new2']);
+  });
+});
