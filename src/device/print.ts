@@ -1,6 +1,8 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { FILE_TYPES } from './file-types';
+import { outgoingFile } from './files';
 
 export interface PrintJob {
   html: string;
@@ -9,14 +11,13 @@ export interface PrintJob {
   page: { width: number; height: number; margin: number };
 }
 
-/** Makes a PDF and opens the share sheet. A cancelled share resolves like any other. */
-export async function printSheet({ html, fileName, page }: PrintJob): Promise<void> {
-  const { width, height, margin } = page;
+/** Makes a PDF, and resolves to a function that opens the share sheet on it. */
+export async function prepareSheet(job: PrintJob): Promise<() => Promise<void>> {
+  const { width, height, margin } = job.page;
   // iOS takes its margins from here, and Android from the sheet's own CSS.
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  const { uri } = await printToFileAsync({ html, width, height, margins });
-  const named = new File(Paths.cache, fileName);
-  if (named.exists) named.delete();
+  const { uri } = await printToFileAsync({ html: job.html, width, height, margins });
+  const named = outgoingFile(job.fileName);
   await new File(uri).move(named);
-  await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  return () => shareAsync(named.uri, FILE_TYPES.pdf);
 }

@@ -2,8 +2,11 @@ import type { PrintJob } from './print';
 
 let frame: HTMLIFrameElement | undefined;
 
-/** Opens the print dialog on the sheet. Its frame stays until the next, since some browsers print late. */
-export async function printSheet({ html, fileName }: PrintJob): Promise<void> {
+/**
+ * Loads the sheet, and resolves to a function that opens the print dialog on it. Its frame stays
+ * until the next, since some browsers print late.
+ */
+export async function prepareSheet({ html, fileName }: PrintJob): Promise<() => Promise<void>> {
   frame?.remove();
   const sheet = (frame = document.createElement('iframe'));
   sheet.title = 'Switching sheet';
@@ -14,9 +17,11 @@ export async function printSheet({ html, fileName }: PrintJob): Promise<void> {
     sheet.addEventListener('load', resolve);
     document.body.append(sheet);
   });
-  // Browsers name the PDF after the top page.
-  const appTitle = document.title;
-  document.title = fileName.replace(/\.pdf$/, '');
-  sheet.contentWindow?.print();
-  document.title = appTitle;
+  return async () => {
+    // Browsers name the PDF after the top page.
+    const appTitle = document.title;
+    document.title = fileName.replace(/\.pdf$/, '');
+    sheet.contentWindow?.print();
+    document.title = appTitle;
+  };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { makeStyles, RADIUS, SPACE } from './theme';
 
@@ -16,7 +16,19 @@ export function Fill({ style, ...props }: ViewProps): ReactElement {
   return <View style={[useStyles().fill, style]} {...props} />;
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+/** Controls in even columns, as many as the width and the text size allow. */
+export function Grid({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, textScale }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  cell: { flexGrow: 1, flexShrink: 1, flexBasis: 125 * textScale },
   card: {
     backgroundColor: colors.surface,
     borderRadius: RADIUS.card,

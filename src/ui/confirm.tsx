@@ -21,6 +21,15 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => useAsked.setState({ ...question, resolve }, true));
 }
 
+export const confirmDiscard = (): Promise<boolean> =>
+  confirm({
+    title: 'Discard changes?',
+    message: 'Your changes here have not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+    destructive: true,
+  });
+
 export function ConfirmHost(): ReactElement | null {
   const asked = useAsked();
   if (!asked) return null;

@@ -13,18 +13,25 @@ interface DialogProps {
   onClose: () => void;
   /** Buttons that stay in view below the scrolling content. */
   actions?: ReactNode;
+  /** For a child that is a list, and scrolls by itself. */
+  holdsList?: boolean;
   children?: ReactNode;
 }
 
 /** A sheet that rises from the bottom. Render it only while it is open. */
-export function Dialog({ title, onClose, actions, children }: DialogProps): ReactElement {
+export function Dialog(props: DialogProps): ReactElement {
+  const { title, onClose, actions, holdsList, children } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
-          style={[styles.sheet, { marginTop: top + SPACE.l, paddingBottom: bottom + SPACE.m }]}
+          style={[
+            styles.sheet,
+            holdsList && styles.tall,
+            { marginTop: top + SPACE.l, paddingBottom: bottom + SPACE.m },
+          ]}
           onAccessibilityEscape={onClose}
         >
           <Row style={styles.header}>
@@ -35,14 +42,18 @@ export function Dialog({ title, onClose, actions, children }: DialogProps): Reac
             </Fill>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
-          <ScrollView
-            style={styles.body}
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-            tabIndex={0}
-          >
-            {children}
-          </ScrollView>
+          {holdsList ? (
+            <Fill>{children}</Fill>
+          ) : (
+            <ScrollView
+              style={styles.body}
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+              tabIndex={0}
+            >
+              {children}
+            </ScrollView>
+          )}
           {actions ? (
             <View style={styles.actions}>
               <ButtonRow>{actions}</ButtonRow>
@@ -67,6 +78,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopLeftRadius: RADIUS.card + 6,
     borderTopRightRadius: RADIUS.card + 6,
   },
+  tall: { flexGrow: 1, backgroundColor: colors.ground },
   header: { paddingLeft: SPACE.l, paddingRight: SPACE.xs, paddingTop: SPACE.s },
   body: { flexGrow: 0 },
   content: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs, gap: SPACE.m },

@@ -47,7 +47,7 @@ export function Field(props: FieldProps): ReactElement {
             autoCorrect={false}
             autoComplete="off"
             placeholderTextColor={useTheme().colors.muted}
-            style={styles.input}
+            style={[styles.input, input.multiline && styles.lines]}
             {...input}
           />
           {unit ? (
@@ -91,5 +91,6 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
     borderRadius: RADIUS.control - 3,
     color: colors.ink,
   },
+  lines: { height: 132, paddingVertical: SPACE.s, textAlignVertical: 'top' },
   unit: { paddingRight: 10, paddingLeft: SPACE.xs },
 }));

@@ -1,6 +1,6 @@
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
-import { confirm } from './confirm';
+import { confirmDiscard } from './confirm';
 
 /**
  * Asks before the screen is left, by any route, while it has unsaved changes.
@@ -10,14 +10,7 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
   const [isReleased, setReleased] = useState(false);
   if (isReleased && !hasChanges) setReleased(false);
   const disable = usePreventRemove(hasChanges && !isReleased, async ({ repeat }) => {
-    const isDiscarded = await confirm({
-      title: 'Discard changes?',
-      message: 'Your changes here have not been saved.',
-      confirm: 'Discard',
-      cancel: 'Keep editing',
-      destructive: true,
-    });
-    if (!isDiscarded) return;
+    if (!(await confirmDiscard())) return;
     setReleased(true);
     repeat();
   });

@@ -1,5 +1,7 @@
 /** What a user does on each screen. `user` comes from jest/user.ts or the browser's fixture. */
 
+import { writeBackup } from '@/transfer/backup/backup';
+
 export const car = (label) => new RegExp(`^Car ${label},`);
 export const track = (name) => new RegExp(`^Track ${name},`);
 
@@ -52,6 +54,17 @@ export async function startPlan(user, options) {
   await enterLayout(user, options);
   await user.tap('Plans for Mill Yard');
   await setUpPlan(user, options);
+}
+
+export const backupOf = (...items) => ({ name: 'yard.json', text: writeBackup(items).value });
+
+/** From an empty home screen to the Planner, on the first plan of `{ layout, plans }`. */
+export async function importPlan(user, item) {
+  await user.choosesFiles('Import', [backupOf(item)]);
+  await user.tap('Add');
+  await user.tap(`Plans for ${item.layout.name}`);
+  await user.tap(new RegExp(`^${item.plans[0].name}, `));
+  await user.hears('Undo');
 }
 
 export async function move(user, label, trackName) {

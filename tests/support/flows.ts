@@ -1,5 +1,7 @@
 /** Whole jobs beyond the acceptance checks, written once for Jest and the browser. */
-import { car, enterLayout, move, seeCars, seeSteps, startPlan, track } from './drivers';
+import { makeLayout, makePlan, target } from './yards';
+import { car, enterLayout, importPlan, move, seeCars, seeSteps, startPlan, track } from './drivers';
+import { TRANSFER_FLOWS } from './transfer-flows';
 
 const LEAD = /^Lead, /;
 const TRAIN = [
@@ -50,6 +52,8 @@ async function spendEvening(user, yardName) {
 }
 
 export const FLOWS = Object.entries({
+  ...TRANSFER_FLOWS,
+
   async 'the example opens with its targets still to meet'(user) {
     await user.tap('Try an example');
     await user.sees(/^0\/[6-9] met$/);
@@ -165,6 +169,21 @@ export const FLOWS = Object.entries({
     await user.sees('2/2 met');
     await user.tap('Remove');
     await seeCars(user, { A: 'XYZ' });
+  },
+
+  async 'when only waiting cars would do, Solve offers a plan in which they may'(user) {
+    const layout = makeLayout({ tracks: { A: 26, B: 13 }, cars: { X: [12, 1], Y: [12, 1] } });
+    const plan = makePlan({
+      start: { A: ['X', 'Y'] },
+      targets: [target('Y', 'A', 1), target('X', 'A', 2)],
+    });
+    await importPlan(user, { layout, plans: [plan] });
+    await user.tap('Solve');
+    await user.sees('Impossible');
+    await user.tap('New plan with waiting cars');
+    await user.tap('Solve');
+    await user.tap('Add to this plan');
+    await user.sees('2/2 met');
   },
 
   async 'hints lead to the targets, and a run keeps its place'(user) {

@@ -2,15 +2,22 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EXAMPLE_YARD } from '@/puzzles/ready-made';
-import { useLayouts, useUnreadableCount } from '@/storage/hooks';
-import { Button } from '@/ui/button';
+import { chooseToImport } from '@/screens/shared/chosen-files';
+import { useIsSharing } from '@/screens/shared/sharing';
+import { useLayouts, useLibrary, useUnreadableCount } from '@/storage/hooks';
+import { Button, ButtonRow, IconButton, ToolButton } from '@/ui/button';
 import { Banner, EmptyState } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { countOf } from '@/wording/numbers';
+import { backUp } from './back-up';
 import { LayoutRow } from './layout-row';
 import { ReadyMadeYards, useAddReadyMade } from './ready-made-yards';
 
 const createLayout = (): void => router.push('/layout');
+
+async function importFiles(): Promise<void> {
+  if (await chooseToImport()) router.push('/import');
+}
 
 function NoLayouts(): ReactElement {
   const add = useAddReadyMade();
@@ -28,12 +35,27 @@ function NoLayouts(): ReactElement {
 export function HomeScreen(): ReactElement {
   const layouts = useLayouts();
   const unreadable = useUnreadableCount();
+  const library = useLibrary();
+  const isSharing = useIsSharing();
+  const footer = (
+    <ButtonRow>
+      <ToolButton label="Import" icon="importFile" onPress={() => void importFiles()} />
+      <ToolButton
+        label="Back up"
+        icon="backUp"
+        disabled={layouts.length === 0 || isSharing}
+        onPress={() => void backUp(library)}
+      />
+      <Button label="New layout" icon="add" kind="primary" grow={2} onPress={createLayout} />
+    </ButtonRow>
+  );
   return (
     <Screen
       title="Layouts"
       subtitle="Shunting Planner"
       parent={null}
-      footer={<Button label="New layout" icon="add" kind="primary" onPress={createLayout} />}
+      actions={<IconButton icon="help" label="Help" onPress={() => router.push('/help')} />}
+      footer={footer}
     >
       {unreadable > 0 && (
         <Banner

@@ -17,6 +17,7 @@ import { Touchable } from '@/ui/touchable';
 import { listOf } from '@/wording/names';
 import { countOf } from '@/wording/numbers';
 import type { Layout } from '@/yard/layout';
+import { backUp } from './back-up';
 
 export function LayoutRow({ layout }: { layout: Layout }): ReactElement {
   const styles = useStyles();
@@ -86,6 +87,12 @@ export function LayoutRow({ layout }: { layout: Layout }): ReactElement {
             title={layout.name}
             items={[
               { label: 'Edit layout', icon: 'edit', onPress: edit },
+              {
+                label: 'Share layout',
+                detail: 'One file, with its plans',
+                icon: 'share',
+                onPress: () => void backUp(library, layout),
+              },
               {
                 label: 'Delete',
                 icon: 'delete',

@@ -1,11 +1,21 @@
 import { useCallback, type Dispatch, type SetStateAction } from 'react';
+import type { Wanted } from '@/screens/shared/layout-form/use-form';
 import { useLibrary } from '@/storage/hooks';
 import type { Library } from '@/storage/library-types';
 import { confirm } from '@/ui/confirm';
 import { showProblem } from '@/ui/toast';
 import { listOf } from '@/wording/names';
 import { usesCar, usesTrack } from '@/yard/plan';
-import type { Draft } from './draft';
+import type { Draft } from '@/screens/shared/layout-form/draft';
+
+export interface ListCardProps<Item> {
+  layoutId: string;
+  items: readonly Item[];
+  setDraft: Dispatch<SetStateAction<Draft>>;
+  errors: ReadonlyMap<string, string>;
+  wanted: Wanted | undefined;
+  goTo(key: string): void;
+}
 
 type List = 'tracks' | 'cars';
 

@@ -1,5 +1,6 @@
 /** Someone using the web app by touch. Jest has the same user, so that drivers work in both. */
 import { expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 import { printedSheet } from './sheet';
 import { drag } from './touch';
 
@@ -24,6 +25,41 @@ export function userOf(page) {
           return names.map((name) => name.match(pattern)[0]);
         })
         .toEqual(expected),
+
+    async choosesFiles(button, files) {
+      const chooser = page.waitForEvent('filechooser');
+      await control(button).tap();
+      await (
+        await chooser
+      ).setFiles(
+        files.map(({ name, text }) => ({
+          name,
+          mimeType: 'text/plain',
+          buffer: Buffer.from(text),
+        })),
+      );
+    },
+
+    async takesFile(button) {
+      const started = page.waitForEvent('download');
+      await control(button).tap();
+      const download = await started;
+      return {
+        name: download.suggestedFilename(),
+        text: readFileSync(await download.path(), 'utf8'),
+      };
+    },
+
+    async reinstalls() {
+      await saved(page);
+      const { origin } = new URL(page.url());
+      await page.goto('about:blank');
+      const session = await page.context().newCDPSession(page);
+      await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+      await page.goto('/');
+    },
+
+    readsField: (label, text) => expect(control(label, 'textbox')).toHaveValue(text),
 
     async readsSheet(patterns) {
       const { text } = await printedSheet(page);

@@ -45,12 +45,22 @@ const defaults = {
     const name = decodeURIComponent(uri.split('/').pop());
     phone.shared.push({ name, text: await new File(uri).text(), ...options });
   },
-  isAvailableAsync: async () => true,
+  getDocumentAsync: async () => ({ canceled: true, assets: null }),
 };
 
 // Each is a `jest.fn`, so that a test can make it fail: `printToFileAsync.mockRejectedValueOnce()`.
 export const expoPrint = { printToFileAsync: jest.fn() };
-export const expoSharing = { shareAsync: jest.fn(), isAvailableAsync: jest.fn() };
+export const expoSharing = { shareAsync: jest.fn() };
+
+export const expoDocumentPicker = { getDocumentAsync: jest.fn() };
+
+/** What the user will choose in the next file picker, each as `{ name, text }`. */
+export function willChoose(files) {
+  expoDocumentPicker.getDocumentAsync.mockImplementationOnce(async () => ({
+    canceled: false,
+    assets: files.map(({ name, text }) => ({ name, uri: cacheFile('copy', text).uri })),
+  }));
+}
 
 export const expoHaptics = {
   ImpactFeedbackStyle: { Light: 'light' },
@@ -74,7 +84,7 @@ export const expoLocalization = { getLocales: () => [locale], useLocales: () => 
 
 export function resetPhone() {
   Object.assign(phone, { printed: [], shared: [], haptics: [], awake: new Set() });
-  const calls = { ...expoPrint, ...expoSharing };
+  const calls = { ...expoPrint, ...expoSharing, ...expoDocumentPicker };
   for (const [name, call] of Object.entries(calls)) {
     call.mockReset().mockImplementation(defaults[name]);
   }

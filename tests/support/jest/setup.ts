@@ -8,6 +8,7 @@ jest.mock('expo-sqlite', () => require('../../storage/expo-sqlite'));
 jest.mock('expo-print', () => require('./phone').expoPrint);
 jest.mock('react-native-webview', () => ({ WebView: () => null }));
 jest.mock('expo-sharing', () => require('./phone').expoSharing);
+jest.mock('expo-document-picker', () => require('./phone').expoDocumentPicker);
 jest.mock('expo-haptics', () => require('./phone').expoHaptics);
 jest.mock('expo-keep-awake', () => require('./phone').expoKeepAwake);
 jest.mock('expo-localization', () => require('./phone').expoLocalization);

@@ -2,8 +2,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { fill, press, relaunch, runningLibrary, settle } from './app';
-import { phone } from './phone';
+import { fill, press, relaunch, renderApp, runningLibrary, settle, uninstall } from './app';
+import { phone, willChoose } from './phone';
 
 const PATIENCE = { timeout: 3000 };
 
@@ -50,6 +50,26 @@ export const user = {
         .map((element) => nameOf(element).match(pattern)[0]);
       expect(names).toEqual(expected);
     }, PATIENCE),
+
+  async choosesFiles(button, files) {
+    willChoose(files);
+    await press(button);
+  },
+
+  /** Resolves to the file that reached the share sheet, as `{ name, text }`. */
+  async takesFile(button) {
+    await press(button);
+    await waitFor(() => expect(phone.shared).toHaveLength(1), PATIENCE);
+    return phone.shared.pop();
+  },
+
+  async reinstalls() {
+    await uninstall();
+    await renderApp();
+  },
+
+  readsField: (label, text) =>
+    waitFor(() => expect(screen.getByLabelText(label).props.value).toBe(text), PATIENCE),
 
   /** Checks the text of the PDF that reached the share sheet. */
   async readsSheet(patterns) {

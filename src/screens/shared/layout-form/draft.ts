@@ -1,6 +1,7 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { describeLengthFault, describeNameFault } from '@/wording/faults';
 import { formatLength } from '@/wording/numbers';
-import type { Layout, Stamp } from '@/yard/layout';
+import type { Car, Layout, Stamp } from '@/yard/layout';
 import { CLEARANCE_RANGE, LENGTH_RANGE, parseLength } from '@/yard/length';
 import { LIMITS } from '@/yard/limits';
 import { nameKey, parseName } from '@/yard/names';
@@ -18,17 +19,30 @@ export type CarDraft = { id: string; label: string; length: string; clearance: s
 
 export const fieldKey = (rowId: string, field: string): string => `${rowId}.${field}`;
 
+export const carDraftOf = ({ id, label, length, clearance }: Car): CarDraft => ({
+  id,
+  label,
+  length: formatLength(length),
+  clearance: formatLength(clearance),
+});
+
 export const draftOf = (layout: Layout | undefined): Draft => ({
   name: layout?.name ?? '',
   loco: layout ? formatLength(layout.locoLength) : '',
   lead: layout ? formatLength(layout.leadLength) : '',
   tracks: (layout?.tracks ?? []).map((track) => ({ ...track, length: formatLength(track.length) })),
-  cars: (layout?.cars ?? []).map((car) => ({
-    ...car,
-    length: formatLength(car.length),
-    clearance: formatLength(car.clearance),
-  })),
+  cars: (layout?.cars ?? []).map(carDraftOf),
 });
+
+const sameRows = (a: readonly object[], b: readonly object[]): boolean =>
+  a.length === b.length && a.every((row, index) => shallow(row, b[index]));
+
+export const sameDraft = (a: Draft, b: Draft): boolean =>
+  a.name === b.name &&
+  a.loco === b.loco &&
+  a.lead === b.lead &&
+  sameRows(a.tracks, b.tracks) &&
+  sameRows(a.cars, b.cars);
 
 export interface Reading {
   /** Sound only when there are no errors. */
@@ -47,21 +61,25 @@ export function readDraft(draft: Draft): Reading {
     if (!result.ok) errors.set(key, describeLengthFault(result.fault));
     return result.ok ? result.value : 0;
   }
+  /** `owners` holds the first field with each name, so that both of a pair show the error. */
   function name(
     key: string,
     text: string,
     max: number,
-    taken = new Set<string>(),
+    owners = new Map<string, string>(),
     noun?: 'label',
   ): string {
-    const result = parseName(text, max, (other) => taken.has(other));
+    const owner = owners.get(nameKey(text));
+    const result = parseName(text, max, () => owner !== undefined);
     order.push(key);
-    taken.add(nameKey(text));
-    if (!result.ok) errors.set(key, describeNameFault(result.fault, noun));
-    return result.ok ? result.value : '';
+    if (owner === undefined) owners.set(nameKey(text), key);
+    if (result.ok) return result.value;
+    errors.set(key, describeNameFault(result.fault, noun));
+    if (owner !== undefined) errors.set(owner, describeNameFault(result.fault, noun));
+    return '';
   }
-  const trackNames = new Set<string>();
-  const labels = new Set<string>();
+  const trackNames = new Map<string, string>();
+  const labels = new Map<string, string>();
   const measured = {
     name: name('name', draft.name, LIMITS.layoutName),
     locoLength: length('loco', draft.loco),
@@ -79,21 +97,4 @@ export function readDraft(draft: Draft): Reading {
     })),
   };
   return { measured, errors, order };
-}
-
-/** Labels that count on from `label`: "SP 09" gives "SP 10", and "Box" gives "Box 2". */
-export function labelsAfter(label: string, count: number, taken: readonly string[]): string[] {
-  const [, stem = `${label.trim() || 'Car'} `, digits = '1'] =
-    /^(.*?)(\d{1,9})$/.exec(label.trim()) ?? [];
-  const keys = new Set(taken.map(nameKey));
-  const labels: string[] = [];
-  for (let number = Number(digits) + 1; labels.length < count; number++) {
-    const suffix = String(number).padStart(digits.length, '0');
-    const next =
-      Array.from(stem)
-        .slice(0, LIMITS.carLabel - suffix.length)
-        .join('') + suffix;
-    if (!keys.has(nameKey(next))) labels.push(next);
-  }
-  return labels;
 }

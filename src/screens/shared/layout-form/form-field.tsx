@@ -1,6 +1,7 @@
-import { createContext, use, useState, type ReactElement } from 'react';
+import { createContext, use, useEffect, useState, type ReactElement } from 'react';
 import { Platform, type TextInputInstance } from 'react-native';
 import { Field, type FieldProps } from '@/ui/field';
+import { ConvertButton } from './convert';
 
 export interface Form {
   register(key: string, input: TextInputInstance | null): void;
@@ -13,19 +14,30 @@ export const FormContext = createContext<Form | null>(null);
 
 // iOS's decimal pad has no Next key.
 const LENGTH_KEYS = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad';
+/** "0" on the way to "0.5" is no mistake, unless the typing stops there. */
+const UNFINISHED = /^(0?[.,]|0)$/;
+const PAUSE_MS = 900;
 
-export function FormField(props: FieldProps & { name: string; isLength?: boolean }): ReactElement {
+type FormFieldProps = FieldProps & { name: string; onChangeText: (text: string) => void };
+
+export function FormField(props: FormFieldProps & { isLength?: boolean }): ReactElement {
   const { name, isLength, error, ...field } = props;
   const form = use(FormContext);
-  const [isEdited, setEdited] = useState(false);
+  const [typed, setTyped] = useState<{ isUnfinished: boolean }>();
+  useEffect(() => {
+    if (!typed?.isUnfinished) return;
+    const timer = setTimeout(() => setTyped({ isUnfinished: false }), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+  const showsError = form?.isChecked || (typed ? !typed.isUnfinished : field.value !== '');
   return (
     <Field
       {...field}
       ref={(input) => form?.register(name, input)}
-      error={form?.isChecked || isEdited ? error : null}
+      error={showsError ? error : null}
       onChangeText={(text) => {
-        setEdited(true);
-        field.onChangeText?.(text);
+        setTyped({ isUnfinished: UNFINISHED.test(text) });
+        field.onChangeText(text);
       }}
       keyboardType={isLength ? LENGTH_KEYS : 'default'}
       enterKeyHint="next"
@@ -35,3 +47,13 @@ export function FormField(props: FieldProps & { name: string; isLength?: boolean
     />
   );
 }
+
+/** Centimetres, with Convert beside them. */
+export const LengthField = (props: FormFieldProps): ReactElement => (
+  <FormField
+    {...props}
+    isLength
+    unit="cm"
+    accessory={<ConvertButton of={props.label} fills={[{ onFill: props.onChangeText }]} />}
+  />
+);

@@ -2,13 +2,18 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import type { TextInputInstance } from 'react-native';
 import type { Form } from './form-field';
 
-/** Moves the focus between fields. `focus` also takes a field that the next render will add. */
+/** The field last asked for. It is a new object each time. */
+export interface Wanted {
+  key: string;
+}
+
+/** Moves the focus between fields. `goTo` also takes a field that the next render will add. */
 export function useForm(
   order: readonly string[],
   isChecked: boolean,
-): { form: Form; focus(key: string): void } {
+): { form: Form; wanted: Wanted | undefined; goTo(key: string): void } {
   const [inputs] = useState(() => new Map<string, TextInputInstance>());
-  const [wanted, setWanted] = useState<{ key: string }>();
+  const [wanted, setWanted] = useState<Wanted>();
   const latestOrder = useRef(order);
   useEffect(() => {
     latestOrder.current = order;
@@ -26,5 +31,5 @@ export function useForm(
     }),
     [inputs, isChecked],
   );
-  return { form, focus: (key) => setWanted({ key }) };
+  return { form, wanted, goTo: (key) => setWanted({ key }) };
 }

@@ -1,0 +1,14 @@
+import { newId } from '@/device/stamp';
+import { loadContents } from '@/screens/shared/contents';
+import type { Library } from '@/storage/library-types';
+import { planArrivals, type Arrival } from '@/transfer/arrivals';
+import type { LayoutWithPlans } from '@/yard/plan';
+
+/** What would become of these layouts, given what is stored now. */
+export async function arrivalsIn(
+  library: Library,
+  incoming: readonly LayoutWithPlans[],
+): Promise<Arrival[]> {
+  const items = await loadContents(library);
+  return planArrivals(incoming, { items, unreadable: library.store.getState().unreadable }, newId);
+}

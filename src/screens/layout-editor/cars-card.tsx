@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from 'react';
+import { newId } from '@/device/stamp';
+import { carDraftOf, fieldKey, type CarDraft } from '@/screens/shared/layout-form/draft';
+import { Section } from '@/screens/shared/layout-form/form-scroll';
+import { Pages } from '@/screens/shared/layout-form/pages';
+import { Button, ButtonRow } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { showProblem } from '@/ui/toast';
+import { LIMITS } from '@/yard/limits';
+import { AddSeveral } from './add-several';
+import { FromSpreadsheet } from './from-spreadsheet';
+import { labelsAfter } from './labels-after';
+import { CarRow } from './rows';
+import { useRows, type ListCardProps } from './use-rows';
+
+export function CarsCard(props: ListCardProps<CarDraft> & { onExport(): void }): ReactElement {
+  const { layoutId, items, setDraft, errors, wanted, goTo, onExport } = props;
+  const handlers = useRows(layoutId, 'cars', setDraft);
+  const [dialog, setDialog] = useState<'several' | 'spreadsheet'>();
+  const close = (): void => setDialog(undefined);
+  const last = items[items.length - 1];
+  const labels = items.map(({ label }) => label);
+  const room = LIMITS.cars - items.length;
+
+  function add(cars: readonly CarDraft[]): void {
+    if (cars.length > room) return showProblem(`A layout holds ${LIMITS.cars} cars at most`);
+    setDraft((draft) => ({ ...draft, cars: [...draft.cars, ...cars] }));
+    // With a label there is nothing to type, and the page only turns to the row.
+    const { id, label } = cars[cars.length - 1]!;
+    goTo(fieldKey(id, label ? '' : 'label'));
+  }
+  const likeLast = (label: string): CarDraft => ({
+    length: '',
+    clearance: '0',
+    ...last,
+    id: newId(),
+    label,
+  });
+
+  return (
+    <Card>
+      <Section
+        title="Cars"
+        advice="Measure each over its couplers, in cm. Clearance is the slack to allow for it."
+      />
+      <Pages
+        noun="Cars"
+        items={items}
+        wanted={wanted}
+        renderRow={(item, index, isFirst) => (
+          <CarRow
+            key={item.id}
+            item={item}
+            index={index}
+            isFirst={isFirst}
+            nameError={errors.get(fieldKey(item.id, 'label'))}
+            lengthError={errors.get(fieldKey(item.id, 'length'))}
+            clearanceError={errors.get(fieldKey(item.id, 'clearance'))}
+            {...handlers}
+          />
+        )}
+      />
+      <ButtonRow>
+        <Button label="Add car" icon="add" grow={1} onPress={() => add([likeLast('')])} />
+        {last && room > 0 && (
+          <Button label="Add several like this" grow={1} onPress={() => setDialog('several')} />
+        )}
+      </ButtonRow>
+      <ButtonRow>
+        <Button
+          label="Cars from a spreadsheet"
+          icon="table"
+          kind="quiet"
+          grow={1}
+          onPress={() => setDialog('spreadsheet')}
+        />
+        {last && (
+          <Button label="Export CSV" icon="share" kind="quiet" grow={1} onPress={onExport} />
+        )}
+      </ButtonRow>
+      {dialog === 'several' && last && (
+        <AddSeveral
+          room={room}
+          onAdd={(count) => add(labelsAfter(last.label, count, labels).map(likeLast))}
+          onClose={close}
+        />
+      )}
+      {dialog === 'spreadsheet' && (
+        <FromSpreadsheet
+          taken={labels}
+          onAdd={(cars) => add(cars.map((car) => carDraftOf({ ...car, id: newId() })))}
+          onClose={close}
+        />
+      )}
+    </Card>
+  );
+}

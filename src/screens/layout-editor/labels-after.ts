@@ -1,0 +1,19 @@
+import { LIMITS } from '@/yard/limits';
+import { nameKey } from '@/yard/names';
+
+/** Labels that count on from `label`: "SP 09" gives "SP 10", and "Box" gives "Box 2". */
+export function labelsAfter(label: string, count: number, taken: readonly string[]): string[] {
+  const [, stem = `${label.trim() || 'Car'} `, digits = '1'] =
+    /^(.*?)(\d{1,9})$/.exec(label.trim()) ?? [];
+  const keys = new Set(taken.map(nameKey));
+  const labels: string[] = [];
+  for (let number = Number(digits) + 1; labels.length < count; number++) {
+    const suffix = String(number).padStart(digits.length, '0');
+    const next =
+      Array.from(stem)
+        .slice(0, LIMITS.carLabel - suffix.length)
+        .join('') + suffix;
+    if (!keys.has(nameKey(next))) labels.push(next);
+  }
+  return labels;
+}

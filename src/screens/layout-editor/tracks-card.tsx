@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { newId } from '@/device/stamp';
+import { fieldKey, type TrackDraft } from '@/screens/shared/layout-form/draft';
+import { Section } from '@/screens/shared/layout-form/form-scroll';
+import { Pages } from '@/screens/shared/layout-form/pages';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { showProblem } from '@/ui/toast';
+import { LIMITS } from '@/yard/limits';
+import { TrackRow } from './rows';
+import { useRows, type ListCardProps } from './use-rows';
+
+export function TracksCard(props: ListCardProps<TrackDraft>): ReactElement {
+  const { layoutId, items, setDraft, errors, wanted, goTo } = props;
+  const handlers = useRows(layoutId, 'tracks', setDraft);
+  function add(): void {
+    if (items.length >= LIMITS.tracks) {
+      return showProblem(`A layout holds ${LIMITS.tracks} tracks at most`);
+    }
+    const track = { id: newId(), name: '', length: '', connected: true };
+    setDraft((draft) => ({ ...draft, tracks: [...draft.tracks, track] }));
+    goTo(fieldKey(track.id, 'name'));
+  }
+  return (
+    <Card>
+      <Section
+        title="Yard tracks"
+        advice="Measure each from the turnout's clearance point to the buffer."
+      />
+      <Pages
+        noun="Tracks"
+        items={items}
+        wanted={wanted}
+        renderRow={(item, index) => (
+          <TrackRow
+            key={item.id}
+            item={item}
+            index={index}
+            nameError={errors.get(fieldKey(item.id, 'name'))}
+            lengthError={errors.get(fieldKey(item.id, 'length'))}
+            {...handlers}
+          />
+        )}
+      />
+      <Button label="Add track" icon="add" onPress={add} />
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Column } from '@/ui/screen';
+import { Heading, Text } from '@/ui/text';
+import { SPACE } from '@/ui/theme';
+import { FormContext, type Form } from './form-field';
+
+/** A column of cards that keeps the field being typed in above the keyboard. */
+export const FormScroll = (props: { form: Form; children: ReactNode }): ReactElement => (
+  <FormContext value={props.form}>
+    <KeyboardAwareScrollView bottomOffset={64} keyboardShouldPersistTaps="handled">
+      <Column style={{ gap: SPACE.m, paddingBottom: SPACE.xl }}>{props.children}</Column>
+    </KeyboardAwareScrollView>
+  </FormContext>
+);
+
+export const Section = ({ title, advice }: { title: string; advice: string }): ReactElement => (
+  <>
+    <Heading>{title}</Heading>
+    <Text variant="small" tone="muted">
+      {advice}
+    </Text>
+  </>
+);
