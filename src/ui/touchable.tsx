@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
+  type KeyDownEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -15,6 +17,16 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** On the web, Pressable answers the space bar only for buttons. */
+const needsSpace = ({ role = 'button', disabled }: Omit<PressableProps, 'style'>): boolean =>
+  Platform.OS === 'web' && role !== 'button' && !disabled;
+
+function pressOnSpace(event: KeyDownEvent): void {
+  if (event.nativeEvent.key !== ' ') return;
+  event.preventDefault();
+  (event.currentTarget as unknown as HTMLElement).click();
+}
+
 /** Anything that can be tapped: named, and dimmed while pressed or disabled. */
 export function Touchable({ label, selected, style, ...props }: TouchableProps): ReactElement {
   return (
@@ -24,6 +36,7 @@ export function Touchable({ label, selected, style, ...props }: TouchableProps):
       aria-pressed={selected}
       accessibilityState={{ selected }}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      onKeyDown={needsSpace(props) ? pressOnSpace : undefined}
       {...props}
     />
   );

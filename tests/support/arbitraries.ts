@@ -7,7 +7,7 @@ import { carsOn } from '@/yard/state';
 
 const AWKWARD = [...`=+-@'",;|<>&\\ \t0O.é🚂`, 'Total', 'Length', '="1"', 'cm'];
 
-export const name = (max) =>
+const name = (max) =>
   fc
     .array(fc.oneof(fc.constantFrom(...AWKWARD), fc.string({ unit: 'grapheme', maxLength: 2 })))
     .map((parts) => Array.from(parts.join('')).slice(0, max).join('').trim())

@@ -56,7 +56,7 @@ export const TRANSFER_FLOWS = {
     await user.tap('Row 3: B&O 7 | long, Length: Enter a number');
     await user.fill('Car length', '6');
     await user.tap('Use this row');
-    await user.tap('Leave them out');
+    await user.tap('Leave bad rows out');
     await user.tap('Add 2 cars');
     await user.readsField('Car 3 length', '15.2');
     const csv = await user.takesFile('Export CSV');

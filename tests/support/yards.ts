@@ -63,3 +63,35 @@ export function crowdedYard(trackCount = 8, carsEach = 6) {
   });
   return { layout, plans: [makePlan({ start, targets })] };
 }
+
+/** A crowded yard in which every name is as long as it may be, with two plans that have a step. */
+export function wordyYard(trackCount, carsEach) {
+  const { layout, plans } = crowdedYard(trackCount, carsEach);
+  const longest = (start, max) =>
+    `${start} Güterbahnhof Westendwerder am Mühlenwehr, Nordwestseite`
+      .replace(',', '')
+      .padEnd(max, 'W')
+      .slice(0, max)
+      .trim();
+  const moves = [move('T1', 'T2', 'C1', 'C2')];
+  const homes = Object.entries(plans[0].start);
+  const targets = homes.flatMap(([trackId, carIds]) => carIds.map((id) => target(id, trackId)));
+  return {
+    layout: {
+      ...layout,
+      name: longest('Alt', 60),
+      tracks: layout.tracks.map((track) => ({ ...track, name: longest(track.id, 30) })),
+      cars: layout.cars.map((car) => ({
+        ...car,
+        label: `DRGWM ${car.id.slice(1).padStart(6, '0')}`,
+      })),
+    },
+    plans: ['Früh', 'Spät'].map((name, at) => ({
+      ...plans[0],
+      id: `plan${at}`,
+      name: longest(name, 60),
+      moves,
+      targets,
+    })),
+  };
+}

@@ -115,7 +115,7 @@ export const CarRow = memo(function CarRow(props: RowProps<CarDraft>): ReactElem
         onChangeText={(clearance) => onChange({ ...item, clearance })}
       />
       <View style={[styles.buttons, hasCaptions && styles.belowCaptions]}>
-        <ConvertButton of={`${row} length`} fills={fills} />
+        <ConvertButton of={`${row} length`} fills={fills} isCompact />
         <IconButton
           icon="delete"
           label={`Delete car ${index + 1}`}

@@ -75,11 +75,17 @@ function ConvertDialog({ of, fills, onClose }: ConvertProps & { onClose(): void 
   );
 }
 
-export function ConvertButton(props: ConvertProps): ReactElement {
+export function ConvertButton(props: ConvertProps & { isCompact: boolean }): ReactElement {
   const [isOpen, setOpen] = useState(false);
+  const name = `Convert ${props.of}`;
+  const open = (): void => setOpen(true);
   return (
     <>
-      <IconButton icon="measure" label={`Convert ${props.of}`} onPress={() => setOpen(true)} />
+      {props.isCompact ? (
+        <IconButton icon="measure" label={name} onPress={open} />
+      ) : (
+        <Button icon="measure" label="Convert" name={name} kind="quiet" onPress={open} />
+      )}
       {isOpen && <ConvertDialog {...props} onClose={() => setOpen(false)} />}
     </>
   );

@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useState, type ReactElement } from 'react';
 import { Platform, type TextInputInstance } from 'react-native';
 import { Field, type FieldProps } from '@/ui/field';
+import { useTheme } from '@/ui/theme';
 import { ConvertButton } from './convert';
 
 export interface Form {
@@ -49,11 +50,20 @@ export function FormField(props: FormFieldProps & { isLength?: boolean }): React
 }
 
 /** Centimetres, with Convert beside them. */
-export const LengthField = (props: FormFieldProps): ReactElement => (
-  <FormField
-    {...props}
-    isLength
-    unit="cm"
-    accessory={<ConvertButton of={props.label} fills={[{ onFill: props.onChangeText }]} />}
-  />
-);
+export function LengthField(props: FormFieldProps): ReactElement {
+  const isCompact = useTheme().textScale > 1.3 || props.caption === null;
+  return (
+    <FormField
+      {...props}
+      isLength
+      unit="cm"
+      accessory={
+        <ConvertButton
+          of={props.label}
+          isCompact={isCompact}
+          fills={[{ onFill: props.onChangeText }]}
+        />
+      }
+    />
+  );
+}

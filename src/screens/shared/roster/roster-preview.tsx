@@ -32,9 +32,9 @@ function Verdict({ preview }: { preview: Preview }): ReactElement {
       <Banner
         mood="bad"
         title={`${countOf(badRows.length, 'row')} cannot be read`}
-        detail="They are listed first. Tap one to mend it."
+        detail="Bad rows come first in the list below. Tap one to mend it."
       >
-        <Button label="Leave them out" onPress={() => choose({ leftOut })} />
+        <Button label="Leave bad rows out" onPress={() => choose({ leftOut })} />
       </Banner>
     );
   }
@@ -66,9 +66,9 @@ export function RosterPreview(props: { preview: Preview; children?: ReactNode })
   const [mending, setMending] = useState<PreviewRow>();
   const header = (
     <Column style={{ gap: SPACE.m, paddingBottom: SPACE.m }}>
+      <Verdict preview={preview} />
       {children}
       <ColumnChoices preview={preview} />
-      <Verdict preview={preview} />
     </Column>
   );
   return (

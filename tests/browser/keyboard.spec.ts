@@ -1,0 +1,44 @@
+import { expect, test } from '../support/browser/test';
+import { move, seeSteps, startPlan } from '../support/drivers';
+
+const MOST_TABS = 80;
+
+/** The same user, with nothing but Tab, Enter and the letter keys. */
+function typistOf(page, user) {
+  async function tabTo(name, role) {
+    const control = page.getByRole(role, { name, exact: true });
+    await control.waitFor();
+    for (let tabs = 0; tabs < MOST_TABS; tabs++) {
+      if (await control.evaluate((element) => element === document.activeElement)) return;
+      await page.keyboard.press('Tab');
+    }
+    throw new Error(`Tab never reaches ${name}`);
+  }
+  return {
+    ...user,
+    async tap(name, role = 'button') {
+      await tabTo(name, role);
+      await page.keyboard.press(role === 'button' ? 'Enter' : 'Space');
+    },
+    async fill(label, text) {
+      await tabTo(label, 'textbox');
+      await page.keyboard.press('ControlOrMeta+A');
+      await page.keyboard.type(text);
+    },
+  };
+}
+
+test.use({ hasTouch: false, isMobile: false });
+
+test('a whole plan is made by keyboard alone', async ({ page, user }) => {
+  const typist = typistOf(page, user);
+  await page.goto('/');
+  await startPlan(typist, { targets: [['Z', 'B', 1]] });
+  await move(typist, 'Y', 'B');
+  await move(typist, 'Z', 'B');
+  await typist.sees('1/1 met');
+  await seeSteps(typist, ['cars X,Y from Track A to Track B', 'car Z from Track A to Track B']);
+  await typist.tap('More');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('button', { name: 'More', exact: true })).toBeFocused();
+});
