@@ -1,4 +1,11 @@
-import { useEffect, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { Fill } from './card';
@@ -17,13 +24,15 @@ export function Overlay({ onClose, children }: OverlayProps): null {
   const id = useId();
   useLayoutEffect(() => useLayers.setState({ [id]: children }), [id, children]);
   useLayoutEffect(() => () => useLayers.setState(({ [id]: _closed, ...rest }) => rest, true), [id]);
+  // Subscribed once, so that Android's back button goes to the overlay that opened last.
+  const close = useEffectEvent(onClose);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      close();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
   return null;
 }
 

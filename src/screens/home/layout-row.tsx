@@ -107,18 +107,20 @@ export function LayoutRow({ layout }: { layout: Layout }): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, textScale }) => ({
   item: { paddingBottom: SPACE.s },
   swipeable: { borderRadius: RADIUS.card, backgroundColor: colors.badWash },
-  card: { gap: 0, backgroundColor: colors.surface },
+  card: { gap: 0, flexWrap: 'wrap', justifyContent: 'flex-end', backgroundColor: colors.surface },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 150 * textScale,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACE.m,
     padding: SPACE.m,
   },
-  words: { minWidth: 110 },
+  words: { minWidth: 110 * textScale },
   bin: { width: 88, alignItems: 'center', justifyContent: 'center' },
 }));

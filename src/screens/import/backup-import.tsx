@@ -8,7 +8,7 @@ import { Card, Fill, Row } from '@/ui/card';
 import { Badge, Banner, EmptyState, type Mood } from '@/ui/notice';
 import { Column, goBack, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { SPACE } from '@/ui/theme';
+import { SPACE, useTheme } from '@/ui/theme';
 import { countOf } from '@/wording/numbers';
 import type { LayoutWithPlans } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
@@ -38,7 +38,7 @@ function ArrivalCard({ fate, item: { layout, plans } }: Arrival): ReactElement {
       <Card>
         <Row style={{ flexWrap: 'wrap', columnGap: SPACE.m }}>
           <YardPicture layout={layout} state={plans[0]?.start} targets={plans[0]?.targets} />
-          <Fill style={{ minWidth: 130 }}>
+          <Fill style={{ minWidth: 120 * useTheme().textScale }}>
             <Text variant="strong">{layout.name}</Text>
             <Text variant="small" tone="muted">
               {counts.join(' · ')}

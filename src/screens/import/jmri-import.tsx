@@ -8,7 +8,7 @@ import { useForm } from '@/screens/shared/layout-form/use-form';
 import { MeasureChoice } from '@/screens/shared/measure-choice';
 import { RefusalBanner } from '@/screens/shared/refusal-banner';
 import { routes } from '@/screens/shared/routes';
-import { carsAt, type Railway } from '@/transfer/jmri/railway';
+import { carCounts, type Railway } from '@/transfer/jmri/railway';
 import { jmriYard } from '@/transfer/jmri/yard';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -54,6 +54,7 @@ export function JmriImport({ title, railway, moreFiles }: JmriImportProps): Reac
   const asked = askedKeys(yard);
   const { form, wanted, goTo } = useForm(asked, isChecked);
   const release = useLeaveGuard(Object.keys(typed).length > 0);
+  const counts = carCounts(railway);
   const lack = lackOf(railway);
 
   function chooseLocation(id: string): void {
@@ -96,7 +97,7 @@ export function JmriImport({ title, railway, moreFiles }: JmriImportProps): Reac
             options={locations.map((each) => ({
               value: each.id,
               label: each.name,
-              detail: `${countOf(each.tracks.length, 'track')} · ${countOf(carsAt(railway, each).length, 'car')}`,
+              detail: `${countOf(each.tracks.length, 'track')} · ${countOf(counts.get(each.id) ?? 0, 'car')}`,
             }))}
             value={location?.id}
             onChange={chooseLocation}

@@ -87,7 +87,7 @@ export function JmriPreview(props: JmriPreviewProps): ReactElement {
       <Card>
         <Section
           title={countOf(yard.cars.length, 'car')}
-          advice={`Clearance is JMRI’s coupler allowance. Destinations at this location become targets: ${yard.targets.length}.`}
+          advice={`Clearance is JMRI’s coupler allowance. Their destinations here give ${countOf(yard.targets.length, 'target')}.`}
         />
         {yard.cars.length > 0 && <Text>{carSizes(yard).join('\n')}</Text>}
         <Pages

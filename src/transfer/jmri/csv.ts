@@ -41,21 +41,19 @@ export function readJmriTable(
   rows: readonly Row[],
   known: readonly JmriLocation[],
 ): { cars: JmriCar[]; locations: JmriLocation[] } {
-  const locations = new Map(
-    known.map((each) => [nameKey(each.name), { ...each, tracks: [...each.tracks] }]),
-  );
+  const byName = <Item extends { name: string }>(items: readonly Item[]): Map<string, Item> =>
+    new Map(items.map((item) => [nameKey(item.name), item]));
+  const locations = byName(known.map((each) => ({ ...each, tracks: byName(each.tracks) })));
   function placeAt({ cells }: Row, column: number): { locationId?: string; trackId?: string } {
     const [name, dash, trackName] = cells.slice(column, column + 3);
     if (!name || (dash ?? '-') !== '-') return {};
     const key = nameKey(name);
-    const place = locations.get(key) ?? { id: `csv ${key}`, name, tracks: [] as JmriTrack[] };
+    const place = locations.get(key) ?? { id: `csv ${key}`, name, tracks: byName<JmriTrack>([]) };
     locations.set(key, place);
     if (!trackName) return { locationId: place.id };
-    let track = place.tracks.find((each) => nameKey(each.name) === nameKey(trackName));
-    if (!track) {
-      track = { id: `${place.id}\n${trackName}`, name: trackName, length: null };
-      place.tracks.push(track);
-    }
+    const unknown = { id: `${place.id}\n${trackName}`, name: trackName, length: null };
+    const track = place.tracks.get(nameKey(trackName)) ?? unknown;
+    place.tracks.set(nameKey(trackName), track);
     return { locationId: place.id, trackId: track.id };
   }
   // A heading has no digit where the number and the length go.
@@ -67,5 +65,9 @@ export function readJmriTable(
       ...placeAt(row, location),
       destinationTrackId: placeAt(row, destination).trackId,
     }));
-  return { cars, locations: [...locations.values()] };
+  const listed = [...locations.values()].map((each) => ({
+    ...each,
+    tracks: [...each.tracks.values()],
+  }));
+  return { cars, locations: listed };
 }

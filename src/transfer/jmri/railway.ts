@@ -41,6 +41,13 @@ export const COUPLERS: Record<JmriUnit, number> = { ft: 4, m: 1 };
 export const couplerAllowance = (unit: JmriUnit, ratio: number): Millimetres =>
   toMillimetres(COUPLERS[unit], unit, ratio);
 
+export function carCounts({ cars }: Railway): Map<string | undefined, number> {
+  const counts = new Map<string | undefined, number>();
+  for (const { locationId } of cars ?? [])
+    counts.set(locationId, (counts.get(locationId) ?? 0) + 1);
+  return counts;
+}
+
 export function carsAt({ cars }: Railway, location: JmriLocation): JmriCar[] {
   const trackIds = new Set(location.tracks.map(({ id }) => id));
   return (cars ?? []).filter(

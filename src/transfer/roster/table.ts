@@ -13,6 +13,8 @@ export interface Row {
 /** A comma comes last, since it is also the decimal separator in files that use the others. */
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_ROWS = 60;
+/** Columns past this are not looked at. */
+const MAX_COLUMNS = 100;
 
 /** After a space, a quote does not open a field, so it is still there. */
 const cleanCell = (cell: string): string => unguard(cell.replace(/^ +"(.*)" *$/, '$1').trim());
@@ -32,7 +34,7 @@ function splitRows(
     step({ data, errors }, parser) {
       number++;
       if (errors.length > 0) badQuoteAt ??= number;
-      const cells = data.map(cleanCell);
+      const cells = data.slice(0, MAX_COLUMNS).map(cleanCell);
       while (cells[cells.length - 1] === '') cells.pop();
       if (cells.length > 0) rows.push({ number, cells });
       if (rows.length >= maxRows) parser.abort();
@@ -52,9 +54,16 @@ function guessDelimiter(text: string): string {
   return DELIMITERS[scores.findIndex((score) => score >= best * 0.45)]!;
 }
 
+/** A spreadsheet that once had its whole grid formatted saves a million empty rows. */
+function withoutEmptyEnd(text: string): string {
+  let end = text.length;
+  while (end > 0 && ' \t\r\n,;'.includes(text[end - 1]!)) end--;
+  return text.slice(0, end);
+}
+
 /** Reads CSV, TSV or pasted rows, and stops after `maxRows`. */
 export function readTable(text: string, maxRows: number): Reading<Row[]> {
-  const lines = text.replace(/\r\n?/g, '\n');
+  const lines = withoutEmptyEnd(text).replace(/\r\n?/g, '\n');
   const { rows, badQuoteAt } = splitRows(lines, guessDelimiter(lines.slice(0, 50_000)), maxRows);
   if (badQuoteAt) {
     const cause = 'A quotation mark is not closed, so the file may be cut short';

@@ -7,8 +7,6 @@ import { Heading, Text } from '@/ui/text';
 import { MeasureChoice } from '../measure-choice';
 import type { Preview } from './use-preview';
 
-const MOST_COLUMNS = 100;
-
 const ROLES: { role: keyof Columns; label: string; isOptional?: boolean }[] = [
   { role: 'label', label: 'Label or road' },
   { role: 'number', label: 'Number', isOptional: true },
@@ -18,7 +16,7 @@ const ROLES: { role: keyof Columns; label: string; isOptional?: boolean }[] = [
 
 function columnOptions({ rows, shape, notCars }: Roster) {
   const samples = rows.filter(({ number }) => !notCars.has(number)).slice(0, 3);
-  const width = Math.min(MOST_COLUMNS, Math.max(...rows.map(({ cells }) => cells.length)));
+  const width = Math.max(...rows.map(({ cells }) => cells.length));
   return Array.from({ length: width }, (_, index) => ({
     value: index as number | null,
     label: shape.header?.cells[index]?.slice(0, 30) || `Column ${index + 1}`,
