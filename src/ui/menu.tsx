@@ -1,12 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from './button';
-import { Fill } from './card';
 import { Dialog } from './dialog';
-import { Icon, type IconName } from './icon';
-import { Text } from './text';
-import { makeStyles, SPACE, TOUCH } from './theme';
-import { Touchable } from './touchable';
+import type { IconName } from './icon';
+import { Option } from './option';
 
 export interface MenuItem {
   label: string;
@@ -22,31 +19,19 @@ interface MenuProps {
 }
 
 export function Menu({ title, items, onClose }: MenuProps & { onClose: () => void }): ReactElement {
-  const styles = useStyles();
   return (
     <Dialog title={title} onClose={onClose}>
       <View>
-        {items.map(({ label, detail, icon, onPress, destructive }, index) => (
-          <Touchable
+        {items.map(({ onPress, destructive, ...item }, index) => (
+          <Option
             key={index}
-            label={label}
-            accessibilityHint={detail}
-            style={styles.item}
+            {...item}
+            tone={destructive ? 'bad' : 'ink'}
             onPress={() => {
               onClose();
               onPress();
             }}
-          >
-            <Icon name={icon} tone={destructive ? 'bad' : 'ink'} />
-            <Fill>
-              <Text tone={destructive ? 'bad' : 'ink'}>{label}</Text>
-              {detail ? (
-                <Text variant="small" tone="muted">
-                  {detail}
-                </Text>
-              ) : null}
-            </Fill>
-          </Touchable>
+          />
         ))}
       </View>
     </Dialog>
@@ -63,13 +48,3 @@ export function MoreButton({ label, ...menu }: MenuProps & { label: string }): R
     </>
   );
 }
-
-const useStyles = makeStyles(() => ({
-  item: {
-    minHeight: TOUCH + 6,
-    paddingVertical: 6,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.l,
-  },
-}));

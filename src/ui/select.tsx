@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Fill } from './card';
 import { Dialog } from './dialog';
 import { Icon } from './icon';
+import { Option } from './option';
 import { Text } from './text';
 import { makeStyles, RADIUS, SPACE, TOUCH } from './theme';
 import { Touchable } from './touchable';
@@ -41,28 +42,17 @@ export function Select<Value>(props: SelectProps<Value>): ReactElement {
         <Dialog title={label} onClose={() => setOpen(false)}>
           <View role="radiogroup" aria-label={label}>
             {options.map((option, index) => (
-              <Touchable
+              <Option
                 key={index}
-                role="radio"
                 label={option.label}
-                accessibilityHint={option.detail}
-                aria-checked={option === chosen}
-                style={styles.option}
+                detail={option.detail}
+                icon={option === chosen ? 'done' : 'open'}
+                isChosen={option === chosen}
                 onPress={() => {
                   setOpen(false);
                   onChange(option.value);
                 }}
-              >
-                <Icon name={option === chosen ? 'done' : 'open'} />
-                <Fill>
-                  <Text>{option.label}</Text>
-                  {option.detail ? (
-                    <Text variant="small" tone="muted" numberOfLines={2}>
-                      {option.detail}
-                    </Text>
-                  ) : null}
-                </Fill>
-              </Touchable>
+              />
             ))}
           </View>
         </Dialog>
@@ -84,11 +74,4 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   wanting: { borderColor: colors.caution, backgroundColor: colors.cautionWash },
-  option: {
-    minHeight: TOUCH + 4,
-    paddingVertical: SPACE.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.m,
-  },
 }));

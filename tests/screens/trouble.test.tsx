@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { FORMAT_1 } from '../transfer/format-1';
-import { failWrites } from '../storage/expo-sqlite';
+import { failWrites, openDatabaseAsync } from '../storage/expo-sqlite';
 import { backupOf, car, move, seeCars, track } from '../support/drivers';
 import { renderApp, runningLibrary, seed } from '../support/jest/app';
 import { expoPrint, expoSharing, phone, setLocale } from '../support/jest/phone';
@@ -79,6 +79,20 @@ test('an import that cannot be written adds nothing, and can be tried again', as
   await user.tap('Add');
   await user.relaunch();
   await user.hears('Mühle & <Söhne>, 3 tracks · 2 plans');
+});
+
+test('damaged work is reported and kept, and a backup brings it back beside it', async () => {
+  await seed(...FORMAT_1);
+  const database = await openDatabaseAsync();
+  await database.execAsync(`UPDATE documents SET data = json_remove(data, '$.locoLengthCm')`);
+  await database.closeAsync();
+  await renderApp();
+  await user.sees('1 saved item could not be read');
+  await user.choosesFiles('Import', [backupOf(...FORMAT_1)]);
+  await user.tap('Add');
+  await user.relaunch();
+  await user.hears('Mühle & <Söhne>, 3 tracks · 2 plans');
+  await user.sees('1 saved item could not be read');
 });
 
 test('changing the start of a plan with steps offers a copy, and keeps the steps', async () => {
