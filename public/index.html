@@ -34,6 +34,13 @@
       #root {
         display: flex;
       }
+      button:active {
+        opacity: 0.65;
+      }
+      button:disabled {
+        opacity: 0.38;
+        cursor: default;
+      }
       @media (prefers-color-scheme: dark) {
         html {
           background: #14171a;

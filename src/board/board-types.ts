@@ -4,6 +4,9 @@ import type { Position } from '@/yard/state';
 /** Stands in for a track wherever the board speaks of the cars that are not in the yard. */
 export const TRAY: TrackId = '(tray)';
 
+/** Always the same array, so that a row with nothing marked is not drawn again. */
+export const NONE: readonly CarId[] = [];
+
 /** What a row says about the chosen cars. */
 export interface Verdict {
   fits: boolean;

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { View } from '@/ui/lean';
 import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE, useTheme } from '@/ui/theme';
 import { LEAD, type CarId, type Layout, type Track, type TrackId } from '@/yard/layout';
@@ -7,7 +8,7 @@ import type { Millimetres } from '@/yard/length';
 import { leadUseOf, type Move, type Rules } from '@/yard/move';
 import { carsOn, type YardState } from '@/yard/state';
 import type { Target } from '@/yard/target';
-import { TRAY, type BoardInput, type Verdict } from './board-types';
+import { NONE, TRAY, type BoardInput, type Verdict } from './board-types';
 import { DragLayer } from './drag-layer';
 import { LeadRow } from './lead-row';
 import { HandContext, makeScene, SceneContext } from './scene';
@@ -16,7 +17,6 @@ import { TrayRow } from './tray-row';
 import { useHand } from './use-hand';
 import { useViewport } from './use-viewport';
 
-const NONE: readonly CarId[] = [];
 /** A yard of more tracks than this draws only those in view, and a few either side. */
 const ALWAYS_DRAWN = 14;
 const SPARE_ROWS = 2;
@@ -107,12 +107,14 @@ export function Board(props: BoardProps): ReactElement {
   const lastConnected = tracks.map(({ connected }) => connected).lastIndexOf(true);
   const firstInView = Math.floor((roughScrollY - (isTopPinned ? 0 : topHeight)) / rowHeight);
   const lastInView = Math.floor((roughScrollY + height - topHeight) / rowHeight);
+  const chosenIds = new Set(chosen);
   const rows = tracks.map((track, index) => {
     const carIds = carsOn(state, track.id);
-    const holdsChosen = chosen.length > 0 && carIds.some((carId) => chosen.includes(carId));
     const isNear = index >= firstInView - SPARE_ROWS && index <= lastInView + SPARE_ROWS;
     // The row that a drag began in has to stay, or the gesture would end with it.
-    if (tracks.length > ALWAYS_DRAWN && !isNear && !holdsChosen) return null;
+    const holdsCarried = carried !== undefined && carIds.includes(carried);
+    if (tracks.length > ALWAYS_DRAWN && !isNear && !holdsCarried) return null;
+    const holdsChosen = carIds.some((carId) => chosenIds.has(carId));
     const verdict = verdictFor?.(track.id) ?? (track.connected ? undefined : NOT_CONNECTED);
     return (
       <TrackRow
@@ -123,6 +125,7 @@ export function Board(props: BoardProps): ReactElement {
         carIds={carIds}
         chosen={holdsChosen ? chosen : NONE}
         moved={lastMove?.to === track.id ? lastMove.carIds : NONE}
+        carried={holdsCarried ? carried : undefined}
         isOnRoute={lastMove?.from === track.id || lastMove?.to === track.id}
         slides={!tray}
         verdictText={verdict?.text}
@@ -134,13 +137,14 @@ export function Board(props: BoardProps): ReactElement {
   const top = (
     <View style={styles.top}>
       {tray ? (
-        <TrayRow carIds={tray} chosen={chosen} />
+        <TrayRow carIds={tray} chosen={chosen} carried={carried} />
       ) : (
         <LeadRow
           rules={rules}
           state={state}
           chosen={chosen}
-          moved={lastMove?.carIds ?? NONE}
+          moved={lastMove?.to === LEAD ? lastMove.carIds : NONE}
+          carried={carried}
           peak={props.peak}
           verdict={verdictFor?.(LEAD)}
           prompt={props.prompt}
@@ -172,7 +176,7 @@ export function Board(props: BoardProps): ReactElement {
             </View>
             {props.children ? <View style={styles.below}>{props.children}</View> : null}
           </ScrollView>
-          {carried !== null && (
+          {carried !== undefined && (
             <DragLayer
               marks={hand.marks}
               carIds={chosen.length ? chosen : [carried]}

@@ -1,5 +1,6 @@
 import { memo, use, type ReactElement } from 'react';
-import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { Text, View } from '@/ui/lean';
 import { RADIUS } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { trackTitle } from '@/wording/names';
@@ -8,7 +9,7 @@ import { describeDestination } from '@/wording/targets';
 import { carOf, type CarId, type TrackId } from '@/yard/layout';
 import { isMetAt } from '@/yard/target';
 import { TRAY } from './board-types';
-import { CAR_GAP } from './geometry';
+import { CAR_GAP, type DrawnCar } from './geometry';
 import { targetLettering } from './lettering';
 import { HandContext, useScene, type Scene } from './scene';
 
@@ -38,15 +39,13 @@ export function GhostCar({ carId }: { carId: CarId }): ReactElement {
   return <View style={bodyStyle(scene, carId)}>{lettering(scene, carId, false)}</View>;
 }
 
-interface CarBlockProps {
-  carId: CarId;
+interface CarBlockProps extends DrawnCar {
   trackId: TrackId;
-  index: number;
   isChosen: boolean;
 }
 
 export const CarBlock = memo(function CarBlock(props: CarBlockProps): ReactElement {
-  const { carId, trackId, index, isChosen } = props;
+  const { carId, trackId, index, gap, isChosen } = props;
   const scene = useScene();
   const hand = use(HandContext);
   const { layout } = scene;
@@ -59,7 +58,7 @@ export const CarBlock = memo(function CarBlock(props: CarBlockProps): ReactEleme
     cm(car.length),
     target ? `target ${describeDestination(layout, target)}${isMet ? ', met' : ''}` : 'no target',
   ].join(', ');
-  const style = bodyStyle(scene, carId);
+  const style = [bodyStyle(scene, carId), gap > 0 && { marginLeft: gap }];
   return hand ? (
     <Touchable
       label={name}

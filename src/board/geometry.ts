@@ -10,7 +10,11 @@ export const RING = 4;
 export const CAR_GAP = 3;
 export const END_MARGIN = 12;
 export const FONT_SIZE = { label: 12.5, target: 10.5, header: 13 };
+/** A row of more cars than this draws only those in view, and a few either side. */
+export const ALWAYS_DRAWN_CARS = 24;
 
+/** Scrolling redraws the board only each time it has gone this far. */
+const STRIDE = 80;
 const CAR_PADDING = 7;
 const WIDEST_CAR = 220;
 /** The width of "100.5 cm used · 100.5 free" and a verdict, at the usual text size. */
@@ -100,4 +104,34 @@ export function carsBefore(
     left += geometry.pitchOf(carId);
   }
   return carIds.length;
+}
+
+export const roughly = (scrolled: number): number => Math.round(scrolled / STRIDE) * STRIDE;
+
+export interface DrawnCar {
+  carId: CarId;
+  index: number;
+  /** The width of the cars left undrawn just before this one. */
+  gap: number;
+}
+
+/** The cars to draw in a row that is scrolled this far. `kept` is drawn wherever it stands. */
+export function carsNear(
+  geometry: Geometry,
+  carIds: readonly CarId[],
+  scrollX: number,
+  kept: CarId | undefined,
+): DrawnCar[] {
+  const spare = carIds.length > ALWAYS_DRAWN_CARS ? geometry.width : Infinity;
+  const drawn: DrawnCar[] = [];
+  let left = 0;
+  let gap = 0;
+  carIds.forEach((carId, index) => {
+    const pitch = geometry.pitchOf(carId);
+    const isNear = left + pitch > scrollX - spare && left < scrollX + geometry.width + spare;
+    if (isNear || carId === kept) drawn.push({ carId, index, gap });
+    gap = isNear || carId === kept ? 0 : gap + pitch;
+    left += pitch;
+  });
+  return drawn;
 }

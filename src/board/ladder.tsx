@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Text, View } from '@/ui/lean';
 import { GUTTER, RING } from './geometry';
 import { useScene } from './scene';
 

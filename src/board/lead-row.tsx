@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View, type DimensionValue } from 'react-native';
+import { StyleSheet, type DimensionValue } from 'react-native';
+import { Text, View } from '@/ui/lean';
 import { RADIUS } from '@/ui/theme';
 import { cm, countOf, formatLength, percent } from '@/wording/numbers';
 import { LEAD, lengthOfCars, type CarId } from '@/yard/layout';
@@ -7,10 +8,10 @@ import type { Millimetres } from '@/yard/length';
 import { percentOf } from '@/yard/metrics';
 import { leadUseOf, type Rules } from '@/yard/move';
 import { carsOn, type YardState } from '@/yard/state';
-import type { Verdict } from './board-types';
+import { NONE, type Verdict } from './board-types';
 import { GhostCar } from './car-block';
 import { CarStrip } from './car-strip';
-import { CAR_GAP, END_MARGIN, RING, widthOfCars } from './geometry';
+import { ALWAYS_DRAWN_CARS, CAR_GAP, END_MARGIN, RING, widthOfCars } from './geometry';
 import { Backdrop, RowHeader } from './row-header';
 import { useScene } from './scene';
 
@@ -19,6 +20,7 @@ interface LeadRowProps {
   state: YardState;
   chosen: readonly CarId[];
   moved: readonly CarId[];
+  carried: CarId | undefined;
   peak: Millimetres | undefined;
   verdict: Verdict | undefined;
   prompt: string | undefined;
@@ -26,10 +28,11 @@ interface LeadRowProps {
 
 /** The lead as a gauge: the locomotive, any waiting cars, and the chosen cut behind them. */
 export function LeadRow(props: LeadRowProps): ReactElement {
-  const { rules, state, chosen, moved, peak, verdict, prompt } = props;
+  const { rules, state, chosen, moved, carried, peak, verdict, prompt } = props;
   const { layout, geometry, colors, type } = useScene();
   const waiting = carsOn(state, LEAD);
   const coming = chosen.filter((carId) => !waiting.includes(carId));
+  const pictured = coming.slice(0, ALWAYS_DRAWN_CARS);
   const use = leadUseOf(layout, rules, state) + lengthOfCars(layout, coming);
   const share = (length: Millimetres): DimensionValue =>
     `${Math.min(100, percentOf(length, layout.leadLength))}%`;
@@ -76,15 +79,16 @@ export function LeadRow(props: LeadRowProps): ReactElement {
       <CarStrip
         trackId={LEAD}
         carIds={waiting}
-        chosen={chosen}
+        chosen={coming.length < chosen.length ? chosen : NONE}
         moved={moved}
+        carried={carried}
         slides={false}
         left={END_MARGIN + locoWidth + CAR_GAP - RING}
         beneath={<Backdrop trackId={LEAD} />}
-        extraWidth={widthOfCars(geometry, coming)}
+        extraWidth={widthOfCars(geometry, pictured)}
       >
         <View aria-hidden style={styles.coming}>
-          {coming.map((carId) => (
+          {pictured.map((carId) => (
             <GhostCar key={carId} carId={carId} />
           ))}
         </View>

@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { View } from '@/ui/lean';
 import { RADIUS } from '@/ui/theme';
 import type { CarId } from '@/yard/layout';
 import { CAR_GAP, type Geometry } from './geometry';
+import { Grow } from './motion';
 import { useScene } from './scene';
 
 const OUTSET = 3;
@@ -16,6 +17,7 @@ interface Span {
 /** The stretch of the row under each unbroken run of `marked` cars. */
 function spansOf(geometry: Geometry, carIds: readonly CarId[], marked: readonly CarId[]): Span[] {
   const spans: Span[] = [];
+  if (marked.length === 0) return spans;
   const markedIds = new Set(marked);
   let left = -OUTSET;
   let open: Span | null = null;
@@ -27,16 +29,6 @@ function spansOf(geometry: Geometry, carIds: readonly CarId[], marked: readonly 
     left += pitch;
   }
   return spans;
-}
-
-function CutRing({ left, width }: Span): ReactElement {
-  const { colors } = useScene();
-  const grown = useSharedValue(0.7);
-  useEffect(() => grown.set(withTiming(1, { duration: 140 })), [grown]);
-  const growth = useAnimatedStyle(() => ({ transform: [{ scaleX: grown.get() }] }));
-  return (
-    <Animated.View style={[styles.ring, { left, width, backgroundColor: colors.signal }, growth]} />
-  );
 }
 
 interface RingsProps {
@@ -57,7 +49,10 @@ export function Rings({ carIds, chosen, moved }: RingsProps): ReactElement {
         />
       ))}
       {spansOf(geometry, carIds, chosen).map((span) => (
-        <CutRing key={`${span.left}+${span.width}`} {...span} />
+        <Grow
+          key={`${span.left}+${span.width}`}
+          style={[styles.ring, span, { backgroundColor: colors.signal }]}
+        />
       ))}
     </>
   );

@@ -1,5 +1,6 @@
 import { use, type ReactElement } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Text, View } from '@/ui/lean';
 import { TOUCH } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import type { TrackId } from '@/yard/layout';
@@ -71,10 +72,11 @@ export function Backdrop({ trackId }: { trackId: TrackId }): ReactElement | null
   const hand = use(HandContext);
   if (!hand) return null;
   const onPress = (): void => hand.tapTrack(trackId);
-  return <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onPress} />;
+  return <Touchable label="" aria-hidden tabIndex={-1} style={styles.backdrop} onPress={onPress} />;
 }
 
 const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' },
   header: { paddingTop: 8, paddingRight: END_MARGIN },
   line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   swatch: { width: 8, height: 8, borderRadius: 2 },

@@ -1,5 +1,6 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { View } from '@/ui/lean';
 import { titleOfTrack } from '@/wording/names';
 import { cm, countOf, formatLength } from '@/wording/numbers';
 import { LEAD, lengthOfCars, type CarId, type Track } from '@/yard/layout';
@@ -16,6 +17,7 @@ interface TrackRowProps {
   carIds: readonly CarId[];
   chosen: readonly CarId[];
   moved: readonly CarId[];
+  carried: CarId | undefined;
   /** The last move ran over this track's turnout. */
   isOnRoute: boolean;
   slides: boolean;
@@ -25,7 +27,10 @@ interface TrackRowProps {
 }
 
 export const TrackRow = memo(function TrackRow(props: TrackRowProps): ReactElement {
-  const { track, index, carIds, verdictText, fits } = props;
+  const { track, index, carIds } = props;
+  // Choosing a cut changes every row's verdict. They follow a frame later, so the cut shows at once.
+  const verdictText = useDeferredValue(props.verdictText);
+  const fits = useDeferredValue(props.fits);
   const { layout, geometry, colors, liveryOf } = useScene();
   const used = lengthOfCars(layout, carIds);
   const free = track.length - used;
@@ -75,6 +80,7 @@ export const TrackRow = memo(function TrackRow(props: TrackRowProps): ReactEleme
         carIds={carIds}
         chosen={props.chosen}
         moved={props.moved}
+        carried={props.carried}
         slides={props.slides}
         left={GUTTER}
         beneath={rail}

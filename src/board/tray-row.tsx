@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Text, View } from '@/ui/lean';
 import { countOf } from '@/wording/numbers';
 import type { CarId } from '@/yard/layout';
-import { TRAY } from './board-types';
+import { NONE, TRAY } from './board-types';
 import { CarStrip } from './car-strip';
 import { END_MARGIN, RING } from './geometry';
 import { Backdrop, RowHeader } from './row-header';
 import { useScene } from './scene';
 
-const NONE: readonly CarId[] = [];
-
 interface TrayRowProps {
   carIds: readonly CarId[];
   chosen: readonly CarId[];
+  carried: CarId | undefined;
 }
 
-export function TrayRow({ carIds, chosen }: TrayRowProps): ReactElement {
+export function TrayRow({ carIds, chosen, carried }: TrayRowProps): ReactElement {
   const { geometry, type } = useScene();
   const count = countOf(carIds.length, 'car');
   return (
@@ -33,6 +33,7 @@ export function TrayRow({ carIds, chosen }: TrayRowProps): ReactElement {
         carIds={carIds}
         chosen={chosen}
         moved={NONE}
+        carried={carried}
         slides={false}
         left={END_MARGIN - RING}
         beneath={<Backdrop trackId={TRAY} />}

@@ -58,7 +58,7 @@ export interface Hand {
   stop(): void;
 }
 
-function makeHand(initial: Reach, onCarry: (carId: CarId | null) => void): Hand {
+function makeHand(initial: Reach, onCarry: (carId: CarId | undefined) => void): Hand {
   const marks = makeMutable<DragMarks>({ x: 0, y: 0, rowTop: 0, rowHeight: 0, gapX: 0 });
   const strips = new Map<TrackId, Strip>();
   let reach = initial;
@@ -150,7 +150,7 @@ function makeHand(initial: Reach, onCarry: (carId: CarId | null) => void): Hand 
       cancelAnimationFrame(frame);
       ignoreTapsUntil = Date.now() + CLICK_AFTER_DRAG_MS;
       carry(event);
-      onCarry(null);
+      onCarry(undefined);
       const position = event.canceled ? null : positionUnderFinger();
       if (position && carId !== undefined) reach.input?.onDrop(position, carId);
     },
@@ -164,8 +164,8 @@ function makeHand(initial: Reach, onCarry: (carId: CarId | null) => void): Hand 
 }
 
 /** The hand never changes, so no car is redrawn because a handler did. */
-export function useHand(reach: Reach): { hand: Hand; carried: CarId | null } {
-  const [carried, setCarried] = useState<CarId | null>(null);
+export function useHand(reach: Reach): { hand: Hand; carried: CarId | undefined } {
+  const [carried, setCarried] = useState<CarId>();
   const [hand] = useState(() => makeHand(reach, setCarried));
   useLayoutEffect(() => hand.follow(reach));
   useEffect(() => hand.stop, [hand]);

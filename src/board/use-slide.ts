@@ -1,30 +1,21 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
-import type { ViewStyle } from 'react-native';
-import {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-  type AnimatedStyle,
-} from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
 import type { CarId } from '@/yard/layout';
 import { sameCars } from '@/yard/state';
-import { widthOfCars, type Geometry } from './geometry';
-
-const HALF_MOVE_MS = 125;
+import { NONE } from './board-types';
+import { ALWAYS_DRAWN_CARS, widthOfCars, type Geometry } from './geometry';
+import { HALF_MOVE_MS } from './motion-types';
 
 interface Change {
   carIds: readonly CarId[];
   departed: readonly CarId[];
-  /** Where the row starts its slide from: right of home after a pull, left of it before a push. */
   offset: number;
 }
 
-/** The cars that `longer` has at its lead end, when it is otherwise the same as `shorter`. */
+/** The cars that `longer` has at its lead end, if few, when it is otherwise the same as `shorter`. */
 function surplus(longer: readonly CarId[], shorter: readonly CarId[]): readonly CarId[] {
   const count = longer.length - shorter.length;
-  return count > 0 && sameCars(longer.slice(count), shorter) ? longer.slice(0, count) : [];
+  const isCut = count > 0 && count <= ALWAYS_DRAWN_CARS && sameCars(longer.slice(count), shorter);
+  return isCut ? longer.slice(0, count) : NONE;
 }
 
 /**
@@ -35,7 +26,7 @@ export function useSlide(
   geometry: Geometry,
   carIds: readonly CarId[],
   isEnabled: boolean,
-): { departed: readonly CarId[]; slide: AnimatedStyle<ViewStyle> } {
+): { departed: readonly CarId[]; change: Change } {
   const [change, setChange] = useState<Change>({ carIds, departed: [], offset: 0 });
   const [settled, setSettled] = useState(change);
   if (isEnabled && !sameCars(change.carIds, carIds)) {
@@ -45,20 +36,11 @@ export function useSlide(
     setChange({ carIds, departed, offset });
   }
 
-  const x = useSharedValue(0);
-  useLayoutEffect(() => {
-    if (change.offset === 0) return;
-    const isPull = change.offset > 0;
-    const easing = isPull ? Easing.in(Easing.quad) : Easing.out(Easing.quad);
-    x.set(change.offset);
-    x.set(withDelay(isPull ? 0 : HALF_MOVE_MS, withTiming(0, { duration: HALF_MOVE_MS, easing })));
-  }, [change, x]);
   useEffect(() => {
     if (change.departed.length === 0) return;
     const timer = setTimeout(() => setSettled(change), 2 * HALF_MOVE_MS);
     return () => clearTimeout(timer);
   }, [change]);
 
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }] }));
-  return { departed: settled === change ? [] : change.departed, slide };
+  return { departed: settled === change ? NONE : change.departed, change };
 }

@@ -7,9 +7,7 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 import { SPACE } from '@/ui/theme';
-
-/** Scrolling redraws the board only each time it has gone this far. */
-const STRIDE = 80;
+import { roughly } from './geometry';
 
 export interface Viewport {
   width: number;
@@ -45,7 +43,7 @@ export function useViewport(): Viewport {
     },
     onScroll: ({ nativeEvent: { contentOffset } }) => {
       offset.current = contentOffset.y;
-      setRoughScrollY(Math.round(contentOffset.y / STRIDE) * STRIDE);
+      setRoughScrollY(roughly(contentOffset.y));
     },
   };
 }

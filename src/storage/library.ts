@@ -3,6 +3,7 @@ import type { LayoutWithPlans } from '@/yard/plan';
 import { commit, commitAll } from './commit';
 import { connect } from './connection';
 import { createEdits } from './edits';
+import { inBatches } from './in-batches';
 import type { Library, StorageNotice } from './library-types';
 import { Past } from './past';
 import type { Platform } from './platform-types';
@@ -40,6 +41,8 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
     onReopen: reader.markAllStale,
   });
   const sweeper = createSweeper(platform, connection);
+  // Each row of a list asks for its own plan.
+  const load = inBatches((ids: string[]) => connection.use((db) => reader.loadPlans(db, ids)));
 
   /** A refresh that fails stays due, and meanwhile each write still checks what is stored. */
   function catchUp(): Promise<void> {
@@ -114,7 +117,7 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
     flush,
     async loadPlans(ids) {
       const isLoaded = ids.every((id) => shelf.state.plans.has(id));
-      if (!isLoaded) await connection.use((db) => reader.loadPlans(db, ids));
+      if (!isLoaded) await load(ids);
       return shelf.loadedPlans(ids);
     },
     onNotice(listener) {

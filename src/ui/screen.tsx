@@ -1,10 +1,11 @@
 import { router, useIsFocused, type Href } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
+import { ScrollView, type ScrollViewProps, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Fill } from './card';
+import { View } from './lean';
 import { Text } from './text';
 import { COLUMN, makeStyles, SPACE, useTheme } from './theme';
 

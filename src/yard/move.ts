@@ -38,14 +38,17 @@ export interface Step {
 export const leadUseOf = (layout: Layout, rules: Rules, state: YardState): Millimetres =>
   usedLength(layout, state, LEAD) + (rules.countLocoOnLead ? layout.locoLength : 0);
 
-function pull(state: YardState, from: TrackId, carIds: readonly CarId[]): YardState {
+// Each half of a move gives only the tracks that it changes, so that a step copies the state once.
+
+function pull(state: YardState, { from, carIds }: Move): YardState {
+  if (from === LEAD) return { [LEAD]: carsOn(state, LEAD) };
   const left = carsOn(state, from).slice(carIds.length);
-  return { ...state, [from]: left, [LEAD]: [...carsOn(state, LEAD), ...carIds] };
+  return { [from]: left, [LEAD]: carsOn(state, LEAD).concat(carIds) };
 }
 
-function push(state: YardState, to: TrackId, carIds: readonly CarId[]): YardState {
-  const kept = carsOn(state, LEAD).slice(0, -carIds.length);
-  return { ...state, [LEAD]: kept, [to]: [...carIds, ...carsOn(state, to)] };
+function push(state: YardState, onLead: readonly CarId[], { to, carIds }: Move): YardState {
+  if (to === LEAD) return {};
+  return { [LEAD]: onLead.slice(0, -carIds.length), [to]: carIds.concat(carsOn(state, to)) };
 }
 
 /** Faults that no measurement could cure. */
@@ -78,8 +81,8 @@ function whyNoFit(layout: Layout, move: Move, leadUse: number, after: YardState)
 export function applyMove(layout: Layout, rules: Rules, before: YardState, move: Move): Step {
   const invalid = whyNotAMove(rules, before, move);
   if (invalid) return { move, before, after: before, cutLength: 0, leadUse: 0, blocked: invalid };
-  const pulled = move.from === LEAD ? before : pull(before, move.from, move.carIds);
-  const after = move.to === LEAD ? pulled : push(pulled, move.to, move.carIds);
+  const pulled = pull(before, move);
+  const after = { ...before, ...pulled, ...push(before, carsOn(pulled, LEAD), move) };
   const leadUse = leadUseOf(layout, rules, pulled);
   const cutLength = lengthOfCars(layout, move.carIds);
   return {

@@ -1,9 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Missing } from '@/screens/shared/missing';
 import { routes } from '@/screens/shared/routes';
 import { useLayout, usePlans } from '@/storage/hooks';
+import { View } from '@/ui/lean';
 import { Badge, Banner } from '@/ui/notice';
 import { Screen, Scroll } from '@/ui/screen';
 import { Text } from '@/ui/text';

@@ -77,7 +77,8 @@ export function usePlanner(layout: Layout, plan: Plan, state: YardState): Planne
   function tapCar(carId: CarId, trackId: TrackId): void {
     if (cut && cut.from !== trackId) return send(cut, trackId);
     const tapped = cutAt(state, carId);
-    choose(tapped?.carIds.length === cut?.carIds.length ? null : tapped);
+    const isTappedAgain = tapped?.carIds.length === cut?.carIds.length;
+    choose(isTappedAgain ? null : tapped);
   }
 
   const count = plan.moves.length;

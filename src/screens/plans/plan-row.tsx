@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { newStamp } from '@/device/stamp';
 import { PlanMenu } from '@/screens/shared/plan-menu';
 import { routes } from '@/screens/shared/routes';
@@ -9,6 +8,7 @@ import type { PlanEntry } from '@/storage/library-types';
 import { Row } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { Icon } from '@/ui/icon';
+import { View } from '@/ui/lean';
 import { Badge } from '@/ui/notice';
 import { Column } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -68,9 +68,16 @@ interface PlanRowProps {
   onTick: (id: string) => void;
 }
 
-export const PlanRow = memo(function PlanRow({ layout, entry, isTicked, onTick }: PlanRowProps) {
+export const PlanRow = memo(function PlanRow(props: PlanRowProps) {
+  // The list lies beneath the Planner, and must not hold up a move.
+  const plan = useDeferredValue(usePlans([props.entry.id])?.[0]);
+  const layout = useDeferredValue(props.layout);
+  return <PlanCard {...props} layout={layout} plan={plan} />;
+});
+
+const PlanCard = memo(function PlanCard(props: PlanRowProps & { plan: Plan | undefined }) {
+  const { layout, entry, plan, isTicked, onTick } = props;
   const styles = useStyles();
-  const plan = usePlans([entry.id])?.[0];
   const { status, review, run } = plan ? summarise(layout, plan) : { status: '…' };
   return (
     <Column style={styles.item}>
@@ -111,7 +118,7 @@ export const PlanRow = memo(function PlanRow({ layout, entry, isTicked, onTick }
             <Icon name="play" />
           </Touchable>
         )}
-        {plan && <RowMenu key={plan.id} plan={plan} />}
+        {plan && <RowMenu plan={plan} />}
       </Row>
     </Column>
   );

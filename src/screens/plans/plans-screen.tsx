@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
 import { Missing } from '@/screens/shared/missing';
 import { routes } from '@/screens/shared/routes';
 import { useLayout, usePlanEntries } from '@/storage/hooks';
@@ -66,9 +66,10 @@ function Plans({ layout }: { layout: Layout }): ReactElement {
         </ButtonRow>
       }
     >
-      <FlashList
+      <FlatList
         data={entries}
         extraData={ticked}
+        windowSize={5}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <PlanRow

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Board, type BoardProps } from '@/board/board';
 import { Card } from '@/ui/card';
+import { View } from '@/ui/lean';
 import { Screen, type ScreenProps } from '@/ui/screen';
 import { makeStyles, SPACE, useIsWide } from '@/ui/theme';
 

@@ -1,5 +1,6 @@
 import { memo, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, useWindowDimensions } from 'react-native';
+import { View } from '@/ui/lean';
 import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE, TOUCH, useIsWide, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';

@@ -1,7 +1,14 @@
-import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import {
+  memo,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Button } from '@/ui/button';
 import { Card, Row } from '@/ui/card';
+import { View } from '@/ui/lean';
 import { Badge } from '@/ui/notice';
 import { Heading, Text } from '@/ui/text';
 import { makeStyles, SPACE } from '@/ui/theme';
@@ -31,11 +38,18 @@ const TargetLine = memo(function TargetLine({ text, isDone }: { text: string; is
   );
 });
 
-/** Lists the remaining targets and then those met. Its children show when there are none. */
-export function TargetsCard(
-  props: TargetsProps & { layout: Layout; children?: ReactNode },
-): ReactElement {
-  const { layout, state, targets, children } = props;
+type TargetsCardProps = TargetsProps & { layout: Layout; children?: ReactNode };
+
+/**
+ * Lists the remaining targets and then those met. Its children show when there are none. It is
+ * drawn just after the board, so that it holds up neither a tap nor the opening of a screen.
+ */
+export function TargetsCard(props: TargetsCardProps): ReactElement | null {
+  const deferred = useDeferredValue<TargetsCardProps | null>(props, null);
+  return deferred && <TargetList {...deferred} />;
+}
+
+function TargetList({ layout, state, targets, children }: TargetsCardProps): ReactElement {
   const styles = useStyles();
   const [showsAll, setShowsAll] = useState(false);
   const ordered = useMemo(() => {
