@@ -7,4 +7,12 @@ config.transformer.getTransformOptions = async (_entries, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
 });
 
+// An icon needs none of the touch handling that react-native-svg gives each shape on the web.
+config.resolver.resolveRequest = (context, name, platform) =>
+  platform === 'web' &&
+  name === 'react-native-svg' &&
+  context.originModulePath.includes('lucide-react-native')
+    ? { type: 'sourceFile', filePath: require.resolve('./src/ui/svg-tags.ts') }
+    : context.resolveRequest(context, name, platform);
+
 module.exports = config;

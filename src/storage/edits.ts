@@ -6,6 +6,7 @@ import { withSuffix } from '@/yard/names';
 import type { Plan } from '@/yard/plan';
 import type { StorageNotice } from './library-types';
 import type { Past } from './past';
+import { isStillConsistent } from './recheck';
 import { usesRemovedParts } from './removed-parts';
 import type { Shelf } from './shelf';
 import type { WriteQueue } from './write-queue';
@@ -45,7 +46,9 @@ export function createEdits({ shelf, past, queue, notify }: Parts) {
 
   function layoutFor(plan: Plan): Layout | undefined {
     const layout = shelf.state.layouts.get(plan.layoutId);
-    return layout && !findInconsistency(layout, plan) ? layout : undefined;
+    return layout && isStillConsistent(layout, plan, shelf.state.plans.get(plan.id))
+      ? layout
+      : undefined;
   }
 
   function breaksLoadedPlan(layout: Layout): boolean {

@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import type { Library, LibraryState, PlanEntry } from './library-types';
+import { byCreation, byLastChange } from './order';
 
 export const LibraryContext = createContext<Library | null>(null);
 
@@ -22,24 +23,15 @@ function useList<Item>(select: (state: LibraryState) => Item[]): Item[] {
   return useSelected(useShallow(select));
 }
 
-/** ISO times and ids need no locale. */
-const compare = (a: string, b: string): number => Number(a > b) - Number(a < b);
-
-/** Most recently updated first. */
 export const useLayouts = (): Layout[] =>
-  useList(({ layouts }) =>
-    [...layouts.values()].sort((a, b) => compare(b.updatedAt, a.updatedAt) || compare(a.id, b.id)),
-  );
+  useList(({ layouts }) => [...layouts.values()].sort(byLastChange));
 
 export const useLayout = (id: string | undefined): Layout | undefined =>
   useSelected(({ layouts }) => (id === undefined ? undefined : layouts.get(id)));
 
-/** Oldest first. */
 export const usePlanEntries = (layoutId: string | undefined): PlanEntry[] =>
   useList(({ planEntries }) =>
-    [...planEntries.values()]
-      .filter((entry) => entry.layoutId === layoutId)
-      .sort((a, b) => compare(a.createdAt, b.createdAt) || compare(a.id, b.id)),
+    [...planEntries.values()].filter((entry) => entry.layoutId === layoutId).sort(byCreation),
   );
 
 /** Undefined while loading. Plans that do not exist are left out, and a failed load throws. */

@@ -1,14 +1,22 @@
-/** Gathers the items of calls that are made together, and runs the task once for them all. */
+/** Gathers the items of calls that are made together into batches of about `size`. */
 export function inBatches<Item>(
+  size: number,
   task: (items: Item[]) => Promise<void>,
 ): (items: readonly Item[]) => Promise<void> {
-  let gathered: Item[] = [];
-  let done: Promise<void> | undefined;
+  let open: { items: Item[]; done: Promise<void> } | undefined;
+
+  function begin(): NonNullable<typeof open> {
+    const items: Item[] = [];
+    const done = Promise.resolve().then(() => {
+      open = undefined;
+      return task(items);
+    });
+    return { items, done };
+  }
+
   return (items) => {
-    gathered = gathered.concat(items);
-    return (done ??= Promise.resolve().then(() => {
-      done = undefined;
-      return task(gathered.splice(0));
-    }));
+    if (!open || open.items.length >= size) open = begin();
+    open.items.push(...items);
+    return open.done;
   };
 }

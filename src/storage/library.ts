@@ -13,6 +13,9 @@ import { Shelf } from './shelf';
 import { createSweeper } from './sweeper';
 import { WriteQueue, type Write } from './write-queue';
 
+/** Each row of a list asks for its own plan. A few at a time, they show soon and block nothing. */
+const LOADED_TOGETHER = 3;
+
 function assertStorable(items: readonly LayoutWithPlans[]): void {
   const ids = items.flatMap(({ layout, plans }) => [layout, ...plans].map(({ id }) => id));
   if (new Set(ids).size < ids.length) throw new Error('Two layouts or plans have the same id');
@@ -41,8 +44,9 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
     onReopen: reader.markAllStale,
   });
   const sweeper = createSweeper(platform, connection);
-  // Each row of a list asks for its own plan.
-  const load = inBatches((ids: string[]) => connection.use((db) => reader.loadPlans(db, ids)));
+  const load = inBatches(LOADED_TOGETHER, (ids: string[]) =>
+    connection.use((db) => reader.loadPlans(db, ids)),
+  );
 
   /** A refresh that fails stays due, and meanwhile each write still checks what is stored. */
   function catchUp(): Promise<void> {

@@ -38,17 +38,17 @@ export interface Step {
 export const leadUseOf = (layout: Layout, rules: Rules, state: YardState): Millimetres =>
   usedLength(layout, state, LEAD) + (rules.countLocoOnLead ? layout.locoLength : 0);
 
-// Each half of a move gives only the tracks that it changes, so that a step copies the state once.
+/** A step's own copy of the state, which its pull and its push change in place. */
+type Draft = Record<TrackId, readonly CarId[]>;
 
-function pull(state: YardState, { from, carIds }: Move): YardState {
-  if (from === LEAD) return { [LEAD]: carsOn(state, LEAD) };
-  const left = carsOn(state, from).slice(carIds.length);
-  return { [from]: left, [LEAD]: carsOn(state, LEAD).concat(carIds) };
+function pull(state: Draft, from: TrackId, carIds: readonly CarId[]): void {
+  state[from] = carsOn(state, from).slice(carIds.length);
+  state[LEAD] = carsOn(state, LEAD).concat(carIds);
 }
 
-function push(state: YardState, onLead: readonly CarId[], { to, carIds }: Move): YardState {
-  if (to === LEAD) return {};
-  return { [LEAD]: onLead.slice(0, -carIds.length), [to]: carIds.concat(carsOn(state, to)) };
+function push(state: Draft, to: TrackId, carIds: readonly CarId[]): void {
+  state[LEAD] = carsOn(state, LEAD).slice(0, -carIds.length);
+  state[to] = carIds.concat(carsOn(state, to));
 }
 
 /** Faults that no measurement could cure. */
@@ -81,9 +81,10 @@ function whyNoFit(layout: Layout, move: Move, leadUse: number, after: YardState)
 export function applyMove(layout: Layout, rules: Rules, before: YardState, move: Move): Step {
   const invalid = whyNotAMove(rules, before, move);
   if (invalid) return { move, before, after: before, cutLength: 0, leadUse: 0, blocked: invalid };
-  const pulled = pull(before, move);
-  const after = { ...before, ...pulled, ...push(before, carsOn(pulled, LEAD), move) };
-  const leadUse = leadUseOf(layout, rules, pulled);
+  const after = { ...before };
+  if (move.from !== LEAD) pull(after, move.from, move.carIds);
+  const leadUse = leadUseOf(layout, rules, after);
+  if (move.to !== LEAD) push(after, move.to, move.carIds);
   const cutLength = lengthOfCars(layout, move.carIds);
   return {
     move,

@@ -69,7 +69,7 @@ function Plans({ layout }: { layout: Layout }): ReactElement {
       <FlatList
         data={entries}
         extraData={ticked}
-        windowSize={5}
+        windowSize={3}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <PlanRow

@@ -8,7 +8,10 @@ import { openLibrary } from '@/storage/open-library';
 import { Button } from '@/ui/button';
 import { showProblem, showToast } from '@/ui/toast';
 import { fail, succeed, type Result } from '@/yard/result';
+import { loadAhead } from './load-ahead';
 import { Trouble } from './trouble';
+
+const AFTER_FIRST_SCREEN_MS = 100;
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -54,8 +57,12 @@ export function LibraryGate({ isReady, children }: LibraryGateProps): ReactEleme
 
   const isShown = isReady && opened !== undefined;
   useEffect(() => {
-    if (isShown) SplashScreen.hide();
-  }, [isShown]);
+    if (!isShown) return;
+    SplashScreen.hide();
+    if (!opened.ok) return;
+    const timer = setTimeout(() => void loadAhead(opened.value), AFTER_FIRST_SCREEN_MS);
+    return () => clearTimeout(timer);
+  }, [isShown, opened]);
 
   if (!isShown) return null;
   if (opened.ok) return <LibraryContext value={opened.value}>{children}</LibraryContext>;

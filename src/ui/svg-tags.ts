@@ -1,0 +1,10 @@
+/** On the web the icons are given these in place of react-native-svg. See metro.config.js. */
+export const Svg = 'svg';
+export const Circle = 'circle';
+export const Ellipse = 'ellipse';
+export const G = 'g';
+export const Line = 'line';
+export const Path = 'path';
+export const Polygon = 'polygon';
+export const Polyline = 'polyline';
+export const Rect = 'rect';

@@ -1,0 +1,82 @@
+import { AT_THE_LIMITS, TEN_TIMES } from '../../bench/app/yards';
+import { bundleForPage } from '../storage/in-browser';
+import { expect, test } from '../support/browser/test';
+import { drag } from '../support/browser/touch';
+import { car, track } from '../support/drivers';
+
+async function openPlans(page, user, size) {
+  await page.goto('/icons/favicon.png');
+  await page.evaluate(bundleForPage('bench/app/store.ts', 'store'));
+  await page.evaluate((stored) => store.fill(stored, 1), size);
+  await page.goto('/');
+  await user.tap('Plans for Bench Yard');
+}
+
+const control = (page, name) => page.getByRole('button', { name });
+const boardOf = (page) => page.getByRole('group', { name: 'Yard diagram' }).boundingBox();
+const firstCar = (page, place) => control(page, new RegExp(`^Car C\\d+, ${place}`)).first();
+const labelOf = async (block) => (await block.getAttribute('aria-label')).match(/C\d+/)[0];
+
+test('a drag held near the edge scrolls to a far track, and drops there', async ({
+  page,
+  user,
+}) => {
+  await openPlans(page, user, { ...TEN_TIMES, cars: 60, steps: 0, plans: 1 });
+  await user.tap(/^Plan 1,/);
+  const label = await labelOf(firstCar(page, 'Track T1 '));
+  await expect(control(page, track('T20'))).toHaveCount(0);
+  const { y, height } = await boardOf(page);
+  await drag(
+    page,
+    control(page, car(label)),
+    { x: 200, y: y + height - 15 },
+    { whileHeld: () => expect(control(page, track('T20'))).toBeInViewport() },
+  );
+  await user.hears(new RegExp(`^Car ${label}, Track T[2-6]\\d position 1,`));
+});
+
+test('a drag near the edge scrolls along a long row, which draws only the cars in view', async ({
+  page,
+  user,
+}) => {
+  await openPlans(page, user, { tracks: 2, cars: 1000, steps: 0, plans: 1, crowding: 1 });
+  await user.tap('New plan');
+  await expect(control(page, 'Not in the yard, 1000 cars')).toBeVisible();
+  expect(await control(page, /^Car C/).count()).toBeLessThan(40);
+  const { x, y, width } = await boardOf(page);
+  await drag(
+    page,
+    control(page, car('C1')),
+    { x: x + width - 10, y: y + 50 },
+    { whileHeld: () => expect(control(page, car('C22'))).toBeInViewport({ timeout: 20_000 }) },
+  );
+  await expect(control(page, car('C2'))).toHaveCount(0);
+  await control(page, car('C25')).tap();
+  await user.tap(track('T2'));
+  await user.hears(/^Car C25, Track T2 position 1,/);
+});
+
+test('at the limits, a plan can be moved, reviewed, run and compared', async ({ page, user }) => {
+  await openPlans(page, user, { ...AT_THE_LIMITS, plans: 2 });
+  await user.tap(/^Plan 1, 4999 steps/);
+  const label = await labelOf(firstCar(page, 'Track T1 '));
+  await user.tap(car(label));
+  await control(page, /^Track .*, Fits$/)
+    .first()
+    .tap();
+  await user.tap('History');
+  await user.hears(new RegExp(`^Step 5000: car ${label} from Track T1 `));
+  await page.getByRole('slider').fill('2500');
+  await expect(control(page, /^Step 2500:/)).toBeInViewport();
+  await user.tap('Back');
+  await user.tap('Back');
+
+  await user.tap('Run Plan 1');
+  await user.tap('Done, next');
+  await user.sees(/^Pull \d cars? from Track/);
+  await user.tap('Close');
+  await user.tap('Select Plan 1', 'checkbox');
+  await user.tap('Select Plan 2', 'checkbox');
+  await user.tap('Compare 2');
+  await user.hears('Moves, Plan 1: 5000');
+});
