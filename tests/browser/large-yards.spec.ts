@@ -4,8 +4,11 @@ import { expect, test } from '../support/browser/test';
 import { drag } from '../support/browser/touch';
 import { car, track } from '../support/drivers';
 
+const BLANK = '<link rel="icon" href="data:,">';
+
 async function openPlans(page, user, size) {
-  await page.goto('/icons/favicon.png');
+  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: BLANK }));
+  await page.goto('/blank');
   await page.evaluate(bundleForPage('bench/app/store.ts', 'store'));
   await page.evaluate((stored) => store.fill(stored, 1), size);
   await page.goto('/');
@@ -43,12 +46,19 @@ test('a drag near the edge scrolls along a long row, which draws only the cars i
   await user.tap('New plan');
   await expect(control(page, 'Not in the yard, 1000 cars')).toBeVisible();
   expect(await control(page, /^Car C/).count()).toBeLessThan(40);
+  // It starts downwards, since a sideways swipe would scroll the row by itself.
   const { x, y, width } = await boardOf(page);
+  const carried = page.getByRole('button', { pressed: true });
   await drag(
     page,
-    control(page, car('C1')),
-    { x: x + width - 10, y: y + 50 },
-    { whileHeld: () => expect(control(page, car('C22'))).toBeInViewport({ timeout: 20_000 }) },
+    { x: x + width - 20, y: y + 35 },
+    { x: x + width - 20, y: y + 65 },
+    {
+      async whileHeld() {
+        await expect(control(page, car('C25'))).toBeInViewport();
+        await expect(carried).toHaveCount(1);
+      },
+    },
   );
   await expect(control(page, car('C2'))).toHaveCount(0);
   await control(page, car('C25')).tap();
