@@ -3,6 +3,7 @@ import type { LayoutWithPlans } from '@/yard/plan';
 import { commit, commitAll } from './commit';
 import { connect } from './connection';
 import { createEdits } from './edits';
+import { inBatches } from './in-batches';
 import type { Library, StorageNotice } from './library-types';
 import { Past } from './past';
 import type { Platform } from './platform-types';
@@ -11,6 +12,9 @@ import type { Saved } from './saved';
 import { Shelf } from './shelf';
 import { createSweeper } from './sweeper';
 import { WriteQueue, type Write } from './write-queue';
+
+/** Each row of a list asks for its own plan. A few at a time, they show soon and block nothing. */
+const LOADED_TOGETHER = 3;
 
 function assertStorable(items: readonly LayoutWithPlans[]): void {
   const ids = items.flatMap(({ layout, plans }) => [layout, ...plans].map(({ id }) => id));
@@ -40,6 +44,9 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
     onReopen: reader.markAllStale,
   });
   const sweeper = createSweeper(platform, connection);
+  const load = inBatches(LOADED_TOGETHER, (ids: string[]) =>
+    connection.use((db) => reader.loadPlans(db, ids)),
+  );
 
   /** A refresh that fails stays due, and meanwhile each write still checks what is stored. */
   function catchUp(): Promise<void> {
@@ -114,7 +121,7 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
     flush,
     async loadPlans(ids) {
       const isLoaded = ids.every((id) => shelf.state.plans.has(id));
-      if (!isLoaded) await connection.use((db) => reader.loadPlans(db, ids));
+      if (!isLoaded) await load(ids);
       return shelf.loadedPlans(ids);
     },
     onNotice(listener) {

@@ -26,7 +26,7 @@ export function Option({
 }: OptionProps): ReactElement {
   return (
     <Touchable
-      role={isChosen === undefined ? 'button' : 'radio'}
+      {...(isChosen !== undefined && { role: 'radio' })}
       label={label}
       accessibilityHint={detail}
       aria-checked={isChosen}

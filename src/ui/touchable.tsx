@@ -1,30 +1,21 @@
-import type { ReactElement } from 'react';
-import {
-  Platform,
-  Pressable,
-  StyleSheet,
-  type KeyDownEvent,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps {
   /** The accessible name. It should contain whatever words are on show. */
   label: string;
   /** For a button that stays down. */
   selected?: boolean;
+  onPress: () => void;
+  disabled?: boolean;
+  role?: 'checkbox' | 'link' | 'radio' | 'switch' | 'tab';
+  'aria-checked'?: boolean;
+  'aria-expanded'?: boolean;
+  'aria-hidden'?: boolean;
+  accessibilityHint?: string;
+  tabIndex?: 0 | -1;
   style?: StyleProp<ViewStyle>;
-}
-
-/** On the web, Pressable answers the space bar only for buttons. */
-const needsSpace = ({ role = 'button', disabled }: Omit<PressableProps, 'style'>): boolean =>
-  Platform.OS === 'web' && role !== 'button' && !disabled;
-
-function pressOnSpace(event: KeyDownEvent): void {
-  if (event.nativeEvent.key !== ' ') return;
-  event.preventDefault();
-  (event.currentTarget as unknown as HTMLElement).click();
+  children?: ReactNode;
 }
 
 /** Anything that can be tapped: named, and dimmed while pressed or disabled. */
@@ -36,7 +27,6 @@ export function Touchable({ label, selected, style, ...props }: TouchableProps):
       aria-pressed={selected}
       accessibilityState={{ selected }}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
-      onKeyDown={needsSpace(props) ? pressOnSpace : undefined}
       {...props}
     />
   );

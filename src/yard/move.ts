@@ -38,14 +38,17 @@ export interface Step {
 export const leadUseOf = (layout: Layout, rules: Rules, state: YardState): Millimetres =>
   usedLength(layout, state, LEAD) + (rules.countLocoOnLead ? layout.locoLength : 0);
 
-function pull(state: YardState, from: TrackId, carIds: readonly CarId[]): YardState {
-  const left = carsOn(state, from).slice(carIds.length);
-  return { ...state, [from]: left, [LEAD]: [...carsOn(state, LEAD), ...carIds] };
+/** A step's own copy of the state, which its pull and its push change in place. */
+type Draft = Record<TrackId, readonly CarId[]>;
+
+function pull(state: Draft, from: TrackId, carIds: readonly CarId[]): void {
+  state[from] = carsOn(state, from).slice(carIds.length);
+  state[LEAD] = carsOn(state, LEAD).concat(carIds);
 }
 
-function push(state: YardState, to: TrackId, carIds: readonly CarId[]): YardState {
-  const kept = carsOn(state, LEAD).slice(0, -carIds.length);
-  return { ...state, [LEAD]: kept, [to]: [...carIds, ...carsOn(state, to)] };
+function push(state: Draft, to: TrackId, carIds: readonly CarId[]): void {
+  state[LEAD] = carsOn(state, LEAD).slice(0, -carIds.length);
+  state[to] = carIds.concat(carsOn(state, to));
 }
 
 /** Faults that no measurement could cure. */
@@ -78,9 +81,10 @@ function whyNoFit(layout: Layout, move: Move, leadUse: number, after: YardState)
 export function applyMove(layout: Layout, rules: Rules, before: YardState, move: Move): Step {
   const invalid = whyNotAMove(rules, before, move);
   if (invalid) return { move, before, after: before, cutLength: 0, leadUse: 0, blocked: invalid };
-  const pulled = move.from === LEAD ? before : pull(before, move.from, move.carIds);
-  const after = move.to === LEAD ? pulled : push(pulled, move.to, move.carIds);
-  const leadUse = leadUseOf(layout, rules, pulled);
+  const after = { ...before };
+  if (move.from !== LEAD) pull(after, move.from, move.carIds);
+  const leadUse = leadUseOf(layout, rules, after);
+  if (move.to !== LEAD) push(after, move.to, move.carIds);
   const cutLength = lengthOfCars(layout, move.carIds);
   return {
     move,
