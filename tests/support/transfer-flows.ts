@@ -95,6 +95,7 @@ export const TRANSFER_FLOWS = {
     await user.tap('Fill in');
     await user.readsField('Lead length', '92.7');
     await user.tap('Add');
+    await user.sees(/^Tap cars in order/);
     await user.tap('Start');
     await user.hears('Undo');
     await user.hears(/^Car Frisco 873, Track Arrival position 2, 17.5/);

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Missing } from '@/screens/shared/missing';
 import { routes } from '@/screens/shared/routes';
 import { useLayout, usePlans } from '@/storage/hooks';
@@ -8,7 +8,7 @@ import { View } from '@/ui/lean';
 import { Badge, Banner } from '@/ui/notice';
 import { Screen, Scroll } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { makeStyles, RADIUS, SPACE, TOUCH } from '@/ui/theme';
+import { COLUMN, makeStyles, RADIUS, SPACE, TOUCH, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { listOf } from '@/wording/names';
 import { cm, percent } from '@/wording/numbers';
@@ -17,6 +17,8 @@ import type { Layout } from '@/yard/layout';
 import type { PlanMetrics } from '@/yard/metrics';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
+
+const CELL = 108;
 
 const ROWS: Record<Measure, [title: string, format: (metrics: PlanMetrics) => string]> = {
   moveCount: ['Moves', ({ moveCount }) => `${moveCount}`],
@@ -35,17 +37,16 @@ const ROWS: Record<Measure, [title: string, format: (metrics: PlanMetrics) => st
 function Compare({ layout, plans }: { layout: Layout; plans: readonly Plan[] }): ReactElement {
   const styles = useStyles();
   const { rows, differences } = comparePlans(layout, plans);
+  const room = Math.min(useWindowDimensions().width, COLUMN) - 2 * SPACE.m;
+  // A column of titles would scroll out of sight, so then each cell carries its own.
+  const hasTitleColumn = (plans.length + 1) * CELL * useTheme().textScale <= room;
   return (
     <Screen title="Compare" subtitle={layout.name} parent={routes.plans(layout.id)}>
       <Scroll>
         <ScrollView horizontal style={styles.card} contentContainerStyle={styles.table}>
           <View role="table" aria-label="Plans compared" style={styles.table}>
             <View role="row" style={styles.row}>
-              <View role="columnheader" style={styles.cell}>
-                <Text variant="small" tone="muted">
-                  ★ marks the best
-                </Text>
-              </View>
+              {hasTitleColumn && <View role="cell" style={styles.cell} />}
               {plans.map((plan) => (
                 <View key={plan.id} role="columnheader" style={styles.cell}>
                   <Touchable
@@ -63,9 +64,11 @@ function Compare({ layout, plans }: { layout: Layout; plans: readonly Plan[] }):
               const [title, format] = ROWS[measure];
               return (
                 <View key={measure} role="row" style={[styles.row, styles.ruled]}>
-                  <View role="rowheader" style={styles.cell}>
-                    <Text variant="smallStrong">{title}</Text>
-                  </View>
+                  {hasTitleColumn && (
+                    <View role="rowheader" style={styles.cell}>
+                      <Text variant="smallStrong">{title}</Text>
+                    </View>
+                  )}
                   {cells.map(({ metrics, isBest }, index) => (
                     <View
                       key={index}
@@ -74,6 +77,7 @@ function Compare({ layout, plans }: { layout: Layout; plans: readonly Plan[] }):
                       aria-label={`${title}, ${plans[index]?.name}: ${format(metrics)}${isBest ? ', best' : ''}`}
                       style={[styles.cell, isBest && styles.best]}
                     >
+                      {!hasTitleColumn && <Text variant="small">{title}</Text>}
                       <Text variant={isBest ? 'strong' : 'body'} tone={isBest ? 'good' : 'ink'}>
                         {`${isBest ? '★ ' : ''}${format(metrics)}`}
                       </Text>
@@ -84,6 +88,9 @@ function Compare({ layout, plans }: { layout: Layout; plans: readonly Plan[] }):
             })}
           </View>
         </ScrollView>
+        <Text variant="small" tone="muted">
+          ★ marks the best of each row.
+        </Text>
         {differences.length > 0 && (
           <Banner
             mood="caution"
@@ -111,7 +118,7 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
   row: { flexDirection: 'row' },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
   cell: {
-    width: 98 * textScale,
+    width: CELL * textScale,
     flexGrow: 1,
     minHeight: 52,
     justifyContent: 'center',

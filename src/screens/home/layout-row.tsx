@@ -74,33 +74,33 @@ export function LayoutRow({ layout }: { layout: Layout }): ReactElement {
               </Text>
             </Fill>
           </Touchable>
-          <View>
+          <Row style={styles.actions}>
             <ToolButton
               label="Plans"
               name={`Plans for ${layout.name}`}
               icon="plans"
               onPress={() => router.push(routes.plans(layout.id))}
             />
-          </View>
-          <MoreButton
-            label={`More for ${layout.name}`}
-            title={layout.name}
-            items={[
-              { label: 'Edit layout', icon: 'edit', onPress: edit },
-              {
-                label: 'Share layout',
-                detail: 'One file, with its plans',
-                icon: 'share',
-                onPress: () => void backUp(library, layout),
-              },
-              {
-                label: 'Delete',
-                icon: 'delete',
-                destructive: true,
-                onPress: () => void askToDelete(),
-              },
-            ]}
-          />
+            <MoreButton
+              label={`More for ${layout.name}`}
+              title={layout.name}
+              items={[
+                { label: 'Edit layout', icon: 'edit', onPress: edit },
+                {
+                  label: 'Share layout',
+                  detail: 'One file, with its plans',
+                  icon: 'share',
+                  onPress: () => void backUp(library, layout),
+                },
+                {
+                  label: 'Delete',
+                  icon: 'delete',
+                  destructive: true,
+                  onPress: () => void askToDelete(),
+                },
+              ]}
+            />
+          </Row>
         </Row>
       </Swipeable>
     </Column>
@@ -121,6 +121,7 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
     columnGap: SPACE.m,
     padding: SPACE.m,
   },
+  actions: { gap: 0 },
   words: { minWidth: 110 * textScale },
   bin: { width: 88, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -38,7 +38,7 @@ function ArrivalCard({ fate, item: { layout, plans } }: Arrival): ReactElement {
       <Card>
         <Row style={{ flexWrap: 'wrap', columnGap: SPACE.m }}>
           <YardPicture layout={layout} state={plans[0]?.start} targets={plans[0]?.targets} />
-          <Fill style={{ minWidth: 120 * useTheme().textScale }}>
+          <Fill style={{ minWidth: 130 * useTheme().textScale }}>
             <Text variant="strong">{layout.name}</Text>
             <Text variant="small" tone="muted">
               {counts.join(' · ')}

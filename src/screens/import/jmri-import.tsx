@@ -75,7 +75,7 @@ export function JmriImport({ title, railway, moreFiles }: JmriImportProps): Reac
     if (!added) return;
     release();
     const [first] = added.flatMap(({ plans }) => plans);
-    if (first) router.replace(routes.setup(first.id));
+    if (first) router.replace(routes.placeCars(first.id));
     else router.dismissTo('/');
   }
 

@@ -1,5 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { BoardProps } from '@/board/board';
 import { BoardScreen } from '@/screens/shared/board-screen';
 import { PlanGate, type PlanProps } from '@/screens/shared/plan-gate';
@@ -10,6 +11,7 @@ import { TargetsBadge, TargetsCard } from '@/screens/shared/targets-card';
 import { announce } from '@/ui/announce';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
 import { dismissToast } from '@/ui/toast';
 import { cm, countOf } from '@/wording/numbers';
 import { describeFinish, describePar } from '@/wording/progress';
@@ -20,6 +22,7 @@ import { peakLeadUse } from '@/yard/metrics';
 import { applyMoves, type Move } from '@/yard/move';
 import { replayPlan } from '@/yard/replay';
 import { allMet, type Job } from '@/yard/target';
+import { LatestSteps } from './latest-steps';
 import { SolvePanel } from './solve-panel';
 import { Toolbar } from './toolbar';
 import { useHint } from './use-hint';
@@ -36,6 +39,9 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
   const job = useMemo(() => ({ layout, rules, state, targets }), [layout, rules, state, targets]);
   const planner = usePlanner(layout, plan, state);
   const { cut } = planner;
+  const { height } = useWindowDimensions();
+  // A phone on its side has room for the targets alone.
+  const isRoomy = useIsWide() && height >= 600;
   useFocusEffect(dismissOnLeaving);
 
   // Solve closes by itself when the position changes, so a stale answer can never be applied.
@@ -127,14 +133,17 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
       board={board}
       cards={
         !isSolving && (
-          <TargetsCard layout={layout} state={state} targets={targets}>
-            <Text tone="muted">Give cars a target track, and Solve can find the moves.</Text>
-            <Button
-              label="Set targets"
-              icon="target"
-              onPress={() => router.push(routes.setup(plan.id))}
-            />
-          </TargetsCard>
+          <>
+            {isRoomy && <LatestSteps layout={layout} plan={plan} />}
+            <TargetsCard layout={layout} state={state} targets={targets}>
+              <Text tone="muted">Give cars a target track, and Solve can find the moves.</Text>
+              <Button
+                label="Set targets"
+                icon="target"
+                onPress={() => router.push(routes.setup(plan.id))}
+              />
+            </TargetsCard>
+          </>
         )
       }
       controls={

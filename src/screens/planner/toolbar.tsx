@@ -30,7 +30,7 @@ export function Toolbar(props: ToolbarProps): ReactElement {
           <Text
             variant={status ? 'barStrong' : 'bar'}
             tone={status ? 'ink' : 'muted'}
-            numberOfLines={3}
+            numberOfLines={4}
           >
             {status ?? REAL_LAYOUT_REMINDER}
           </Text>

@@ -124,15 +124,29 @@ const PlanCard = memo(function PlanCard(props: PlanRowProps & { plan: Plan | und
   );
 });
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, textScale }) => ({
   item: { paddingBottom: SPACE.s },
-  card: { gap: 0, borderRadius: RADIUS.card, backgroundColor: colors.surface },
+  card: {
+    gap: 0,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
   side: {
     width: TOUCH + SPACE.xs,
+    minHeight: TOUCH,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
   },
-  main: { flex: 1, paddingTop: SPACE.m, paddingBottom: SPACE.s + 2, gap: 2 },
+  main: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 110 * textScale,
+    paddingTop: SPACE.m,
+    paddingBottom: SPACE.s + 2,
+    gap: 2,
+  },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
 }));

@@ -38,7 +38,7 @@ function Plans({ layout }: { layout: Layout }): ReactElement {
       subtitle={layout.name}
       actions={
         <IconButton
-          icon="measure"
+          icon="edit"
           label="Edit layout"
           onPress={() => router.navigate(routes.layout(layout.id))}
         />

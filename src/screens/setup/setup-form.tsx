@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { BoardScreen } from '@/screens/shared/board-screen';
 import { routes, showInPlanner } from '@/screens/shared/routes';
@@ -33,8 +34,9 @@ export function SetupForm({ layout, begin }: { layout: Layout; begin: () => Plan
   const [edited, setEdited] = useState(initial);
   const draft = useMemo(() => withinLayout(layout, edited), [layout, edited]);
   const { start, targets } = draft;
+  const asked = useLocalSearchParams<{ tab?: string }>().tab;
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>(
-    placedCars(initial.start).length > 0 ? 'Targets' : 'Cars',
+    asked !== 'Cars' && placedCars(initial.start).length > 0 ? 'Targets' : 'Cars',
   );
   const change = (fields: Partial<Plan>): void => setEdited({ ...edited, ...fields });
   const release = useLeaveGuard(edited !== initial);

@@ -11,6 +11,7 @@ export const routes = {
   newPlan: (layout: string) => to('/setup', { layout }),
   nextPlan: (plan: string, step: number) => to('/setup', { plan, step }),
   setup: (plan: string) => to('/setup', { plan }),
+  placeCars: (plan: string) => to('/setup', { plan, tab: 'Cars' }),
   planner: (plan: string) => to('/planner', { plan }),
   history: (plan: string) => to('/history', { plan }),
   run: (plan: string) => to('/run', { plan }),

@@ -73,14 +73,14 @@ export function StepList(props: StepListProps): ReactElement {
       fault: blocked ? describeBlocked(layout, blocked) : undefined,
     })),
   ];
-  // Rows of one height can be scrolled to unmeasured, and keep their order for screen readers.
+  // Rows of known heights can be scrolled to unmeasured, and keep their order for screen readers.
   const perLine = ((isWide ? 310 : width) - 40) / (9.5 * textScale);
   const linesOf = (text = ''): number => Math.min(MOST_LINES, Math.ceil(text.length / perLine));
-  const lines = rows.reduce(
-    (most, row) => Math.max(most, linesOf(row.title) + linesOf(row.fault)),
-    1,
+  const heights = rows.map(({ title, fault }) =>
+    Math.max(TOUCH, Math.ceil((linesOf(title) + linesOf(fault)) * 21 * textScale) + SPACE.s),
   );
-  const rowHeight = Math.max(TOUCH, Math.ceil(lines * 21 * textScale) + SPACE.xs);
+  const offsets = [0];
+  for (const rowHeight of heights) offsets.push(offsets[offsets.length - 1]! + rowHeight);
   const [firstShown] = useState(rows.length > FIRST_DRAWN ? Math.max(0, selected - 4) : 0);
 
   const showSelected = (): void =>
@@ -97,13 +97,13 @@ export function StepList(props: StepListProps): ReactElement {
         initialNumToRender={FIRST_DRAWN}
         initialScrollIndex={firstShown}
         windowSize={9}
-        getItemLayout={(_, index) => ({ length: rowHeight, offset: rowHeight * index, index })}
+        getItemLayout={(_, index) => ({ length: heights[index]!, offset: offsets[index]!, index })}
         onLayout={showSelected}
         renderItem={({ item, index }) => (
           <StepRow
             {...item}
             index={index}
-            height={rowHeight}
+            height={heights[index]!}
             isSelected={index === selected}
             onSelect={onSelect}
           />
