@@ -7,11 +7,11 @@ config.transformer.getTransformOptions = async (_entries, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
 });
 
-// An icon needs none of the touch handling that react-native-svg gives each shape on the web.
+// Icons and thumbnails need none of the touch handling that react-native-svg adds on the web.
 config.resolver.resolveRequest = (context, name, platform) =>
   platform === 'web' &&
   name === 'react-native-svg' &&
-  context.originModulePath.includes('lucide-react-native')
+  /lucide-react-native|yard-picture/.test(context.originModulePath)
     ? { type: 'sourceFile', filePath: require.resolve('./src/ui/svg-tags.ts') }
     : context.resolveRequest(context, name, platform);
 

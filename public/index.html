@@ -37,6 +37,9 @@
       button:active {
         opacity: 0.65;
       }
+      .touched button:focus-visible {
+        outline: none;
+      }
       button:disabled {
         opacity: 0.38;
         cursor: default;

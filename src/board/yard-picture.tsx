@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import Svg, { Path, Rect } from 'react-native-svg';
+import { Path, Rect, Svg } from 'react-native-svg';
 import { liveryFor, UNPAINTED } from '@/ui/palette';
 import { useTheme } from '@/ui/theme';
 import { carOf, spaceFor, type Layout } from '@/yard/layout';

@@ -4,7 +4,6 @@ import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, type ScrollViewProps, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
-import { Fill } from './card';
 import { View } from './lean';
 import { Text } from './text';
 import { COLUMN, makeStyles, SPACE, useTheme } from './theme';
@@ -41,7 +40,7 @@ export function Screen(props: ScreenProps): ReactElement {
   return (
     <View role="main" style={[styles.screen, { paddingTop: top }]}>
       <FocusedStatusBar isDark={isDark} />
-      <Fill style={[sides, !footer && { paddingBottom: bottom }]}>
+      <View style={[styles.fill, sides, !footer && { paddingBottom: bottom }]}>
         <View style={[styles.header, parent === null && styles.inset]}>
           {parent !== null && (
             <IconButton
@@ -50,7 +49,7 @@ export function Screen(props: ScreenProps): ReactElement {
               onPress={() => goBack(parent)}
             />
           )}
-          <Fill>
+          <View style={styles.fill}>
             <Text variant="title" role="heading" aria-level={1} numberOfLines={1}>
               {title}
             </Text>
@@ -59,12 +58,12 @@ export function Screen(props: ScreenProps): ReactElement {
                 {subtitle}
               </Text>
             ) : null}
-          </Fill>
+          </View>
           {actions}
         </View>
         {use(AppNoticeContext)}
-        <Fill>{children}</Fill>
-      </Fill>
+        <View style={styles.fill}>{children}</View>
+      </View>
       {footer ? (
         <View style={[styles.footer, sides, { paddingBottom: bottom }]}>
           <View style={styles.footerColumn}>{footer}</View>
@@ -92,6 +91,7 @@ export function Scroll({ children, ...props }: ScrollViewProps): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  fill: { flex: 1 },
   screen: { flex: 1, backgroundColor: colors.ground },
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 2, padding: SPACE.xs },
   inset: { paddingLeft: SPACE.l },

@@ -1,4 +1,4 @@
-/** On the web the icons are given these in place of react-native-svg. See metro.config.js. */
+/** On the web icons and thumbnails get these in place of react-native-svg. See metro.config.js. */
 export const Svg = 'svg';
 export const Circle = 'circle';
 export const Ellipse = 'ellipse';

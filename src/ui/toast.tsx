@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 import { toast, Toaster } from 'sonner-native';
 import { announce } from './announce';
@@ -66,9 +66,13 @@ function TapThrough({ toastId, children }: ViewProps & { toastId: string | numbe
 }
 
 export function ToastHost(): ReactElement {
+  // The first screen need not wait for the toaster's code.
+  const hasLaunched = useDeferredValue(true, false);
   return (
     <View aria-live="polite" style={useStyles().host}>
-      <Toaster position="bottom-center" offset={OFFSET} ToastWrapper={TapThrough} />
+      {hasLaunched && (
+        <Toaster position="bottom-center" offset={OFFSET} ToastWrapper={TapThrough} />
+      )}
     </View>
   );
 }

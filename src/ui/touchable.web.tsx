@@ -3,6 +3,11 @@ import { StyleSheet } from 'react-native';
 import type { TouchableProps } from './touchable';
 import { BASE, styled } from './web-style';
 
+const root = document.documentElement;
+/** With no mouse events the browser takes a tap for a key, so the page's CSS hides its focus ring. */
+const TOUCHED = 'touched';
+addEventListener('keydown', () => root.classList.remove(TOUCHED), { capture: true });
+
 let isFingerStill = false;
 
 const noteTouch = ({ type, touches }: TouchEvent): void =>
@@ -16,6 +21,7 @@ function claimTap(event: TouchEvent): boolean {
   const isTyping = document.activeElement?.matches('input, textarea');
   if (!isFingerStill || !event.cancelable || isTyping) return false;
   event.preventDefault();
+  root.classList.add(TOUCHED);
   return true;
 }
 

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { PlanProps } from '@/screens/shared/plan-gate';
 import { routes } from '@/screens/shared/routes';
 import { useExportPdf } from '@/screens/shared/use-export-pdf';
 import { Button, ToolButton } from '@/ui/button';
-import { Fill, Row } from '@/ui/card';
+import { View } from '@/ui/lean';
 import { Text } from '@/ui/text';
-import { TOUCH } from '@/ui/theme';
+import { SPACE, TOUCH } from '@/ui/theme';
 import { REAL_LAYOUT_REMINDER } from '@/wording/steps';
 import type { Planner } from './use-planner';
 
@@ -25,8 +26,8 @@ export function Toolbar(props: ToolbarProps): ReactElement {
   const { exportPdf, isBusy } = useExportPdf(layout, plan);
   return (
     <>
-      <Row style={{ minHeight: TOUCH }}>
-        <Fill>
+      <View style={styles.status}>
+        <View style={styles.words}>
           <Text
             variant={status ? 'barStrong' : 'bar'}
             tone={status ? 'ink' : 'muted'}
@@ -34,7 +35,7 @@ export function Toolbar(props: ToolbarProps): ReactElement {
           >
             {status ?? REAL_LAYOUT_REMINDER}
           </Text>
-        </Fill>
+        </View>
         {planner.cut ? (
           <Button label="Cancel" kind="quiet" onPress={() => planner.choose(null)} />
         ) : (
@@ -42,8 +43,8 @@ export function Toolbar(props: ToolbarProps): ReactElement {
             <Button label="Hint" icon="hint" kind="quiet" disabled={isThinking} onPress={onHint} />
           )
         )}
-      </Row>
-      <Row style={{ flexWrap: 'wrap', gap: 2 }}>
+      </View>
+      <View style={styles.tools}>
         <ToolButton
           label="Undo"
           icon="undo"
@@ -77,7 +78,13 @@ export function Toolbar(props: ToolbarProps): ReactElement {
             onPress={() => router.push(routes.run(plan.id))}
           />
         )}
-      </Row>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  words: { flex: 1 },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 2 },
+});

@@ -5,7 +5,6 @@ import { PlanMenu } from '@/screens/shared/plan-menu';
 import { routes } from '@/screens/shared/routes';
 import { useLibrary, usePlans } from '@/storage/hooks';
 import type { PlanEntry } from '@/storage/library-types';
-import { Row } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { Icon } from '@/ui/icon';
 import { View } from '@/ui/lean';
@@ -81,7 +80,7 @@ const PlanCard = memo(function PlanCard(props: PlanRowProps & { plan: Plan | und
   const { status, review, run } = plan ? summarise(layout, plan) : { status: '…' };
   return (
     <Column style={styles.item}>
-      <Row style={styles.card}>
+      <View style={styles.card}>
         <Touchable
           role="checkbox"
           label={`Select ${entry.name}`}
@@ -119,7 +118,7 @@ const PlanCard = memo(function PlanCard(props: PlanRowProps & { plan: Plan | und
           </Touchable>
         )}
         {plan && <RowMenu plan={plan} />}
-      </Row>
+      </View>
     </Column>
   );
 });
@@ -127,9 +126,10 @@ const PlanCard = memo(function PlanCard(props: PlanRowProps & { plan: Plan | und
 const useStyles = makeStyles(({ colors, textScale }) => ({
   item: { paddingBottom: SPACE.s },
   card: {
-    gap: 0,
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
+    flexDirection: 'row',
+    alignItems: 'center',
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
