@@ -8,6 +8,7 @@ export interface TimedAnswer extends Pick<Answer, 'status' | 'lowerBound'> {
   firstPlanMs: number | null;
   /** The longest that the solver ran without yielding. */
   longestStepMs: number;
+  slices: number;
   ms: number;
 }
 
@@ -16,16 +17,27 @@ function solveWithin(problem: Problem, budgetMs: number): TimedAnswer {
   const search = solve(toJob(problem));
   let firstPlanMs: number | null = null;
   let longestStepMs = 0;
+  let slices = 0;
   for (let before = Date.now() - start; ;) {
     const { done, value } = search.next();
     const ms = Date.now() - start;
     longestStepMs = Math.max(longestStepMs, ms - before);
     before = ms;
+    slices++;
     const { status, lowerBound } = value;
     if (status === 'found' || status === 'shortest') firstPlanMs ??= ms;
     if (!done && ms < budgetMs) continue;
     const moves = value.moves.map(({ from, to, carIds }) => ({ from, to, count: carIds.length }));
-    return { name: problem.name, status, moves, lowerBound, firstPlanMs, longestStepMs, ms };
+    return {
+      name: problem.name,
+      status,
+      moves,
+      lowerBound,
+      firstPlanMs,
+      longestStepMs,
+      slices,
+      ms,
+    };
   }
 }
 

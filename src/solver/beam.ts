@@ -1,96 +1,117 @@
-import {
-  isSolved,
-  WORK_A_SLICE,
-  type Pile,
-  type Position,
-  type Progress,
-  type Space,
-  type Visit,
-} from './positions';
+import type { Model } from './model';
+import { makeExpand, type Ceiling, type Visit } from './moves';
+import type { Pile } from './pile';
+import { makePileStore } from './pile-store';
+import { positionAfter, positionOf, type Position } from './position';
+import { offerPlan, type Hop, type Progress } from './progress';
+import type { Ranking } from './ranking';
+import { shortlist } from './shortlist';
 
-const WIDEST = 1500;
-/** Depths without progress before a run gives way to a wider one. Later runs wait longer. */
-const PATIENCE = 10;
-/** Runs take turns with these weights, since no one ranking suits every yard. */
-const WEIGHTS = [
-  { leaver: 0.03, missing: 0.1, blocked: 0.1 },
-  { leaver: 0, missing: 0.3, blocked: 0 },
-  { leaver: 0.15, missing: 0.1, blocked: 0.2 },
-];
+/** The moves so far, last first. It holds no piles, so the positions behind it can be freed. */
+interface Trail extends Hop {
+  before: Trail | null;
+}
 
+/** A move whose position is built only if it makes the next beam. */
 interface Candidate {
-  score: number;
+  cost: number;
+  trail: Trail;
+  piles: Pile[];
+  left: Pile;
+  made: Pile;
+}
+
+export interface BeamSettings {
+  /** The moves to make before the search begins. */
+  opening: readonly Hop[];
+  width: number;
+  /** Depths without progress before the beam gives up. */
+  patience: number;
+  ranking: Ranking;
+}
+
+/** The cheapest position that a beam reached, and the way there. */
+export interface Closest {
+  hops: Hop[];
   position: Position;
 }
 
-const byScore = (a: Candidate, b: Candidate): number => a.score - b.score;
+const MOST_PILES = 12_000;
+const LAST_SLOT = 0xffff;
+/** A smaller drop in cost is noise. */
+const LEAST_PROGRESS = 0.05;
 
-/** Keeps the `width` most promising positions at each depth, and stops at the first plan. */
-function* runBeam(
-  space: Space,
-  progress: Progress,
-  width: number,
-  run: number,
-): Generator<void, void> {
-  const { model, root } = space;
-  const { leaver, missing, blocked } = WEIGHTS[run % WEIGHTS.length]!;
-  const trip = model.lead < 0 ? 0.1 : 0.6;
-  const scoreOf = (pile: Pile): number =>
-    pile.parts +
-    leaver * pile.leavers +
-    missing * pile.missing +
-    trip * (pile.pulls + pile.pushes) +
-    (pile.leavers > 0 ? blocked * pile.pushes : 0) +
-    ((pile.hash >>> (run % 20)) & 255) / 8192;
-  const seen = new Set([root.hash]);
-  let beam: Candidate[] = [{ score: 0, position: root }];
-  let parent = beam[0]!;
-  let next: Candidate[] = [];
-  let offered = new Set<number>();
-  let cutOff = Infinity;
-  let work = 0;
-
-  const visit: Visit = (from, to, count, left, made) => {
-    const { piles } = parent.position;
-    const score =
-      parent.score + scoreOf(left) + scoreOf(made) - scoreOf(piles[from]!) - scoreOf(piles[to]!);
-    if (score >= cutOff) return;
-    const position = space.after(parent.position, from, to, count, left, made);
-    if (position.depth + position.bound >= (progress.best?.depth ?? Infinity)) return;
-    if (isSolved(position)) return void (progress.best = position);
-    if (seen.has(position.hash) || offered.has(position.hash)) return;
-    offered.add(position.hash);
-    if (next.push({ score, position }) < 2 * width) return;
-    next.sort(byScore).length = width;
-    cutOff = next[width - 1]!.score;
-  };
-
-  for (
-    let lowest = Infinity, stalled = 0;
-    beam.length > 0 && stalled < PATIENCE + 2 * run;
-    stalled++
-  ) {
-    for (parent of beam) {
-      for (let from = 0; from < model.places.length; from++) {
-        if ((work += space.expand(parent.position, from, visit)) < WORK_A_SLICE) continue;
-        work = 0;
-        yield;
-      }
-    }
-    beam = next.sort(byScore).slice(0, width);
-    if (beam[0] && beam[0].score < lowest - 0.05) [lowest, stalled] = [beam[0].score, 0];
-    for (const { position } of beam) seen.add(position.hash);
-    next = [];
-    offered = new Set();
-    cutOff = Infinity;
-  }
+function hopsOf(opening: readonly Hop[], last: Trail | null): Hop[] {
+  const hops: Hop[] = [];
+  for (let trail = last; trail; trail = trail.before) hops.push(trail);
+  return opening.concat(hops.reverse());
 }
 
-/** Ever wider beams, each looking only for a plan shorter than the best. It never ends. */
-export function* searchByBeams(space: Space, progress: Progress): Generator<void, void> {
-  const widest = Math.min(WIDEST, Math.ceil(40_000 / (space.model.carCount + 1)));
-  for (let run = 0; ; run++) {
-    yield* runBeam(space, progress, Math.min(widest, Math.round(1.8 ** run)), run);
-    yield;
+function build({ piles: before, trail, left, made }: Candidate): Position {
+  const piles = before.slice();
+  piles[trail.from] = left;
+  piles[trail.to] = made;
+  return positionOf(piles);
+}
+
+/** Keeps the `width` cheapest positions at each depth, looking only for a plan that beats the best. */
+export function* searchByBeam(
+  model: Model,
+  progress: Progress,
+  { opening, width, patience, ranking }: BeamSettings,
+): Generator<void, Closest> {
+  const store = makePileStore(model, ranking.costOf, MOST_PILES);
+  const { meter } = store;
+  const ceiling: Ceiling = { bound: Infinity, cost: Infinity };
+  // Hashes of the positions expanded, and of those offered at this depth. A clash only loses a move.
+  const seen = new Int32Array(LAST_SLOT + 1);
+  let position = yield* positionAfter(model, store, opening);
+  let before: Trail | null = null;
+  let depth = opening.length + 1;
+  let next: Candidate[] = [];
+
+  const visit: Visit = (from, to, count, left, made, bound) => {
+    if (bound === 0) return offerPlan(progress, hopsOf(opening, { from, to, count, before }));
+    const { piles } = position;
+    const source = piles[from]!;
+    const there = piles[to]!;
+    const hash = position.hash ^ source.hash ^ there.hash ^ left.hash ^ made.hash;
+    const mark = seen[hash & LAST_SLOT];
+    if (mark === hash || mark === (hash ^ depth)) return;
+    const tied = left.footing.tiedCars + made.footing.tiedCars;
+    const untied = source.footing.tiedCars + there.footing.tiedCars;
+    const shortage = position.tiedCars + tied - untied - model.freeCars;
+    let cost = position.cost + left.cost + made.cost - source.cost - there.cost;
+    if (shortage > 0) cost += shortage * ranking.shortage;
+    if (cost >= ceiling.cost) return;
+    seen[hash & LAST_SLOT] = hash ^ depth;
+    shortlist(next, width, { cost, trail: { from, to, count, before }, piles, left, made });
+    if (next.length === width) ceiling.cost = next[0]!.cost;
+    meter.work += 12;
+  };
+  const expand = makeExpand(model, store, ceiling, visit);
+
+  function expandPosition(): Generator<void, void> {
+    seen[position.hash & LAST_SLOT] = position.hash;
+    ceiling.bound = progress.upperBound - depth;
+    meter.work += 10 + position.piles.length;
+    return expand(position, before);
   }
+
+  let closest = { cost: Infinity, depth, position, trail: before as Trail | null };
+  yield* expandPosition();
+  while (next.length > 0 && ++depth < progress.upperBound && depth <= closest.depth + patience) {
+    const beam = next;
+    next = [];
+    ceiling.cost = Infinity;
+    // The heap's end holds cheap positions, whose moves bring the ceiling down soonest.
+    for (let candidate = beam.pop(); candidate; candidate = beam.pop()) {
+      const { cost, trail } = candidate;
+      position = build(candidate);
+      before = trail;
+      if (cost < closest.cost - LEAST_PROGRESS) closest = { cost, depth, position, trail };
+      yield* expandPosition();
+    }
+  }
+  return { hops: hopsOf(opening, closest.trail), position: closest.position };
 }

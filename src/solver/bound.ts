@@ -1,126 +1,142 @@
-import { NO_TARGET, type Model } from './model';
+import { NO_TARGET, type Kind, type Model, type Place } from './model';
+import type { Footing, Pile } from './pile';
 
-/** What the cars on one place prove about the moves still to come. Each term sums over places. */
-export interface Terms {
-  /** Couplings that must be parted. Every move parts exactly one. */
-  parts: number;
-  pulls: number;
-  /** 1 when cars must still be pushed here. */
-  pushes: number;
-  /** Cars that cannot stay where they stand. */
-  leavers: number;
-  /** Cars that must still come here. */
-  missing: number;
+/**
+ * Never more than the moves that are really needed, and 0 only when every target is met. The terms
+ * are sums over the places. Every move parts exactly one coupling, and is a pull, a push or both.
+ */
+export function boundOf(model: Model, parts: number, pulls: number, pushes: number): number {
+  const trips = model.holdOnLead ? pulls + pushes : pushes;
+  return parts > trips ? parts : trips;
 }
 
-const UNKNOWN = -1e9;
+const mayStandAt = ({ isClaimed }: Place, order: number, position: number): boolean =>
+  position > 0 && (order ? order === position : !isClaimed[position]);
 
-/** Whether the cars from `first` to `last` could stand together, the car at index i in position i + shift. */
-function fitsOrders(
+function makeFooting(
   model: Model,
-  cars: string,
-  first: number,
-  last: number,
-  target: number,
-  shift: number,
-): boolean {
-  const { orders } = model.places[target]!;
-  for (let index = first; index <= last; index++) {
-    const { order } = model.kinds[cars.charCodeAt(index)]!;
-    const position = index + shift;
-    if (position < 1 || (order ? order !== position : orders.has(position))) return false;
+  place: Place,
+  position: number,
+  wanted: number,
+  wantedLength: number,
+  spareCars: number,
+  spareLength: number,
+): Footing {
+  const missing = position ? position - 1 : Math.max(wanted, place.lastOrder);
+  const missingLength = wantedLength + (missing - wanted) * model.shortestCar;
+  const pushes = missing && Math.ceil(missingLength / model.longestPush);
+  const tiedCars = place.spareCars - spareCars + missing - wanted;
+  return {
+    place,
+    position,
+    wanted,
+    wantedLength,
+    spareCars,
+    spareLength,
+    missing,
+    pushes,
+    tiedCars,
+  };
+}
+
+/** The footing with one more car, or null when no finished yard has these cars at this buffer. */
+function settle(model: Model, footing: Footing, kind: Kind): Footing | null {
+  const { place } = footing;
+  let { wanted, wantedLength, spareCars, spareLength } = footing;
+  if (kind.target === place.index) {
+    wanted--;
+    wantedLength -= kind.length;
+  } else if (kind.target === NO_TARGET) {
+    spareCars--;
+    spareLength -= kind.length;
+  } else return null;
+
+  const isFixed = footing.position > 0 || kind.order > 0;
+  const position = footing.position ? footing.position - 1 : isFixed ? place.lastOrder : 0;
+  if (isFixed && !mayStandAt(place, kind.order, position)) return null;
+  const next = makeFooting(model, place, position, wanted, wantedLength, spareCars, spareLength);
+  if (footing.missing === 0) next.tiedCars = footing.tiedCars;
+  const fillers = next.missing - wanted;
+  const canFill = fillers >= 0 && fillers <= spareCars;
+  return canFill && model.fillerLengths[fillers]! <= spareLength ? next : null;
+}
+
+/** Adds the pile's own car to the run below it, if the two could stand unbroken in a finished yard. */
+function extendRun(model: Model, pile: Pile, below: Pile, kind: Kind): boolean {
+  const isOnLead = below.footing.place === model.lead;
+  const runLength = below.runLength + kind.length;
+  if (!isOnLead && runLength > model.lead.capacity) return false;
+  const isFree = kind.target === NO_TARGET;
+  const target = isFree ? below.target : kind.target;
+  const runFreeLength = below.runFreeLength + (isFree ? kind.length : 0);
+  let position = kind.order;
+  if (target !== NO_TARGET) {
+    const home = model.places[target]!;
+    if (below.target !== NO_TARGET && below.target !== target) return false;
+    if (runFreeLength > home.spareLength) return false;
+    const step = isOnLead ? 1 : -1;
+    if (below.position) {
+      position = below.position + step;
+      if (!mayStandAt(home, kind.order, position)) return false;
+    } else if (position) {
+      // The run's first order fixes where the cars before it must stand.
+      for (let cars = below.runCars; cars > 0; cars--) {
+        if (!mayStandAt(home, 0, position - step * cars)) return false;
+      }
+    }
   }
+  pile.target = target;
+  pile.position = position;
+  pile.runCars = below.runCars + 1;
+  pile.runLength = runLength;
+  pile.runFreeLength = runFreeLength;
   return true;
 }
 
-/** How many cars cannot stay against the buffer for good, and how many must still come in front of the rest. */
-function settle(model: Model, track: number, cars: string): { leavers: number; missing: number } {
-  const place = model.places[track]!;
-  const last = cars.length - 1;
-  // A track that was shortened under its cars may stay overfull.
-  let room = Math.max(place.capacity, place.startLength) - place.wantedLength;
-  let wanted = place.wanted;
-  let freeCars = model.freeCars;
-  let missing = Math.max(wanted, place.lastOrder);
-  let shift = UNKNOWN;
-  let index = last;
-  for (; index >= 0; index--) {
-    const { length, target, order } = model.kinds[cars.charCodeAt(index)]!;
-    if (target === track) wanted--;
-    else if (target !== NO_TARGET) break;
-    else {
-      room -= length;
-      freeCars--;
-    }
-    const isFirstOrder = order > 0 && shift === UNKNOWN;
-    if (isFirstOrder) shift = order - index;
-    if (isFirstOrder && order < place.lastOrder) break;
-    if (
-      shift !== UNKNOWN &&
-      !fitsOrders(model, cars, index, isFirstOrder ? last : index, track, shift)
-    )
-      break;
-    const ahead = shift === UNKNOWN ? Math.max(wanted, place.lastOrder) : index + shift - 1;
-    const fillers = ahead - wanted;
-    if (fillers < 0 || fillers > freeCars || room < (fillers && fillers * model.shortestFree))
-      break;
-    missing = ahead;
-  }
-  return { leavers: index + 1, missing };
+const settledPile = (footing: Footing, below: Pile | null, kind: Kind | null): Pile => ({
+  length: below && kind ? below.length + kind.length : 0,
+  cost: 0,
+  parts: 0,
+  target: footing.place.index,
+  hash: 0,
+  below,
+  kind,
+  footing,
+  pulls: 0,
+  load: 0,
+  position: 0,
+  runCars: 0,
+  runLength: 0,
+  runFreeLength: 0,
+  id: 0,
+  next: undefined,
+});
+
+export function emptyPile(model: Model, place: Place): Pile {
+  const { wanted, wantedLength, spareCars, spareLength } = place;
+  const footing = makeFooting(model, place, 0, wanted, wantedLength, spareCars, spareLength);
+  return settledPile(footing, null, null);
 }
 
-/** The fewest runs that could each stand unbroken in a finished yard, and be no longer than `room`. */
-function countRuns(model: Model, cars: string, room: number): number {
-  let runs = 0;
-  for (let index = 0; index < cars.length; runs++) {
-    const first = index;
-    let length = 0;
-    let target = NO_TARGET;
-    let shift = UNKNOWN;
-    for (; index < cars.length; index++) {
-      const kind = model.kinds[cars.charCodeAt(index)]!;
-      length += kind.length;
-      if (index > first && length > room) break;
-      if (target === NO_TARGET) target = kind.target;
-      else if (kind.target !== NO_TARGET && kind.target !== target) break;
-      const isFirstOrder = kind.order > 0 && shift === UNKNOWN;
-      if (isFirstOrder) shift = kind.order - index;
-      if (
-        shift !== UNKNOWN &&
-        !fitsOrders(model, cars, isFirstOrder ? first : index, index, target, shift)
-      )
-        break;
-    }
-  }
-  return runs;
-}
+/** The pile with one more car. Growing each run as far as it goes gives the fewest runs. */
+export function pileWith(model: Model, below: Pile, kind: Kind): Pile {
+  const { footing, parts } = below;
+  const grown = parts === 0 ? settle(model, footing, kind) : null;
+  const pile = settledPile(grown ?? footing, below, kind);
+  if (grown) return pile;
 
-export function termsOf(model: Model, place: number, cars: string): Terms {
-  if (place === model.lead) {
-    let first = 0;
-    while (first < cars.length && model.kinds[cars.charCodeAt(first)]!.target === NO_TARGET)
-      first++;
-    return {
-      parts: countRuns(model, cars.slice(first), Infinity),
-      pulls: 0,
-      pushes: 0,
-      leavers: cars.length - first,
-      missing: 0,
-    };
+  if (parts > 0 && extendRun(model, pile, below, kind)) pile.parts = parts;
+  else {
+    pile.parts = parts + 1;
+    pile.target = kind.target;
+    pile.position = kind.order;
+    pile.runCars = 1;
+    pile.runLength = kind.length;
+    if (kind.target === NO_TARGET) pile.runFreeLength = kind.length;
   }
-  const { leavers, missing } = settle(model, place, cars);
-  let pulls = 0;
-  let load = Infinity;
-  for (let index = 0; index < leavers; index++) {
-    const { length } = model.kinds[cars.charCodeAt(index)]!;
-    if ((load += length) <= model.leadRoom) continue;
-    pulls++;
-    load = length;
-  }
-  const parts = countRuns(model, cars.slice(0, leavers), model.leadRoom);
-  return { parts, pulls, pushes: missing > 0 ? 1 : 0, leavers, missing };
+  if (footing.place === model.lead) return pile;
+  const isSameTrip = parts > 0 && below.load + kind.length <= model.lead.capacity;
+  pile.pulls = isSameTrip ? below.pulls : below.pulls + 1;
+  pile.load = isSameTrip ? below.load + kind.length : kind.length;
+  return pile;
 }
-
-/** Never more than the moves that are really needed. */
-export const boundOf = (model: Model, parts: number, pulls: number, pushes: number): number =>
-  Math.max(parts, model.lead < 0 ? pushes : pulls + pushes);

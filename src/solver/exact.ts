@@ -1,53 +1,53 @@
-import {
-  isSolved,
-  WORK_A_SLICE,
-  type Position,
-  type Progress,
-  type Space,
-  type Visit,
-} from './positions';
+import type { Model } from './model';
+import { makeExpand, type Ceiling, type Visit } from './moves';
+import type { PileStore } from './pile-store';
+import { positionAfter } from './position';
+import { NONE, type PositionTable } from './position-table';
+import { offerPlan, raiseLowerBound, type Progress } from './progress';
 
-const MOST_BYTES = 45e6;
+/** The mark of an entry that a shorter way has replaced. The others are marked with their depth. */
+const REPLACED = -1;
 
-/** A* on the bound. It raises `lowerBound` until that meets the best plan, or its memory is spent. */
-export function* searchExactly(space: Space, progress: Progress): Generator<void, void> {
-  const { model, root } = space;
-  const mostPositions = MOST_BYTES / (300 + 10 * model.places.length + 2 * model.carCount);
-  const keyOf = ({ piles }: Position): string => piles.map((pile) => pile.cars).join('\uffff');
-  const depths = new Map<string, number>();
-  const open: Position[][] = [];
-  open[root.bound] = [root];
-  let level = root.bound;
-  let parent = root;
-  let kept = 0;
-  let work = 0;
+/** A* on the bound, among the positions that could beat the best plan. It ends when the bounds meet. */
+export function* searchExactly(
+  model: Model,
+  progress: Progress,
+  store: PileStore,
+  table: PositionTable,
+): Generator<void, void> {
+  const { find, add, markOf } = table;
+  const ceiling: Ceiling = { bound: Infinity, cost: Infinity };
+  /** The entries still to expand, by the least length of a plan through them. */
+  const queues: number[][] = [];
+  let level = progress.lowerBound;
+  let parent = NONE;
+  let depth = 0;
 
-  const visit: Visit = (from, to, count, left, made) => {
-    const child = space.after(parent, from, to, count, left, made);
-    const estimate = Math.max(level, child.depth + child.bound);
-    if (estimate >= (progress.best?.depth ?? Infinity)) return;
-    if (isSolved(child)) return void (progress.best = child);
-    const key = keyOf(child);
-    work += 2;
-    if ((depths.get(key) ?? Infinity) <= child.depth) return;
-    depths.set(key, child.depth);
-    (open[estimate] ??= []).push(child);
-    kept++;
+  const visit: Visit = (from, to, count, left, made, bound) => {
+    if (bound === 0) return offerPlan(progress, [...table.hopsTo(parent), { from, to, count }]);
+    const known = find(from, to, left, made);
+    if (known !== NONE) {
+      if (markOf(known) <= depth) return;
+      table.setMark(known, REPLACED);
+    }
+    const estimate = depth + bound > level ? depth + bound : level;
+    (queues[estimate] ??= []).push(add(from, to, count, left, made, depth));
   };
+  const expand = makeExpand(model, store, ceiling, visit);
 
-  for (; level < open.length && level < (progress.best?.depth ?? Infinity); level++) {
-    progress.lowerBound = Math.max(progress.lowerBound, level);
-    for (let next = open[level]?.pop(); next; next = open[level]?.pop()) {
-      if (kept > mostPositions) return;
-      if ((depths.get(keyOf(next)) ?? Infinity) < next.depth) continue;
-      parent = next;
-      for (let from = 0; from < model.places.length; from++) {
-        const done = space.expand(parent, from, visit);
-        if ((work += done) < WORK_A_SLICE) continue;
-        work = 0;
-        yield;
-      }
+  const start = yield* positionAfter(model, store, []);
+  queues[level] = [table.addRoot(start.piles, 0)];
+  for (; level < queues.length; level++) {
+    raiseLowerBound(progress, level);
+    const queue = (queues[level] ??= []);
+    while (queue.length > 0 && level < progress.upperBound) {
+      parent = queue.pop()!;
+      const mark = markOf(parent);
+      if (mark === REPLACED) continue;
+      depth = mark + 1;
+      ceiling.bound = progress.upperBound - depth;
+      yield* expand(table.open(parent), table.lastHop(parent));
     }
   }
-  progress.isExhausted = true;
+  raiseLowerBound(progress, Infinity);
 }

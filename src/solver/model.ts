@@ -1,94 +1,137 @@
-import { carOf, LEAD, spaceFor, type TrackId } from '@/yard/layout';
+import { carOf, LEAD, spaceFor, type CarId, type TrackId } from '@/yard/layout';
 import type { Millimetres } from '@/yard/length';
 import { leadUseOf } from '@/yard/move';
-import { carsOn } from '@/yard/state';
-import type { Job } from '@/yard/target';
+import { carsOn, usedLength } from '@/yard/state';
+import type { Job, Target } from '@/yard/target';
+import { scramble } from './scramble';
 
 export const NO_TARGET = -1;
 
-/** Cars of one kind are interchangeable. An order of 0 is no order. */
+/** Cars of one kind are interchangeable. */
 export interface Kind {
   length: Millimetres;
+  /** The index of a place, or `NO_TARGET` for a free car. */
   target: number;
+  /** 0 is no order. */
   order: number;
+  hash: number;
 }
 
 /** A track or the lead, with what must end on it. */
 export interface Place {
   id: TrackId;
+  index: number;
   capacity: Millimetres;
-  /** Its cars at the start, one character each: the index of the car's kind. */
-  start: string;
-  startLength: Millimetres;
+  /** Its cars at the start, from the buffer or the locomotive outwards. */
+  start: Kind[];
   wanted: number;
   wantedLength: Millimetres;
-  orders: Set<number>;
+  /** Whether an order claims the position with this index. */
+  isClaimed: boolean[];
   lastOrder: number;
+  /** The most free cars that could end here, by count and by length. */
+  spareCars: number;
+  spareLength: Millimetres;
 }
 
 export interface Model {
-  kinds: Kind[];
-  /** The connected tracks, then the lead when cars may wait on it. */
+  /** The connected tracks, then the lead. */
   places: Place[];
-  /** The lead's index, or -1. */
-  lead: number;
-  leadRoom: Millimetres;
+  lead: Place;
+  holdOnLead: boolean;
   carCount: number;
   freeCars: number;
-  shortestFree: Millimetres;
+  /** The length that no car takes up, on all the places where cars may stand. */
+  room: Millimetres;
+  shortestCar: Millimetres;
+  meanCar: Millimetres;
+  longestPush: Millimetres;
+  /** The least length of as many free cars as the index. */
+  fillerLengths: Millimetres[];
 }
 
-/** Leaves out disconnected tracks, where nothing can change. */
-export function makeModel({ layout, rules, state, targets }: Job): Model {
-  const leadRoom = layout.leadLength - leadUseOf(layout, rules, {});
-  const tracks = [
-    ...layout.tracks.filter(({ connected }) => connected),
-    ...(rules.holdOnLead ? [{ id: LEAD, length: leadRoom }] : []),
-  ];
-  const places = tracks.map(({ id, length }): Place => ({
+const sum = (numbers: readonly number[]): number => numbers.reduce((a, b) => a + b, 0);
+const gapsOf = ({ lastOrder, wanted }: Place): number => Math.max(0, lastOrder - wanted);
+
+function makePlace(id: TrackId, index: number, capacity: number, used: number): Place {
+  return {
     id,
-    capacity: length,
-    start: '',
-    startLength: 0,
+    index,
+    capacity,
+    start: [],
     wanted: 0,
     wantedLength: 0,
-    orders: new Set(),
+    isClaimed: [],
     lastOrder: 0,
-  }));
-  const lead = rules.holdOnLead ? places.length - 1 : -1;
-  const model: Model = {
-    kinds: [],
+    spareCars: 0,
+    // A track that was shortened under its cars may stay overfull.
+    spareLength: Math.max(capacity, used),
+  };
+}
+
+function addTarget(place: Place, length: Millimetres, { order }: Target): void {
+  place.wanted++;
+  place.wantedLength += length;
+  place.spareLength -= length;
+  if (!order) return;
+  place.isClaimed[order] = true;
+  place.lastOrder = Math.max(place.lastOrder, order);
+}
+
+/** Leaves out disconnected tracks, where nothing can change. Pauses after each track. */
+export function* makeModel({ layout, rules, state, targets }: Job): Generator<void, Model> {
+  const { holdOnLead } = rules;
+  const leadRoom = layout.leadLength - leadUseOf(layout, rules, holdOnLead ? {} : state);
+  const places = [
+    ...layout.tracks.filter(({ connected }) => connected),
+    { id: LEAD, length: leadRoom },
+  ].map(({ id, length }, index) => makePlace(id, index, length, usedLength(layout, state, id)));
+  const lead = places[places.length - 1]!;
+  const standings = holdOnLead ? places : places.slice(0, -1);
+  yield;
+
+  const placeOf = new Map<TrackId | undefined, Place>(places.map((place) => [place.id, place]));
+  const targetOf = new Map<CarId, Target>();
+  for (const target of targets) {
+    const home = placeOf.get(target.trackId);
+    if (home) addTarget(home, spaceFor(carOf(layout, target.carId)), target);
+    targetOf.set(target.carId, target);
+  }
+
+  const kinds = new Map<string, Kind>();
+  function kindOf(carId: CarId): Kind {
+    const length = spaceFor(carOf(layout, carId));
+    const target = placeOf.get(targetOf.get(carId)?.trackId)?.index ?? NO_TARGET;
+    const order = targetOf.get(carId)?.order ?? 0;
+    const key = `${length} ${target} ${order}`;
+    if (!kinds.has(key)) kinds.set(key, { length, target, order, hash: scramble(kinds.size + 1) });
+    return kinds.get(key)!;
+  }
+  for (const place of standings) {
+    place.start = carsOn(state, place.id).map(kindOf);
+    if (place !== lead) place.start.reverse();
+    if (place.start.length > 0) yield;
+  }
+
+  const cars = places.flatMap(({ start }) => start);
+  const lengths = cars.map(({ length }) => length);
+  const free = cars.filter(({ target }) => target === NO_TARGET).map(({ length }) => length);
+  const fillerLengths = [0];
+  free
+    .sort((a, b) => a - b)
+    .forEach((length, at) => fillerLengths.push(fillerLengths[at]! + length));
+  const allGaps = sum(places.map(gapsOf));
+  for (const place of standings) place.spareCars = free.length - allGaps + gapsOf(place);
+  return {
     places,
     lead,
-    leadRoom,
-    carCount: 0,
-    freeCars: 0,
-    shortestFree: Infinity,
+    holdOnLead,
+    carCount: cars.length,
+    freeCars: free.length,
+    room: sum(standings.map(({ capacity }) => capacity)) - sum(lengths),
+    shortestCar: Math.min(...lengths),
+    meanCar: sum(lengths) / cars.length,
+    longestPush: Math.max(1, lead.spareLength),
+    fillerLengths,
   };
-  const targetOf = new Map(targets.map((target) => [target.carId, target]));
-  const indexOf = new Map<TrackId | undefined, number>(places.map(({ id }, index) => [id, index]));
-  const codes = new Map<string, number>();
-  for (const place of places) {
-    for (const carId of carsOn(state, place.id)) {
-      const length = spaceFor(carOf(layout, carId));
-      const target = indexOf.get(targetOf.get(carId)?.trackId) ?? NO_TARGET;
-      const order = targetOf.get(carId)?.order ?? 0;
-      const key = `${length} ${target} ${order}`;
-      if (!codes.has(key)) codes.set(key, model.kinds.push({ length, target, order }) - 1);
-      place.start += String.fromCharCode(codes.get(key)!);
-      place.startLength += length;
-      model.carCount++;
-      const home = places[target];
-      if (home) {
-        home.wanted++;
-        home.wantedLength += length;
-        home.lastOrder = Math.max(home.lastOrder, order);
-        if (order) home.orders.add(order);
-      } else {
-        model.freeCars++;
-        model.shortestFree = Math.min(model.shortestFree, length);
-      }
-    }
-  }
-  return model;
 }

@@ -1,0 +1,143 @@
+import { boundOf } from './bound';
+import { WORK_A_SLICE } from './meter';
+import { NO_TARGET, type Model } from './model';
+import type { Pile } from './pile';
+import type { PileStore } from './pile-store';
+import type { Position } from './position';
+import type { Hop } from './progress';
+
+/** Hears of a move: what it leaves on the two places that it changes, and the bound after it. */
+export type Visit = (
+  from: number,
+  to: number,
+  count: number,
+  left: Pile,
+  made: Pile,
+  bound: number,
+) => void;
+
+/** A move is of interest only when the position after it is under both. A search may lower them. */
+export interface Ceiling {
+  bound: number;
+  cost: number;
+}
+
+/** Visits the moves from a position, pausing after each slice of work. `last` led to it. */
+export type Expand = (position: Position, last: Hop | null) => Generator<void, void>;
+
+/** The most that pushing a cut is taken to save: a join, and this for each car that settles. */
+const SAVING_A_CAR = 0.4;
+
+export function makeExpand(model: Model, store: PileStore, ceiling: Ceiling, visit: Visit): Expand {
+  const { stack, meter } = store;
+  const capacities = model.places.map(({ capacity }) => capacity);
+
+  function consider(
+    position: Position,
+    from: number,
+    to: number,
+    count: number,
+    left: Pile,
+    made: Pile,
+  ): void {
+    const source = position.piles[from]!;
+    const there = position.piles[to]!;
+    if (position.cost + left.cost + made.cost - source.cost - there.cost >= ceiling.cost) return;
+    const bound = boundOf(
+      model,
+      position.parts + left.parts + made.parts - source.parts - there.parts,
+      position.pulls + left.pulls + made.pulls - source.pulls - there.pulls,
+      position.pushes +
+        (left.footing.pushes + made.footing.pushes) -
+        (source.footing.pushes + there.footing.pushes),
+    );
+    if (bound < ceiling.bound) visit(from, to, count, left, made, bound);
+  }
+
+  /** Between a track and the lead, each longer cut is the one before with one more car. */
+  function transfer(position: Position, from: number, to: number): void {
+    const capacity = capacities[to]!;
+    let left = position.piles[from]!;
+    let made = position.piles[to]!;
+    let count = 0;
+    for (let kind = left.kind; kind && made.length + kind.length <= capacity; kind = left.kind) {
+      left = left.below!;
+      made = stack(made, kind);
+      consider(position, from, to, ++count, left, made);
+    }
+    meter.work += 3 * count + 2;
+  }
+
+  function* pullOrPush(position: Position, last: Hop | null): Generator<void, void> {
+    const lead = model.lead.index;
+    // Two steps in a row at one track do no more than a single step does.
+    const justWorked = last ? last.from + last.to - lead : lead;
+    for (let track = 0; track < lead; track++) {
+      if (track === justWorked) continue;
+      transfer(position, track, lead);
+      transfer(position, lead, track);
+      if (meter.work < WORK_A_SLICE) continue;
+      meter.work = 0;
+      yield;
+    }
+  }
+
+  /**
+   * Pushes a cut onto each track from `first` on. With a `target`, it skips the tracks whose outermost
+   * cars are bound elsewhere. Returns the track to go on from, when the slice ends early.
+   */
+  function pushCut(
+    position: Position,
+    from: number,
+    count: number,
+    left: Pile,
+    cut: Pile,
+    target: number,
+    first: number,
+  ): number {
+    const { piles } = position;
+    const { length } = cut;
+    const tracks = piles.length - 1;
+    for (let to = first; to < tracks; to++) {
+      let made = piles[to]!;
+      if (target >= 0 && made.target !== target && made.target >= 0) continue;
+      if (to === from || made.length + length > capacities[to]!) continue;
+      for (let rest = cut; rest.kind; rest = rest.below!) made = stack(made, rest.kind);
+      consider(position, from, to, count, left, made);
+      if ((meter.work += count + 2) >= WORK_A_SLICE) return to + 1;
+    }
+    return tracks;
+  }
+
+  /** A cut is weighed once, on the lead, which rules out most of its destinations unbuilt. */
+  function* pullAndPush(position: Position): Generator<void, void> {
+    const { piles } = position;
+    const { index: tracks, capacity } = model.lead;
+    for (let from = 0; from < tracks; from++) {
+      let left = piles[from]!;
+      let cut = piles[tracks]!;
+      const otherParts = position.parts - left.parts;
+      const otherCost = position.cost - left.cost;
+      for (let count = 1; left.kind && cut.length + left.kind.length <= capacity; count++) {
+        const { kind } = left;
+        left = left.below!;
+        cut = stack(cut, kind);
+        // These hold if the cut joins no run where it is pushed. Joining one saves a part.
+        const parts = otherParts + left.parts + cut.parts;
+        const cost = otherCost + left.cost + cut.cost;
+        const isHopeless = parts > ceiling.bound || cost - 1 - count * SAVING_A_CAR >= ceiling.cost;
+        const target = parts >= ceiling.bound || cost >= ceiling.cost ? kind.target : NO_TARGET;
+        meter.work += isHopeless ? 2 : 3 + (tracks >> 2);
+        let to = 0;
+        do {
+          to = isHopeless ? tracks : pushCut(position, from, count, left, cut, target, to);
+          if (meter.work < WORK_A_SLICE) continue;
+          meter.work = 0;
+          yield;
+        } while (to < tracks);
+      }
+    }
+  }
+
+  return model.holdOnLead ? pullOrPush : pullAndPush;
+}

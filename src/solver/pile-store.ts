@@ -1,0 +1,60 @@
+import { emptyPile, pileWith } from './bound';
+import type { Meter } from './meter';
+import type { Kind, Model } from './model';
+import type { Pile } from './pile';
+import { scramble } from './scramble';
+
+/** Makes each pile once, so equal piles are one object and their terms are worked out once. */
+export interface PileStore {
+  /** By id. */
+  piles: Pile[];
+  /** One for each place. */
+  empties: Pile[];
+  /** The work of the search that owns the store. */
+  meter: Meter;
+  stack(below: Pile, kind: Kind): Pile;
+}
+
+const BUCKETS = 1 << 14;
+const WORK_A_PILE = 12;
+
+/** Past `mostPiles` the store starts afresh, and equal piles then share only their hash. */
+export function makePileStore(
+  model: Model,
+  costOf: (pile: Pile) => number = () => 0,
+  mostPiles = Infinity,
+): PileStore {
+  const mask = BUCKETS - 1;
+  const meter: Meter = { work: 0 };
+  const piles: Pile[] = [];
+  const buckets = new Array<Pile | undefined>(BUCKETS);
+
+  function keep(pile: Pile, seed: number): Pile {
+    pile.hash = scramble(seed);
+    pile.cost = costOf(pile);
+    pile.id = piles.push(pile) - 1;
+    meter.work += WORK_A_PILE;
+    return pile;
+  }
+
+  function forget(): void {
+    for (let id = piles.length - 1; id >= 0; id--) piles[id]!.next = undefined;
+    piles.length = 0;
+    buckets.fill(undefined);
+  }
+
+  function stack(below: Pile, kind: Kind): Pile {
+    const seed = below.hash ^ kind.hash;
+    const bucket = seed & mask;
+    for (let pile = buckets[bucket]; pile; pile = pile.next) {
+      if (pile.below === below && pile.kind === kind) return pile;
+    }
+    if (piles.length >= mostPiles) forget();
+    const made = keep(pileWith(model, below, kind), seed);
+    made.next = buckets[bucket];
+    return (buckets[bucket] = made);
+  }
+
+  const empties = model.places.map((place) => keep(emptyPile(model, place), ~place.index));
+  return { piles, empties, meter, stack };
+}

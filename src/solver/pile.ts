@@ -1,0 +1,49 @@
+import type { Millimetres } from '@/yard/length';
+import type { Kind, Place } from './model';
+
+/** The cars against a buffer that could stay there for good, and what must still join them. */
+export interface Footing {
+  place: Place;
+  /** Where its outermost car must end, or 0 while no order fixes that. */
+  position: number;
+  /** The place's own cars that are not in it. */
+  wanted: number;
+  wantedLength: Millimetres;
+  spareCars: number;
+  spareLength: Millimetres;
+  /** Cars that must still come: the wanted ones, and free ones for the gaps in the order. */
+  missing: number;
+  pushes: number;
+  /** Free cars that it takes out of play: those that it will bury, and those for its gaps. */
+  tiedCars: number;
+}
+
+/**
+ * The cars on one place, as a list from the outermost car down to the buffer or the locomotive.
+ * Positions share piles, and a pile's terms follow from those of the pile below it.
+ */
+export interface Pile {
+  length: Millimetres;
+  /** The beam's guess at the moves that these cars will take. */
+  cost: number;
+  /** Couplings that must be parted: one under each run of the cars that must leave. */
+  parts: number;
+  /** Where the outermost run, or else the footing, must end. */
+  target: number;
+  hash: number;
+  /** Both are null for an empty place. */
+  below: Pile | null;
+  kind: Kind | null;
+  footing: Footing;
+  /** Trips that the leaving cars take, and the length of the last. */
+  pulls: number;
+  load: Millimetres;
+  /** The outermost run: where its last car must end (or 0), its cars, and its length, all and free. */
+  position: number;
+  runCars: number;
+  runLength: Millimetres;
+  runFreeLength: Millimetres;
+  /** Its number in its store, and the next pile in its bucket there. */
+  id: number;
+  next: Pile | undefined;
+}

@@ -1,0 +1,62 @@
+import { WORK_A_SLICE } from './meter';
+import type { Kind, Model } from './model';
+import type { Pile } from './pile';
+import type { PileStore } from './pile-store';
+import type { Hop } from './progress';
+
+/** Where every car stands, with the sums of its piles' terms. */
+export interface Position {
+  piles: Pile[];
+  parts: number;
+  pulls: number;
+  pushes: number;
+  tiedCars: number;
+  cost: number;
+  hash: number;
+}
+
+export function positionOf(piles: Pile[]): Position {
+  let parts = 0;
+  let pulls = 0;
+  let pushes = 0;
+  let tiedCars = 0;
+  let cost = 0;
+  let hash = 0;
+  for (let index = piles.length - 1; index >= 0; index--) {
+    const pile = piles[index]!;
+    const { footing } = pile;
+    parts += pile.parts;
+    pulls += pile.pulls;
+    pushes += footing.pushes;
+    tiedCars += footing.tiedCars;
+    cost += pile.cost;
+    hash ^= pile.hash;
+  }
+  return { piles, parts, pulls, pushes, tiedCars, cost, hash };
+}
+
+/** The position that `hops` reach from the start. */
+export function* positionAfter(
+  { places, holdOnLead }: Model,
+  { empties, meter, stack }: PileStore,
+  hops: readonly Hop[],
+): Generator<void, Position> {
+  const standings: Kind[][] = places.map(({ start }) => start.slice());
+  for (const { from, to, count } of hops) {
+    const cut = standings[from]!.splice(-count);
+    standings[to]!.push(...(holdOnLead ? cut.reverse() : cut));
+    if ((meter.work += 10) < WORK_A_SLICE) continue;
+    meter.work = 0;
+    yield;
+  }
+  const piles = empties.slice();
+  for (const { index } of places) {
+    for (const kind of standings[index]!) {
+      piles[index] = stack(piles[index]!, kind);
+      if (meter.work < WORK_A_SLICE) continue;
+      meter.work = 0;
+      yield;
+    }
+  }
+  return positionOf(piles);
+}

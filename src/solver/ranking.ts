@@ -1,0 +1,112 @@
+import { NO_TARGET, type Kind, type Model } from './model';
+import type { Footing, Pile } from './pile';
+import type { Weights } from './weights';
+
+/** How a beam guesses at the work that is left. It need not be right, as the bound must. */
+export interface Ranking {
+  costOf(pile: Pile): number;
+  /** The cost of each free car that the footings need and the yard lacks. */
+  shortage: number;
+}
+
+/** How far down a pile a car looks for the cars that it is in the way of. */
+const LOOK_DOWN = 8;
+/** Breaks ties, so that equal costs do not all go the same way. */
+const NOISE = 0.01;
+
+/** `stress` scales the cost of each place, to turn a beam towards the places that defeated the last. */
+export function makeRanking(model: Model, w: Weights, stress: readonly number[] = []): Ranking {
+  const { lead, places, meanCar } = model;
+
+  /** Nears 1 when clearing the track down to its footing takes all the room in the yard. */
+  function hardnessOf({ wantedLength, spareLength }: Footing): number {
+    const share = Math.min(1.2, (wantedLength + spareLength) / Math.max(1, model.room));
+    return share * share * share;
+  }
+
+  const costOfFooting = ({ missing, wanted, pushes }: Footing): number =>
+    w.missing * missing + w.filler * (missing - wanted) + w.pushes * pushes;
+
+  /** Room is worth most in one piece, and nothing where no car fits. */
+  function costOfRoom({ footing: { place }, length }: Pile): number {
+    const room = place.capacity - length;
+    if (place === lead || room <= 0) return 0;
+    const waste = room < model.shortestCar ? room / meanCar : 0;
+    return w.room * Math.sqrt(room / meanCar) + w.waste * waste;
+  }
+
+  function costOfSettling({ footing }: Pile, below: Pile, kind: Kind): number {
+    const isBuried = kind.target === NO_TARGET && !footing.position && footing.missing > 0;
+    return costOfFooting(footing) - costOfFooting(below.footing) + (isBuried ? w.buriedFree : 0);
+  }
+
+  /** The gaps in an order that this car fills, or shows to be filled, within its run. */
+  function gapsFilled(pile: Pile, below: Pile, kind: Kind): number {
+    if (!pile.position || pile.runCars === 1) return 0;
+    const isAheadOfLast = pile.position < places[pile.target]!.lastOrder;
+    if (!kind.order) return isAheadOfLast ? 1 : 0;
+    return !below.position && (isAheadOfLast || pile.footing.place === lead) ? below.runCars : 0;
+  }
+
+  /** Trains are made up from the buffer, so a car is in the way of those that go in before it. */
+  function costOfCovering(pile: Pile, below: Pile, kind: Kind): number {
+    const fixesRun = kind.order > 0 && (pile.runCars === 1 || !below.position);
+    const turn = fixesRun ? places[kind.target]!.lastOrder - kind.order : 0;
+    let inversion = 0;
+    let late = 0;
+    let urgency = 0;
+    for (let under = below, cars = 0; under.parts > 0 && cars < LOOK_DOWN; cars++) {
+      const { order, target } = under.kind!;
+      under = under.below!;
+      if (!order) continue;
+      const { lastOrder } = places[target]!;
+      if (lastOrder - order < turn) late = 1;
+      if (target !== kind.target)
+        urgency = order / lastOrder > urgency ? order / lastOrder : urgency;
+      else if (fixesRun && order > kind.order) inversion = 1;
+    }
+    if (pile.footing.place === lead) return w.leadInversion * inversion;
+    return w.inversion * inversion + w.late * late + w.urgent * urgency * urgency;
+  }
+
+  function costOnLead(pile: Pile, below: Pile, kind: Kind): number {
+    const runCost = pile.runCars === 1 ? 1 + w.leadRun : 0;
+    return runCost + (w.leadCar * kind.length) / meanCar + (below.parts ? 0 : w.leadUsed);
+  }
+
+  function costOnTrack(pile: Pile, below: Pile, kind: Kind): number {
+    const { footing } = pile;
+    const isBlocking = footing.missing > 0;
+    let cost = (w.leaver * kind.length) / meanCar + w.trip * (pile.pulls - below.pulls);
+    cost += w.depth * below.parts + w.blocking * footing.missing;
+    if (pile.runCars === 1) {
+      const hardness = hardnessOf(footing);
+      cost += 1 + w.hardRun * hardness + (isBlocking ? w.blockingRun : 0);
+      if (below.parts === 0) cost += w.hardTrack * hardness + (isBlocking ? w.blockedTrack : 0);
+    }
+    const isFirstOfRun = pile.runCars === 1 || below.target === NO_TARGET;
+    return cost + (isFirstOfRun && kind.target === footing.place.index ? w.homecoming : 0);
+  }
+
+  function costOfCar(pile: Pile, below: Pile, kind: Kind): number {
+    if (pile.parts === 0) return costOfSettling(pile, below, kind);
+    const isOnLead = pile.footing.place === lead;
+    const cost = isOnLead ? costOnLead(pile, below, kind) : costOnTrack(pile, below, kind);
+    return cost + costOfCovering(pile, below, kind) - w.filled * gapsFilled(pile, below, kind);
+  }
+
+  // A cut on its way costs the least that it will add to a track, so that bad ones can be skipped.
+  const leastOfCut = stress.length > 0 ? -Infinity : -w.room / 2;
+
+  function costOf(pile: Pile): number {
+    const { below, kind, footing } = pile;
+    if (footing.place === lead && !model.holdOnLead) return kind ? pile.parts + leastOfCut : 0;
+    const scale = stress[footing.place.index] ?? 1;
+    if (!below || !kind) return scale * (costOfFooting(footing) + costOfRoom(pile));
+    const noise = (NOISE * (pile.hash & 255)) / 256;
+    const added = costOfCar(pile, below, kind) + costOfRoom(pile) - costOfRoom(below);
+    return below.cost + scale * added + noise;
+  }
+
+  return { costOf, shortage: w.shortage * Math.max(1, ...stress) };
+}
