@@ -8,8 +8,8 @@ import { drawWeights } from './weights';
 const WIDEST = 2000;
 const GROWTH = 1.7;
 const PATIENCE = 10;
-const RESCUES = 6;
-const ADDED_STRESS = 2;
+const RESCUES = 4;
+const ADDED_STRESS = 3;
 /** Narrower beams are too weak to better the end of a plan. */
 const FIRST_ROUND_OF_ENDINGS = 3;
 
@@ -24,7 +24,7 @@ export function* searchByBeams(model: Model, progress: Progress): Generator<void
       searchByBeam(model, progress, {
         opening,
         width,
-        patience: stress ? 12 : PATIENCE + round,
+        patience: PATIENCE + round,
         ranking: makeRanking(model, drawWeights(model, chance), stress),
       });
 

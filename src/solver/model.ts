@@ -46,12 +46,30 @@ export interface Model {
   shortestCar: Millimetres;
   meanCar: Millimetres;
   longestPush: Millimetres;
+  /** What stays empty, at best, of as much room as the index. Longer stretches are taken to fill. */
+  wastes: Millimetres[];
   /** The least length of as many free cars as the index. */
   fillerLengths: Millimetres[];
 }
 
+/** Waste only steers the beams, so it is worked out for no more than this. */
+const MOST_SIZES = 8;
+const LONGEST_STRETCH = 1000;
+
 const sum = (numbers: readonly number[]): number => numbers.reduce((a, b) => a + b, 0);
 const gapsOf = ({ lastOrder, wanted }: Place): number => Math.max(0, lastOrder - wanted);
+
+function findWastes(lengths: readonly Millimetres[]): Millimetres[] {
+  const sizes = [...new Set(lengths)].sort((a, b) => a - b).slice(0, MOST_SIZES);
+  const longest = Math.min(LONGEST_STRETCH, 4 * (sizes[sizes.length - 1] ?? 0));
+  const wastes = [0];
+  for (let room = 1; room <= longest; room++) {
+    let waste = room;
+    for (const size of sizes) if (size <= room) waste = Math.min(waste, wastes[room - size]!);
+    wastes.push(waste);
+  }
+  return wastes;
+}
 
 function makePlace(id: TrackId, index: number, capacity: number, used: number): Place {
   return {
@@ -120,6 +138,7 @@ export function* makeModel({ layout, rules, state, targets }: Job): Generator<vo
   free
     .sort((a, b) => a - b)
     .forEach((length, at) => fillerLengths.push(fillerLengths[at]! + length));
+  yield;
   const allGaps = sum(places.map(gapsOf));
   for (const place of standings) place.spareCars = free.length - allGaps + gapsOf(place);
   return {
@@ -133,5 +152,6 @@ export function* makeModel({ layout, rules, state, targets }: Job): Generator<vo
     meanCar: sum(lengths) / cars.length,
     longestPush: Math.max(1, lead.spareLength),
     fillerLengths,
+    wastes: findWastes(lengths),
   };
 }

@@ -17,6 +17,7 @@ const NOISE = 0.01;
 /** `stress` scales the cost of each place, to turn a beam towards the places that defeated the last. */
 export function makeRanking(model: Model, w: Weights, stress: readonly number[] = []): Ranking {
   const { lead, places, meanCar } = model;
+  const mostStress = Math.max(1, ...stress);
 
   /** Nears 1 when clearing the track down to its footing takes all the room in the yard. */
   function hardnessOf({ wantedLength, spareLength }: Footing): number {
@@ -27,12 +28,12 @@ export function makeRanking(model: Model, w: Weights, stress: readonly number[] 
   const costOfFooting = ({ missing, wanted, pushes }: Footing): number =>
     w.missing * missing + w.filler * (missing - wanted) + w.pushes * pushes;
 
-  /** Room is worth most in one piece, and nothing where no car fits. */
+  /** Room is worth most in one piece, and nothing where no cars can fill it. */
   function costOfRoom({ footing: { place }, length }: Pile): number {
     const room = place.capacity - length;
     if (place === lead || room <= 0) return 0;
-    const waste = room < model.shortestCar ? room / meanCar : 0;
-    return w.room * Math.sqrt(room / meanCar) + w.waste * waste;
+    const waste = model.wastes[room] ?? 0;
+    return mostStress * (w.room * Math.sqrt(room / meanCar) + (w.waste * waste) / meanCar);
   }
 
   function costOfSettling({ footing }: Pile, below: Pile, kind: Kind): number {
@@ -102,11 +103,11 @@ export function makeRanking(model: Model, w: Weights, stress: readonly number[] 
     const { below, kind, footing } = pile;
     if (footing.place === lead && !model.holdOnLead) return kind ? pile.parts + leastOfCut : 0;
     const scale = stress[footing.place.index] ?? 1;
-    if (!below || !kind) return scale * (costOfFooting(footing) + costOfRoom(pile));
+    if (!below || !kind) return scale * costOfFooting(footing) + costOfRoom(pile);
     const noise = (NOISE * (pile.hash & 255)) / 256;
-    const added = costOfCar(pile, below, kind) + costOfRoom(pile) - costOfRoom(below);
-    return below.cost + scale * added + noise;
+    const added = scale * costOfCar(pile, below, kind) + costOfRoom(pile) - costOfRoom(below);
+    return below.cost + added + noise;
   }
 
-  return { costOf, shortage: w.shortage * Math.max(1, ...stress) };
+  return { costOf, shortage: w.shortage * mostStress };
 }

@@ -39,7 +39,7 @@ const TABLE = {
   hardRun: [-0.017, 1.163, 0.465],
   /** The root of a track's room, which is least in total when the room is in one piece. */
   room: [-0.019, 4.814, 1.336],
-  /** Room that no car fits. */
+  /** Room that no cars can fill. */
   waste: [-0.106, 2.508, -0.028],
   /** A car, a run and an inversion on the lead, and any use of it. */
   leadCar: [0, 0, -0.139],

@@ -16,12 +16,17 @@ export type Obstacle =
   | { kind: 'lead-too-short'; carId: CarId; needs: Millimetres; withLoco: boolean }
   | { kind: 'buried'; carId: CarId; lacks: Millimetres };
 
+/** A connected track, with the targets that name it. */
+interface Siding {
+  track: Track;
+  wanted: Target[];
+}
+
 /** The job, with the look-ups that the proofs share. */
 interface Survey extends Job {
   targetOf: Map<CarId, Target>;
   trackOfCar: Map<CarId, TrackId>;
-  /** The connected tracks, each with the targets that name it. */
-  sidings: { track: Track; wanted: Target[] }[];
+  sidings: Siding[];
   /** The lengths of the cars with no target that could fill a gap in an order, shortest first. */
   spare: Millimetres[];
 }
@@ -112,14 +117,24 @@ function findShortages({ layout, state, sidings, spare, trackOfCar }: Survey): O
 }
 
 /** The cars, from the lead end, down to the deepest one that cannot stay where it stands. */
-function carsToMove({ state, targetOf }: Survey, trackId: TrackId): readonly CarId[] {
-  const carIds = carsOn(state, trackId);
+function carsToMove(
+  { layout, state, targetOf }: Survey,
+  { track, wanted }: Siding,
+): readonly CarId[] {
+  const carIds = carsOn(state, track.id);
+  const lastOrder = Math.max(...wanted.map(({ order }) => order ?? 0));
+  const wantedIds = wanted.map(({ carId }) => carId);
+  const longest = Math.max(track.length, lengthOfCars(layout, carIds));
+  // A track that is too short for its own cars has that as its cause.
+  let spare = longest - lengthOfCars(layout, wantedIds);
+  if (spare < 0) spare = Infinity;
   let shift: number | undefined;
   for (let index = carIds.length - 1; index >= 0; index--) {
     const target = targetOf.get(carIds[index]!);
     const order = target?.order ?? null;
-    if (order !== null) shift ??= order - 1 - index;
-    const isElsewhere = target !== undefined && target.trackId !== trackId;
+    if (order !== null) shift ??= lastOrder - 1 - index;
+    if (!target) spare -= spaceFor(carOf(layout, carIds[index]!));
+    const isElsewhere = target ? target.trackId !== track.id : spare < 0;
     const isOutOfStep = order !== null && order - 1 - index !== shift;
     const isPushedOut = shift !== undefined && index + shift < 0;
     if (isElsewhere || isOutOfStep || isPushedOut) return carIds.slice(0, index + 1);
@@ -134,8 +149,8 @@ function findStuckCars(yard: Survey): Obstacle[] {
   const freeOnLead = Math.max(0, layout.leadLength - leadUseOf(layout, rules, state));
   const allFree = free.reduce((sum, length) => sum + length, rules.holdOnLead ? freeOnLead : 0);
   const obstacles: Obstacle[] = [];
-  sidings.forEach(({ track }, index) => {
-    const carIds = carsToMove(yard, track.id);
+  sidings.forEach((siding, index) => {
+    const carIds = carsToMove(yard, siding);
     for (const carId of carIds) {
       const needs = spaceFor(carOf(layout, carId)) + (withLoco ? layout.locoLength : 0);
       if (needs > layout.leadLength)
