@@ -28,6 +28,8 @@ export interface BeamSettings {
   /** Depths without progress before the beam gives up. */
   patience: number;
   ranking: Ranking;
+  /** Takes the first good move that it sees, for a quick first plan in a very large yard. */
+  isHasty: boolean;
 }
 
 /** The cheapest position that a beam reached, and the way there. */
@@ -37,6 +39,8 @@ export interface Closest {
 }
 
 const MOST_PILES = 12_000;
+/** In a yard with more tracks than this, a narrow beam tries only some of them for each cut. */
+const DESTINATIONS = 10;
 const LAST_SLOT = 0xffff;
 /** A smaller drop in cost is noise. */
 const LEAST_PROGRESS = 0.05;
@@ -58,7 +62,7 @@ function build({ piles: before, trail, left, made }: Candidate): Position {
 export function* searchByBeam(
   model: Model,
   progress: Progress,
-  { opening, width, patience, ranking }: BeamSettings,
+  { opening, width, patience, ranking, isHasty }: BeamSettings,
 ): Generator<void, Closest> {
   const store = makePileStore(model, ranking.costOf, MOST_PILES);
   const { meter } = store;
@@ -87,9 +91,11 @@ export function* searchByBeam(
     seen[hash & LAST_SLOT] = hash ^ depth;
     shortlist(next, width, { cost, trail: { from, to, count, before }, piles, left, made });
     if (next.length === width) ceiling.cost = next[0]!.cost;
+    if (isHasty && cost < position.cost - 1) ceiling.cost = -Infinity;
     meter.work += 12;
   };
-  const expand = makeExpand(model, store, ceiling, visit);
+  const stride = Math.ceil(model.lead.index / (DESTINATIONS + 2 * width));
+  const expand = makeExpand(model, store, ceiling, visit, stride);
 
   function expandPosition(): Generator<void, void> {
     seen[position.hash & LAST_SLOT] = position.hash;

@@ -8,6 +8,7 @@ import { drawWeights } from './weights';
 const WIDEST = 2000;
 const GROWTH = 1.7;
 const PATIENCE = 10;
+const MOST_CARS_UNHURRIED = 150;
 const RESCUES = 4;
 const ADDED_STRESS = 3;
 /** Narrower beams are too weak to better the end of a plan. */
@@ -24,6 +25,7 @@ export function* searchByBeams(model: Model, progress: Progress): Generator<void
       searchByBeam(model, progress, {
         opening,
         width,
+        isHasty: round === 0 && model.carCount > MOST_CARS_UNHURRIED,
         patience: PATIENCE + round,
         ranking: makeRanking(model, drawWeights(model, chance), stress),
       });

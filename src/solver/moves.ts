@@ -28,7 +28,14 @@ export type Expand = (position: Position, last: Hop | null) => Generator<void, v
 /** The most that pushing a cut is taken to save: a join, and this for each car that settles. */
 const SAVING_A_CAR = 0.4;
 
-export function makeExpand(model: Model, store: PileStore, ceiling: Ceiling, visit: Visit): Expand {
+/** With a `stride`, a cut tries the tracks where it may join a run, and one in so many of the others. */
+export function makeExpand(
+  model: Model,
+  store: PileStore,
+  ceiling: Ceiling,
+  visit: Visit,
+  stride = 1,
+): Expand {
   const { stack, meter } = store;
   const capacities = model.places.map(({ capacity }) => capacity);
 
@@ -97,10 +104,17 @@ export function makeExpand(model: Model, store: PileStore, ceiling: Ceiling, vis
   ): number {
     const { piles } = position;
     const { length } = cut;
+    const turn = (position.hash ^ cut.hash) & 0xffff;
     const tracks = piles.length - 1;
     for (let to = first; to < tracks; to++) {
       let made = piles[to]!;
       if (target >= 0 && made.target !== target && made.target >= 0) continue;
+      if (
+        stride > 1 &&
+        (made.target !== cut.target || cut.target < 0) &&
+        (to + turn) % stride !== 0
+      )
+        continue;
       if (to === from || made.length + length > capacities[to]!) continue;
       for (let rest = cut; rest.kind; rest = rest.below!) made = stack(made, rest.kind);
       consider(position, from, to, count, left, made);

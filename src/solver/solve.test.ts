@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { countMet } from '@/yard/target';
-import { smallJobs, walk } from '../../tests/support/search';
+import { FAMILIES } from '../../bench/solver/families';
+import { drawYards } from '../../bench/solver/yards';
+import { finish, smallJobs, stepsFrom, walk } from '../../tests/support/search';
+import { crowdedYard, makeLayout, target } from '../../tests/support/yards';
+import { toJob } from '../../tools/solve-problem';
 import { solve } from './solve';
 
 function shortestLength(job) {
@@ -10,25 +14,69 @@ function shortestLength(job) {
   return Infinity;
 }
 
-test('agrees with breadth-first search, and its bound never overshoots', () => {
-  fc.assert(
-    fc.property(smallJobs, fc.constantFrom(0, 0, 0, 120), (drawn, shortening) => {
-      const tracks = drawn.layout.tracks.map((track) => ({
-        ...track,
-        length: Math.max(1, track.length - shortening),
-      }));
-      const job = { ...drawn, layout: { ...drawn.layout, tracks } };
-      const length = shortestLength(job);
-      const search = solve(job);
-      let latest = search.next();
-      for (; !latest.done; latest = search.next()) {
-        expect(latest.value.lowerBound).toBeLessThanOrEqual(length);
-      }
-      const { status, moves } = latest.value;
-      expect([status, moves.length]).toEqual(
-        length < Infinity ? ['shortest', length] : ['impossible', 0],
-      );
-    }),
-    { seed: 4, numRuns: 1000 },
+function expectAgreement(job) {
+  const length = shortestLength(job);
+  const search = solve(job);
+  let latest = search.next();
+  for (; !latest.done; latest = search.next()) {
+    expect(latest.value.lowerBound).toBeLessThanOrEqual(length);
+  }
+  const { status, moves } = latest.value;
+  expect([status, moves.length]).toEqual(
+    length < Infinity ? ['shortest', length] : ['impossible', 0],
   );
+}
+
+describe('agrees with breadth-first search, and its bound never overshoots', () => {
+  test('in small yards, some of them overfull', () => {
+    fc.assert(
+      fc.property(smallJobs, fc.constantFrom(0, 0, 0, 120), (drawn, shortening) => {
+        const tracks = drawn.layout.tracks.map((track) => ({
+          ...track,
+          length: Math.max(1, track.length - shortening),
+        }));
+        expectAgreement({ ...drawn, layout: { ...drawn.layout, tracks } });
+      }),
+      { seed: 4, numRuns: 1000 },
+    );
+  });
+
+  test('with cars already waiting on the lead', () => {
+    fc.assert(
+      fc.property(smallJobs, fc.nat(), (drawn, choice) => {
+        const rules = { ...drawn.rules, holdOnLead: true };
+        const pulls = stepsFrom(drawn.layout, rules, drawn.state);
+        fc.pre(pulls.length > 0);
+        expectAgreement({ ...drawn, rules, state: pulls[choice % pulls.length].after });
+      }),
+      { seed: 5, numRuns: 300 },
+    );
+  });
+
+  test.each(['small', 'hold-small'])('in %s yards whose targets all fit', (name) => {
+    const shape = { ...FAMILIES[name].shape, cars: [5, 6], tracks: [2, 3] };
+    drawYards(name, { shape, count: 60 }, 6).map(toJob).forEach(expectAgreement);
+  });
+});
+
+test.each([[[]], [[target('X', 'A', 1)]]])(
+  'takes no moves when nothing is unmet: %j',
+  (targets) => {
+    const rules = { countLocoOnLead: true, holdOnLead: false };
+    const job = { layout: makeLayout({ lead: 10 }), rules, state: { A: ['X', 'Y'] }, targets };
+    expect(finish(solve(job))).toMatchObject({ status: 'shortest', moves: [], lowerBound: 0 });
+  },
+);
+
+test('the same work gives the same answer', () => {
+  const { layout, plans } = crowdedYard();
+  const [{ start, targets, ...rules }] = plans;
+  function answerAfter(slices) {
+    const search = solve({ layout, rules, state: start, targets });
+    while (--slices > 0) search.next();
+    return search.next().value;
+  }
+  const answer = answerAfter(600);
+  expect(answer.status).toBe('found');
+  expect(answerAfter(600)).toEqual(answer);
 });

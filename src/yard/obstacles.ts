@@ -166,5 +166,8 @@ function findStuckCars(yard: Survey): Obstacle[] {
 export function findObstacles(job: Job): Obstacle[] {
   const yard = survey(job);
   const proofs = [findUnreachable, findSameOrders, findShortages, findStuckCars];
-  return proofs.flatMap((prove) => prove(yard));
+  const obstacles = proofs.flatMap((prove) => prove(yard));
+  // Connecting a track adds room, which may be all that a buried car needs.
+  const isCutOff = obstacles.some(({ kind }) => kind === 'not-connected');
+  return isCutOff ? obstacles.filter(({ kind }) => kind !== 'buried') : obstacles;
 }
