@@ -28,8 +28,6 @@ export interface BeamSettings {
   /** Depths without progress before the beam gives up. */
   patience: number;
   ranking: Ranking;
-  /** Takes the first good move that it sees, for a quick first plan in a very large yard. */
-  isHasty: boolean;
 }
 
 /** The cheapest position that a beam reached, and the way there. */
@@ -62,7 +60,7 @@ function build({ piles: before, trail, left, made }: Candidate): Position {
 export function* searchByBeam(
   model: Model,
   progress: Progress,
-  { opening, width, patience, ranking, isHasty }: BeamSettings,
+  { opening, width, patience, ranking }: BeamSettings,
 ): Generator<void, Closest> {
   const store = makePileStore(model, ranking.costOf, MOST_PILES);
   const { meter } = store;
@@ -91,7 +89,6 @@ export function* searchByBeam(
     seen[hash & LAST_SLOT] = hash ^ depth;
     shortlist(next, width, { cost, trail: { from, to, count, before }, piles, left, made });
     if (next.length === width) ceiling.cost = next[0]!.cost;
-    if (isHasty && cost < position.cost - 1) ceiling.cost = -Infinity;
     meter.work += 12;
   };
   const stride = Math.ceil(model.lead.index / (DESTINATIONS + 2 * width));

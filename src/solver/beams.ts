@@ -3,12 +3,12 @@ import type { Model } from './model';
 import type { Progress } from './progress';
 import { makeRanking } from './ranking';
 import { makeChance } from './scramble';
+import { finishTrackByTrack } from './track-by-track';
 import { drawWeights } from './weights';
 
 const WIDEST = 2000;
 const GROWTH = 1.7;
 const PATIENCE = 10;
-const MOST_CARS_UNHURRIED = 150;
 const RESCUES = 4;
 const ADDED_STRESS = 3;
 /** Narrower beams are too weak to better the end of a plan. */
@@ -17,6 +17,8 @@ const FIRST_ROUND_OF_ENDINGS = 3;
 /** Runs ever wider beams, each with weights of its own, for as long as it is asked to. */
 export function* searchByBeams(model: Model, progress: Progress): Generator<void, void> {
   const chance = makeChance(0);
+  yield* finishTrackByTrack(model, progress, []);
+  let plainLength = progress.upperBound;
 
   for (let round = 0; ; round++) {
     const width = Math.min(WIDEST, Math.round(GROWTH ** round));
@@ -25,14 +27,15 @@ export function* searchByBeams(model: Model, progress: Progress): Generator<void
       searchByBeam(model, progress, {
         opening,
         width,
-        isHasty: round === 0 && model.carCount > MOST_CARS_UNHURRIED,
         patience: PATIENCE + round,
         ranking: makeRanking(model, drawWeights(model, chance), stress),
       });
 
     let closest = yield* beam([]);
     // A beam that stalls is carried on from where it came closest, urged at an unfinished place.
-    for (let tries = 0; tries < RESCUES && progress.upperBound === Infinity; tries++) {
+    for (let tries = 0; tries < RESCUES && progress.upperBound === plainLength; tries++) {
+      yield* finishTrackByTrack(model, progress, closest.hops);
+      plainLength = progress.upperBound;
       const unfinished = closest.position.piles.filter(
         ({ parts, footing }) => parts + footing.missing > 0,
       );

@@ -10,7 +10,7 @@ export function boundOf(model: Model, parts: number, pulls: number, pushes: numb
   return parts > trips ? parts : trips;
 }
 
-const mayStandAt = ({ isClaimed }: Place, order: number, position: number): boolean =>
+export const mayStandAt = ({ isClaimed }: Place, order: number, position: number): boolean =>
   position > 0 && (order ? order === position : !isClaimed[position]);
 
 function makeFooting(

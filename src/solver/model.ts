@@ -57,7 +57,7 @@ const MOST_SIZES = 8;
 const LONGEST_STRETCH = 1000;
 
 const sum = (numbers: readonly number[]): number => numbers.reduce((a, b) => a + b, 0);
-const gapsOf = ({ lastOrder, wanted }: Place): number => Math.max(0, lastOrder - wanted);
+export const gapsOf = ({ lastOrder, wanted }: Place): number => Math.max(0, lastOrder - wanted);
 
 function findWastes(lengths: readonly Millimetres[]): Millimetres[] {
   const sizes = [...new Set(lengths)].sort((a, b) => a - b).slice(0, MOST_SIZES);

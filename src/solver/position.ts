@@ -1,4 +1,4 @@
-import { WORK_A_SLICE } from './meter';
+import { WORK_A_SLICE, type Meter } from './meter';
 import type { Kind, Model } from './model';
 import type { Pile } from './pile';
 import type { PileStore } from './pile-store';
@@ -35,12 +35,12 @@ export function positionOf(piles: Pile[]): Position {
   return { piles, parts, pulls, pushes, tiedCars, cost, hash };
 }
 
-/** The position that `hops` reach from the start. */
-export function* positionAfter(
+/** The cars on each place after `hops`, from the buffer or the locomotive outwards. */
+export function* standingsAfter(
   { places, holdOnLead }: Model,
-  { empties, meter, stack }: PileStore,
+  meter: Meter,
   hops: readonly Hop[],
-): Generator<void, Position> {
+): Generator<void, Kind[][]> {
   const standings: Kind[][] = places.map(({ start }) => start.slice());
   for (const { from, to, count } of hops) {
     const cut = standings[from]!.splice(-count);
@@ -49,8 +49,18 @@ export function* positionAfter(
     meter.work = 0;
     yield;
   }
+  return standings;
+}
+
+/** The position that `hops` reach from the start. */
+export function* positionAfter(
+  model: Model,
+  { empties, meter, stack }: PileStore,
+  hops: readonly Hop[],
+): Generator<void, Position> {
+  const standings = yield* standingsAfter(model, meter, hops);
   const piles = empties.slice();
-  for (const { index } of places) {
+  for (const { index } of model.places) {
     for (const kind of standings[index]!) {
       piles[index] = stack(piles[index]!, kind);
       if (meter.work < WORK_A_SLICE) continue;

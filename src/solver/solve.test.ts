@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { countMet } from '@/yard/target';
-import { FAMILIES } from '../../bench/solver/families';
+import { FAMILIES, OUTSIZE_FAMILIES } from '../../bench/solver/families';
 import { drawYards } from '../../bench/solver/yards';
 import { finish, smallJobs, stepsFrom, walk } from '../../tests/support/search';
 import { crowdedYard, makeLayout, target } from '../../tests/support/yards';
@@ -12,6 +12,13 @@ function shortestLength(job) {
     if (countMet(state, job.targets) === job.targets.length) return depth;
   }
   return Infinity;
+}
+
+function answerAfter(job, slices) {
+  const search = solve(job);
+  let latest = search.next();
+  while (--slices > 0 && !latest.done) latest = search.next();
+  return latest.value;
 }
 
 function expectAgreement(job) {
@@ -71,12 +78,14 @@ test.each([[[]], [[target('X', 'A', 1)]]])(
 test('the same work gives the same answer', () => {
   const { layout, plans } = crowdedYard();
   const [{ start, targets, ...rules }] = plans;
-  function answerAfter(slices) {
-    const search = solve({ layout, rules, state: start, targets });
-    while (--slices > 0) search.next();
-    return search.next().value;
-  }
-  const answer = answerAfter(600);
+  const job = { layout, rules, state: start, targets };
+  const answer = answerAfter(job, 700);
   expect(answer.status).toBe('found');
-  expect(answerAfter(600)).toEqual(answer);
+  expect(answerAfter(job, 700)).toEqual(answer);
+});
+
+test.each(['huge', 'hold-huge'])('gives a first plan for %s yards after little work', (name) => {
+  for (const job of drawYards(name, OUTSIZE_FAMILIES[name], 7).map(toJob)) {
+    expect(answerAfter(job, 300).moves.length).toBeGreaterThan(0);
+  }
 });

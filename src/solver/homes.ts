@@ -1,0 +1,30 @@
+import type { Millimetres } from '@/yard/length';
+import { gapsOf, NO_TARGET, type Kind, type Model, type Place } from './model';
+
+const isFree = ({ target }: Kind): boolean => target === NO_TARGET;
+
+/** The cars where they stand, with a target for each free one. Null when no room is found for one. */
+export function giveHomes({ places }: Model, standings: Kind[][]): Kind[][] | null {
+  const tracks = places.slice(0, -1);
+  const spare: Millimetres[] = tracks.map(({ spareLength }) => spareLength);
+  const yard = standings.map((cars) => cars.map((car) => (isFree(car) ? { ...car } : car)));
+  const longestFirst = yard
+    .flatMap((cars) => cars.filter(isFree))
+    .sort((a, b) => b.length - a.length);
+
+  function house(car: Kind, track: number): boolean {
+    if (car.length > spare[track]!) return false;
+    car.target = track;
+    spare[track]! -= car.length;
+    return true;
+  }
+
+  const roomAGap = (track: Place): number => track.spareLength / gapsOf(track);
+  for (const track of tracks.filter(gapsOf).sort((a, b) => roomAGap(a) - roomAGap(b))) {
+    const fillers = longestFirst.splice(-gapsOf(track));
+    if (!fillers.every((car) => house(car, track.index))) return null;
+  }
+  for (const { index } of tracks) yard[index]!.filter(isFree).forEach((car) => house(car, index));
+  const homeless = longestFirst.filter(isFree);
+  return homeless.every((car) => house(car, spare.indexOf(Math.max(...spare)))) ? yard : null;
+}
