@@ -72,7 +72,7 @@ export function userOf(page) {
       await expect(async () => {
         await page.goto(url);
         await page.getByRole('main').first().waitFor();
-        expect(new URL(page.url()).pathname).toBe(url.split('?')[0]);
+        expect(new URL(page.url()).pathname).toBe(new URL(url, page.url()).pathname);
       }).toPass({ timeout: 30_000 });
     },
   };
