@@ -16,7 +16,8 @@ export async function prepareSheet(job: PrintJob): Promise<() => Promise<void>> 
   const { width, height, margin } = job.page;
   // iOS takes its margins from here, and Android from the sheet's own CSS.
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  const { uri } = await printToFileAsync({ html: job.html, width, height, margins });
+  // Left alone, Android's web view would print at the system's text size.
+  const { uri } = await printToFileAsync({ html: job.html, width, height, margins, textZoom: 100 });
   const named = outgoingFile(job.fileName);
   await new File(uri).move(named);
   return () => shareAsync(named.uri, FILE_TYPES.pdf);

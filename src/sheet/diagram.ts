@@ -1,8 +1,14 @@
-import { trackTitle } from '@/wording/names';
+import { trackName } from '@/wording/names';
 import { cm } from '@/wording/numbers';
 import { carOf, LEAD, type CarId, type Layout, type TrackId } from '@/yard/layout';
 import { carsOn, freeLength, type YardState } from '@/yard/state';
 import { markup, type Html } from './html';
+
+function describeRoom(layout: Layout, state: YardState, trackId: TrackId): string {
+  if (trackId === LEAD) return '';
+  const free = freeLength(layout, state, trackId);
+  return `${cm(Math.abs(free))} ${free < 0 ? 'over' : 'free'}`;
+}
 
 /** Tracks with the lead on the left. Cars that have just moved get a heavy outline. */
 export function diagram(
@@ -11,14 +17,14 @@ export function diagram(
   trackIds: readonly TrackId[],
   moved: readonly CarId[] = [],
 ): Html[] {
+  const movedIds = new Set(moved);
   return trackIds.map((trackId) => {
     const cars = carsOn(state, trackId).map(
       (id) =>
-        markup`<span class="${moved.includes(id) ? 'car moved' : 'car'}">${carOf(layout, id).label}</span>`,
+        markup`<span class="${movedIds.has(id) ? 'car moved' : 'car'}">${carOf(layout, id).label}</span>`,
     );
-    const free = trackId === LEAD ? null : freeLength(layout, state, trackId);
-    const room =
-      free !== null && markup`<i>${cm(Math.abs(free))} ${free < 0 ? 'over' : 'free'}</i>`;
-    return markup`<div class="track"><b>${trackTitle(layout, trackId)}</b><div class="rail">${cars} ${room}</div></div>`;
+    const loco = trackId === LEAD && markup`<span class="car loco">Loco</span>`;
+    const buffer = trackId !== LEAD && markup`<span class="buffer"></span>`;
+    return markup`<div class="track"><b>${trackName(layout, trackId)}</b><div class="road"><div class="rail">${loco}${cars}${buffer}</div><i>${describeRoom(layout, state, trackId)}</i></div></div>`;
   });
 }

@@ -17,6 +17,10 @@ export const titleOfTrack = (name: string): string =>
 export const trackTitle = (layout: Layout, trackId: TrackId): string =>
   trackId === LEAD ? 'Lead' : titleOfTrack(trackOf(layout, trackId).name);
 
+/** "A", or "Lead", for where a heading or a drawing already says that it is a track. */
+export const trackName = (layout: Layout, trackId: TrackId): string =>
+  trackId === LEAD ? 'Lead' : trackOf(layout, trackId).name;
+
 export const carLabels = (layout: Layout, carIds: readonly CarId[], separator = ', '): string =>
   carIds.map((id) => carOf(layout, id).label).join(separator);
 

@@ -12,16 +12,24 @@ import { cm, countOf, formatLength } from './numbers';
 export const REAL_LAYOUT_REMINDER =
   'Check couplers, turnout positions and clearance on the real layout.';
 
-/** "cars B,C from Track 2 to Track 4", "pull cars B,C from Track 2", "push car C to Track 4" */
-export function describeMove(layout: Layout, { from, to, carIds }: Move): string {
-  const cars = `${carIds.length === 1 ? 'car' : 'cars'} ${carLabels(layout, carIds, ',')}`;
-  if (to === LEAD) return `pull ${cars} from ${trackTitle(layout, from)}`;
-  if (from === LEAD) return `push ${cars} to ${trackTitle(layout, to)}`;
-  return `${cars} from ${trackTitle(layout, from)} to ${trackTitle(layout, to)}`;
+/** ["cars B,C", "from Track 2 to Track 4"], ["pull cars B,C", "from Track 2"] */
+export function phrasesOfMove(layout: Layout, move: Move): [what: string, where: string] {
+  const { from, to, carIds } = move;
+  // "SP 12,UP 7" would read as three things.
+  const comma = carIds.some((id) => /[\s,]/.test(carOf(layout, id).label)) ? ', ' : ',';
+  const cars = `${carIds.length === 1 ? 'car' : 'cars'} ${carLabels(layout, carIds, comma)}`;
+  if (to === LEAD) return [`pull ${cars}`, `from ${trackTitle(layout, from)}`];
+  if (from === LEAD) return [`push ${cars}`, `to ${trackTitle(layout, to)}`];
+  return [cars, `from ${trackTitle(layout, from)} to ${trackTitle(layout, to)}`];
 }
 
+export const describeMove = (layout: Layout, move: Move): string =>
+  phrasesOfMove(layout, move).join(' ');
+
+export const numbered = (number: number, text: string): string => `Step ${number}: ${text}`;
+
 export const describeStep = (layout: Layout, number: number, move: Move): string =>
-  `Step ${number}: ${describeMove(layout, move)}`;
+  numbered(number, describeMove(layout, move));
 
 /** One thing to do at the layout, and where to uncouple for it. */
 export interface Instruction {

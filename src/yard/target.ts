@@ -32,6 +32,14 @@ export const countMet = (state: YardState, targets: readonly Target[]): number =
 export const allMet = (state: YardState, targets: readonly Target[]): boolean =>
   targets.length > 0 && targets.every((target) => isMet(state, target));
 
+/** By track, and on each from the lead end. */
+export function inYardOrder(layout: Layout, targets: readonly Target[]): Target[] {
+  const ranks = new Map(layout.tracks.map(({ id }, index) => [id, index]));
+  const rank = ({ trackId }: Target): number => ranks.get(trackId) ?? 0;
+  const place = ({ order }: Target): number => order ?? Number.MAX_SAFE_INTEGER;
+  return [...targets].sort((a, b) => rank(a) - rank(b) || place(a) - place(b));
+}
+
 export const sameTargets = (a: readonly Target[], b: readonly Target[]): boolean => {
   const keyOf = ({ carId, trackId, order }: Target): string => `${carId}|${trackId}|${order}`;
   const keys = new Set(a.map(keyOf));

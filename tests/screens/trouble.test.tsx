@@ -41,7 +41,7 @@ test('numbers and paper follow the locale', async () => {
   await openOn(PLANNER, { tracks: { A: 100, B: 80.5 } });
   await user.sees('0 cm used · 80,5 free');
   await user.tap('Export PDF');
-  expect(phone.printed).toMatchObject([{ width: 595, height: 842 }]);
+  expect(phone.printed).toMatchObject([{ width: 595, height: 842, textZoom: 100 }]);
 });
 
 test('what a plan uses cannot be deleted, and the rest can', async () => {

@@ -234,6 +234,6 @@ export const FLOWS = Object.entries({
     await user.tap('Preview sheets');
     await user.tap('Compact sheet', 'radio');
     await user.tap('Share PDF');
-    await user.readsSheet([/Switch list Step 1: cars X,Y from Track A to Track B/]);
+    await user.readsSheet([/Switch list/, /From Cars, from the locomotive To Note 1 A X, Y B/]);
   },
 }).map(([title, run]) => ({ title, run }));

@@ -15,7 +15,7 @@ import { makeStyles, SPACE } from '@/ui/theme';
 import { describeTarget, targetStatus } from '@/wording/targets';
 import type { Layout } from '@/yard/layout';
 import type { YardState } from '@/yard/state';
-import { allMet, isMet, type Target } from '@/yard/target';
+import { allMet, inYardOrder, isMet, type Target } from '@/yard/target';
 
 const SHOWN_AT_FIRST = 30;
 
@@ -52,12 +52,7 @@ export function TargetsCard(props: TargetsCardProps): ReactElement | null {
 function TargetList({ layout, state, targets, children }: TargetsCardProps): ReactElement {
   const styles = useStyles();
   const [showsAll, setShowsAll] = useState(false);
-  const ordered = useMemo(() => {
-    const ranks = new Map(layout.tracks.map(({ id }, index) => [id, index]));
-    const rank = ({ trackId }: Target): number => ranks.get(trackId) ?? 0;
-    const place = ({ order }: Target): number => order ?? Number.MAX_SAFE_INTEGER;
-    return [...targets].sort((a, b) => rank(a) - rank(b) || place(a) - place(b));
-  }, [layout, targets]);
+  const ordered = useMemo(() => inYardOrder(layout, targets), [layout, targets]);
   const met = ordered.filter((target) => isMet(state, target));
   const remaining = ordered.filter((target) => !isMet(state, target));
   const shown = [...remaining, ...met].slice(0, showsAll ? undefined : SHOWN_AT_FIRST);
