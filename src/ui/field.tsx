@@ -7,6 +7,7 @@ import {
   type ViewStyle,
   type TextInputInstance,
 } from 'react-native';
+import { AROUND_SEALED, SEALED } from './containment';
 import { FONT } from './fonts';
 import { font, Text } from './text';
 import { makeStyles, RADIUS, SPACE, TOUCH, useTheme } from './theme';
@@ -38,18 +39,20 @@ export function Field(props: FieldProps): ReactElement {
       )}
       <View style={styles.line}>
         <View style={[styles.box, error ? styles.invalid : null]}>
-          <TextInput
-            aria-label={label}
-            aria-invalid={Boolean(error)}
-            aria-describedby={note ? noteId : undefined}
-            accessibilityHint={note}
-            allowFontScaling={false}
-            autoCorrect={false}
-            autoComplete="off"
-            placeholderTextColor={useTheme().colors.muted}
-            style={[styles.input, input.multiline && styles.lines]}
-            {...input}
-          />
+          <View style={[styles.room, AROUND_SEALED]}>
+            <TextInput
+              aria-label={label}
+              aria-invalid={Boolean(error)}
+              aria-describedby={note ? noteId : undefined}
+              accessibilityHint={note}
+              allowFontScaling={false}
+              autoCorrect={false}
+              autoComplete="off"
+              placeholderTextColor={useTheme().colors.muted}
+              style={[styles.input, SEALED, input.multiline && styles.lines]}
+              {...input}
+            />
+          </View>
           {unit ? (
             <Text variant="small" tone="muted" style={styles.unit} aria-hidden>
               {unit}
@@ -80,13 +83,14 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
     backgroundColor: colors.surface,
   },
   invalid: { borderColor: colors.bad, backgroundColor: colors.badWash },
+  room: { flex: 1 },
   input: {
     ...font(FONT.regular, 16, textScale),
     // A line height makes iOS draw a single-line input's text too low.
     lineHeight: undefined,
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH,
+    width: '100%',
+    height: Math.max(TOUCH, 26 * textScale),
+    paddingVertical: 0,
     paddingHorizontal: 10,
     borderRadius: RADIUS.control - 3,
     color: colors.ink,

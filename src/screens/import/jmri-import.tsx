@@ -52,7 +52,7 @@ export function JmriImport({ title, railway, moreFiles }: JmriImportProps): Reac
   const draft = jmriDraft(location?.name ?? '', yard, typed);
   const { measured, errors } = readDraft(draft);
   const asked = askedKeys(yard);
-  const { form, wanted, goTo } = useForm(asked, isChecked);
+  const { form, wanted, goTo } = useForm(() => asked, isChecked);
   const release = useLeaveGuard(Object.keys(typed).length > 0);
   const counts = carCounts(railway);
   const lack = lackOf(railway);

@@ -36,7 +36,7 @@ export function RosterImport({ title, roster }: { title: string; roster: Roster 
   const basics = { name, loco: '', lead: '', ...typed };
   const { measured, errors, order } = readDraft({ ...basics, tracks: [], cars: [] });
   const [isChecked, setChecked] = useState(false);
-  const { form, goTo } = useForm(order, isChecked);
+  const { form, goTo } = useForm(() => order, isChecked);
   const release = useLeaveGuard(Object.keys(typed).length + preview.choices.mended.size > 0);
 
   async function addCars(): Promise<void> {

@@ -13,9 +13,9 @@ import { labelsAfter } from './labels-after';
 import { CarRow } from './rows';
 import { useRows, type ListCardProps } from './use-rows';
 
-export function CarsCard(props: ListCardProps<CarDraft> & { onExport(): void }): ReactElement {
-  const { layoutId, items, setDraft, errors, wanted, goTo, onExport } = props;
-  const handlers = useRows(layoutId, 'cars', setDraft);
+export function CarsCard(props: ListCardProps & { onExport(): void }): ReactElement {
+  const { wanted, goTo, onExport } = props;
+  const { items, errors, edit, ...handlers } = useRows(props, 'cars');
   const [dialog, setDialog] = useState<'several' | 'spreadsheet'>();
   const close = (): void => setDialog(undefined);
   const last = items[items.length - 1];
@@ -24,7 +24,7 @@ export function CarsCard(props: ListCardProps<CarDraft> & { onExport(): void }):
 
   function add(cars: readonly CarDraft[]): void {
     if (cars.length > room) return showProblem(`A layout holds ${LIMITS.cars} cars at most`);
-    setDraft((draft) => ({ ...draft, cars: [...draft.cars, ...cars] }));
+    edit((draft) => ({ ...draft, cars: [...draft.cars, ...cars] }));
     // With a label there is nothing to type, and the page only turns to the row.
     const { id, label } = cars[cars.length - 1]!;
     goTo(fieldKey(id, label ? '' : 'label'));

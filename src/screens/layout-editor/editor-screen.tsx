@@ -1,14 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { newStamp, now } from '@/device/stamp';
 import { BasicFields } from '@/screens/shared/layout-form/basics';
-import {
-  draftOf,
-  fieldKey,
-  readDraft,
-  sameDraft,
-  type Draft,
-} from '@/screens/shared/layout-form/draft';
+import { draftOf, fieldKey, sameDraft, type Draft } from '@/screens/shared/layout-form/draft';
 import { FormScroll } from '@/screens/shared/layout-form/form-scroll';
 import { useForm } from '@/screens/shared/layout-form/use-form';
 import { Missing } from '@/screens/shared/missing';
@@ -20,8 +16,31 @@ import { goBack, Screen } from '@/ui/screen';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
 import type { Layout } from '@/yard/layout';
 import { CarsCard } from './cars-card';
+import { makeDraftStore, type DraftStore } from './draft-store';
 import { exportRoster } from './export-roster';
 import { TracksCard } from './tracks-card';
+
+function BasicsCard({ store }: { store: DraftStore }): ReactElement {
+  const { edit, errors, ...basics } = useStore(
+    store,
+    useShallow(({ draft: { name, loco, lead }, errors, edit }) => ({
+      name,
+      loco,
+      lead,
+      errors,
+      edit,
+    })),
+  );
+  return (
+    <Card>
+      <BasicFields
+        value={basics}
+        errors={errors}
+        onChange={(change) => edit((draft) => ({ ...draft, ...change }))}
+      />
+    </Card>
+  );
+}
 
 function Editor({ id }: { id: string }): ReactElement {
   const library = useLibrary();
@@ -30,11 +49,10 @@ function Editor({ id }: { id: string }): ReactElement {
     layout: stored,
     draft: draftOf(stored),
   }));
-  const [draft, setDraft] = useState(base.draft);
+  const [store] = useState(() => makeDraftStore(base.draft));
   const [isChecked, setChecked] = useState(false);
-  const { measured, errors, order } = readDraft(draft);
-  const { form, wanted, goTo } = useForm(order, isChecked);
-  const hasChanges = !sameDraft(draft, base.draft);
+  const { form, wanted, goTo } = useForm(() => store.getState().order, isChecked);
+  const hasChanges = useStore(store, ({ draft }) => !sameDraft(draft, base.draft));
   const release = useLeaveGuard(hasChanges);
 
   /** Shows the first of these fields that needs mending, if any does. */
@@ -47,6 +65,7 @@ function Editor({ id }: { id: string }): ReactElement {
   }
 
   function exportCars(): void {
+    const { draft, errors, measured } = store.getState();
     const carKeys = [...errors.keys()].filter((key) =>
       draft.cars.some((car) => key.startsWith(fieldKey(car.id, ''))),
     );
@@ -55,6 +74,7 @@ function Editor({ id }: { id: string }): ReactElement {
 
   /** Returns the saved layout's id, or null when a field needs mending. */
   function save(): string | null {
+    const { draft, errors, measured } = store.getState();
     if (showMistake(errors.keys())) return null;
     if (!hasChanges) return id;
     const layout = {
@@ -80,19 +100,13 @@ function Editor({ id }: { id: string }): ReactElement {
       <Button label="Save" kind="primary" grow={2} onPress={() => save() && goBack()} />
     </ButtonRow>
   );
-  const list = { layoutId: id, setDraft, errors, wanted, goTo };
+  const list = { layoutId: id, store, wanted, goTo };
   return (
     <Screen title={stored ? 'Edit layout' : 'New layout'} subtitle={stored?.name} footer={footer}>
       <FormScroll form={form}>
-        <Card>
-          <BasicFields
-            value={draft}
-            errors={errors}
-            onChange={(change) => setDraft((old) => ({ ...old, ...change }))}
-          />
-        </Card>
-        <TracksCard {...list} items={draft.tracks} />
-        <CarsCard {...list} items={draft.cars} onExport={exportCars} />
+        <BasicsCard store={store} />
+        <TracksCard {...list} />
+        <CarsCard {...list} onExport={exportCars} />
       </FormScroll>
     </Screen>
   );

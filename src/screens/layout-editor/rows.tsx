@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/ui/button';
 import { Fill, Row } from '@/ui/card';
+import { DRAWN_IN_VIEW } from '@/ui/containment';
 import { makeStyles, SPACE, TOUCH, useTheme } from '@/ui/theme';
 import { Toggle } from '@/ui/toggle';
 import { fieldKey, type CarDraft, type TrackDraft } from '@/screens/shared/layout-form/draft';
@@ -18,36 +19,37 @@ interface RowProps<Item> {
   nameError?: string;
   lengthError?: string;
   clearanceError?: string;
-  onChange: (item: Item) => void;
-  onDelete: (item: Item) => void;
+  onChange: (id: string, change: Partial<Item>) => void;
+  onDelete: (id: string) => void;
 }
 
 export const TrackRow = memo(function TrackRow(props: RowProps<TrackDraft>): ReactElement {
   const { item, index, nameError, lengthError, onChange, onDelete } = props;
+  const { id } = item;
   const styles = useStyles();
   const row = `Track ${index + 1}`;
   return (
-    <View style={styles.track}>
+    <View style={[styles.track, DRAWN_IN_VIEW]}>
       <View style={styles.row}>
         <FormField
-          name={fieldKey(item.id, 'name')}
+          name={fieldKey(id, 'name')}
           label={`${row} name`}
           caption={null}
           placeholder="Name"
           style={styles.wide}
           value={item.name}
           error={nameError}
-          onChangeText={(name) => onChange({ ...item, name })}
+          onChangeText={(name) => onChange(id, { name })}
         />
         <LengthField
-          name={fieldKey(item.id, 'length')}
+          name={fieldKey(id, 'length')}
           label={`${row} length`}
           caption={null}
           placeholder="Length"
           style={styles.converted}
           value={item.length}
           error={lengthError}
-          onChangeText={(length) => onChange({ ...item, length })}
+          onChangeText={(length) => onChange(id, { length })}
         />
       </View>
       <Row>
@@ -56,13 +58,13 @@ export const TrackRow = memo(function TrackRow(props: RowProps<TrackDraft>): Rea
             label={`${row} connected to lead`}
             caption="Connected to lead"
             value={item.connected}
-            onChange={(connected) => onChange({ ...item, connected })}
+            onChange={(connected) => onChange(id, { connected })}
           />
         </Fill>
         <IconButton
           icon="delete"
           label={`Delete track ${index + 1}`}
-          onPress={() => onDelete(item)}
+          onPress={() => onDelete(id)}
         />
       </Row>
     </View>
@@ -72,6 +74,7 @@ export const TrackRow = memo(function TrackRow(props: RowProps<TrackDraft>): Rea
 export const CarRow = memo(function CarRow(props: RowProps<CarDraft>): ReactElement {
   const { item, index, isFirst, nameError, lengthError, clearanceError, onChange, onDelete } =
     props;
+  const { id } = item;
   const styles = useStyles();
   const row = `Car ${index + 1}`;
   // Where a row wraps, the first one's captions no longer head columns.
@@ -79,48 +82,44 @@ export const CarRow = memo(function CarRow(props: RowProps<CarDraft>): ReactElem
   const hasCaptions = isFirst || wraps;
   const caption = (text: string): string | null => (hasCaptions ? text : null);
   const fills = [
-    { label: 'Use as clearance', onFill: (clearance: string) => onChange({ ...item, clearance }) },
-    { label: 'Use as length', onFill: (length: string) => onChange({ ...item, length }) },
+    { label: 'Use as clearance', onFill: (clearance: string) => onChange(id, { clearance }) },
+    { label: 'Use as length', onFill: (length: string) => onChange(id, { length }) },
   ];
   return (
-    <View style={[styles.row, wraps && styles.wrapped]}>
+    <View style={[styles.row, wraps && styles.wrapped, DRAWN_IN_VIEW]}>
       <FormField
-        name={fieldKey(item.id, 'label')}
+        name={fieldKey(id, 'label')}
         label={`${row} label`}
         caption={caption('Label')}
         autoCapitalize="characters"
         style={wraps ? styles.whole : styles.wide}
         value={item.label}
         error={nameError}
-        onChangeText={(label) => onChange({ ...item, label })}
+        onChangeText={(label) => onChange(id, { label })}
       />
       <FormField
-        name={fieldKey(item.id, 'length')}
+        name={fieldKey(id, 'length')}
         label={`${row} length`}
         caption={caption('Length')}
         isLength
         style={styles.narrow}
         value={item.length}
         error={lengthError}
-        onChangeText={(length) => onChange({ ...item, length })}
+        onChangeText={(length) => onChange(id, { length })}
       />
       <FormField
-        name={fieldKey(item.id, 'clearance')}
+        name={fieldKey(id, 'clearance')}
         label={`${row} clearance`}
         caption={caption('Clearance')}
         isLength
         style={styles.narrow}
         value={item.clearance}
         error={clearanceError}
-        onChangeText={(clearance) => onChange({ ...item, clearance })}
+        onChangeText={(clearance) => onChange(id, { clearance })}
       />
       <View style={[styles.buttons, hasCaptions && styles.belowCaptions]}>
         <ConvertButton of={`${row} length`} fills={fills} isCompact />
-        <IconButton
-          icon="delete"
-          label={`Delete car ${index + 1}`}
-          onPress={() => onDelete(item)}
-        />
+        <IconButton icon="delete" label={`Delete car ${index + 1}`} onPress={() => onDelete(id)} />
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { newId } from '@/device/stamp';
-import { fieldKey, type TrackDraft } from '@/screens/shared/layout-form/draft';
+import { fieldKey } from '@/screens/shared/layout-form/draft';
 import { Section } from '@/screens/shared/layout-form/form-scroll';
 import { Pages } from '@/screens/shared/layout-form/pages';
 import { Button } from '@/ui/button';
@@ -10,15 +10,15 @@ import { LIMITS } from '@/yard/limits';
 import { TrackRow } from './rows';
 import { useRows, type ListCardProps } from './use-rows';
 
-export function TracksCard(props: ListCardProps<TrackDraft>): ReactElement {
-  const { layoutId, items, setDraft, errors, wanted, goTo } = props;
-  const handlers = useRows(layoutId, 'tracks', setDraft);
+export function TracksCard(props: ListCardProps): ReactElement {
+  const { wanted, goTo } = props;
+  const { items, errors, edit, ...handlers } = useRows(props, 'tracks');
   function add(): void {
     if (items.length >= LIMITS.tracks) {
       return showProblem(`A layout holds ${LIMITS.tracks} tracks at most`);
     }
     const track = { id: newId(), name: '', length: '', connected: true };
-    setDraft((draft) => ({ ...draft, tracks: [...draft.tracks, track] }));
+    edit((draft) => ({ ...draft, tracks: [...draft.tracks, track] }));
     goTo(fieldKey(track.id, 'name'));
   }
   return (

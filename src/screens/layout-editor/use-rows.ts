@@ -1,4 +1,5 @@
-import { useCallback, type Dispatch, type SetStateAction } from 'react';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
 import type { Wanted } from '@/screens/shared/layout-form/use-form';
 import { useLibrary } from '@/storage/hooks';
 import type { Library } from '@/storage/library-types';
@@ -7,12 +8,11 @@ import { showProblem } from '@/ui/toast';
 import { listOf } from '@/wording/names';
 import { usesCar, usesTrack } from '@/yard/plan';
 import type { Draft } from '@/screens/shared/layout-form/draft';
+import type { DraftStore, Edit } from './draft-store';
 
-export interface ListCardProps<Item> {
+export interface ListCardProps {
   layoutId: string;
-  items: readonly Item[];
-  setDraft: Dispatch<SetStateAction<Draft>>;
-  errors: ReadonlyMap<string, string>;
+  store: DraftStore;
   wanted: Wanted | undefined;
   goTo(key: string): void;
 }
@@ -41,30 +41,40 @@ async function mayDelete(
   return false;
 }
 
-/** Handlers that never change, so that a key press redraws one row. */
-export function useRows(
-  layoutId: string,
-  list: List,
-  setDraft: Dispatch<SetStateAction<Draft>>,
-): Record<'onChange' | 'onDelete', (item: { id: string }) => void> {
+interface Rows<Name extends List> {
+  items: Draft[Name];
+  errors: ReadonlyMap<string, string>;
+  edit: Edit;
+  onChange(id: string, change: Partial<Draft[Name][number]>): void;
+  onDelete(id: string): void;
+}
+
+/** Its handlers never change, so that a key press redraws one field. */
+export function useRows<Name extends List>(
+  { layoutId, store }: ListCardProps,
+  list: Name,
+): Rows<Name> {
+  const items = useStore(store, ({ draft }) => draft[list]);
+  const errors = useStore(store, (state) => state.errors);
+  const edit = useStore(store, (state) => state.edit);
   const library = useLibrary();
   const onChange = useCallback(
-    (item: { id: string }) =>
-      setDraft((draft) => ({
+    (id: string, change: object) =>
+      edit((draft) => ({
         ...draft,
-        [list]: draft[list].map((old) => (old.id === item.id ? item : old)),
+        [list]: draft[list].map((old) => (old.id === id ? { ...old, ...change } : old)),
       })),
-    [list, setDraft],
+    [list, edit],
   );
   const onDelete = useCallback(
-    ({ id }: { id: string }) =>
+    (id: string) =>
       void mayDelete(library, layoutId, list, id).then(
         (isFree) =>
           isFree &&
-          setDraft((draft) => ({ ...draft, [list]: draft[list].filter((old) => old.id !== id) })),
+          edit((draft) => ({ ...draft, [list]: draft[list].filter((old) => old.id !== id) })),
         () => showProblem('The plans could not be checked, so nothing was deleted'),
       ),
-    [library, layoutId, list, setDraft],
+    [library, layoutId, list, edit],
   );
-  return { onChange, onDelete };
+  return { items, errors, edit, onChange, onDelete };
 }

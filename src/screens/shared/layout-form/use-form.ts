@@ -9,7 +9,7 @@ export interface Wanted {
 
 /** Moves the focus between fields. `goTo` also takes a field that the next render will add. */
 export function useForm(
-  order: readonly string[],
+  order: () => readonly string[],
   isChecked: boolean,
 ): { form: Form; wanted: Wanted | undefined; goTo(key: string): void } {
   const [inputs] = useState(() => new Map<string, TextInputInstance>());
@@ -24,7 +24,8 @@ export function useForm(
       isChecked,
       register: (key, input) => void (input ? inputs.set(key, input) : inputs.delete(key)),
       focusAfter(key) {
-        const next = latestOrder.current[latestOrder.current.indexOf(key) + 1];
+        const keys = latestOrder.current();
+        const next = keys[keys.indexOf(key) + 1];
         if (next) setWanted({ key: next });
         else inputs.get(key)?.blur();
       },
