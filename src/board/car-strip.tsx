@@ -18,7 +18,7 @@ interface CarStripProps extends CarsProps {
 /** A row's cars, which scroll sideways when there are more than the board is wide. */
 export function CarStrip(props: CarStripProps): ReactElement {
   const { left, beneath, children, extraWidth = 0, ...cars } = props;
-  const { trackId, carIds, slides } = cars;
+  const { trackId, carIds, chosen, slides } = cars;
   const { geometry } = useScene();
   const hand = use(HandContext);
   const scroller = useRef<Scroller>(null);
@@ -36,10 +36,16 @@ export function CarStrip(props: CarStripProps): ReactElement {
       }),
     [hand, trackId, left],
   );
-  // Cars come and go at the lead end, so that is the end to show after a move.
+  // Cars come and go at the lead end, so that is the end to show after a move. A board that is only
+  // looked at shows the coupling at the far end of its marked cut.
+  const shownCars = hand || chosen.length === 0 ? [] : carIds.slice(0, chosen.length + 1);
+  const restingX = Math.max(
+    0,
+    left + widthOfCars(geometry, shownCars) + END_MARGIN - geometry.width,
+  );
   useEffect(() => {
-    if (slides && offset.current > 0) scroller.current?.scrollTo(0, !isLong);
-  }, [slides, carIds, isLong]);
+    if (slides && offset.current !== restingX) scroller.current?.scrollTo(restingX, !isLong);
+  }, [slides, carIds, isLong, restingX]);
 
   function onScroll(x: number): void {
     offset.current = x;

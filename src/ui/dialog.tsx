@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { Fill, Row } from './card';
 import { Overlay } from './overlay';
 import { Heading } from './text';
 import { makeStyles, RADIUS, SPACE } from './theme';
+import { dismissToast } from './toast';
 
 interface DialogProps {
   title: string;
@@ -23,6 +24,7 @@ export function Dialog(props: DialogProps): ReactElement {
   const { title, onClose, actions, holdsList, children } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => dismissToast(), []);
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

@@ -51,3 +51,6 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
     </>
   );
 }
+
+/** Here it is enough to come after the host. */
+export const AboveOverlays = ({ children }: { children: ReactNode }): ReactNode => children;

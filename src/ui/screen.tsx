@@ -108,7 +108,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignSelf: 'center',
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.s,
-    gap: SPACE.xs,
+    gap: SPACE.s,
   },
   column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center', paddingHorizontal: SPACE.m },
   cards: { gap: SPACE.m, paddingTop: SPACE.xs, paddingBottom: SPACE.xl },

@@ -10,7 +10,7 @@ export function font(family: string, size: number, scale: number, maxScale = 2.4
   return { fontFamily: family, fontSize, lineHeight: Math.round(fontSize * 1.32) };
 }
 
-const useVariants = makeStyles(({ textScale }) => ({
+export const useVariants = makeStyles(({ textScale }) => ({
   display: font(FONT.bold, 28, textScale, 1.4),
   title: font(FONT.bold, 19, textScale, 1.5),
   heading: font(FONT.bold, 16, textScale),

@@ -3,7 +3,7 @@ import type { RunPlace } from '@/yard/run-place';
 import { countOf } from './numbers';
 
 export const describePar = ({ moves, proven }: Par): string =>
-  `Par ${moves}${proven ? '' : ' (not proven shortest)'}`;
+  `Par ${moves}${proven ? '' : ' (unproven)'}`;
 
 /** How the user did, once every target is met. */
 export function describeFinish(moveCount: number, par: Par | null): string {

@@ -21,7 +21,7 @@ test('an Inglenook is played to the end by taps and drags, through a reload', as
       verb === 'pull' ? [car(cars.at(-1)), /^Lead, /] : [car(cars[0]), track(name)];
     if (steps % 4 < 2) await user.dragCar(from, to);
     else for (const each of [from, to]) await user.tap(each);
-    await user.sees(`Inglenook 5-3-3 · step ${++steps}`);
+    await user.sees(`Step ${++steps} · Inglenook 5-3-3`);
     if (steps > 4 && verb === 'pull' && !isReloaded) {
       isReloaded = true;
       await user.relaunch(page.url());

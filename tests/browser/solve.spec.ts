@@ -15,5 +15,5 @@ test('a search is stopped, resumed, previewed, added and undone', async ({ page,
   await user.tap('Add to this plan');
   await user.sees('48/48 met');
   await user.tap('Remove');
-  await user.sees(/step 0$/);
+  await user.sees(/^Step 0 ·/);
 });

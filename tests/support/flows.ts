@@ -30,7 +30,7 @@ async function spendEvening(user, yardName) {
   await user.tap('Deal a job from here');
   await user.tap('Easy', 'radio');
   await user.tap('Deal');
-  await user.sees(/step 0 · Par \d+/);
+  await user.sees(/^Step 0 · Par \d+/);
   await user.tap('Solve');
   await user.sees('Shortest possible');
   await user.tap('Add to this plan');
@@ -208,6 +208,25 @@ export const FLOWS = Object.entries({
     await seeCars(user, { B: 'ZXY' });
   },
 
+  async 'a run marks a tight fit, and can begin again or lead on from halfway'(user) {
+    await startPlan(user, { tracks: { A: 100, B: 26.5 } });
+    await move(user, 'Y', 'B');
+    await move(user, 'X', 'A');
+    await user.tap('Run');
+    await user.tap('Done, next');
+    await user.sees('Tight fit: 0.5 cm to spare on Track B');
+    await user.tap('More');
+    await user.tap('Run from the start');
+    await user.sees('Check the starting positions');
+    await user.tap('Done, next');
+    await user.tap('Done, next');
+    await user.tap('More');
+    await user.tap('Next plan from here');
+    await user.tap('Start');
+    await user.hears('Undo');
+    await seeCars(user, { A: 'Z', B: 'XY' });
+  },
+
   'a whole evening with an emptied lead': (user) => spendEvening(user, 'Mill Yard'),
   'a whole evening with cars waiting on the lead': (user) => spendEvening(user, 'Inglenook 3-2-2'),
 
@@ -218,7 +237,7 @@ export const FLOWS = Object.entries({
     await user.tap('Play');
     await user.hears('Pause');
     await user.hears('Play');
-    await user.sees('Three-car train · step 2 of 2');
+    await user.sees('Step 2 of 2 · Three-car train');
     await user.tap(/^Step 1:/);
     await user.tap('More');
     await user.tap('Next plan from here');

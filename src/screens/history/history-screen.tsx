@@ -59,7 +59,7 @@ function History({ layout, plan }: PlanProps): ReactElement {
   return (
     <BoardScreen
       title="History"
-      subtitle={`${plan.name} · step ${step} of ${last}`}
+      subtitle={`Step ${step} of ${last} · ${plan.name}`}
       parent={routes.planner(plan.id)}
       actions={
         <>
@@ -86,6 +86,7 @@ function History({ layout, plan }: PlanProps): ReactElement {
         follow: lastMove,
         peak,
       }}
+      fillsPanel
       controls={
         <>
           {last > 0 && (

@@ -109,7 +109,7 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
   return (
     <BoardScreen
       title={plan.name}
-      subtitle={[layout.name, `step ${steps.length}`, plan.par && describePar(plan.par)]
+      subtitle={[`Step ${steps.length}`, plan.par && describePar(plan.par), layout.name]
         .filter(Boolean)
         .join(' · ')}
       parent={routes.plans(layout.id)}
@@ -146,6 +146,7 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
           </>
         )
       }
+      fillsPanel={isSolving}
       controls={
         isSolving ? (
           <SolvePanel

@@ -84,7 +84,13 @@ export function Toolbar(props: ToolbarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  status: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  status: {
+    minHeight: TOUCH,
+    marginVertical: -SPACE.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+  },
   words: { flex: 1 },
   tools: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 2 },
 });

@@ -6,7 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { deviceDecimalSeparator } from '@/device/locale';
 import { ConfirmHost } from '@/ui/confirm';
 import { FONT_FILES } from '@/ui/fonts';
-import { OverlayHost } from '@/ui/overlay';
+import { AboveOverlays, OverlayHost } from '@/ui/overlay';
 import { AppNoticeContext } from '@/ui/screen';
 import { ThemeProvider, useTheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
@@ -33,7 +33,9 @@ function Screens(): ReactElement {
           </AppNoticeContext>
         </OverlayHost>
         <ConfirmHost />
-        <ToastHost />
+        <AboveOverlays>
+          <ToastHost />
+        </AboveOverlays>
       </LibraryGate>
     </GestureHandlerRootView>
   );

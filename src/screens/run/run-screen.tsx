@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { feelMove } from '@/device/haptics';
 import { BoardScreen } from '@/screens/shared/board-screen';
 import { PlanGate, type PlanProps } from '@/screens/shared/plan-gate';
@@ -9,45 +9,14 @@ import { routes } from '@/screens/shared/routes';
 import { TargetsCard } from '@/screens/shared/targets-card';
 import { useLibrary } from '@/storage/hooks';
 import { Button, ButtonRow } from '@/ui/button';
-import { Banner } from '@/ui/notice';
-import { Heading, Text } from '@/ui/text';
+import { MoreButton } from '@/ui/menu';
 import { makeStyles, SPACE, ThemeProvider, useIsWide } from '@/ui/theme';
-import { describePlanFault } from '@/wording/faults';
 import { describeRunPlace } from '@/wording/progress';
-import {
-  describeLeadUse,
-  describeTightFit,
-  instructionsFor,
-  REAL_LAYOUT_REMINDER,
-} from '@/wording/steps';
-import { targetStatus } from '@/wording/targets';
-import type { Layout } from '@/yard/layout';
 import { percentOf } from '@/yard/metrics';
-import type { Step } from '@/yard/move';
 import { replayPlan, stateAt } from '@/yard/replay';
 import { runPlaceOf, withRunPlace } from '@/yard/run-place';
-import { tightFits } from '@/yard/step-details';
-
-const Order = ({ action, detail }: { action: string; detail: string }): ReactElement => (
-  <View>
-    <Heading variant="display">{action}</Heading>
-    <Text variant="lead" tone="caution">
-      {detail}
-    </Text>
-  </View>
-);
-
-const StepOrders = ({ layout, step }: { layout: Layout; step: Step }): ReactElement => (
-  <>
-    {instructionsFor(layout, step).map(({ action, uncouple }) => (
-      <Order key={action} action={action} detail={uncouple} />
-    ))}
-    <Text tone="muted">{describeLeadUse(layout, step)}</Text>
-    {tightFits(layout, step).map((fit) => (
-      <Banner key={fit.trackId} mood="caution" title={describeTightFit(layout, fit)} />
-    ))}
-  </>
-);
+import { briefingAt } from './briefing';
+import { Orders } from './orders';
 
 function Run({ layout, plan }: PlanProps): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -63,35 +32,23 @@ function Run({ layout, plan }: PlanProps): ReactElement {
     feelMove();
     library.savePlan(withRunPlace(plan, next));
   };
+  const planOnwards = (): void => router.replace(routes.nextPlan(plan.id, Math.max(0, done)));
 
   const orders = (
-    <ScrollView
-      tabIndex={0}
-      style={styles.orders}
-      contentContainerStyle={styles.content}
-      aria-live="polite"
-    >
+    <>
       <View style={styles.progress}>
         <View style={[styles.level, { width: `${percentOf(done + 1, plan.moves.length + 1)}%` }]} />
       </View>
-      {step && <StepOrders layout={layout} step={step} />}
-      {kind === 'check-start' && (
-        <Order action="Check the starting positions" detail={REAL_LAYOUT_REMINDER} />
-      )}
-      {kind === 'finished' && (
-        <Order action="All steps done" detail={targetStatus(state, plan.targets)} />
-      )}
-      {place.kind === 'stopped' && (
-        <Order action="Needs review" detail={describePlanFault(layout, place.fault)} />
-      )}
-    </ScrollView>
+      <Orders key={done} {...briefingAt(layout, plan, place)} />
+    </>
   );
   const onward = {
     'check-start': { label: 'Done, next', onPress: () => goTo(0) },
     step: { label: 'Done, next', onPress: () => goTo(done + 1) },
     stopped: { label: 'Edit layout', onPress: () => router.push(routes.layout(layout.id)) },
-    finished: { label: 'Next plan', onPress: () => router.replace(routes.nextPlan(plan.id, done)) },
+    finished: { label: 'Next plan', onPress: planOnwards },
   }[kind];
+  const showsTargets = kind === 'finished' && plan.targets.length > 0;
 
   return (
     <BoardScreen
@@ -99,6 +56,21 @@ function Run({ layout, plan }: PlanProps): ReactElement {
       subtitle={describeRunPlace(place, plan.moves.length)}
       parent={routes.planner(plan.id)}
       closes
+      actions={
+        <MoreButton
+          label="More"
+          title={plan.name}
+          items={[
+            { label: 'Run from the start', icon: 'first', onPress: () => goTo(-1) },
+            {
+              label: 'Next plan from here',
+              detail: 'Starts where the cars stand now',
+              icon: 'next',
+              onPress: planOnwards,
+            },
+          ]}
+        />
+      }
       notice={!isWide && orders}
       board={{
         layout,
@@ -109,19 +81,22 @@ function Run({ layout, plan }: PlanProps): ReactElement {
         follow: step?.move,
         verdictFor: (id) => (id === step?.move.to ? { fits: true, text: 'To here' } : undefined),
       }}
-      cards={
+      cards={showsTargets && <TargetsCard layout={layout} state={state} targets={plan.targets} />}
+      fillsPanel={!showsTargets}
+      controls={
         <>
           {isWide && orders}
-          {kind === 'finished' && plan.targets.length > 0 && (
-            <TargetsCard layout={layout} state={state} targets={plan.targets} />
-          )}
+          <ButtonRow>
+            <Button
+              label="Back"
+              large
+              grow={1}
+              disabled={done < 0}
+              onPress={() => goTo(done - 1)}
+            />
+            <Button kind="signal" large grow={3} {...onward} />
+          </ButtonRow>
         </>
-      }
-      controls={
-        <ButtonRow>
-          <Button label="Back" large grow={1} disabled={done < 0} onPress={() => goTo(done - 1)} />
-          <Button kind="signal" large grow={3} {...onward} />
-        </ButtonRow>
       }
     />
   );
@@ -134,8 +109,11 @@ export const RunScreen = (): ReactElement => (
 );
 
 const useStyles = makeStyles(({ colors }) => ({
-  orders: { flexGrow: 0 },
-  content: { gap: SPACE.m, paddingHorizontal: SPACE.s, paddingBottom: SPACE.xs },
-  progress: { height: 5, borderRadius: 3, backgroundColor: colors.well },
+  progress: {
+    height: 5,
+    marginHorizontal: SPACE.s,
+    borderRadius: 3,
+    backgroundColor: colors.well,
+  },
   level: { height: 5, borderRadius: 3, backgroundColor: colors.signal },
 }));

@@ -35,12 +35,26 @@ export function TargetDialog({
     onSet(carId, trackId === null ? null : { carId, trackId, order });
     onClose();
   }
+  // Beside the button, the order stays in view however many tracks there are to choose from.
+  const actions = (
+    <>
+      {trackId !== null && (
+        <Field
+          label="Target order"
+          hint="Optional. 1 is closest to the lead."
+          error={isValid ? null : `Enter a whole number from 1 to ${LIMITS.cars}`}
+          inputMode="numeric"
+          style={{ width: '100%' }}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={done}
+        />
+      )}
+      <Button label="Done" kind="primary" grow={1} disabled={!isValid} onPress={done} />
+    </>
+  );
   return (
-    <Dialog
-      title={`Target for ${carOf(layout, carId).label}`}
-      onClose={onClose}
-      actions={<Button label="Done" kind="primary" grow={1} disabled={!isValid} onPress={done} />}
-    >
+    <Dialog title={`Target for ${carOf(layout, carId).label}`} onClose={onClose} actions={actions}>
       <Choice
         label="Target track"
         options={[
@@ -50,17 +64,6 @@ export function TargetDialog({
         value={trackId}
         onChange={setTrackId}
       />
-      {trackId !== null && (
-        <Field
-          label="Target order"
-          hint="Optional. 1 is closest to the lead."
-          error={isValid ? null : `Enter a whole number from 1 to ${LIMITS.cars}`}
-          inputMode="numeric"
-          value={text}
-          onChangeText={setText}
-          onSubmitEditing={done}
-        />
-      )}
     </Dialog>
   );
 }

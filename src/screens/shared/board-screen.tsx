@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Board, type BoardProps } from '@/board/board';
 import { Card } from '@/ui/card';
 import { View } from '@/ui/lean';
@@ -14,12 +14,18 @@ interface BoardScreenProps extends Omit<ScreenProps, 'footer' | 'children'> {
   cards?: ReactNode;
   /** Under the thumb, or beside the board on a wide screen. */
   controls: ReactNode;
+  /** On a wide screen the controls take all the height, for a list among them. */
+  fillsPanel?: boolean;
 }
 
+export const panelWidthIn = (windowWidth: number): number =>
+  Math.min(400, Math.max(310, 0.44 * windowWidth));
+
 export function BoardScreen(props: BoardScreenProps): ReactElement {
-  const { board, notice, cards, controls, ...screen } = props;
+  const { board, notice, cards, controls, fillsPanel, ...screen } = props;
   const styles = useStyles();
   const isWide = useIsWide();
+  const width = panelWidthIn(useWindowDimensions().width);
   return (
     <Screen {...screen} footer={!isWide && controls}>
       <View style={styles.columns}>
@@ -28,13 +34,13 @@ export function BoardScreen(props: BoardScreenProps): ReactElement {
           <Board {...board}>{!isWide && cards}</Board>
         </View>
         {isWide && (
-          <View style={styles.side}>
+          <View style={[styles.side, { width }]}>
             {cards ? (
               <ScrollView tabIndex={0} style={styles.main} contentContainerStyle={styles.cards}>
                 {cards}
               </ScrollView>
             ) : null}
-            <Card style={[styles.controls, !cards && styles.main]}>{controls}</Card>
+            <Card style={[styles.controls, fillsPanel && styles.main]}>{controls}</Card>
           </View>
         )}
       </View>
@@ -45,15 +51,12 @@ export function BoardScreen(props: BoardScreenProps): ReactElement {
 const useStyles = makeStyles(() => ({
   columns: { flex: 1, flexDirection: 'row' },
   main: { flex: 1 },
-  notice: { maxHeight: '60%', paddingHorizontal: SPACE.s, paddingBottom: SPACE.s },
+  notice: { maxHeight: '64%', gap: SPACE.s, paddingHorizontal: SPACE.s, paddingBottom: SPACE.s },
   side: {
-    width: '44%',
-    minWidth: 310,
-    maxWidth: 400,
     gap: SPACE.s,
     paddingRight: SPACE.s,
     paddingBottom: SPACE.s,
   },
   cards: { gap: SPACE.s },
-  controls: { flexShrink: 1, padding: SPACE.s + 2, gap: SPACE.xs },
+  controls: { flexShrink: 1, padding: SPACE.s + 2, gap: SPACE.s },
 }));

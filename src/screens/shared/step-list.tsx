@@ -1,51 +1,21 @@
-import { memo, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { FlatList, useWindowDimensions } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { View } from '@/ui/lean';
-import { Text } from '@/ui/text';
-import { makeStyles, RADIUS, SPACE, TOUCH, useIsWide, useTheme } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
+import { COLUMN, SPACE, TOUCH, useIsWide } from '@/ui/theme';
 import { describeBlocked } from '@/wording/faults';
-import { describeStep } from '@/wording/steps';
+import { numbered, phrasesOfMove } from '@/wording/steps';
 import type { Layout } from '@/yard/layout';
 import type { Step } from '@/yard/move';
+import { panelWidthIn } from './board-screen';
+import { StepRow, useRowHeight, type StepWords } from './step-row';
 
-const MOST_LINES = 5;
 const FIRST_DRAWN = 12;
 
-interface StepRowProps {
-  title: string;
-  fault: string | undefined;
-  index: number;
-  height: number;
-  isSelected: boolean;
-  onSelect: (index: number) => void;
+function wordsFor(layout: Layout, { move, blocked }: Step, number: number): StepWords {
+  const [what, route] = phrasesOfMove(layout, move);
+  const fault = blocked ? describeBlocked(layout, blocked) : undefined;
+  return { title: numbered(number, what), route, fault };
 }
-
-const StepRow = memo(function StepRow({
-  title,
-  fault,
-  index,
-  height,
-  isSelected,
-  onSelect,
-}: StepRowProps) {
-  const styles = useStyles();
-  return (
-    <Touchable
-      label={fault ? `${title}. ${fault}` : title}
-      selected={isSelected}
-      onPress={() => onSelect(index)}
-      style={[styles.row, { height }, isSelected && styles.selected]}
-    >
-      <Text numberOfLines={MOST_LINES}>{title}</Text>
-      {fault ? (
-        <Text variant="smallStrong" tone="bad">
-          {fault}
-        </Text>
-      ) : null}
-    </Touchable>
-  );
-});
 
 interface StepListProps {
   layout: Layout;
@@ -61,24 +31,15 @@ interface StepListProps {
 /** Steps to preview. The selected one is kept in view. */
 export function StepList(props: StepListProps): ReactElement {
   const { layout, steps, stepsBefore = 0, startTitle, selected, onSelect } = props;
-  const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const { textScale } = useTheme();
   const isWide = useIsWide();
-  const list = useRef<FlatList<Pick<StepRowProps, 'title' | 'fault'>>>(null);
+  const list = useRef<FlatList<StepWords>>(null);
   const rows = [
-    { title: startTitle, fault: undefined },
-    ...steps.map(({ move, blocked }, index) => ({
-      title: describeStep(layout, stepsBefore + index + 1, move),
-      fault: blocked ? describeBlocked(layout, blocked) : undefined,
-    })),
+    { title: startTitle },
+    ...steps.map((step, index) => wordsFor(layout, step, stepsBefore + index + 1)),
   ];
-  // Rows of known heights can be scrolled to unmeasured, and keep their order for screen readers.
-  const perLine = ((isWide ? 310 : width) - 40) / (9.5 * textScale);
-  const linesOf = (text = ''): number => Math.min(MOST_LINES, Math.ceil(text.length / perLine));
-  const heights = rows.map(({ title, fault }) =>
-    Math.max(TOUCH, Math.ceil((linesOf(title) + linesOf(fault)) * 21 * textScale) + SPACE.s),
-  );
+  const room = isWide ? panelWidthIn(width) : Math.min(width, COLUMN);
+  const heights = rows.map(useRowHeight(room - 2 * SPACE.m));
   const offsets = [0];
   for (const rowHeight of heights) offsets.push(offsets[offsets.length - 1]! + rowHeight);
   const [firstShown] = useState(rows.length > FIRST_DRAWN ? Math.max(0, selected - 4) : 0);
@@ -88,8 +49,9 @@ export function StepList(props: StepListProps): ReactElement {
   const show = useEffectEvent(showSelected);
   useEffect(() => show(), [selected]);
 
+  const frame = { height: Math.min(240, height * 0.24, offsets[rows.length]!) };
   return (
-    <View style={[styles.frame, isWide ? styles.fills : { height: Math.min(240, height * 0.24) }]}>
+    <View style={[styles.frame, isWide ? styles.fills : frame]}>
       <FlatList
         ref={list}
         data={rows}
@@ -113,13 +75,7 @@ export function StepList(props: StepListProps): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  frame: { flexShrink: 1, minHeight: TOUCH + SPACE.m },
+const styles = StyleSheet.create({
+  frame: { flexShrink: 1, minHeight: TOUCH },
   fills: { flex: 1 },
-  row: {
-    justifyContent: 'center',
-    paddingHorizontal: SPACE.s,
-    borderRadius: RADIUS.control,
-  },
-  selected: { backgroundColor: colors.cautionWash },
-}));
+});
