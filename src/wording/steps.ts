@@ -1,4 +1,4 @@
-import { carOf, LEAD, type Layout } from '@/yard/layout';
+import { carOf, LEAD, type CarId, type Layout } from '@/yard/layout';
 import type { Move, Step } from '@/yard/move';
 import {
   pullUncoupling,
@@ -39,8 +39,10 @@ export interface Instruction {
 
 function describeUncoupling(layout: Layout, uncoupling: Uncoupling | null): string {
   if (!uncoupling) return 'Take every car on the track';
-  const near = uncoupling.near === null ? 'the locomotive' : carOf(layout, uncoupling.near).label;
-  return `Uncouple between ${near} and ${carOf(layout, uncoupling.far).label}`;
+  // A road and its number stay on one line.
+  const label = (carId: CarId): string => carOf(layout, carId).label.replace(/ /g, '\u00a0');
+  const near = uncoupling.near === null ? 'the locomotive' : label(uncoupling.near);
+  return `Uncouple between ${near} and ${label(uncoupling.far)}`;
 }
 
 /** The pull, the push, or both in order. */

@@ -42,3 +42,15 @@ test('a whole plan is made by keyboard alone', async ({ page, user }) => {
   await page.keyboard.press('Escape');
   await expect(page.getByRole('button', { name: 'More', exact: true })).toBeFocused();
 });
+
+test('typing after Next replaces the lengths that a new car came with', async ({ page, user }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'New layout' }).press('Enter');
+  for (const keys of ['X\n14\n1', 'Y\n16\n']) {
+    await page.getByRole('button', { name: 'Add car' }).press('Enter');
+    await expect(page.getByRole('textbox', { name: /label$/ }).last()).toBeFocused();
+    await page.keyboard.type(keys);
+  }
+  await user.readsField('Car 2 length', '16');
+  await user.readsField('Car 2 clearance', '1');
+});

@@ -15,6 +15,12 @@ export const FormContext = createContext<Form | null>(null);
 
 // iOS's decimal pad has no Next key.
 const LENGTH_KEYS = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad';
+// A new car comes with the last one's lengths, which typing must replace and not add to. On the
+// web `selectTextOnFocus` acts a moment late, and would swallow a quick first key.
+const TYPED_OVER: Partial<FieldProps> =
+  Platform.OS === 'web'
+    ? { onFocus: ({ target }) => (target as unknown as HTMLInputElement).select() }
+    : { selectTextOnFocus: true };
 /** "0" on the way to "0.5" is no mistake, unless the typing stops there. */
 const UNFINISHED = /^(0?[.,]|0)$/;
 const PAUSE_MS = 900;
@@ -34,6 +40,7 @@ export function FormField(props: FormFieldProps & { isLength?: boolean }): React
   return (
     <Field
       {...field}
+      {...(isLength && TYPED_OVER)}
       ref={(input) => form?.register(name, input)}
       error={showsError ? error : null}
       onChangeText={(text) => {
