@@ -56,7 +56,7 @@ export interface Model {
 const MOST_SIZES = 8;
 const LONGEST_STRETCH = 1000;
 
-const sum = (numbers: readonly number[]): number => numbers.reduce((a, b) => a + b, 0);
+export const sum = (numbers: readonly number[]): number => numbers.reduce((a, b) => a + b, 0);
 export const gapsOf = ({ lastOrder, wanted }: Place): number => Math.max(0, lastOrder - wanted);
 
 function findWastes(lengths: readonly Millimetres[]): Millimetres[] {

@@ -5,6 +5,8 @@ import { drawYards } from '../../bench/solver/yards';
 import { finish, smallJobs, stepsFrom, walk } from '../../tests/support/search';
 import { crowdedYard, makeLayout, target } from '../../tests/support/yards';
 import { toJob } from '../../tools/solve-problem';
+import { makeModel } from './model';
+import { findBoxedIn } from './packing';
 import { solve } from './solve';
 
 function shortestLength(job) {
@@ -28,6 +30,7 @@ function expectAgreement(job) {
   for (; !latest.done; latest = search.next()) {
     expect(latest.value.lowerBound).toBeLessThanOrEqual(length);
   }
+  if (length < Infinity) expect(finish(findBoxedIn(finish(makeModel(job)), job.state))).toEqual([]);
   const { status, moves } = latest.value;
   expect([status, moves.length]).toEqual(
     length < Infinity ? ['shortest', length] : ['impossible', 0],
@@ -74,6 +77,25 @@ test.each([[[]], [[target('X', 'A', 1)]]])(
     expect(finish(solve(job))).toMatchObject({ status: 'shortest', moves: [], lowerBound: 0 });
   },
 );
+
+test('a car is named when the room to dig it out is there, but in pieces too short', () => {
+  const jobWith = (B) => ({
+    layout: makeLayout({ tracks: { A: 39, B, C: 25 } }),
+    rules: { countLocoOnLead: true, holdOnLead: false },
+    state: { A: ['X', 'Y', 'Z'] },
+    targets: [target('Z', 'B')],
+  });
+  expect(finish(solve(jobWith(25.9)))).toMatchObject({
+    status: 'impossible',
+    obstacles: [{ kind: 'boxed-in', carId: 'Z' }],
+  });
+  expect(finish(solve(jobWith(26))).status).toBe('shortest');
+});
+
+test('that settles a crowded yard with too many positions to search', () => {
+  const job = toJob(drawYards('tight', FAMILIES.tight, 103)[12]);
+  expect(answerAfter(job, 2000).obstacles).toMatchObject([{ kind: 'boxed-in' }]);
+});
 
 test('the same work gives the same answer', () => {
   const { layout, plans } = crowdedYard();

@@ -5,10 +5,13 @@ import { carsOn } from '@/yard/state';
 import { countMet, type Job } from '@/yard/target';
 import type { Answer } from './answer';
 import { makeModel, type Model } from './model';
+import { findBoxedIn } from './packing';
 import type { Hop, Progress } from './progress';
 import { search } from './strategy';
 
 const MOVES_A_SLICE = 20;
+/** With no plan after this many slices, it is worth asking whether there can be one. */
+const SLICES_BEFORE_DOUBT = 300;
 
 /** Names the cars of each move by playing the plan through the yard's own rules. */
 function* replay(job: Job, { places }: Model, plan: readonly Hop[]): Generator<void, Move[]> {
@@ -50,7 +53,7 @@ export function* solve(job: Job): Generator<Answer, Answer, void> {
   const model = yield* during(makeModel(job), answer);
   const progress: Progress = { plan: [], upperBound: Infinity, lowerBound: 0 };
   const work = search(model, progress);
-  for (let shown = Infinity; ;) {
+  for (let shown = Infinity, slices = 1; ; slices++) {
     work.next();
     const { plan, lowerBound, upperBound } = progress;
     if (upperBound < shown) {
@@ -61,7 +64,11 @@ export function* solve(job: Job): Generator<Answer, Answer, void> {
       };
       shown = upperBound;
     }
-    if (lowerBound === Infinity) return { ...answer, status: 'impossible' };
+    if (lowerBound === Infinity || (upperBound === Infinity && slices === SLICES_BEFORE_DOUBT)) {
+      const boxedIn = yield* during(findBoxedIn(model, job.state), answer);
+      if (lowerBound === Infinity || boxedIn.length > 0)
+        return { ...answer, status: 'impossible', obstacles: boxedIn };
+    }
     if (lowerBound >= upperBound) return { ...answer, status: 'shortest', lowerBound: upperBound };
     if (lowerBound !== answer.lowerBound) answer = { ...answer, lowerBound };
     yield answer;

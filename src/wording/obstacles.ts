@@ -35,5 +35,7 @@ export function describeObstacle(layout: Layout, obstacle: Obstacle): string {
     }
     case 'buried':
       return `Car ${label(obstacle.carId)} can never be dug out: the other tracks lack ${cm(obstacle.lacks)}`;
+    case 'boxed-in':
+      return `Car ${label(obstacle.carId)} can never be dug out: however the cars are shared among the other tracks, one would need to be longer`;
   }
 }

@@ -14,7 +14,8 @@ export type Obstacle =
   | { kind: 'too-few-spare-cars'; gaps: number; spare: number }
   | { kind: 'track-too-short'; trackId: TrackId; lacks: Millimetres }
   | { kind: 'lead-too-short'; carId: CarId; needs: Millimetres; withLoco: boolean }
-  | { kind: 'buried'; carId: CarId; lacks: Millimetres };
+  | { kind: 'buried'; carId: CarId; lacks: Millimetres }
+  | { kind: 'boxed-in'; carId: CarId };
 
 /** A connected track, with the targets that name it. */
 interface Siding {

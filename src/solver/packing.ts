@@ -1,0 +1,70 @@
+import type { Millimetres } from '@/yard/length';
+import type { Obstacle } from '@/yard/obstacles';
+import { carsOn, type YardState } from '@/yard/state';
+import { WORK_A_SLICE, type Meter } from './meter';
+import { sum, type Model } from './model';
+import { makePileStore } from './pile-store';
+import { positionAfter } from './position';
+
+/** A larger yard has too many arrangements to rule out. */
+const MOST_PLACES = 12;
+const MOST_ARRANGEMENTS = 100_000;
+
+const longestFirst = (a: Millimetres, b: Millimetres): number => b - a;
+
+/** False only when no way of sharing the cars among the rooms fits. */
+function* mayHold(
+  empty: Millimetres[],
+  cars: Millimetres[],
+  meter: Meter,
+): Generator<void, boolean> {
+  cars.sort(longestFirst);
+  const shortest = cars[cars.length - 1]!;
+  const seen = new Set<string>();
+  const pending = [{ placed: 0, rooms: empty }];
+  for (let next = pending.pop(); next; next = pending.pop()) {
+    const { placed, rooms } = next;
+    const length = cars[placed];
+    if (length === undefined || seen.size > MOST_ARRANGEMENTS) return true;
+    const stillToPlace = sum(cars.slice(placed + 1));
+    rooms.forEach((room, chosen) => {
+      if (room < length) return;
+      const left = rooms
+        .map((each, index) => (index === chosen ? each - length : each))
+        .filter((each) => each >= shortest)
+        .sort(longestFirst);
+      const key = `${placed} ${left.join()}`;
+      if (!seen.has(key) && sum(left) >= stillToPlace)
+        pending.push({ placed: placed + 1, rooms: left });
+      seen.add(key);
+      meter.work += 10 * rooms.length;
+    });
+    if (meter.work < WORK_A_SLICE) continue;
+    meter.work = 0;
+    yield;
+  }
+  return false;
+}
+
+/**
+ * Finds cars that can never be dug out, though the yard may have enough room in total. When the
+ * deepest car that must leave a track has just left it, all but those behind it stand elsewhere.
+ */
+export function* findBoxedIn(model: Model, state: YardState): Generator<void, Obstacle[]> {
+  const { places, lead, holdOnLead } = model;
+  if (places.length > MOST_PLACES) return [];
+  const store = makePileStore(model);
+  const { piles } = yield* positionAfter(model, store, []);
+  for (const track of places.slice(0, -1)) {
+    let leaving = 0;
+    for (let pile = piles[track.index]!; pile.parts > 0; pile = pile.below!) leaving++;
+    if (leaving === 0) continue;
+    const others = places.filter((place) => place !== track && (holdOnLead || place !== lead));
+    const rooms = others.map(({ capacity, index }) => Math.max(capacity, piles[index]!.length));
+    const cars = [...track.start.slice(-leaving), ...others.flatMap(({ start }) => start)];
+    const lengths = cars.map(({ length }) => length);
+    if (yield* mayHold(rooms, lengths, store.meter)) continue;
+    return [{ kind: 'boxed-in', carId: carsOn(state, track.id)[leaving - 1]! }];
+  }
+  return [];
+}
