@@ -78,7 +78,7 @@ export function LeadRow(props: LeadRowProps): ReactElement {
       </View>
       <CarStrip
         trackId={LEAD}
-        carIds={waiting}
+        carIds={waiting.length > 0 ? waiting : NONE}
         chosen={coming.length < chosen.length ? chosen : NONE}
         moved={moved}
         carried={carried}

@@ -16,10 +16,11 @@ const OFFER = 'offer';
 /** Clears the bar of actions at the bottom of a screen. */
 const OFFSET = 124;
 let toastCount = 0;
+let dismissedCount = 0;
 
 /** Shows a message in place of the last one. */
 export function showToast(message: string, { isProblem, action }: ToastOptions = {}): void {
-  toast.dismiss();
+  dismissToast();
   toast.custom(<ToastCard message={message} isProblem={isProblem} action={action} />, {
     id: `${action ? OFFER : 'message'}-${++toastCount}`,
     duration: action ? 10_000 : 3000 + message.length * 40,
@@ -30,7 +31,11 @@ export function showToast(message: string, { isProblem, action }: ToastOptions =
 
 export const showProblem = (message: string): void => showToast(message, { isProblem: true });
 
-export const dismissToast = (): void => void toast.dismiss();
+/** Every move calls this, and the toaster would be drawn again even with nothing to dismiss. */
+export function dismissToast(): void {
+  if (dismissedCount < toastCount) toast.dismiss();
+  dismissedCount = toastCount;
+}
 
 function ToastCard(props: ToastOptions & { message: string }): ReactElement {
   const { message, isProblem, action } = props;

@@ -23,6 +23,7 @@ interface ToolbarProps extends PlanProps {
 
 export function Toolbar(props: ToolbarProps): ReactElement {
   const { layout, plan, planner, status, hasWorkLeft, isThinking, onHint, onSolve } = props;
+  const { id } = plan;
   const { exportPdf, isBusy } = useExportPdf(layout, plan);
   return (
     <>
@@ -60,7 +61,7 @@ export function Toolbar(props: ToolbarProps): ReactElement {
         <ToolButton
           label="History"
           icon="history"
-          onPress={() => router.push(routes.history(plan.id))}
+          onPress={() => router.push(routes.history(id))}
         />
         <ToolButton
           label="Export PDF"
@@ -71,12 +72,7 @@ export function Toolbar(props: ToolbarProps): ReactElement {
         {hasWorkLeft ? (
           <Button label="Solve" kind="primary" grow={1} onPress={onSolve} />
         ) : (
-          <Button
-            label="Run"
-            kind="signal"
-            grow={1}
-            onPress={() => router.push(routes.run(plan.id))}
-          />
+          <Button label="Run" kind="signal" grow={1} onPress={() => router.push(routes.run(id))} />
         )}
       </View>
     </>
