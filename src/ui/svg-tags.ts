@@ -1,5 +1,8 @@
 /** On the web icons and thumbnails get these in place of react-native-svg. See metro.config.js. */
-export const Svg = 'svg';
+import { createElement, type ReactElement } from 'react';
+
+export const Svg = ({ testID, ...attributes }: { testID?: string }): ReactElement =>
+  createElement('svg', attributes);
 export const Circle = 'circle';
 export const Ellipse = 'ellipse';
 export const G = 'g';
