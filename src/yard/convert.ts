@@ -23,6 +23,7 @@ export const SCALES = {
   S: 64,
   O: 48,
   'Gauge 1': 32,
+  'Half-inch': 24,
   G: 22.5,
 } as const;
 export type Scale = keyof typeof SCALES;

@@ -1,3 +1,4 @@
+import type { Scale } from './convert';
 import type { Millimetres } from './length';
 
 /** Track and car ids are unique within their layout. */
@@ -19,6 +20,8 @@ export interface Car {
   label: string;
   length: Millimetres;
   clearance: Millimetres;
+  /** What an imported roster called the car, where that was too long for a label. */
+  fullName?: string;
 }
 
 /** Never changed in place: look-ups and replays are cached by identity. */
@@ -30,6 +33,8 @@ export interface Layout {
   /** The yard tracks, without the lead. */
   tracks: readonly Track[];
   cars: readonly Car[];
+  /** The scale last used to convert a prototype length. */
+  scale?: Scale;
   createdAt: string;
   updatedAt: string;
 }

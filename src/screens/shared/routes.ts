@@ -6,7 +6,8 @@ const to = (pathname: string, params: Record<string, string | number>): Href => 
 });
 
 export const routes = {
-  layout: (id: string) => to('/layout', { id }),
+  /** `field` is the key of the field to begin at. */
+  layout: (id: string, field?: string) => to('/layout', { id, ...(field && { field }) }),
   plans: (layout: string) => to('/plans', { layout }),
   newPlan: (layout: string) => to('/setup', { layout }),
   nextPlan: (plan: string, step: number) => to('/setup', { plan, step }),
