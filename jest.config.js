@@ -6,6 +6,7 @@ const SHIPPED_AS_MODULES = [
   '@shopify',
   '@noble',
   '@nodable',
+  '@exodus',
 ];
 
 /** The real screens, compiled as Metro compiles them for one platform. */
@@ -43,7 +44,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,tests,tools}/**/*.test.ts'],
       transform: { '\\.[jt]s$': ['babel-jest', { presets: ['expo/internal/babel-preset'] }] },
-      transformIgnorePatterns: ['/node_modules/(?!@noble/|@nodable/)'],
+      transformIgnorePatterns: ['/node_modules/(?!@noble/|@nodable/|@exodus/)'],
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     },
     phone('ios', getIOSPreset()),
