@@ -16,6 +16,7 @@ const TONES = {
 interface Action {
   label: string;
   onPress: () => void;
+  repeats?: boolean;
   disabled?: boolean;
 }
 

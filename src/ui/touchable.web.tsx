@@ -1,45 +1,31 @@
-import type { ReactElement, TouchEvent } from 'react';
+import type { MouseEvent, ReactElement, TouchEvent } from 'react';
 import { StyleSheet } from 'react-native';
+import { acceptPress, type Touch } from './presses';
 import type { TouchableProps } from './touchable';
 import { BASE, styled } from './web-style';
-
-const root = document.documentElement;
-/** With no mouse events the browser takes a tap for a key, so the page's CSS hides its focus ring. */
-const TOUCHED = 'touched';
-addEventListener('keydown', () => root.classList.remove(TOUCHED), { capture: true });
-
-let isFingerStill = false;
-
-const noteTouch = ({ type, touches }: TouchEvent): void =>
-  void (isFingerStill = type === 'touchstart' && touches.length === 1);
-
-/**
- * A browser follows a tap with a round of pretend mouse events, and only then clicks. A plain tap
- * skips them. One that stops a scroll cannot be cancelled, and one that leaves a field must blur it.
- */
-function claimTap(event: TouchEvent): boolean {
-  const isTyping = document.activeElement?.matches('input, textarea');
-  if (!isFingerStill || !event.cancelable || isTyping) return false;
-  event.preventDefault();
-  root.classList.add(TOUCHED);
-  return true;
-}
+import { claimTap, touchOf } from './web-taps';
 
 /**
  * The browser's own button, which the page's CSS dims while pressed or disabled. A Pressable would
  * be drawn again each time that it is hovered, pressed, focused or left.
  */
 export function Touchable(props: TouchableProps): ReactElement {
-  const { label, selected, style, onPress, accessibilityHint, ...attributes } = props;
+  const { label, selected, style, onPress, repeats, accessibilityHint, ...attributes } = props;
+  function press(event: MouseEvent | TouchEvent, touch: Touch): void {
+    const repeating = repeats ? event.currentTarget : undefined;
+    if (acceptPress({ ...touch, upAt: event.timeStamp, repeating })) onPress();
+  }
   return (
     <button
       type="button"
       aria-label={label}
       aria-pressed={selected}
-      onClick={() => onPress()}
-      onTouchStart={noteTouch}
-      onTouchMove={noteTouch}
-      onTouchEnd={(event) => !props.disabled && claimTap(event) && onPress()}
+      // A click by a key or a screen reader counts no presses of the mouse.
+      onClick={(event) => (event.detail === 0 ? onPress() : press(event, touchOf(event)))}
+      onTouchEnd={(event) => {
+        const touch = !props.disabled && claimTap(event.nativeEvent);
+        if (touch) press(event, touch);
+      }}
       {...attributes}
       {...styled(BASE.leanView$raw, styles.button, style)}
     />

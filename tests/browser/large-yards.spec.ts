@@ -1,7 +1,7 @@
 import { AT_THE_LIMITS, TEN_TIMES } from '../../bench/app/yards';
 import { bundleForPage } from '../storage/in-browser';
 import { expect, test } from '../support/browser/test';
-import { drag } from '../support/browser/touch';
+import { drag, tap } from '../support/browser/touch';
 import { car, track } from '../support/drivers';
 
 const BLANK = '<link rel="icon" href="data:,">';
@@ -73,9 +73,7 @@ test('at the limits, a plan can be moved, reviewed, run and compared', async ({ 
   await user.tap(/^Plan 1, 4999 steps/);
   const label = await labelOf(firstCar(page, 'Track T1 '));
   await user.tap(car(label));
-  await control(page, /^Track .*, Fits$/)
-    .first()
-    .tap();
+  await tap(control(page, /^Track .*, Fits$/).first());
   await user.tap('History');
   await user.hears(new RegExp(`^Step 5000: car ${label} from Track T1 `));
   await page.getByRole('slider').fill('2500');

@@ -1,6 +1,7 @@
 /** Visits every screen and dialog, and calls `look` with a name at each. */
 import { backupOf } from '../drivers';
 import { ALDER } from '../jmri';
+import { tap } from './touch';
 
 const ROSTER = {
   name: 'cars.csv',
@@ -14,9 +15,9 @@ export async function tour(page, user, item, look) {
     await user.tap(button, role);
     await look(name);
   };
-  const first = (name, role = 'button') => page.getByRole(role, { name }).first().tap();
+  const first = (name, role = 'button') => tap(page.getByRole(role, { name }).first());
   const closeDialog = () =>
-    page.getByRole('dialog').last().getByRole('button', { name: 'Close' }).tap();
+    tap(page.getByRole('dialog').last().getByRole('button', { name: 'Close' }));
   const dialog = async (button, name) => {
     await stop(button, name);
     await closeDialog();
@@ -85,7 +86,7 @@ export async function tour(page, user, item, look) {
   await stop('Options', 'setup options', 'radio');
   await user.tap('Back');
   await user.tap('More');
-  await page.getByRole('dialog').getByRole('button', { name: 'Run' }).tap();
+  await tap(page.getByRole('dialog').getByRole('button', { name: 'Run' }));
   await look('run start');
   await stop('Done, next', 'run step');
 }

@@ -2,7 +2,7 @@
 import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { printedSheet } from './sheet';
-import { drag } from './touch';
+import { drag, tap } from './touch';
 
 export function userOf(page) {
   // Screens lower in the stack stay in the page, hidden.
@@ -10,7 +10,7 @@ export function userOf(page) {
   const control = (name, role = 'button') => page.getByRole(role, { name, exact: true });
   const labelled = (name) => shown(page.getByLabel(name, { exact: true }));
   return {
-    tap: (name, role) => control(name, role).tap(),
+    tap: (name, role) => tap(control(name, role)),
     fill: (label, text) => control(label, 'textbox').fill(text),
     dragCar: (carName, trackName) => drag(page, control(carName), control(trackName)),
     sees: (text) => expect(shown(page.getByText(text, { exact: true })).first()).toBeVisible(),
@@ -28,7 +28,7 @@ export function userOf(page) {
 
     async choosesFiles(button, files) {
       const chooser = page.waitForEvent('filechooser');
-      await control(button).tap();
+      await tap(control(button));
       await (
         await chooser
       ).setFiles(
@@ -42,7 +42,7 @@ export function userOf(page) {
 
     async takesFile(button) {
       const started = page.waitForEvent('download');
-      await control(button).tap();
+      await tap(control(button));
       const download = await started;
       return {
         name: download.suggestedFilename(),

@@ -43,12 +43,14 @@ export function Pages<Item extends { id: string }>(props: PagesProps<Item>): Rea
           <IconButton
             icon="back"
             label={`Earlier ${noun.toLowerCase()}`}
+            repeats
             disabled={page === 0}
             onPress={() => setChosen(page - 1)}
           />
           <IconButton
             icon="forward"
             label={`Later ${noun.toLowerCase()}`}
+            repeats
             disabled={page === count - 1}
             onPress={() => setChosen(page + 1)}
           />
