@@ -1,7 +1,7 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { View } from '@/ui/lean';
-import { titleOfTrack } from '@/wording/names';
+import { formalTitle } from '@/wording/names';
 import { cm, countOf, formatLength } from '@/wording/numbers';
 import { LEAD, lengthOfCars, type CarId, type Track } from '@/yard/layout';
 import { CarStrip } from './car-strip';
@@ -36,7 +36,7 @@ export const TrackRow = memo(function TrackRow(props: TrackRowProps): ReactEleme
   const free = track.length - used;
   const room = free < 0 ? `${formatLength(-free)} over` : `${formatLength(free)} free`;
   const figures = `${cm(used)} used · ${room}`;
-  const title = track.id === LEAD ? track.name : titleOfTrack(track.name);
+  const title = track.id === LEAD ? track.name : formalTitle(track.name);
   const facts = [title, countOf(carIds.length, 'car'), `${cm(used)} used`, room];
 
   // Free length is drawn short where it would run off the board, so only cars make a row scroll.

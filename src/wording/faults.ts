@@ -1,12 +1,14 @@
 import type { ConversionFault } from '@/yard/convert';
-import { LEAD, type Layout } from '@/yard/layout';
+import { LEAD, trackOf, type Layout, type TrackId } from '@/yard/layout';
 import type { Blocked } from '@/yard/move';
 import type { NameFault } from '@/yard/names';
 import type { Overfull, PlanFault } from '@/yard/replay';
-import { trackTitle } from './names';
+import { formalTitle, trackTitle } from './names';
 import { cm, formatLength } from './numbers';
 
 export function describeBlocked(layout: Layout, blocked: Blocked | Overfull): string {
+  const subject = (trackId: TrackId): string =>
+    trackId === LEAD ? 'Lead' : formalTitle(trackOf(layout, trackId).name);
   switch (blocked.kind) {
     case 'same-track':
       return blocked.trackId === LEAD
@@ -19,13 +21,13 @@ export function describeBlocked(layout: Layout, blocked: Blocked | Overfull): st
     case 'cars-not-there':
       return `Those cars are not within reach on ${trackTitle(layout, blocked.trackId)}`;
     case 'not-connected':
-      return `${trackTitle(layout, blocked.trackId)} is not connected to the lead`;
+      return `${subject(blocked.trackId)} is not connected to the lead`;
     case 'lead-too-short':
       return `Lead too short: needs ${cm(blocked.needs)}, has ${cm(blocked.has)}`;
     case 'track-lacks':
-      return `${trackTitle(layout, blocked.trackId)} lacks ${cm(blocked.lacks)}`;
+      return `${subject(blocked.trackId)} lacks ${cm(blocked.lacks)}`;
     case 'overfull':
-      return `${trackTitle(layout, blocked.trackId)} overfull by ${cm(blocked.by)}`;
+      return `${subject(blocked.trackId)} overfull by ${cm(blocked.by)}`;
   }
 }
 
@@ -58,6 +60,8 @@ export function describeNameFault(fault: NameFault, noun: 'name' | 'label' = 'na
       return `Enter a ${noun}`;
     case 'too-long':
       return `Use ${fault.max} characters at most`;
+    case 'is-the-lead':
+      return 'The lead has this name';
     case 'taken':
       return `This ${noun} is already in use`;
   }

@@ -7,22 +7,38 @@ import {
   type Layout,
   type TrackId,
 } from '@/yard/layout';
+import { beginsWithTrack } from '@/yard/names';
 import { cm } from './numbers';
 
-/** "Track A" for a track named "A", and "Track 2" for one named "Track 2". */
-export const titleOfTrack = (name: string): string =>
-  /^track(?![a-z])/i.test(name) ? name : `Track ${name}`;
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
-/** "Track A", or "Lead". */
+/** Keeps a right-to-left name from reordering the sentence round it, even as its first word. */
+export const isolated = (name: string): string =>
+  RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name;
+
+export const quoted = (name: string): string => `“${isolated(name)}”`;
+
+/** "Track Caboose", for the specification's own sentences and the name of a track's button. */
+export const formalTitle = (name: string): string =>
+  beginsWithTrack(name) ? isolated(name) : `Track ${isolated(name)}`;
+
+/** "Track A" and "Track 2", but "Caboose": a name with a word in it stands alone. */
+export const titleOfTrack = (name: string): string =>
+  /[^\s\d.#/-]{3}/.test(name) ? isolated(name) : formalTitle(name);
+
+/** "Track A", "Caboose" or "Lead". */
 export const trackTitle = (layout: Layout, trackId: TrackId): string =>
   trackId === LEAD ? 'Lead' : titleOfTrack(trackOf(layout, trackId).name);
 
 /** "A", or "Lead", for where a heading or a drawing already says that it is a track. */
 export const trackName = (layout: Layout, trackId: TrackId): string =>
-  trackId === LEAD ? 'Lead' : trackOf(layout, trackId).name;
+  trackId === LEAD ? 'Lead' : isolated(trackOf(layout, trackId).name);
+
+export const carLabel = (layout: Layout, carId: CarId): string =>
+  isolated(carOf(layout, carId).label);
 
 export const carLabels = (layout: Layout, carIds: readonly CarId[], separator = ', '): string =>
-  carIds.map((id) => carOf(layout, id).label).join(separator);
+  carIds.map((id) => carLabel(layout, id)).join(separator);
 
 /** "A", "A and B", "A, B and C", or the first `max` and how many more. */
 export function listOf(items: readonly string[], max = items.length): string {

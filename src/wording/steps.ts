@@ -6,7 +6,7 @@ import {
   type TightFit,
   type Uncoupling,
 } from '@/yard/step-details';
-import { carLabels, trackTitle } from './names';
+import { carLabel, carLabels, trackTitle } from './names';
 import { cm, countOf, formatLength } from './numbers';
 
 export const REAL_LAYOUT_REMINDER =
@@ -40,7 +40,7 @@ export interface Instruction {
 function describeUncoupling(layout: Layout, uncoupling: Uncoupling | null): string {
   if (!uncoupling) return 'Take every car on the track';
   // A road and its number stay on one line.
-  const label = (carId: CarId): string => carOf(layout, carId).label.replace(/ /g, '\u00a0');
+  const label = (carId: CarId): string => carLabel(layout, carId).replace(/ /g, '\u00a0');
   const near = uncoupling.near === null ? 'the locomotive' : label(uncoupling.near);
   return `Uncouple between ${near} and ${label(uncoupling.far)}`;
 }

@@ -1,7 +1,7 @@
-import { carOf, type Layout } from '@/yard/layout';
+import type { Layout } from '@/yard/layout';
 import type { YardState } from '@/yard/state';
 import { countMet, type Target } from '@/yard/target';
-import { trackTitle } from './names';
+import { carLabel, trackTitle } from './names';
 
 /** "Track B, position 1" */
 export const describeDestination = (layout: Layout, { trackId, order }: Target): string =>
@@ -9,7 +9,7 @@ export const describeDestination = (layout: Layout, { trackId, order }: Target):
 
 /** "X to Track B, position 1" */
 export const describeTarget = (layout: Layout, target: Target): string =>
-  `${carOf(layout, target.carId).label} to ${describeDestination(layout, target)}`;
+  `${carLabel(layout, target.carId)} to ${describeDestination(layout, target)}`;
 
 /** "7/9 met" */
 export const targetStatus = (state: YardState, targets: readonly Target[]): string =>

@@ -1,7 +1,7 @@
 import { LEAD, type CarId, type Layout, type Stamp, type TrackId } from './layout';
 import { LIMITS } from './limits';
 import type { Move, Rules } from './move';
-import { withSuffix } from './names';
+import { unusedName } from './names';
 import { carsOn, placedCars, positionOf, type YardState } from './state';
 import type { Target } from './target';
 
@@ -70,17 +70,23 @@ export const truncatePlan = (plan: Plan, stepCount: number, now: string): Plan =
   updatedAt: now,
 });
 
-export const branchPlan = (plan: Plan, step: number, stamp: Stamp): Plan =>
+/** `taken` are the names of the layout's plans. */
+export const branchPlan = (
+  plan: Plan,
+  step: number,
+  stamp: Stamp,
+  taken: readonly string[] = [],
+): Plan =>
   newPlan(stamp, {
     ...plan,
-    name: withSuffix(plan.name, ` (branch ${step})`, LIMITS.planName),
+    name: unusedName(plan.name, taken, LIMITS.planName, `branch ${step}`),
     parentPlanId: plan.id,
     branchedAtStep: step,
     moves: plan.moves.slice(0, step),
   });
 
-export const duplicatePlan = (plan: Plan, stamp: Stamp): Plan =>
-  newPlan(stamp, { ...plan, name: withSuffix(plan.name, ' (copy)', LIMITS.planName) });
+export const duplicatePlan = (plan: Plan, stamp: Stamp, taken: readonly string[] = []): Plan =>
+  newPlan(stamp, { ...plan, name: unusedName(plan.name, taken, LIMITS.planName, 'copy') });
 
 /** Drops from a setup what the layout no longer has, and the targets of cars left out of the yard. */
 export function withinLayout(layout: Layout, plan: Plan): Plan {
