@@ -16,6 +16,8 @@ import type { Write } from './write-queue';
 /** A conflict writes nothing. `leftovers` says that there is something to sweep. */
 export type Outcome = 'clean' | 'leftovers' | 'layout-conflict' | 'plan-conflict';
 
+type Delete = Extract<Write, { keep: unknown }>;
+
 /** Clearing up cannot fail a write that has committed: the sweep finds whatever it leaves. */
 async function clearUp(work: Promise<void>): Promise<Outcome> {
   await work.catch(() => undefined);
@@ -60,7 +62,24 @@ async function savePlan(db: Database, saved: Saved, plan: Plan, madeOn: Layout):
   return previous && !keepsTargets ? clearUp(dropPlanChildren(db, [previous])) : 'clean';
 }
 
-async function deleteLayout(db: Database, saved: Saved, id: string): Promise<Outcome> {
+/** Reads what is about to go, so that it can be brought back. */
+async function keepForUndo(db: Database, saved: Saved, write: Delete): Promise<void> {
+  const { id, layoutId } = write;
+  const stored = await readLayout(db, saved, layoutId);
+  const documents = await (id === layoutId ? db.plans.find({ layoutId }) : db.plans.get([id]));
+  const layout = stored?.value;
+  if (!layout || (id !== layoutId && documents.length === 0)) return;
+  const read = [...(await readPlans(db, saved, documents)).values()];
+  const plans = read.filter((plan): plan is Plan => !!plan && !findInconsistency(layout, plan));
+  const changed = documents.filter((each) => !isSameVersion(each, saved.plans.get(each.id)));
+  const changedElsewhere = new Set(changed.map((each) => each.id));
+  if (stored !== saved.layouts.get(layoutId)) changedElsewhere.add(layoutId);
+  write.keep({ layout, plans, changedElsewhere });
+}
+
+async function deleteLayout(db: Database, saved: Saved, write: Delete): Promise<Outcome> {
+  const { id } = write;
+  await keepForUndo(db, saved, write);
   const previous = await db.layouts.one(id);
   if (previous) await db.layouts.remove([previous]);
   saved.layouts.delete(id);
@@ -68,11 +87,20 @@ async function deleteLayout(db: Database, saved: Saved, id: string): Promise<Out
   return clearUp(dropPlansOf(db, saved, id));
 }
 
-async function deletePlan(db: Database, saved: Saved, id: string): Promise<Outcome> {
-  const previous = await db.plans.get([id]);
+async function deletePlan(db: Database, saved: Saved, write: Delete): Promise<Outcome> {
+  await keepForUndo(db, saved, write);
+  const previous = await db.plans.get([write.id]);
   await db.plans.remove(previous);
-  saved.plans.delete(id);
+  saved.plans.delete(write.id);
   return clearUp(dropPlanChildren(db, previous));
+}
+
+async function restoreLayout(db: Database, saved: Saved, item: LayoutWithPlans): Promise<Outcome> {
+  const present = await db.layouts.one(item.layout.id);
+  if (present)
+    return isSameVersion(present, saved.layouts.get(present.id)) ? 'clean' : 'layout-conflict';
+  await commitAll(db, saved, [item]);
+  return 'clean';
 }
 
 export function commit(db: Database, saved: Saved, write: Write): Promise<Outcome> {
@@ -82,9 +110,11 @@ export function commit(db: Database, saved: Saved, write: Write): Promise<Outcom
     case 'save-plan':
       return savePlan(db, saved, write.plan, write.layout);
     case 'delete-layout':
-      return deleteLayout(db, saved, write.id);
+      return deleteLayout(db, saved, write);
+    case 'restore-layout':
+      return restoreLayout(db, saved, write);
     case 'delete-plan':
-      return deletePlan(db, saved, write.id);
+      return deletePlan(db, saved, write);
   }
 }
 

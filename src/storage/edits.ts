@@ -123,22 +123,6 @@ export function createEdits({ shelf, past, queue, notify }: Parts) {
     }
   }
 
-  function deleteLayout(id: string): void {
-    if (!shelf.state.layouts.has(id)) return;
-    past.deleted.set(id, 'here');
-    queue.remove((write) => write.layoutId === id);
-    queue.add({ kind: 'delete-layout', id, layoutId: id });
-    shelf.show({ removed: [id] });
-  }
-
-  function deletePlan(id: string): void {
-    const entry = shelf.state.planEntries.get(id);
-    if (!entry) return;
-    past.deleted.set(id, 'here');
-    queue.add({ kind: 'delete-plan', id, layoutId: entry.layoutId });
-    shelf.show({ removed: [id] });
-  }
-
   /** Another tab changed the plan first. */
   function keepPlanAsCopy(id: string): void {
     queue.remove((write) => write.id === id && write.kind === 'save-plan');
@@ -147,13 +131,25 @@ export function createEdits({ shelf, past, queue, notify }: Parts) {
 
   /** The stored layout or its plans no longer suit this tab's queued work, which all moves. */
   function keepLayoutAsCopy(id: string): void {
-    const saves = queue.remove((write) => write.layoutId === id && write.kind.startsWith('save'));
+    const saves = queue.remove(
+      (write) => write.layoutId === id && !write.kind.startsWith('delete'),
+    );
     const layout = shelf.state.layouts.get(id);
     if (!layout) return;
-    const plans = shelf.loadedPlans([...new Set(saves.map((write) => write.id))]);
+    const saved = saves.flatMap<{ id: string }>((write) =>
+      write.kind === 'restore-layout' ? write.plans : write,
+    );
+    const plans = shelf.loadedPlans([...new Set(saved.map((each) => each.id))]);
     const copyId = layoutCopyFor(layout, plans, true);
     for (const plan of plans) copyPlan(plan, copyId, true);
   }
 
-  return { saveLayout, savePlan, deleteLayout, deletePlan, keepPlanAsCopy, keepLayoutAsCopy };
+  function copyWithPlans(layout: Layout, plans: readonly Plan[]): void {
+    const copyId = copyLayout(layout, false);
+    for (const plan of plans) copyPlan(plan, copyId, false);
+  }
+
+  return { saveLayout, savePlan, copyWithPlans, keepPlanAsCopy, keepLayoutAsCopy };
 }
+
+export type Edits = ReturnType<typeof createEdits>;

@@ -22,6 +22,9 @@ export type StorageNotice =
   /** Another tab changed the same thing first, so this tab's version went into a copy. */
   | { kind: 'kept-as-copy'; what: 'layout' | 'plan'; id: string; copyId: string; name: string };
 
+/** Brings back what a delete removed, under the same ids. A second call does nothing. */
+export type Undo = () => Promise<void>;
+
 /** Everything the user has made. Saves and deletes show in `store` at once and are written in order. */
 export interface Library {
   store: StoreApi<LibraryState>;
@@ -32,10 +35,10 @@ export interface Library {
    * has replaced that value since, the draft is kept as a copy.
    */
   saveLayout(layout: Layout, basedOn?: Layout): void;
-  deleteLayout(id: string): void;
+  deleteLayout(id: string): Undo;
   /** Throws when the plan is not consistent with its layout. `basedOn` is as for `saveLayout`. */
   savePlan(plan: Plan, basedOn?: Plan): void;
-  deletePlan(id: string): void;
+  deletePlan(id: string): Undo;
   /** Stores new layouts with their plans, whole or not at all. Rejects when nothing was stored. */
   addAll(items: readonly LayoutWithPlans[]): Promise<void>;
   /** Tries the failed writes again now. Resolves once the queue is idle. */

@@ -2,6 +2,7 @@ import { findInconsistency } from '@/yard/consistency';
 import type { LayoutWithPlans } from '@/yard/plan';
 import { commit, commitAll } from './commit';
 import { connect } from './connection';
+import { createDeletes } from './deletes';
 import { createEdits } from './edits';
 import { inBatches } from './in-batches';
 import type { Library, StorageNotice } from './library-types';
@@ -115,8 +116,7 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
     store: shelf.store,
     saveLayout: edits.saveLayout,
     savePlan: edits.savePlan,
-    deleteLayout: edits.deleteLayout,
-    deletePlan: edits.deletePlan,
+    ...createDeletes({ shelf, past, queue, edits, markStale: reader.markStale }),
     addAll,
     flush,
     async loadPlans(ids) {

@@ -1,10 +1,18 @@
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 
+/** What a delete found stored, and which of it another tab had changed. */
+export interface Removed {
+  layout: Layout;
+  plans: readonly Plan[];
+  changedElsewhere: ReadonlySet<string>;
+}
+
 export type Write = { id: string; layoutId: string } & (
   | { kind: 'save-layout'; layout: Layout }
   | { kind: 'save-plan'; plan: Plan; layout: Layout }
-  | { kind: 'delete-layout' | 'delete-plan' }
+  | { kind: 'restore-layout'; layout: Layout; plans: readonly Plan[] }
+  | { kind: 'delete-layout' | 'delete-plan'; keep(removed: Removed): void }
 );
 
 interface Listeners {
@@ -17,8 +25,7 @@ interface Listeners {
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
-const isLayoutWrite = ({ kind }: Write): boolean =>
-  kind === 'save-layout' || kind === 'delete-layout';
+const isLayoutWrite = ({ kind }: Write): boolean => kind.endsWith('layout');
 
 /** A plan may need a car that an earlier layout write adds, or free one that a later removes. */
 const mustKeepOrder = (a: Write, b: Write): boolean =>
@@ -37,18 +44,29 @@ export class WriteQueue {
     this.listeners = listeners;
   }
 
-  /** Takes the place of a waiting write of the same thing, where order allows. */
-  add(write: Write): void {
+  /** Takes the place of a waiting save of the same thing, where order allows, and returns that. */
+  add(write: Write): Write | undefined {
     const last = this.writes.filter((other) => mustKeepOrder(other, write)).pop();
-    if (last?.id === write.id && last !== this.active) this.remove((other) => other === last);
+    const isReplaced =
+      last?.id === write.id && last.kind.startsWith('save') && last !== this.active;
+    const [replaced] = this.remove((other) => isReplaced && other === last);
     this.writes.push(write);
     void this.drain();
+    return replaced;
   }
 
   remove(isUnwanted: (write: Write) => boolean): Write[] {
     const removed = this.writes.filter(isUnwanted);
     this.writes = this.writes.filter((write) => !isUnwanted(write));
     return removed;
+  }
+
+  /** Runs `next` as soon as the write is out of the queue, and says whether it was written. */
+  async withdraw(write: Write, next: (wasWritten: boolean) => void): Promise<void> {
+    while (this.active === write) await this.draining;
+    next(this.remove((other) => other === write).length === 0);
+    if (this.writes.length > 0) void this.drain();
+    else if (!this.draining) this.listeners.onIdle([]);
   }
 
   touches(layoutId: string): boolean {
