@@ -25,6 +25,8 @@ export interface Plan extends Rules {
   par: Par | null;
   /** The steps done on the real layout so far; null until the start has been checked. */
   stepsRun: number | null;
+  /** Later steps were done on the real layout too, and then taken out of the plan. */
+  hasRunFurther?: true;
   createdAt: string;
   updatedAt: string;
 }
@@ -51,6 +53,7 @@ export function newPlan(
     ...fields,
     id,
     stepsRun: null,
+    hasRunFurther: undefined,
     createdAt: now,
     updatedAt: now,
   };
@@ -67,6 +70,7 @@ export const truncatePlan = (plan: Plan, stepCount: number, now: string): Plan =
   ...plan,
   moves: plan.moves.slice(0, stepCount),
   stepsRun: plan.stepsRun === null ? null : Math.min(plan.stepsRun, stepCount),
+  ...((plan.stepsRun ?? 0) > stepCount && { hasRunFurther: true }),
   updatedAt: now,
 });
 

@@ -4,15 +4,16 @@ import { newStamp, now } from '@/device/stamp';
 import { BoardScreen } from '@/screens/shared/board-screen';
 import { PlanGate, type PlanProps } from '@/screens/shared/plan-gate';
 import { routes, showInPlanner } from '@/screens/shared/routes';
+import { saveWithUndo } from '@/screens/shared/save-with-undo';
 import { StepList } from '@/screens/shared/step-list';
 import { TargetsBadge } from '@/screens/shared/targets-card';
+import { usePlanNames } from '@/screens/shared/use-plan-names';
 import { useLibrary } from '@/storage/hooks';
 import { Button, ButtonRow, IconButton } from '@/ui/button';
 import { Row } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { MoreButton } from '@/ui/menu';
 import { Scrubber } from '@/ui/scrubber';
-import { countOf } from '@/wording/numbers';
 import { peakLeadUse } from '@/yard/metrics';
 import { branchPlan, truncatePlan } from '@/yard/plan';
 import { replayPlan, stateAt } from '@/yard/replay';
@@ -21,6 +22,7 @@ const REPLAY_STEP_MS = 800;
 
 function History({ layout, plan }: PlanProps): ReactElement {
   const library = useLibrary();
+  const names = usePlanNames(layout.id);
   const replay = replayPlan(layout, plan);
   const last = replay.steps.length;
   const [cursor, setCursor] = useState({ step: last, isPlaying: false });
@@ -38,17 +40,20 @@ function History({ layout, plan }: PlanProps): ReactElement {
     show(step);
     const isAgreed = await confirm({
       title: `Return to step ${step}?`,
-      message: `This removes the ${countOf(last - step, 'later step')}. To keep them, branch instead.`,
+      message:
+        last - step === 1
+          ? `This removes step ${last}. To keep it, branch instead.`
+          : `This removes steps ${step + 1} to ${last}. To keep them, branch instead.`,
       confirm: 'Remove steps',
       destructive: true,
     });
     if (!isAgreed) return;
-    library.savePlan(truncatePlan(plan, step, now()));
     showInPlanner(plan.id);
+    saveWithUndo(library, plan, truncatePlan(plan, step, now()), `Returned to step ${step}`);
   }
 
   function branch(): void {
-    const branched = branchPlan(plan, step, newStamp());
+    const branched = branchPlan(plan, step, newStamp(), names);
     library.savePlan(branched);
     showInPlanner(branched.id);
   }

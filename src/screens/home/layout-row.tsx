@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { YardPicture } from '@/board/yard-picture';
+import { offerUndelete } from '@/screens/shared/offer-undelete';
 import { routes } from '@/screens/shared/routes';
 import { useLibrary, usePlanEntries } from '@/storage/hooks';
 import { ToolButton } from '@/ui/button';
@@ -14,7 +15,7 @@ import { Column } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { listOf } from '@/wording/names';
+import { listOf, quoted } from '@/wording/names';
 import { countOf } from '@/wording/numbers';
 import type { Layout } from '@/yard/layout';
 import { backUp } from './back-up';
@@ -29,16 +30,16 @@ export function LayoutRow({ layout }: { layout: Layout }): ReactElement {
   const counts = `${countOf(layout.tracks.length, 'track')} · ${countOf(plans.length, 'plan')}`;
 
   async function askToDelete(): Promise<void> {
-    const names = listOf(plans.map(({ name }) => `“${name}”`));
+    const names = listOf(plans.map(({ name }) => quoted(name)));
     const isAgreed = await confirm({
-      title: `Delete “${layout.name}”?`,
+      title: `Delete ${quoted(layout.name)}?`,
       message: plans.length
         ? `Its ${countOf(plans.length, 'plan')} will be lost: ${names}.`
         : 'It has no plans. Its tracks and cars will be lost.',
       confirm: 'Delete',
       destructive: true,
     });
-    if (isAgreed) return library.deleteLayout(layout.id);
+    if (isAgreed) return offerUndelete(layout, library.deleteLayout(layout.id));
     isSwiped.current = false;
     swipeable.current?.close();
   }

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { newStamp } from '@/device/stamp';
+import { offerUndelete } from '@/screens/shared/offer-undelete';
 import { PlanMenu } from '@/screens/shared/plan-menu';
 import { routes } from '@/screens/shared/routes';
+import { usePlanNames } from '@/screens/shared/use-plan-names';
 import { useLibrary, usePlans } from '@/storage/hooks';
 import type { PlanEntry } from '@/storage/library-types';
 import { confirm } from '@/ui/confirm';
@@ -14,6 +16,7 @@ import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE, TOUCH } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 import { Touchable } from '@/ui/touchable';
+import { quoted } from '@/wording/names';
 import { countOf } from '@/wording/numbers';
 import { describeRunPlace } from '@/wording/progress';
 import { targetStatus } from '@/wording/targets';
@@ -34,19 +37,20 @@ function summarise(layout: Layout, plan: Plan): { status: string; review?: strin
 
 function RowMenu({ plan }: { plan: Plan }): ReactElement {
   const library = useLibrary();
+  const names = usePlanNames(plan.layoutId);
   function duplicate(): void {
-    const copy = duplicatePlan(plan, newStamp());
+    const copy = duplicatePlan(plan, newStamp(), names);
     library.savePlan(copy);
-    showToast(`Added “${copy.name}”`);
+    showToast(`Added ${quoted(copy.name)}`);
   }
   async function askToDelete(): Promise<void> {
     const isAgreed = await confirm({
-      title: `Delete “${plan.name}”?`,
+      title: `Delete ${quoted(plan.name)}?`,
       message: `Its setup and ${countOf(plan.moves.length, 'step')} will be lost. Its branches and copies stay.`,
       confirm: 'Delete',
       destructive: true,
     });
-    if (isAgreed) library.deletePlan(plan.id);
+    if (isAgreed) offerUndelete(plan, library.deletePlan(plan.id));
   }
   return (
     <PlanMenu

@@ -6,11 +6,13 @@ import { feelMove } from '@/device/haptics';
 import { BoardScreen } from '@/screens/shared/board-screen';
 import { PlanGate, type PlanProps } from '@/screens/shared/plan-gate';
 import { routes } from '@/screens/shared/routes';
+import { saveWithUndo } from '@/screens/shared/save-with-undo';
 import { TargetsCard } from '@/screens/shared/targets-card';
 import { useLibrary } from '@/storage/hooks';
 import { Button, ButtonRow } from '@/ui/button';
 import { MoreButton } from '@/ui/menu';
 import { makeStyles, SPACE, ThemeProvider, useIsWide } from '@/ui/theme';
+import { dismissToast } from '@/ui/toast';
 import { describeRunPlace } from '@/wording/progress';
 import { percentOf } from '@/yard/metrics';
 import { replayPlan, stateAt } from '@/yard/replay';
@@ -30,8 +32,11 @@ function Run({ layout, plan }: PlanProps): ReactElement {
   const state = stateAt(replay, done);
   const goTo = (next: number): void => {
     feelMove();
+    dismissToast();
     library.savePlan(withRunPlace(plan, next));
   };
+  const startAgain = (): void =>
+    saveWithUndo(library, plan, withRunPlace(plan, -1), 'Back at the start');
   const planOnwards = (): void => router.replace(routes.nextPlan(plan.id, Math.max(0, done)));
 
   const orders = (
@@ -61,7 +66,7 @@ function Run({ layout, plan }: PlanProps): ReactElement {
           label="More"
           title={plan.name}
           items={[
-            { label: 'Run from the start', icon: 'first', onPress: () => goTo(-1) },
+            { label: 'Run from the start', icon: 'first', onPress: startAgain },
             {
               label: 'Next plan from here',
               detail: 'Starts where the cars stand now',

@@ -6,13 +6,14 @@ import { Dialog } from '@/ui/dialog';
 import { Field } from '@/ui/field';
 import { describeNameFault } from '@/wording/faults';
 import { LIMITS } from '@/yard/limits';
-import { parseName } from '@/yard/names';
+import { isAmong, parseName } from '@/yard/names';
 import type { Plan } from '@/yard/plan';
+import { usePlanNames } from './use-plan-names';
 
 export function RenameDialog({ plan, onClose }: { plan: Plan; onClose: () => void }): ReactElement {
   const library = useLibrary();
   const [text, setText] = useState(plan.name);
-  const name = parseName(text, LIMITS.planName);
+  const name = parseName(text, LIMITS.planName, isAmong(usePlanNames(plan.layoutId), plan.name));
   const save = (): void => {
     if (!name.ok) return;
     library.savePlan({ ...plan, name: name.value, updatedAt: now() });

@@ -6,8 +6,9 @@ const to = (pathname: string, params: Record<string, string | number>): Href => 
 });
 
 export const routes = {
-  /** `field` is the key of the field to begin at. */
-  layout: (id: string, field?: string) => to('/layout', { id, ...(field && { field }) }),
+  /** `field` is the key of the field to begin at, and `note` says what to change there. */
+  layout: (id: string, field?: string, note?: string) =>
+    to('/layout', { id, ...(field && { field }), ...(note && { note }) }),
   plans: (layout: string) => to('/plans', { layout }),
   newPlan: (layout: string) => to('/setup', { layout }),
   nextPlan: (plan: string, step: number) => to('/setup', { plan, step }),
