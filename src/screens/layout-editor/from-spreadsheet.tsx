@@ -13,6 +13,7 @@ import { Text } from '@/ui/text';
 import { countOf } from '@/wording/numbers';
 import type { Car } from '@/yard/layout';
 import type { Result } from '@/yard/result';
+import type { DraftStore } from './draft-store';
 
 const TITLE = 'Cars from a spreadsheet';
 
@@ -21,6 +22,8 @@ interface FromSpreadsheetProps {
   taken: readonly string[];
   onAdd: (cars: readonly Omit<Car, 'id'>[]) => void;
   onClose: () => void;
+  store?: DraftStore;
+  goTo?: (key: string) => void;
 }
 
 function PreviewDialog(
