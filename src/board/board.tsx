@@ -91,16 +91,18 @@ export function Board(props: BoardProps): ReactElement {
     scrollBy: (dy) => scrollTo(scrollY() + dy, false),
   });
 
-  const reveal = useEffectEvent(({ from, to }: Move) => {
-    const tops = [from, to]
-      .filter((id) => id !== LEAD)
-      .map((id) => trackIds.indexOf(id) * rowHeight);
+  const reveal = useEffectEvent(({ from, to, carIds }: Move) => {
+    // Where only one of the two rows fits, it is the one that the cars stand on.
+    const hasMoved = carsOn(state, to).includes(carIds[0]!);
     const above = isTopPinned ? 0 : topHeight;
+    const tops = (hasMoved ? [to, from] : [from, to])
+      .filter((id) => id !== LEAD || !isTopPinned)
+      .map((id) => (id === LEAD ? 0 : above + trackIds.indexOf(id) * rowHeight));
     const room = height - (topHeight - above);
     const shown =
       Math.max(...tops) + rowHeight - Math.min(...tops) <= room ? tops : tops.slice(0, 1);
-    const lowest = above + Math.max(...shown) + rowHeight - room;
-    scrollTo(Math.min(above + Math.min(...shown), Math.max(lowest, scrollY())), true);
+    const lowest = Math.max(...shown) + rowHeight - room;
+    scrollTo(Math.min(Math.min(...shown), Math.max(lowest, scrollY())), true);
   });
   useEffect(() => follow && reveal(follow), [follow, height]);
 

@@ -1,7 +1,9 @@
 import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { TOUCH } from '@/ui/theme';
 import { Cars, type CarsProps } from './cars';
-import { ALWAYS_DRAWN_CARS, END_MARGIN, RING, roughly, widthOfCars } from './geometry';
+import { ALWAYS_DRAWN_CARS, carsBefore, END_MARGIN, RING, roughly, widthOfCars } from './geometry';
+import { RowArrow } from './row-arrow';
 import { HandContext, useScene } from './scene';
 import { Sideways, type Scroller } from './sideways';
 
@@ -22,10 +24,11 @@ export function CarStrip(props: CarStripProps): ReactElement {
   const { geometry } = useScene();
   const hand = use(HandContext);
   const scroller = useRef<Scroller>(null);
-  const [roughScrollX, setRoughScrollX] = useState(0);
+  const [scrollX, setScrollX] = useState(0);
   const offset = useRef(0);
   const width = RING + widthOfCars(geometry, carIds) + extraWidth + END_MARGIN;
-  const scrolls = width > geometry.width - left;
+  const room = geometry.width - left;
+  const scrolls = width > room;
   const isLong = carIds.length > ALWAYS_DRAWN_CARS;
 
   useEffect(
@@ -49,22 +52,34 @@ export function CarStrip(props: CarStripProps): ReactElement {
 
   function onScroll(x: number): void {
     offset.current = x;
-    setRoughScrollX(isLong ? roughly(x) : 0);
+    setScrollX(x);
   }
 
+  const hasArrows = hand !== null && scrolls;
+  const toLeft = hasArrows ? carsBefore(geometry, carIds, scrollX, 0.5) : 0;
+  const toRight = hasArrows ? carIds.length - carsBefore(geometry, carIds, scrollX + room, 0.5) : 0;
+  const turn = (way: number): void =>
+    scroller.current?.scrollTo(offset.current + way * (room - 2 * TOUCH), !isLong);
+
   return (
-    <Sideways
-      ref={scroller}
-      overflows={scrolls}
-      onScroll={onScroll}
-      tabIndex={scrolls && (!hand || carIds.length === 0) ? 0 : undefined}
-      style={[styles.strip, { left, top: geometry.headerHeight }]}
-      contentStyle={[styles.content, { minWidth: width, height: geometry.carHeight + 2 * RING }]}
-    >
-      {beneath}
-      <Cars {...cars} scrolls={scrolls} roughScrollX={roughScrollX} />
-      {children}
-    </Sideways>
+    <>
+      <Sideways
+        ref={scroller}
+        overflows={scrolls}
+        onScroll={onScroll}
+        tabIndex={scrolls && (!hand || carIds.length === 0) ? 0 : undefined}
+        style={[styles.strip, { left, top: geometry.headerHeight }]}
+        contentStyle={[styles.content, { minWidth: width, height: geometry.carHeight + 2 * RING }]}
+      >
+        {beneath}
+        <Cars {...cars} roughScrollX={isLong ? roughly(scrollX) : 0} />
+        {children}
+      </Sideways>
+      {toLeft > 0 && (
+        <RowArrow trackId={trackId} count={toLeft} left={left} onPress={() => turn(-1)} />
+      )}
+      {toRight > 0 && <RowArrow trackId={trackId} count={toRight} onPress={() => turn(1)} />}
+    </>
   );
 }
 

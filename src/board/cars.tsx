@@ -20,10 +20,8 @@ export interface CarsProps {
   slides: boolean;
 }
 
-export const Cars = memo(function Cars(
-  props: CarsProps & { scrolls: boolean; roughScrollX: number },
-): ReactElement {
-  const { trackId, carIds, chosen, moved, carried, slides, scrolls, roughScrollX } = props;
+export const Cars = memo(function Cars(props: CarsProps & { roughScrollX: number }): ReactElement {
+  const { trackId, carIds, chosen, moved, carried, slides, roughScrollX } = props;
   const hand = use(HandContext);
   const { geometry } = useScene();
   const { departed, change } = useSlide(geometry, carIds, slides);
@@ -44,7 +42,7 @@ export const Cars = memo(function Cars(
     </Slide>
   );
   return hand ? (
-    <Draggable hand={hand} trackId={trackId} scrolls={scrolls}>
+    <Draggable hand={hand} trackId={trackId}>
       {cars}
     </Draggable>
   ) : (

@@ -7,7 +7,9 @@ import { carsBefore, RING, widthOfCars, type Geometry } from './geometry';
 
 const EDGE = 36;
 const SCROLL_STEP = 10;
-/** A mouse drag ends in a click on the car, which must not count as a tap. */
+/** A finger that moves less than this has slipped, and is still tapping. */
+const SLIP = 20;
+/** A drag also ends the press on its car, which must not count as a tap. */
 const CLICK_AFTER_DRAG_MS = 60;
 
 interface Pointer {
@@ -50,7 +52,6 @@ export interface Hand {
   tapCar(carId: CarId, trackId: TrackId): void;
   tapTrack(trackId: TrackId): void;
   touch(trackId: TrackId, event: Pointer & { x: number; y: number }): void;
-  pickUp(event: Pointer): void;
   carry(event: Pointer): void;
   release(event: Pointer & { canceled: boolean }): void;
   register(trackId: TrackId, strip: Strip): () => void;
@@ -63,6 +64,8 @@ function makeHand(initial: Reach, onCarry: (carId: CarId | undefined) => void): 
   const strips = new Map<TrackId, Strip>();
   let reach = initial;
   let carId: CarId | undefined;
+  let isCarrying = false;
+  let downAt = { x: 0, y: 0 };
   let origin = { x: 0, y: 0 };
   let finger = { x: 0, y: 0 };
   let frame = 0;
@@ -74,13 +77,23 @@ function makeHand(initial: Reach, onCarry: (carId: CarId | undefined) => void): 
     return topHeight + reach.trackIds.indexOf(trackId) * rowHeight - reach.scrollY();
   }
 
+  /** How far the finger is from the start of a row's first car. */
+  const along = (trackId: TrackId): number => finger.x - (strips.get(trackId)?.carsLeft() ?? 0);
+
   function positionUnderFinger(): Position | null {
     const { geometry, topId, trackIds } = reach;
     const row = Math.floor((finger.y + reach.scrollY() - geometry.topHeight) / geometry.rowHeight);
     const trackId = finger.y < topOf(topId) + geometry.topHeight ? topId : trackIds[row];
-    if (trackId === undefined || finger.y < 0 || finger.y > reach.height) return null;
-    const x = finger.x - (strips.get(trackId)?.carsLeft() ?? 0);
-    return { trackId, index: carsBefore(geometry, reach.carsIn(trackId), x, 0.5) };
+    const isOnBoard =
+      finger.x >= 0 && finger.x <= geometry.width && finger.y >= 0 && finger.y <= reach.height;
+    if (trackId === undefined || !isOnBoard) return null;
+    return { trackId, index: carsBefore(geometry, reach.carsIn(trackId), along(trackId), 0.5) };
+  }
+
+  function isOverItself({ trackId }: Position): boolean {
+    const carIds = reach.carsIn(trackId);
+    const x = along(trackId);
+    return x >= 0 && carIds[carsBefore(reach.geometry, carIds, x, 1)] === carId;
   }
 
   function drawMarks(): void {
@@ -116,43 +129,47 @@ function makeHand(initial: Reach, onCarry: (carId: CarId | undefined) => void): 
     frame = requestAnimationFrame(scrollNearEdges);
   }
 
+  function pickUp(picked: CarId): void {
+    isCarrying = true;
+    onCarry(picked);
+    reach.input?.onPickUp(picked);
+    frame = requestAnimationFrame(scrollNearEdges);
+  }
+
   function carry({ absoluteX, absoluteY }: Pointer): void {
     finger = { x: absoluteX - origin.x, y: absoluteY - origin.y };
     drawMarks();
+    const isFar = Math.hypot(absoluteX - downAt.x, absoluteY - downAt.y) > SLIP;
+    if (!isCarrying && isFar && carId !== undefined) pickUp(carId);
   }
+
+  const hearsTaps = (): boolean => !isCarrying && Date.now() >= ignoreTapsUntil;
 
   return {
     marks,
     carry,
-    tapCar(tapped, trackId) {
-      if (Date.now() >= ignoreTapsUntil) reach.input?.onTapCar(tapped, trackId);
-    },
-    tapTrack(trackId) {
-      if (Date.now() >= ignoreTapsUntil) reach.input?.onTapTrack(trackId);
-    },
+    tapCar: (tapped, trackId) => void (hearsTaps() && reach.input?.onTapCar(tapped, trackId)),
+    tapTrack: (trackId) => void (hearsTaps() && reach.input?.onTapTrack(trackId)),
     // The touch's place in its strip tells where the board is on the screen, with no measuring.
     touch(trackId, { x, y, absoluteX, absoluteY }) {
+      if (isCarrying) return;
       const carIds = reach.carsIn(trackId);
       carId = carIds[carsBefore(reach.geometry, carIds, x, 1)];
+      downAt = { x: absoluteX, y: absoluteY };
       origin = {
         x: absoluteX - x - (strips.get(trackId)?.carsLeft() ?? 0),
         y: absoluteY - y - (topOf(trackId) + reach.geometry.headerHeight + RING),
       };
     },
-    pickUp(event) {
-      if (carId === undefined) return;
-      carry(event);
-      onCarry(carId);
-      reach.input?.onPickUp(carId);
-      frame = requestAnimationFrame(scrollNearEdges);
-    },
     release(event) {
+      carry(event);
+      if (!isCarrying || carId === undefined) return;
+      isCarrying = false;
       cancelAnimationFrame(frame);
       ignoreTapsUntil = Date.now() + CLICK_AFTER_DRAG_MS;
-      carry(event);
       onCarry(undefined);
       const position = event.canceled ? null : positionUnderFinger();
-      if (position && carId !== undefined) reach.input?.onDrop(position, carId);
+      if (position && !isOverItself(position)) reach.input?.onDrop(position, carId);
     },
     register(trackId, strip) {
       strips.set(trackId, strip);
