@@ -1,6 +1,5 @@
-import { TOUCH } from './theme';
-
 const BOUNCE_MS = 300;
+const FINGER_WIDTH = 44;
 
 /** Where a finger came down. Times are the events' own, so that a busy app misjudges none. */
 export interface Touch {
@@ -18,7 +17,7 @@ interface Press extends Touch {
 let last: Press | undefined;
 
 export const isWithinAFinger = (touch: Touch, x: number, y: number): boolean =>
-  Math.hypot(touch.x - x, touch.y - y) <= TOUCH;
+  Math.hypot(touch.x - x, touch.y - y) <= FINGER_WIDTH;
 
 export const followsLastPress = ({ x, y, downAt }: Touch): boolean =>
   last !== undefined && downAt - last.upAt < BOUNCE_MS && isWithinAFinger(last, x, y);

@@ -2,6 +2,7 @@ import { newStamp, now } from '@/device/stamp';
 import type { Library } from '@/storage/library-types';
 import { confirm } from '@/ui/confirm';
 import { countOf } from '@/wording/numbers';
+import { nameKey } from '@/yard/names';
 import { duplicatePlan, type Plan } from '@/yard/plan';
 import { sameState } from '@/yard/state';
 import { sameTargets } from '@/yard/target';
@@ -11,6 +12,7 @@ export async function saveSetup(
   library: Library,
   draft: Plan,
   basedOn: Plan,
+  takenNames: readonly string[],
 ): Promise<Plan | null> {
   // Steps may have been added in another tab since the draft was begun.
   const stored = library.store.getState().plans.get(draft.id) ?? draft;
@@ -22,7 +24,6 @@ export async function saveSetup(
     sameTargets(stored.targets, targets);
   const start = keepsStart ? stored.start : draft.start;
   const par = isSameJob ? stored.par : null;
-  const stepsRun = keepsStart ? stored.stepsRun : null;
   let plan: Plan = {
     ...stored,
     name,
@@ -31,18 +32,19 @@ export async function saveSetup(
     targets,
     start,
     par,
-    stepsRun,
+    ...(!keepsStart && { stepsRun: null, hasRunFurther: undefined }),
     updatedAt: now(),
   };
 
   if (!keepsStart && stored.moves.length > 0) {
     const isAgreed = await confirm({
       title: 'Save as a copy?',
-      message: `This plan’s ${countOf(stored.moves.length, 'step')} need its old start. The copy gets the new start and no steps, and this plan stays as it is.`,
+      message: `This plan has ${countOf(stored.moves.length, 'step')} from its old start. The copy gets the new start and no steps, and this plan stays as it is.`,
       confirm: 'Save as a copy',
     });
     if (!isAgreed) return null;
-    plan = duplicatePlan({ ...plan, moves: [] }, newStamp());
+    const copy = duplicatePlan({ ...plan, moves: [] }, newStamp(), takenNames);
+    plan = nameKey(name) === nameKey(stored.name) ? copy : { ...copy, name };
   }
   library.savePlan(plan, plan.id === basedOn.id ? basedOn : undefined);
   return plan;

@@ -1,51 +1,63 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { BoardScreen } from '@/screens/shared/board-screen';
+import { RestoredBanner } from '@/screens/shared/restored-banner';
 import { routes, showInPlanner } from '@/screens/shared/routes';
+import { usePlanNames } from '@/screens/shared/use-plan-names';
 import { useLibrary } from '@/storage/hooks';
-import { Button } from '@/ui/button';
+import { Button, ButtonRow } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Banner } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
+import { showProblem } from '@/ui/toast';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
 import { describeBlocked, describeNameFault } from '@/wording/faults';
+import { isolated, quoted } from '@/wording/names';
 import { countOf } from '@/wording/numbers';
 import { describeObstacle } from '@/wording/obstacles';
-import { LEAD, type Layout } from '@/yard/layout';
+import type { Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
-import { parseName } from '@/yard/names';
+import { isAmong, parseName } from '@/yard/names';
 import { findObstacles } from '@/yard/obstacles';
-import { withinLayout, type Plan } from '@/yard/plan';
+import type { Plan } from '@/yard/plan';
 import { findOverfull } from '@/yard/replay';
-import { carsOn, placedCars, sameState } from '@/yard/state';
+import { placedCars, sameState } from '@/yard/state';
 import { CopyStart, Prompt, TargetingPrompt } from './prompts';
 import { saveSetup } from './save-setup';
 import { SetupOptions } from './setup-options';
 import { TargetDialog } from './target-dialog';
 import { usePlacing } from './use-placing';
+import { useSetupDraft } from './use-setup-draft';
 import { useTargeting } from './use-targeting';
 
 const TABS = (['Cars', 'Targets', 'Options'] as const).map((tab) => ({ value: tab, label: tab }));
 const MOST_WARNINGS = 10;
 
-export function SetupForm({ layout, begin }: { layout: Layout; begin: () => Plan }): ReactElement {
+interface SetupFormProps {
+  layout: Layout;
+  begin: () => Plan;
+  /** Tells this setup's draft from those of the layout's other plans. */
+  draftName: string;
+}
+
+export function SetupForm({ layout, begin, draftName }: SetupFormProps): ReactElement {
   const library = useLibrary();
+  const names = usePlanNames(layout.id);
   const [initial] = useState(begin);
-  const [edited, setEdited] = useState(initial);
-  const draft = useMemo(() => withinLayout(layout, edited), [layout, edited]);
+  const setup = useSetupDraft(`setup/${layout.id}/${draftName}`, layout, initial);
+  const { draft, change } = setup;
   const { start, targets } = draft;
   const asked = useLocalSearchParams<{ tab?: string }>().tab;
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>(
     asked !== 'Cars' && placedCars(initial.start).length > 0 ? 'Targets' : 'Cars',
   );
-  const change = (fields: Partial<Plan>): void => setEdited({ ...edited, ...fields });
-  const release = useLeaveGuard(edited !== initial);
-  const placing = usePlacing(layout, start, (next) => change({ start: next }));
-  const targeting = useTargeting(layout, targets, (next) => change({ targets: next }));
+  const release = useLeaveGuard(setup.hasChanges, setup.forget);
+  const placing = usePlacing(layout, start, (next, words) => change({ start: next }, words));
+  const targeting = useTargeting(layout, draft, (next, words) => change({ targets: next }, words));
 
   const placed = new Set(placedCars(start));
   const tray = layout.cars.map(({ id }) => id).filter((id) => !placed.has(id));
-  const name = parseName(draft.name, LIMITS.planName);
+  const name = parseName(draft.name, LIMITS.planName, isAmong(names, initial.name));
   const overfull = findOverfull(layout, draft, start).map((fault) =>
     describeBlocked(layout, fault),
   );
@@ -60,17 +72,19 @@ export function SetupForm({ layout, begin }: { layout: Layout; begin: () => Plan
 
   async function save(): Promise<void> {
     if (!name.ok) return setTab('Options');
-    const saved = await saveSetup(library, { ...draft, name: name.value }, initial);
+    if (placed.size === 0) {
+      setTab('Cars');
+      return showProblem('Place at least one car on a track first');
+    }
+    const saved = await saveSetup(library, { ...draft, name: name.value }, initial, names);
     if (!saved) return;
+    setup.forget();
     release();
     showInPlanner(saved.id);
   }
 
   const copyStart = (plan: Plan): void =>
-    change({
-      start: plan.start,
-      holdOnLead: draft.holdOnLead || carsOn(plan.start, LEAD).length > 0,
-    });
+    void change({ start: plan.start }, `Cars placed as in ${quoted(plan.name)}`);
   const placingPrompt =
     placing.chosen.length > 0 ? (
       <Prompt
@@ -92,7 +106,7 @@ export function SetupForm({ layout, begin }: { layout: Layout; begin: () => Plan
 
   const screen = {
     title: 'Plan setup',
-    subtitle: `${draft.name} · ${layout.name}`,
+    subtitle: [draft.name, layout.name].map(isolated).join(' · '),
     parent: routes.plans(layout.id),
   };
   const controls = (
@@ -101,12 +115,25 @@ export function SetupForm({ layout, begin }: { layout: Layout; begin: () => Plan
       {tab === 'Cars' && placingPrompt}
       {tab === 'Targets' && <TargetingPrompt layout={layout} targeting={targeting} />}
       <Choice label="What to set up" caption={null} options={TABS} value={tab} onChange={setTab} />
-      <Button
-        label={initial.moves.length > 0 ? 'Save' : 'Start'}
-        kind="signal"
-        disabled={isBlocked}
-        onPress={() => void save()}
-      />
+      <ButtonRow>
+        {tab !== 'Options' && (
+          <Button
+            label="Undo"
+            name="Undo last change"
+            icon="undo"
+            repeats
+            disabled={!setup.undo}
+            onPress={() => setup.undo?.()}
+          />
+        )}
+        <Button
+          label={initial.moves.length > 0 ? 'Save' : 'Start'}
+          kind="signal"
+          grow={1}
+          disabled={isBlocked}
+          onPress={() => void save()}
+        />
+      </ButtonRow>
       {targeting.edited !== null && (
         <TargetDialog
           layout={layout}
@@ -134,6 +161,7 @@ export function SetupForm({ layout, begin }: { layout: Layout; begin: () => Plan
   return (
     <BoardScreen
       {...screen}
+      notice={setup.isRestored && <RestoredBanner onDiscard={setup.startAgain} />}
       board={{
         layout,
         rules: draft,

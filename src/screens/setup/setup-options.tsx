@@ -6,11 +6,12 @@ import { Toggle } from '@/ui/toggle';
 import { LEAD } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { carsOn } from '@/yard/state';
+import type { Changes } from './use-setup-draft';
 
 interface SetupOptionsProps {
   draft: Plan;
   nameError: string | null;
-  onChange: (change: Partial<Plan>) => void;
+  onChange: (change: Changes) => void;
 }
 
 export function SetupOptions({ draft, nameError, onChange }: SetupOptionsProps): ReactElement {

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { newStamp } from '@/device/stamp';
 import { Missing } from '@/screens/shared/missing';
 import { PlanGate, type PlanProps } from '@/screens/shared/plan-gate';
-import { useLayout, usePlanEntries } from '@/storage/hooks';
+import { usePlanNames } from '@/screens/shared/use-plan-names';
+import { useLayout } from '@/storage/hooks';
 import type { Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { unusedName } from '@/yard/names';
@@ -11,12 +12,19 @@ import { newPlan, type Plan } from '@/yard/plan';
 import { replayPlan, stateAt } from '@/yard/replay';
 import { SetupForm } from './setup-form';
 
-function NewPlan({ layout, fields }: { layout: Layout; fields?: Partial<Plan> }): ReactElement {
-  const names = usePlanEntries(layout.id).map(({ name }) => name);
+interface NewPlanProps {
+  layout: Layout;
+  draftName: string;
+  fields?: Partial<Plan>;
+}
+
+function NewPlan({ layout, draftName, fields }: NewPlanProps): ReactElement {
+  const names = usePlanNames(layout.id);
   const name = unusedName(`Plan ${names.length + 1}`, names, LIMITS.planName);
   return (
     <SetupForm
       layout={layout}
+      draftName={draftName}
       begin={() => newPlan(newStamp(), { ...fields, layoutId: layout.id, name })}
     />
   );
@@ -25,15 +33,22 @@ function NewPlan({ layout, fields }: { layout: Layout; fields?: Partial<Plan> })
 /** Edits a plan or, given a step, begins the next plan from where that step leaves the cars. */
 function FromPlan({ layout, plan }: PlanProps): ReactElement {
   const { step } = useLocalSearchParams<{ step?: string }>();
-  if (step === undefined) return <SetupForm layout={layout} begin={() => plan} />;
+  if (step === undefined)
+    return <SetupForm layout={layout} draftName={plan.id} begin={() => plan} />;
   const { countLocoOnLead, holdOnLead } = plan;
   const start = stateAt(replayPlan(layout, plan), Math.min(Number(step), plan.moves.length));
-  return <NewPlan layout={layout} fields={{ countLocoOnLead, holdOnLead, start }} />;
+  return (
+    <NewPlan
+      layout={layout}
+      draftName={`${plan.id}/after/${step}`}
+      fields={{ countLocoOnLead, holdOnLead, start }}
+    />
+  );
 }
 
 export function SetupScreen(): ReactElement {
   const params = useLocalSearchParams<{ layout?: string; plan?: string }>();
   const layout = useLayout(params.layout);
   if (params.plan) return <PlanGate screen={FromPlan} />;
-  return layout ? <NewPlan layout={layout} /> : <Missing what="layout" />;
+  return layout ? <NewPlan layout={layout} draftName="new" /> : <Missing what="layout" />;
 }

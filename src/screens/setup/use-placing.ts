@@ -1,9 +1,17 @@
 import { useState } from 'react';
 import { TRAY, type BoardInput } from '@/board/board-types';
-import { announce } from '@/ui/announce';
-import { carLabels, trackTitle } from '@/wording/names';
+import { carLabel, listOf, trackTitle } from '@/wording/names';
 import type { CarId, Layout } from '@/yard/layout';
-import { carsOn, placeCars, positionOf, type Position, type YardState } from '@/yard/state';
+import {
+  carsOn,
+  placeCars,
+  positionOf,
+  sameState,
+  type Position,
+  type YardState,
+} from '@/yard/state';
+
+const MOST_NAMED = 2;
 
 interface Placing {
   chosen: readonly CarId[];
@@ -15,16 +23,22 @@ interface Placing {
 export function usePlacing(
   layout: Layout,
   start: YardState,
-  onChange: (start: YardState) => void,
+  onChange: (start: YardState, words: string) => void,
 ): Placing {
   const [chosen, choose] = useState<readonly CarId[]>([]);
 
   function place(carIds: readonly CarId[], position: Position): void {
     const isOut = position.trackId === TRAY;
-    onChange(placeCars(start, carIds, isOut ? null : position));
+    const next = placeCars(start, carIds, isOut ? null : position);
     choose([]);
-    announce(
-      `${carLabels(layout, carIds)} ${isOut ? 'left out' : `placed on ${trackTitle(layout, position.trackId)}`}`,
+    if (sameState(next, start)) return;
+    const where = isOut ? 'left out' : `placed on ${trackTitle(layout, position.trackId)}`;
+    onChange(
+      next,
+      `${listOf(
+        carIds.map((id) => carLabel(layout, id)),
+        MOST_NAMED,
+      )} ${where}`,
     );
   }
 

@@ -2,9 +2,13 @@ import { useState } from 'react';
 import { TRAY, type BoardInput } from '@/board/board-types';
 import { announce } from '@/ui/announce';
 import { showProblem } from '@/ui/toast';
+import { showUndo } from '@/ui/undo';
+import { carLabel } from '@/wording/names';
 import { describeTarget } from '@/wording/targets';
 import { LEAD, type CarId, type Layout, type TrackId } from '@/yard/layout';
-import type { Target } from '@/yard/target';
+import type { Plan } from '@/yard/plan';
+import { positionOf } from '@/yard/state';
+import { sameTargets, type Target } from '@/yard/target';
 
 export interface Targeting {
   /** The track that tapped cars are sent to. With none, a tap edits one car's target. */
@@ -20,38 +24,55 @@ export interface Targeting {
 
 export function useTargeting(
   layout: Layout,
-  targets: readonly Target[],
-  onChange: (targets: Target[]) => void,
+  { start, targets }: Plan,
+  /** Returns what undoes the change. */
+  onChange: (targets: Target[], words: string) => () => void,
 ): Targeting {
   const [trackId, setTrackId] = useState<TrackId | null>(null);
   const [inOrder, setInOrder] = useState(false);
   const [edited, setEdited] = useState<CarId | null>(null);
 
-  function setTarget(carId: CarId, target: Target | null): void {
-    onChange([...targets.filter((other) => other.carId !== carId), ...(target ? [target] : [])]);
-    announce(target ? `Target set: ${describeTarget(layout, target)}` : 'Target cleared');
+  function setTarget(carId: CarId, target: Target | null, offersUndo = false): void {
+    const next = [...targets.filter((other) => other.carId !== carId), ...(target ? [target] : [])];
+    if (sameTargets(next, targets)) return;
+    const words = target
+      ? `Target set: ${describeTarget(layout, target)}`
+      : `Target cleared for ${carLabel(layout, carId)}`;
+    const undo = onChange(next, words);
+    if (offersUndo) showUndo(words, undo);
   }
 
-  function nextTarget(carId: CarId, to: TrackId): Target | null {
-    const there = targets.filter((target) => target.trackId === to);
-    if (there.some((target) => target.carId === carId && (target.order !== null) === inOrder))
-      return null;
-    const lastOrder = Math.max(0, ...there.map(({ order }) => order ?? 0));
+  const boundFor = (to: TrackId): Target[] => targets.filter((target) => target.trackId === to);
+  const targetOn = (to: TrackId, carId: CarId): Target | undefined =>
+    boundFor(to).find((target) => target.carId === carId);
+
+  function nextTarget(carId: CarId, to: TrackId): Target {
+    const lastOrder = Math.max(0, ...boundFor(to).map(({ order }) => order ?? 0));
     return { carId, trackId: to, order: inOrder ? lastOrder + 1 : null };
+  }
+
+  function isInYard(carId: CarId): boolean {
+    const isPlaced = positionOf(start, carId) !== null;
+    if (!isPlaced) showProblem('Place this car on a track before giving it a target');
+    return isPlaced;
   }
 
   const isYardTrack = (id: TrackId): boolean => id !== TRAY && id !== LEAD;
   const input: BoardInput = {
-    onTapCar(carId, standsOn) {
-      if (standsOn === TRAY) showProblem('Place this car on a track before giving it a target');
-      else if (trackId === null) setEdited(carId);
-      else setTarget(carId, nextTarget(carId, trackId));
+    onTapCar(carId) {
+      if (!isInYard(carId)) return;
+      if (trackId === null) return setEdited(carId);
+      const old = targetOn(trackId, carId);
+      const isTappedAgain = old && (old.order !== null) === inOrder;
+      setTarget(carId, isTappedAgain ? null : nextTarget(carId, trackId));
     },
     onTapTrack: (tapped) => setTrackId(isYardTrack(tapped) && tapped !== trackId ? tapped : null),
     onPickUp: () => announce('Drop it on its target track'),
-    onDrop(position, carId) {
-      if (isYardTrack(position.trackId))
-        setTarget(carId, { carId, trackId: position.trackId, order: null });
+    // A swipe that was meant to scroll can end here, so it is said where it cannot be missed.
+    onDrop({ trackId: to }, carId) {
+      const keepsOrder = Boolean(targetOn(to, carId)?.order);
+      if (isYardTrack(to) && !keepsOrder && isInYard(carId))
+        setTarget(carId, nextTarget(carId, to), true);
     },
   };
   return { trackId, inOrder, edited, setTrackId, setInOrder, setEdited, setTarget, input };

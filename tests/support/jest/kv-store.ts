@@ -7,3 +7,9 @@ export const Storage = {
   setItemSync: (key, text) => void items.set(key, text),
   removeItemSync: (key) => items.delete(key),
 };
+
+export function forgetDrafts() {
+  // This first writes whatever was waiting for a timer.
+  require('@/screens/shared/drafts').keepDraft('', undefined);
+  items.clear();
+}

@@ -5,6 +5,7 @@ require('expo-router/testing-library');
 jest.dontMock('react-native-reanimated');
 
 jest.mock('expo-sqlite', () => require('../../storage/expo-sqlite'));
+jest.mock('expo-sqlite/kv-store', () => require('./kv-store'));
 jest.mock('expo-print', () => require('./phone').expoPrint);
 jest.mock('react-native-webview', () => ({ WebView: () => null }));
 jest.mock('expo-sharing', () => require('./phone').expoSharing);
@@ -42,3 +43,4 @@ jest.mock('@/storage/open-library', () => {
 
 beforeEach(() => require('./phone').resetPhone());
 afterEach(() => require('./app').uninstall());
+afterEach(() => require('./kv-store').forgetDrafts());
