@@ -19,21 +19,30 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   hint?: string;
   error?: string | null;
   unit?: string;
+  /** One of several on a line. It leaves its error for the line to show, under this id. */
+  errorId?: string;
   /** A button beside the input. */
   accessory?: ReactNode;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInputInstance>;
 }
 
+export const FieldNote = (props: { id: string; text: string; isError: boolean }): ReactElement => (
+  <Text id={props.id} variant="small" tone={props.isError ? 'bad' : 'muted'} aria-live="polite">
+    {props.text}
+  </Text>
+);
+
 export function Field(props: FieldProps): ReactElement {
-  const { label, caption = label, hint, error, unit, accessory, style, ...input } = props;
+  const { label, caption = label, hint, error, errorId, unit, accessory, style, ...input } = props;
   const styles = useStyles();
-  const noteId = useId();
+  const ownId = useId();
+  const noteId = errorId ?? ownId;
   const note = error ?? hint;
   return (
     <View style={[styles.field, style]}>
       {caption !== null && (
-        <Text variant="smallStrong" tone="muted" aria-hidden>
+        <Text variant="smallStrong" tone="muted" style={styles.caption} aria-hidden>
           {caption}
         </Text>
       )}
@@ -61,17 +70,15 @@ export function Field(props: FieldProps): ReactElement {
         </View>
         {accessory}
       </View>
-      {note ? (
-        <Text id={noteId} variant="small" tone={error ? 'bad' : 'muted'} aria-live="polite">
-          {note}
-        </Text>
-      ) : null}
+      {note && !errorId ? <FieldNote id={noteId} text={note} isError={Boolean(error)} /> : null}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, textScale }) => ({
   field: { gap: SPACE.xs },
+  // Over a narrow field, it runs on and does not break in mid-word.
+  caption: { minWidth: 80 * textScale },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   box: {
     flex: 1,
@@ -91,7 +98,7 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
     width: '100%',
     height: Math.max(TOUCH, 26 * textScale),
     paddingVertical: 0,
-    paddingHorizontal: 10,
+    paddingHorizontal: SPACE.s,
     borderRadius: RADIUS.control - 3,
     color: colors.ink,
   },

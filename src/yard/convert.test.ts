@@ -1,4 +1,4 @@
-import { convertLength, SCALES } from './convert';
+import { convertLength, convertTyped, SCALES } from './convert';
 
 test.each([
   ['36 1/2', 'in', 927],
@@ -16,6 +16,17 @@ test.each([
   ['14,020', 'm', 161],
 ])('%s, where bare numbers are %s, is %i mm in HO', (text, unit, value) => {
   expect(convertLength(text, { unit, scale: 'HO' })).toEqual({ ok: true, value });
+});
+
+test.each([
+  [`3' 6"`, 'in', 1067],
+  ['1.2 m', 'mm', 1200],
+  ['14 cm', 'in', 140],
+  ['480 in', 'ft', 76],
+  ['1219 cm', 'm', 76],
+  ['40', 'ft', 76],
+])('%s, typed with %s chosen, is %i mm: N applies only where it shows', (text, unit, value) => {
+  expect(convertTyped(text, { unit, scale: 'N' })).toEqual({ ok: true, value });
 });
 
 test('40 ft in every scale', () => {

@@ -3,6 +3,7 @@ import {
   parseLength,
   withinRange,
   type LengthFault,
+  type LengthRange,
   type Millimetres,
 } from './length';
 import { fail, succeed, type Result } from './result';
@@ -93,22 +94,42 @@ export function parseAmount(text: string): Amount | null {
   return value === null ? null : { value, digits, unit };
 }
 
-/** Reads a length in any unit. A unit in the text wins. Centimetres are never rounded. */
-export function convertLength(
+/** `ratioFor` gives the scale at which a unit is read, or null when that is not chosen yet. */
+function readLength(
   text: string,
-  measure: Measure,
-  range = LENGTH_RANGE,
+  chosenUnit: Unit | null,
+  ratioFor: (unit: Unit) => number | null,
+  range: LengthRange,
 ): Result<Millimetres, ConversionFault> {
   const amount = parseAmount(text);
-  const unit = amount?.unit ?? measure.unit;
-  if (unit === 'cm') return parseLength(amount?.digits ?? text, range);
+  const unit = amount?.unit ?? chosenUnit;
+  const ratio = unit && ratioFor(unit);
+  if (unit === 'cm' && ratio === 1) return parseLength(amount?.digits ?? text, range);
   if (!amount) return fail({ kind: 'not-a-number' });
   if (!unit) return fail({ kind: 'needs-unit' });
   // Inches and metres often have three decimals. In the other units, "1,200" could be either.
-  const isAmbiguous = (unit === 'mm' || unit === 'ft') && THOUSANDS.test(amount.digits);
+  const isAmbiguous = unit !== 'in' && unit !== 'm' && THOUSANDS.test(amount.digits);
   if (isAmbiguous) return fail({ kind: 'thousands-separator' });
-  const ratio = isPrototype(unit) ? measure.scale && SCALES[measure.scale] : 1;
   if (!ratio) return fail({ kind: 'needs-scale' });
   const length = toMillimetres(amount.value, unit, ratio);
   return withinRange(length, range) ? succeed(length) : fail({ kind: 'out-of-range', range });
 }
+
+const ratioOf = ({ unit, scale }: Measure): number | null =>
+  isPrototype(unit) ? scale && SCALES[scale] : 1;
+
+/** Reads a roster's cell. A unit in it wins, and feet or metres are then the prototype's. */
+export const convertLength = (
+  text: string,
+  measure: Measure,
+  range = LENGTH_RANGE,
+): Result<Millimetres, ConversionFault> =>
+  readLength(text, measure.unit, (unit) => ratioOf({ ...measure, unit }), range);
+
+/** Reads what is typed into Convert. A unit in it wins, but the chosen one says whether to scale. */
+export const convertTyped = (
+  text: string,
+  measure: Measure,
+  range = LENGTH_RANGE,
+): Result<Millimetres, ConversionFault> =>
+  readLength(text, measure.unit, () => ratioOf(measure), range);

@@ -24,6 +24,8 @@ test.each([
   ['1.200,5', 'thousands-separator'],
   ['1 200', 'thousands-separator'],
   ['12.55', 'too-precise'],
+  ['12.555', 'too-precise'],
+  ['12,000', 'too-precise'],
   ['0', 'out-of-range'],
   ['-3', 'out-of-range'],
   ['10000.1', 'out-of-range'],

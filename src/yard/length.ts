@@ -29,8 +29,12 @@ const DECIMAL = /^(-?)(?=[.,]?\d)(\d*)(?:[.,](\d*))?$/;
 /** Reads centimetres as people type them, with either decimal separator. Never rounds. */
 export function parseLength(text: string, range = LENGTH_RANGE): Result<Millimetres, LengthFault> {
   const number = text.trim().replace(/cm$/i, '').trim();
-  if (GROUPED.test(number)) return fail({ kind: 'thousands-separator' });
   const match = DECIMAL.exec(number);
+  if (GROUPED.test(number)) {
+    // "1,200" may be twelve metres, but "12.555" is far too long to be anything but a fraction.
+    const isFraction = match && fromCentimetres(Number(number.replace(/\D/, ''))) > range.max;
+    return fail({ kind: isFraction ? 'too-precise' : 'thousands-separator' });
+  }
   if (!match) return fail({ kind: 'not-a-length' });
   const [, minus, whole, fraction = ''] = match;
   if (/[1-9]/.test(fraction.slice(1))) return fail({ kind: 'too-precise' });

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { renderApp, runningLibrary, seed, settle } from '../support/jest/app';
+import { items } from '../support/jest/kv-store';
 import { user } from '../support/jest/user';
-import { crowdedYard, makeLayout } from '../support/yards';
+import { crowdedYard, makeLayout, makePlan } from '../support/yards';
 
 async function edit(layout = makeLayout()) {
   await seed({ layout });
@@ -51,14 +52,79 @@ test('several cars are added like the last, and numbered', async () => {
   expect((await storedLayout()).cars[4]).toMatchObject({ label: 'Z 3', length: 145, clearance: 5 });
 });
 
-test('a prototype length is converted into a car’s field', async () => {
+test('Convert asks for the scale once, which the layout then remembers', async () => {
   await edit();
   await user.tap('Convert Car 2 length');
+  expect(screen.getByLabelText('Amount').props.autoFocus).toBe(true);
   await user.tap('Prototype feet', 'radio');
   await user.fill('Amount', '40');
-  await user.sees('= 14 cm');
+  await user.sees('Choose the scale');
+  await user.tap('Scale: Choose');
+  await user.tap('N (1:160)', 'radio');
+  await user.sees('= 7.6 cm');
   await user.tap('Use as length');
-  await user.readsField('Car 2 length', '14');
+  await user.readsField('Car 2 length', '7.6');
+  await user.tap('Save');
+  await user.relaunch();
+  await user.tap(/^Mill Yard, /);
+  await user.tap('Convert Car 1 length');
+  await user.hears('Scale: N (1:160)');
+  await user.fill('Amount', '0');
+  await user.tap('Use as clearance');
+  await user.readsField('Car 1 clearance', '0');
+});
+
+test('names that would read the same are refused, and a lead with no room is remarked on', async () => {
+  await seed({ layout: makeLayout({ id: 'other', name: 'Quay' }) });
+  await edit();
+  await user.fill('Layout name', 'QUAY');
+  expect(countOf('This name is already in use')).toBe(1);
+  await user.fill('Track 2 name', 'track a');
+  expect(countOf('This name is already in use')).toBe(3);
+  await user.fill('Track 2 name', 'Lead');
+  await user.sees('The lead has this name');
+  await user.fill('Car 1 length', '12.555');
+  await user.sees('Length: Use one decimal place at most');
+  await user.fill('Lead length', '14');
+  await user.sees(/^The locomotive leaves no room on the lead/);
+});
+
+test('Next on the last car adds a row, which Save leaves out while it is empty', async () => {
+  await edit();
+  await fireEvent(screen.getByLabelText('Car 3 clearance'), 'submitEditing');
+  await user.fill('Car 4 label', 'ATSF 142857');
+  await fireEvent(screen.getByLabelText('Car 4 clearance'), 'submitEditing');
+  await user.readsField('Car 5 label', '');
+  await user.tap('Save');
+  expect((await storedLayout()).cars.map(({ label }) => label)).toEqual([...'XYZ', 'ATSF 142857']);
+});
+
+test('a draft survives a restart, and cannot delete a car that a plan has come to use', async () => {
+  await edit();
+  await user.fill('Lead length', '75');
+  await user.tap('Delete car 1');
+  await user.sees('Deleted car “X”');
+  await settle(300);
+  expect([...items.values()]).toEqual([expect.stringContaining('"lead":"75"')]);
+  await user.relaunch();
+  expect(await storedLayout()).toEqual(makeLayout());
+  const library = await runningLibrary();
+  await act(() => library.savePlan(makePlan()));
+  await user.tap(/^Mill Yard, /);
+  await user.readsField('Lead length', '75');
+  await user.sees('A plan now uses “X”, which cannot be deleted');
+  await user.tap('Save');
+  expect(await storedLayout()).toMatchObject({ leadLength: 750, cars: makeLayout().cars });
+  expect(items.size).toBe(0);
+});
+
+test('the editor opens at a field on a later page, with a note of what to change', async () => {
+  await seed({ layout: crowdedYard(45, 1).layout });
+  await renderApp('/layout?id=layout&field=T44.length&note=Make%20it%20longer');
+  await user.sees('Make it longer');
+  expect(TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label']).toBe(
+    'Track 44 length',
+  );
 });
 
 test('at the limits, Next and Save turn to the right page, and no more rows are added', async () => {

@@ -5,7 +5,9 @@ import { Section } from '@/screens/shared/layout-form/form-scroll';
 import { Pages } from '@/screens/shared/layout-form/pages';
 import { Button, ButtonRow } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { showProblem } from '@/ui/toast';
+import { dismissToast, showProblem } from '@/ui/toast';
+import { showUndo } from '@/ui/undo';
+import { countOf } from '@/wording/numbers';
 import { LIMITS } from '@/yard/limits';
 import { AddSeveral } from './add-several';
 import { FromSpreadsheet } from './from-spreadsheet';
@@ -25,17 +27,22 @@ export function CarsCard(props: ListCardProps & { onExport(): void }): ReactElem
   function add(cars: readonly CarDraft[]): void {
     if (cars.length > room) return showProblem(`A layout holds ${LIMITS.cars} cars at most`);
     edit((draft) => ({ ...draft, cars: [...draft.cars, ...cars] }));
+    const ids = new Set(cars.map(({ id }) => id));
+    const remove = (): void =>
+      edit((draft) => ({ ...draft, cars: draft.cars.filter(({ id }) => !ids.has(id)) }));
+    if (cars.length > 1) showUndo(`Added ${countOf(cars.length, 'car')}`, remove);
+    else dismissToast();
     // With a label there is nothing to type, and the page only turns to the row.
     const { id, label } = cars[cars.length - 1]!;
     goTo(fieldKey(id, label ? '' : 'label'));
   }
   const likeLast = (label: string): CarDraft => ({
-    length: '',
-    clearance: '0',
-    ...last,
     id: newId(),
     label,
+    length: last?.length ?? '',
+    clearance: last?.clearance ?? '0',
   });
+  const addOne = (): void => add([likeLast('')]);
 
   return (
     <Card>
@@ -56,12 +63,13 @@ export function CarsCard(props: ListCardProps & { onExport(): void }): ReactElem
             nameError={errors.get(fieldKey(item.id, 'label'))}
             lengthError={errors.get(fieldKey(item.id, 'length'))}
             clearanceError={errors.get(fieldKey(item.id, 'clearance'))}
+            onNext={item === last && item.label.trim() && room > 0 ? addOne : undefined}
             {...handlers}
           />
         )}
       />
       <ButtonRow>
-        <Button label="Add car" icon="add" grow={1} onPress={() => add([likeLast('')])} />
+        <Button label="Add car" icon="add" grow={1} onPress={addOne} />
         {last && room > 0 && (
           <Button label="Add several like this" grow={1} onPress={() => setDialog('several')} />
         )}

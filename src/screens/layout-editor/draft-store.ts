@@ -1,20 +1,55 @@
+import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { readDraft, type Draft, type Reading } from '@/screens/shared/layout-form/draft';
+import { keepDraft, loadDraft } from '@/screens/shared/drafts';
+import { Draft, readDraft, sameDraft, type Reading } from '@/screens/shared/layout-form/draft';
+import { rebaseDraft } from './rebase';
 
 export type Edit = (change: (draft: Draft) => Draft) => void;
 
-/** Each card follows its own part of this, so that a key press draws no other card again. */
-export type DraftStore = StoreApi<Reading & { draft: Draft; edit: Edit }>;
+interface DraftState extends Reading {
+  draft: Draft;
+  hasChanges: boolean;
+  /** It holds changes from before this visit. */
+  isRestored: boolean;
+  edit: Edit;
+  /** Stops keeping the draft, once it is saved or discarded. */
+  forget(): void;
+}
 
-export const makeDraftStore = (first: Draft): DraftStore =>
-  createStore((set) => ({
-    ...readDraft(first),
+/** Each card follows its own part of this, so that a key press draws no other card again. */
+export type DraftStore = StoreApi<DraftState>;
+
+const Kept = v.object({ base: Draft, draft: Draft });
+
+/** The typing over `base`, which is kept under `key` from one visit to the next. */
+export function makeDraftStore(
+  key: string,
+  base: Draft,
+  isNameTaken: (key: string) => boolean,
+): DraftStore {
+  const kept = loadDraft(key, Kept);
+  const first = kept ? rebaseDraft(kept.base, kept.draft, base) : base;
+  const isRestored = !sameDraft(first, base);
+  return createStore((set, get) => ({
+    ...readDraft(first, isNameTaken),
     draft: first,
-    edit: (change) =>
-      set((old) => {
-        const draft = change(old.draft);
-        const { errors, ...reading } = readDraft(draft);
-        return { ...reading, draft, errors: shallow(errors, old.errors) ? old.errors : errors };
-      }),
+    hasChanges: isRestored,
+    isRestored,
+    edit(change) {
+      const old = get();
+      const draft = change(old.draft);
+      const hasChanges = !sameDraft(draft, base);
+      const { errors, ...reading } = readDraft(draft, isNameTaken);
+      keepDraft(key, hasChanges ? { base, draft } : undefined);
+      set({
+        ...reading,
+        draft,
+        hasChanges,
+        isRestored: old.isRestored && hasChanges,
+        errors: shallow(errors, old.errors) ? old.errors : errors,
+      });
+    },
+    forget: () => keepDraft(key, undefined),
   }));
+}

@@ -1,21 +1,27 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { newStamp, now } from '@/device/stamp';
-import { BasicFields } from '@/screens/shared/layout-form/basics';
-import { draftOf, fieldKey, sameDraft, type Draft } from '@/screens/shared/layout-form/draft';
+import { BasicFields, NO_ROOM_ON_LEAD } from '@/screens/shared/layout-form/basics';
+import { ScaleContext } from '@/screens/shared/layout-form/convert';
+import { draftOf, fieldKey, type Draft } from '@/screens/shared/layout-form/draft';
 import { FormScroll } from '@/screens/shared/layout-form/form-scroll';
 import { useForm } from '@/screens/shared/layout-form/use-form';
 import { Missing } from '@/screens/shared/missing';
+import { RestoredBanner } from '@/screens/shared/restored-banner';
 import { routes } from '@/screens/shared/routes';
-import { useLayout, useLibrary } from '@/storage/hooks';
+import { useLibrary } from '@/storage/hooks';
 import { Button, ButtonRow } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { Banner } from '@/ui/notice';
 import { goBack, Screen } from '@/ui/screen';
+import { showProblem } from '@/ui/toast';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
-import type { Layout } from '@/yard/layout';
+import type { Scale } from '@/yard/convert';
+import { isAmong } from '@/yard/names';
 import { CarsCard } from './cars-card';
+import { keepUsedRows } from './deleting';
 import { makeDraftStore, type DraftStore } from './draft-store';
 import { exportRoster } from './export-roster';
 import { TracksCard } from './tracks-card';
@@ -42,18 +48,45 @@ function BasicsCard({ store }: { store: DraftStore }): ReactElement {
   );
 }
 
+/** Next on the last car adds a row, which is no car until something is typed in it. */
+function withoutSpareRow(draft: Draft, saved: Draft): Draft {
+  const [before, last] = draft.cars.slice(-2);
+  const isSpare =
+    last?.label === '' &&
+    last.length === before?.length &&
+    last.clearance === before.clearance &&
+    !saved.cars.some(({ id }) => id === last.id);
+  return isSpare ? { ...draft, cars: draft.cars.slice(0, -1) } : draft;
+}
+
 function Editor({ id }: { id: string }): ReactElement {
   const library = useLibrary();
-  const stored = useLayout(id);
-  const [base, setBase] = useState<{ layout?: Layout; draft: Draft }>(() => ({
-    layout: stored,
-    draft: draftOf(stored),
-  }));
-  const [store] = useState(() => makeDraftStore(base.draft));
+  const { field, note } = useLocalSearchParams<{ field?: string; note?: string }>();
+  const [{ layout: basedOn, saved, store }] = useState(() => {
+    const { layouts } = library.store.getState();
+    const layout = layouts.get(id);
+    const saved = draftOf(layout);
+    const names = [...layouts.values()].map(({ name }) => name);
+    const key = `layout/${layout ? id : 'new'}`;
+    return { layout, saved, store: makeDraftStore(key, saved, isAmong(names, layout?.name)) };
+  });
+  const { edit, forget, hasChanges, isRestored, scale } = useStore(
+    store,
+    useShallow(({ edit, forget, hasChanges, isRestored, draft: { scale } }) => ({
+      edit,
+      forget,
+      hasChanges,
+      isRestored,
+      scale,
+    })),
+  );
   const [isChecked, setChecked] = useState(false);
-  const { form, wanted, goTo } = useForm(() => store.getState().order, isChecked);
-  const hasChanges = useStore(store, ({ draft }) => !sameDraft(draft, base.draft));
-  const release = useLeaveGuard(hasChanges);
+  const { form, wanted, goTo } = useForm(() => store.getState().order, isChecked, field);
+  const release = useLeaveGuard(hasChanges, forget);
+  useEffect(
+    () => void keepUsedRows({ library, layoutId: id, store }, saved),
+    [library, id, store, saved],
+  );
 
   /** Shows the first of these fields that needs mending, if any does. */
   function showMistake(keys: Iterable<string>): boolean {
@@ -65,6 +98,7 @@ function Editor({ id }: { id: string }): ReactElement {
   }
 
   function exportCars(): void {
+    edit((typed) => withoutSpareRow(typed, saved));
     const { draft, errors, measured } = store.getState();
     const carKeys = [...errors.keys()].filter((key) =>
       draft.cars.some((car) => key.startsWith(fieldKey(car.id, ''))),
@@ -72,42 +106,46 @@ function Editor({ id }: { id: string }): ReactElement {
     if (!showMistake(carKeys)) void exportRoster(draft.name, measured.cars);
   }
 
-  /** Returns the saved layout's id, or null when a field needs mending. */
-  function save(): string | null {
-    const { draft, errors, measured } = store.getState();
-    if (showMistake(errors.keys())) return null;
-    if (!hasChanges) return id;
-    const layout = {
-      ...measured,
-      id,
-      createdAt: base.layout?.createdAt ?? now(),
-      updatedAt: now(),
-    };
-    library.saveLayout(layout, base.layout);
-    setBase({ layout, draft });
+  /** False when a field needs mending. */
+  function save(): boolean {
+    edit((draft) => withoutSpareRow(draft, saved));
+    const { errors, measured, hasChanges: isChanged } = store.getState();
+    if (showMistake(errors.keys())) return false;
     release();
-    return layout.id;
-  }
-
-  function openPlans(): void {
-    const savedId = save();
-    if (savedId) router.dismissTo(routes.plans(savedId));
+    if (!isChanged) return true;
+    if (measured.locoLength >= measured.leadLength) showProblem(NO_ROOM_ON_LEAD);
+    const createdAt = basedOn?.createdAt ?? now();
+    library.saveLayout({ ...measured, id, createdAt, updatedAt: now() }, basedOn);
+    forget();
+    return true;
   }
 
   const footer = (
-    <ButtonRow>
-      <Button label="Plans" icon="plans" grow={1} onPress={openPlans} />
-      <Button label="Save" kind="primary" grow={2} onPress={() => save() && goBack()} />
-    </ButtonRow>
+    <>
+      {note ? <Banner title={note} /> : null}
+      <ButtonRow>
+        <Button
+          label="Plans"
+          icon="plans"
+          grow={1}
+          onPress={() => save() && router.dismissTo(routes.plans(id))}
+        />
+        <Button label="Save" kind="primary" grow={2} onPress={() => save() && goBack()} />
+      </ButtonRow>
+    </>
   );
   const list = { layoutId: id, store, wanted, goTo };
+  const onScale = (chosen: Scale): void => edit((draft) => ({ ...draft, scale: chosen }));
   return (
-    <Screen title={stored ? 'Edit layout' : 'New layout'} subtitle={stored?.name} footer={footer}>
-      <FormScroll form={form}>
-        <BasicsCard store={store} />
-        <TracksCard {...list} />
-        <CarsCard {...list} onExport={exportCars} />
-      </FormScroll>
+    <Screen title={basedOn ? 'Edit layout' : 'New layout'} subtitle={basedOn?.name} footer={footer}>
+      <ScaleContext value={{ scale, onScale }}>
+        <FormScroll form={form}>
+          {isRestored && <RestoredBanner onDiscard={() => edit(() => saved)} />}
+          <BasicsCard store={store} />
+          <TracksCard {...list} />
+          <CarsCard {...list} onExport={exportCars} />
+        </FormScroll>
+      </ScaleContext>
     </Screen>
   );
 }

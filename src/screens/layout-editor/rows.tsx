@@ -3,14 +3,16 @@ import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/ui/button';
 import { Fill, Row } from '@/ui/card';
 import { DRAWN_IN_VIEW } from '@/ui/containment';
+import { Field, FieldNote } from '@/ui/field';
 import { makeStyles, SPACE, TOUCH, useTheme } from '@/ui/theme';
 import { Toggle } from '@/ui/toggle';
 import { fieldKey, type CarDraft, type TrackDraft } from '@/screens/shared/layout-form/draft';
 import { ConvertButton } from '@/screens/shared/layout-form/convert';
-import { FormField, LengthField } from '@/screens/shared/layout-form/form-field';
+import { FormField, LengthField, useFormField } from '@/screens/shared/layout-form/form-field';
+import { CLEARANCE_RANGE } from '@/yard/length';
 
 /** The narrowest window in which a car's fields and buttons fit on one line. */
-const ONE_LINE = 375;
+const ONE_LINE = 384;
 
 interface RowProps<Item> {
   item: Item;
@@ -21,6 +23,8 @@ interface RowProps<Item> {
   clearanceError?: string;
   onChange: (id: string, change: Partial<Item>) => void;
   onDelete: (id: string) => void;
+  /** What Next does in the row's last field, where that is not to go on to another. */
+  onNext?: () => void;
 }
 
 export const TrackRow = memo(function TrackRow(props: RowProps<TrackDraft>): ReactElement {
@@ -80,47 +84,49 @@ export const CarRow = memo(function CarRow(props: RowProps<CarDraft>): ReactElem
   // Where a row wraps, the first one's captions no longer head columns.
   const wraps = useWindowDimensions().width < ONE_LINE * useTheme().textScale;
   const hasCaptions = isFirst || wraps;
-  const caption = (text: string): string | null => (hasCaptions ? text : null);
+  const field = (name: 'label' | 'length' | 'clearance', title: string, error?: string) => ({
+    name: fieldKey(id, name),
+    label: `${row} ${name}`,
+    caption: hasCaptions ? title : null,
+    errorId: fieldKey(id, name),
+    value: item[name],
+    error,
+    isLength: name !== 'label',
+    onChangeText: (text: string) => onChange(id, { [name]: text }),
+  });
+  const label = useFormField(field('label', 'Label', nameError));
+  const length = useFormField(field('length', 'Length', lengthError));
+  const clearance = useFormField({
+    ...field('clearance', 'Clearance', clearanceError),
+    onSubmitEditing: props.onNext,
+  });
   const fills = [
-    { label: 'Use as clearance', onFill: (clearance: string) => onChange(id, { clearance }) },
-    { label: 'Use as length', onFill: (length: string) => onChange(id, { length }) },
+    { label: 'Use as clearance', range: CLEARANCE_RANGE, onFill: clearance.onChangeText },
+    { label: 'Use as length', onFill: length.onChangeText },
   ];
+  const errors = [
+    [label, ''],
+    [length, 'Length: '],
+    [clearance, 'Clearance: '],
+  ] as const;
   return (
-    <View style={[styles.row, wraps && styles.wrapped, DRAWN_IN_VIEW]}>
-      <FormField
-        name={fieldKey(id, 'label')}
-        label={`${row} label`}
-        caption={caption('Label')}
-        autoCapitalize="characters"
-        style={wraps ? styles.whole : styles.wide}
-        value={item.label}
-        error={nameError}
-        onChangeText={(label) => onChange(id, { label })}
-      />
-      <FormField
-        name={fieldKey(id, 'length')}
-        label={`${row} length`}
-        caption={caption('Length')}
-        isLength
-        style={styles.narrow}
-        value={item.length}
-        error={lengthError}
-        onChangeText={(length) => onChange(id, { length })}
-      />
-      <FormField
-        name={fieldKey(id, 'clearance')}
-        label={`${row} clearance`}
-        caption={caption('Clearance')}
-        isLength
-        style={styles.narrow}
-        value={item.clearance}
-        error={clearanceError}
-        onChangeText={(clearance) => onChange(id, { clearance })}
-      />
-      <View style={[styles.buttons, hasCaptions && styles.belowCaptions]}>
-        <ConvertButton of={`${row} length`} fills={fills} isCompact />
-        <IconButton icon="delete" label={`Delete car ${index + 1}`} onPress={() => onDelete(id)} />
+    <View style={[styles.car, wraps && styles.wrapped, DRAWN_IN_VIEW]}>
+      <View style={styles.row}>
+        <Field {...label} autoCapitalize="characters" style={wraps ? styles.whole : styles.wide} />
+        <Field {...length} style={wraps ? styles.roomy : styles.length} />
+        <Field {...clearance} style={wraps ? styles.roomy : styles.clearance} />
+        <View style={[styles.buttons, hasCaptions && styles.belowCaptions]}>
+          <ConvertButton of={`${row} length`} fills={fills} isCompact />
+          <IconButton
+            icon="delete"
+            label={`Delete car ${index + 1}`}
+            onPress={() => onDelete(id)}
+          />
+        </View>
       </View>
+      {errors.map(([{ errorId = '', error }, prefix]) =>
+        error ? <FieldNote key={errorId} id={errorId} text={prefix + error} isError /> : null,
+      )}
     </View>
   );
 });
@@ -131,7 +137,10 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
   wide: { flexGrow: 3, flexBasis: 76 * textScale },
   whole: { width: '100%' },
   converted: { flexGrow: 1, flexBasis: 96 * textScale + TOUCH },
-  narrow: { flexGrow: 0, flexBasis: 66 * textScale },
+  length: { width: 56 * textScale },
+  clearance: { width: 46 * textScale },
+  roomy: { width: 72 * textScale },
+  car: { gap: SPACE.xs },
   wrapped: { borderBottomWidth: 1, borderColor: colors.line, paddingBottom: SPACE.m },
   buttons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -SPACE.s },
   belowCaptions: { marginTop: 17 * textScale + SPACE.xs },

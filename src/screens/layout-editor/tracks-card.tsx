@@ -5,7 +5,7 @@ import { Section } from '@/screens/shared/layout-form/form-scroll';
 import { Pages } from '@/screens/shared/layout-form/pages';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { showProblem } from '@/ui/toast';
+import { dismissToast, showProblem } from '@/ui/toast';
 import { LIMITS } from '@/yard/limits';
 import { TrackRow } from './rows';
 import { useRows, type ListCardProps } from './use-rows';
@@ -19,6 +19,7 @@ export function TracksCard(props: ListCardProps): ReactElement {
     }
     const track = { id: newId(), name: '', length: '', connected: true };
     edit((draft) => ({ ...draft, tracks: [...draft.tracks, track] }));
+    dismissToast();
     goTo(fieldKey(track.id, 'name'));
   }
   return (

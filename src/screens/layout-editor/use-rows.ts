@@ -1,13 +1,9 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
+import type { Draft } from '@/screens/shared/layout-form/draft';
 import type { Wanted } from '@/screens/shared/layout-form/use-form';
 import { useLibrary } from '@/storage/hooks';
-import type { Library } from '@/storage/library-types';
-import { confirm } from '@/ui/confirm';
-import { showProblem } from '@/ui/toast';
-import { listOf } from '@/wording/names';
-import { usesCar, usesTrack } from '@/yard/plan';
-import type { Draft } from '@/screens/shared/layout-form/draft';
+import { deleteRow, type List } from './deleting';
 import type { DraftStore, Edit } from './draft-store';
 
 export interface ListCardProps {
@@ -15,30 +11,6 @@ export interface ListCardProps {
   store: DraftStore;
   wanted: Wanted | undefined;
   goTo(key: string): void;
-}
-
-type List = 'tracks' | 'cars';
-
-/** Resolves to false, having said why, when a plan uses the track or car. */
-async function mayDelete(
-  library: Library,
-  layoutId: string,
-  list: List,
-  id: string,
-): Promise<boolean> {
-  const entries = [...library.store.getState().planEntries.values()].filter(
-    (entry) => entry.layoutId === layoutId,
-  );
-  const plans = await library.loadPlans(entries.map((entry) => entry.id));
-  const users = plans.filter((plan) => (list === 'cars' ? usesCar : usesTrack)(plan, id));
-  if (users.length === 0) return true;
-  await confirm({
-    title: `This ${list === 'cars' ? 'car' : 'track'} cannot be deleted`,
-    message: `It is used by ${listOf(users.map(({ name }) => `“${name}”`))}.`,
-    confirm: 'OK',
-    cancel: null,
-  });
-  return false;
 }
 
 interface Rows<Name extends List> {
@@ -67,14 +39,8 @@ export function useRows<Name extends List>(
     [list, edit],
   );
   const onDelete = useCallback(
-    (id: string) =>
-      void mayDelete(library, layoutId, list, id).then(
-        (isFree) =>
-          isFree &&
-          edit((draft) => ({ ...draft, [list]: draft[list].filter((old) => old.id !== id) })),
-        () => showProblem('The plans could not be checked, so nothing was deleted'),
-      ),
-    [library, layoutId, list, edit],
+    (id: string) => void deleteRow({ library, layoutId, store }, list, id),
+    [library, layoutId, store, list],
   );
   return { items, errors, edit, onChange, onDelete };
 }

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
+import { Banner } from '@/ui/notice';
+import { parseLength } from '@/yard/length';
 import type { Draft } from './draft';
 import { FormField, LengthField } from './form-field';
+import { useHasPaused } from './use-pause';
 
 export type Basics = Pick<Draft, 'name' | 'loco' | 'lead'>;
 
@@ -8,6 +11,16 @@ interface BasicFieldsProps {
   value: Basics;
   errors: ReadonlyMap<string, string>;
   onChange: (change: Partial<Basics>) => void;
+}
+
+export const NO_ROOM_ON_LEAD =
+  'The locomotive leaves no room on the lead. No car can move in a plan that counts it there.';
+
+function LeadWarning({ loco, lead }: Basics): ReactElement | null {
+  const [locoLength, leadLength] = [parseLength(loco), parseLength(lead)];
+  const isShort = locoLength.ok && leadLength.ok && locoLength.value >= leadLength.value;
+  const hasPaused = useHasPaused(`${loco} ${lead}`, isShort);
+  return isShort && hasPaused ? <Banner mood="caution" title={NO_ROOM_ON_LEAD} /> : null;
 }
 
 /** What every layout needs, and no roster or JMRI file has. */
@@ -35,5 +48,6 @@ export const BasicFields = ({ value, errors, onChange }: BasicFieldsProps): Reac
       error={errors.get('lead')}
       onChangeText={(lead) => onChange({ lead })}
     />
+    <LeadWarning {...value} />
   </>
 );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { createContext, use, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { Button, IconButton } from '@/ui/button';
@@ -8,7 +8,8 @@ import { Field } from '@/ui/field';
 import { Text } from '@/ui/text';
 import { describeLengthFault } from '@/wording/faults';
 import { cm, formatLength } from '@/wording/numbers';
-import { convertLength, isPrototype, type Scale, type Unit } from '@/yard/convert';
+import { convertTyped, isPrototype, parseAmount, type Scale, type Unit } from '@/yard/convert';
+import type { LengthRange } from '@/yard/length';
 import { ScaleSelect, unitOptions } from '../measure-choice';
 
 const UNITS = unitOptions(['in', 'mm', 'ft', 'm']);
@@ -17,33 +18,43 @@ const EXAMPLES: Partial<Record<Unit, string>> = { in: '36 1/2', mm: '140', ft: '
 const FRACTION_KEYS = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
 
 /** Kept from one field to the next: people measure a whole yard one way. */
-const useMeasure = create<{ unit: Unit; scale: Scale }>(() => ({ unit: 'in', scale: 'HO' }));
+const useUnit = create<{ unit?: Unit }>(() => ({}));
+
+/** The layout's scale, which a conversion that uses another replaces. */
+export const ScaleContext = createContext<{ scale?: Scale; onScale?(scale: Scale): void }>({});
 
 interface ConvertProps {
   /** What is being measured. */
   of: string;
   /** The fields that the result can go to, the usual one last. */
-  fills: readonly { label?: string; onFill: (centimetres: string) => void }[];
+  fills: readonly { label?: string; range?: LengthRange; onFill: (centimetres: string) => void }[];
 }
 
 function ConvertDialog({ of, fills, onClose }: ConvertProps & { onClose(): void }): ReactElement {
-  const measure = useMeasure();
+  const layout = use(ScaleContext);
+  const { unit = layout.scale ? 'ft' : 'in' } = useUnit();
+  const [scale, setScale] = useState(layout.scale ?? null);
   const [text, setText] = useState('');
-  const length = convertLength(text, measure);
-  const usual = fills[fills.length - 1];
-  function fill(target = usual): void {
-    if (!length.ok) return;
-    target?.onFill(formatLength(length.value));
+  const results = fills.map((each) => ({
+    ...each,
+    length: convertTyped(text, { unit, scale }, each.range),
+  }));
+  const usual = results[results.length - 1]!;
+  const { length } = results.find((result) => result.length.ok) ?? usual;
+  function fill(result: typeof usual): void {
+    if (!result.length.ok) return;
+    if (scale && isPrototype(unit)) layout.onScale?.(scale);
+    result.onFill(formatLength(result.length.value));
     onClose();
   }
-  const actions = fills.map((target, index) => (
+  const actions = results.map((result, index) => (
     <Button
       key={index}
-      label={target.label ?? 'Fill in'}
-      kind={target === usual ? 'primary' : 'secondary'}
+      label={result.label ?? 'Fill in'}
+      kind={result === usual ? 'primary' : 'secondary'}
       grow={1}
-      disabled={!length.ok}
-      onPress={() => fill(target)}
+      disabled={!result.length.ok}
+      onPress={() => fill(result)}
     />
   ));
   return (
@@ -52,21 +63,20 @@ function ConvertDialog({ of, fills, onClose }: ConvertProps & { onClose(): void 
         label="Unit"
         caption={null}
         options={UNITS}
-        value={measure.unit}
-        onChange={(unit) => useMeasure.setState({ unit })}
+        value={unit}
+        onChange={(chosen) => useUnit.setState({ unit: chosen })}
       />
-      {isPrototype(measure.unit) && (
-        <ScaleSelect value={measure.scale} onChange={(scale) => useMeasure.setState({ scale })} />
-      )}
+      {isPrototype(unit) && <ScaleSelect value={scale} onChange={setScale} />}
       <Field
         label="Amount"
-        placeholder={`Such as ${EXAMPLES[measure.unit]}`}
-        unit={measure.unit}
-        keyboardType={measure.unit === 'in' ? FRACTION_KEYS : 'decimal-pad'}
+        placeholder={`Such as ${EXAMPLES[unit]}`}
+        unit={parseAmount(text)?.unit ? undefined : unit}
+        keyboardType={unit === 'in' ? FRACTION_KEYS : 'decimal-pad'}
+        autoFocus
         value={text}
         error={text && !length.ok ? describeLengthFault(length.fault) : null}
         onChangeText={setText}
-        onSubmitEditing={() => fill()}
+        onSubmitEditing={() => fill(usual)}
       />
       <Text variant="title" aria-live="polite" tone={length.ok ? 'ink' : 'muted'}>
         {length.ok ? `= ${cm(length.value)}` : '= … cm'}

@@ -1,35 +1,56 @@
+import * as v from 'valibot';
 import { shallow } from 'zustand/vanilla/shallow';
 import { describeLengthFault, describeNameFault } from '@/wording/faults';
 import { formatLength } from '@/wording/numbers';
+import { SCALES, type Scale } from '@/yard/convert';
 import type { Car, Layout, Stamp } from '@/yard/layout';
 import { CLEARANCE_RANGE, LENGTH_RANGE, parseLength } from '@/yard/length';
 import { LIMITS } from '@/yard/limits';
-import { nameKey, parseName } from '@/yard/names';
+import { nameKey, parseName, parseTrackName, trackNameKey, type NameFault } from '@/yard/names';
+import type { Result } from '@/yard/result';
+
+const TrackDraft = v.object({
+  id: v.string(),
+  name: v.string(),
+  length: v.string(),
+  connected: v.boolean(),
+});
+
+const CarDraft = v.object({
+  id: v.string(),
+  label: v.string(),
+  length: v.string(),
+  clearance: v.string(),
+  fullName: v.optional(v.string()),
+});
 
 /** A layout as typed. */
-export interface Draft {
-  name: string;
-  loco: string;
-  lead: string;
-  tracks: readonly TrackDraft[];
-  cars: readonly CarDraft[];
-}
-export type TrackDraft = { id: string; name: string; length: string; connected: boolean };
-export type CarDraft = { id: string; label: string; length: string; clearance: string };
+export const Draft = v.object({
+  name: v.string(),
+  loco: v.string(),
+  lead: v.string(),
+  scale: v.optional(v.picklist(Object.keys(SCALES) as Scale[])),
+  tracks: v.array(TrackDraft),
+  cars: v.array(CarDraft),
+});
+
+export type Draft = v.InferOutput<typeof Draft>;
+export type TrackDraft = v.InferOutput<typeof TrackDraft>;
+export type CarDraft = v.InferOutput<typeof CarDraft>;
 
 export const fieldKey = (rowId: string, field: string): string => `${rowId}.${field}`;
 
-export const carDraftOf = ({ id, label, length, clearance }: Car): CarDraft => ({
-  id,
-  label,
-  length: formatLength(length),
-  clearance: formatLength(clearance),
+export const carDraftOf = (car: Car): CarDraft => ({
+  ...car,
+  length: formatLength(car.length),
+  clearance: formatLength(car.clearance),
 });
 
 export const draftOf = (layout: Layout | undefined): Draft => ({
   name: layout?.name ?? '',
   loco: layout ? formatLength(layout.locoLength) : '',
   lead: layout ? formatLength(layout.leadLength) : '',
+  scale: layout?.scale,
   tracks: (layout?.tracks ?? []).map((track) => ({ ...track, length: formatLength(track.length) })),
   cars: (layout?.cars ?? []).map(carDraftOf),
 });
@@ -41,6 +62,7 @@ export const sameDraft = (a: Draft, b: Draft): boolean =>
   a.name === b.name &&
   a.loco === b.loco &&
   a.lead === b.lead &&
+  a.scale === b.scale &&
   sameRows(a.tracks, b.tracks) &&
   sameRows(a.cars, b.cars);
 
@@ -52,7 +74,14 @@ export interface Reading {
   order: readonly string[];
 }
 
-export function readDraft(draft: Draft): Reading {
+/** True of both of a pair, so that each shows the error. */
+function repeatedAmong(keys: readonly string[]): (key: string) => boolean {
+  const counts = new Map<string, number>();
+  for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
+  return (key) => (counts.get(key) ?? 0) > 1;
+}
+
+export function readDraft(draft: Draft, isNameTaken?: (key: string) => boolean): Reading {
   const errors = new Map<string, string>();
   const order: string[] = [];
   function length(key: string, text: string, range = LENGTH_RANGE): number {
@@ -61,37 +90,30 @@ export function readDraft(draft: Draft): Reading {
     if (!result.ok) errors.set(key, describeLengthFault(result.fault));
     return result.ok ? result.value : 0;
   }
-  /** `owners` holds the first field with each name, so that both of a pair show the error. */
-  function name(
-    key: string,
-    text: string,
-    max: number,
-    owners = new Map<string, string>(),
-    noun?: 'label',
-  ): string {
-    const owner = owners.get(nameKey(text));
-    const result = parseName(text, max, () => owner !== undefined);
+  function name(key: string, result: Result<string, NameFault>, noun?: 'label'): string {
     order.push(key);
-    if (owner === undefined) owners.set(nameKey(text), key);
-    if (result.ok) return result.value;
-    errors.set(key, describeNameFault(result.fault, noun));
-    if (owner !== undefined) errors.set(owner, describeNameFault(result.fault, noun));
-    return '';
+    if (!result.ok) errors.set(key, describeNameFault(result.fault, noun));
+    return result.ok ? result.value : '';
   }
-  const trackNames = new Map<string, string>();
-  const labels = new Map<string, string>();
+  const isTrackTwice = repeatedAmong(draft.tracks.map((track) => trackNameKey(track.name)));
+  const isLabelTwice = repeatedAmong(draft.cars.map((car) => nameKey(car.label)));
   const measured = {
-    name: name('name', draft.name, LIMITS.layoutName),
+    name: name('name', parseName(draft.name, LIMITS.layoutName, isNameTaken)),
     locoLength: length('loco', draft.loco),
     leadLength: length('lead', draft.lead),
+    ...(draft.scale && { scale: draft.scale }),
     tracks: draft.tracks.map((track) => ({
       ...track,
-      name: name(fieldKey(track.id, 'name'), track.name, LIMITS.trackName, trackNames),
+      name: name(fieldKey(track.id, 'name'), parseTrackName(track.name, isTrackTwice)),
       length: length(fieldKey(track.id, 'length'), track.length),
     })),
     cars: draft.cars.map((car) => ({
-      id: car.id,
-      label: name(fieldKey(car.id, 'label'), car.label, LIMITS.carLabel, labels, 'label'),
+      ...car,
+      label: name(
+        fieldKey(car.id, 'label'),
+        parseName(car.label, LIMITS.carLabel, isLabelTwice),
+        'label',
+      ),
       length: length(fieldKey(car.id, 'length'), car.length),
       clearance: length(fieldKey(car.id, 'clearance'), car.clearance, CLEARANCE_RANGE),
     })),

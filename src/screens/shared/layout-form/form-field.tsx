@@ -1,8 +1,9 @@
-import { createContext, use, useEffect, useState, type ReactElement } from 'react';
+import { createContext, use, useState, type ReactElement } from 'react';
 import { Platform, type TextInputInstance } from 'react-native';
 import { Field, type FieldProps } from '@/ui/field';
 import { useTheme } from '@/ui/theme';
 import { ConvertButton } from './convert';
+import { useHasPaused } from './use-pause';
 
 export interface Form {
   register(key: string, input: TextInputInstance | null): void;
@@ -23,37 +24,42 @@ const TYPED_OVER: Partial<FieldProps> =
     : { selectTextOnFocus: true };
 /** "0" on the way to "0.5" is no mistake, unless the typing stops there. */
 const UNFINISHED = /^(0?[.,]|0)$/;
-const PAUSE_MS = 900;
 
-type FormFieldProps = FieldProps & { name: string; onChangeText: (text: string) => void };
+type FormFieldProps = FieldProps & {
+  name: string;
+  value: string;
+  onChangeText: (text: string) => void;
+};
 
-export function FormField(props: FormFieldProps & { isLength?: boolean }): ReactElement {
+/** The props of a `Field` in a form, with the error only once it is time to show it. */
+export function useFormField(
+  props: FormFieldProps & { isLength?: boolean },
+): Omit<FormFieldProps, 'name'> {
   const { name, isLength, error, ...field } = props;
   const form = use(FormContext);
-  const [typed, setTyped] = useState<{ isUnfinished: boolean }>();
-  useEffect(() => {
-    if (!typed?.isUnfinished) return;
-    const timer = setTimeout(() => setTyped({ isUnfinished: false }), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
-  const showsError = form?.isChecked || (typed ? !typed.isUnfinished : field.value !== '');
-  return (
-    <Field
-      {...field}
-      {...(isLength && TYPED_OVER)}
-      ref={(input) => form?.register(name, input)}
-      error={showsError ? error : null}
-      onChangeText={(text) => {
-        setTyped({ isUnfinished: UNFINISHED.test(text) });
-        field.onChangeText(text);
-      }}
-      keyboardType={isLength ? LENGTH_KEYS : 'default'}
-      enterKeyHint="next"
-      submitBehavior="submit"
-      blurOnSubmit={false}
-      onSubmitEditing={() => form?.focusAfter(name)}
-    />
-  );
+  const [wasTypedIn, setTypedIn] = useState(false);
+  const isUnfinished = Boolean(error) && UNFINISHED.test(field.value);
+  const hasPaused = useHasPaused(field.value, isUnfinished);
+  const isDue = isUnfinished ? hasPaused : wasTypedIn || field.value !== '';
+  return {
+    ...field,
+    ...(isLength && TYPED_OVER),
+    ref: (input) => form?.register(name, input),
+    error: form?.isChecked || isDue ? error : null,
+    onChangeText(text) {
+      setTypedIn(true);
+      field.onChangeText(text);
+    },
+    keyboardType: isLength ? LENGTH_KEYS : 'default',
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    blurOnSubmit: false,
+    onSubmitEditing: field.onSubmitEditing ?? (() => form?.focusAfter(name)),
+  };
+}
+
+export function FormField(props: FormFieldProps & { isLength?: boolean }): ReactElement {
+  return <Field {...useFormField(props)} />;
 }
 
 /** Centimetres, with Convert beside them. */

@@ -20,7 +20,7 @@ interface PagesProps<Item> {
 export function Pages<Item extends { id: string }>(props: PagesProps<Item>): ReactElement {
   const { noun, items, wanted, renderRow } = props;
   const [chosen, setChosen] = useState(0);
-  const [followed, setFollowed] = useState(wanted);
+  const [followed, setFollowed] = useState<Wanted>();
   if (wanted !== followed) {
     setFollowed(wanted);
     const index = items.findIndex(({ id }) => wanted?.key.startsWith(fieldKey(id, '')));
