@@ -1,6 +1,6 @@
-import { openLibraryOn } from './library';
+import { openLibraryOn } from './library/library';
 import type { Library } from './library-types';
-import { platform } from './platform';
+import { platform } from './platform/platform';
 
 /** Rejects when the database will not open, and leaves it untouched. May be called again. */
 export const openLibrary = (): Promise<Library> => openLibraryOn(platform);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { fillWithDefaultSettings, normalizeMangoQuery, prepareQuery } from 'rxdb/plugins/core';
 import { getRxStorageMemory } from 'rxdb/plugins/storage-memory';
-import { openSqliteBackend } from '@/storage/sqlite/backend';
+import { openSqliteBackend } from '@/storage/platform/sqlite/backend';
 import { onStatement, resetDatabases } from './expo-sqlite';
 
 jest.mock('expo-sqlite', () => require('./expo-sqlite'));

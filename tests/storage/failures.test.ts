@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { NewerFormatError } from '@/storage/format';
-import { platform } from '@/storage/platform';
+import { NewerFormatError } from '@/storage/platform/errors';
+import { platform } from '@/storage/platform/platform';
 import { failWrites, limitGrowth, onStatement, pathOf } from './expo-sqlite';
 import { cleanUp, countRows, open, openWith, relaunch, storedContents, withFile } from './harness';
 import { contentsOf, layout, otherYard, plan, shuttle, yard } from './samples';

@@ -1,8 +1,8 @@
 import Sqlite from 'better-sqlite3';
 import { merge, Subject } from 'rxjs';
-import { takeTurns } from '@/storage/in-turn';
-import { openLibraryOn } from '@/storage/library';
-import { platform } from '@/storage/platform';
+import { takeTurns } from '@/storage/database/in-turn';
+import { openLibraryOn } from '@/storage/library/library';
+import { platform } from '@/storage/platform/platform';
 import { findInconsistency } from '@/yard/consistency';
 import { pathOf, resetDatabases } from './expo-sqlite';
 import { contentsOf } from './samples';

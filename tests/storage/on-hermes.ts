@@ -1,7 +1,7 @@
 /** Runs inside the Hermes VM. It has no SQLite, so RxDB's memory storage stands in. */
 import './react-native-globals';
 import { getRxStorageMemory } from 'rxdb/plugins/storage-memory';
-import { openLibraryOn } from '@/storage/library';
+import { openLibraryOn } from '@/storage/library/library';
 import { contentsOf, layout, otherYard, plan, shuttle } from './samples';
 
 const platform = {

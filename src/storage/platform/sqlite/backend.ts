@@ -1,7 +1,7 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { RXDB_VERSION } from 'rxdb/plugins/core';
-import { FORMAT_VERSION, NewerFormatError } from '../format';
-import { takeTurns } from '../in-turn';
+import { FORMAT_VERSION, NewerFormatError } from '../errors';
+import { takeTurns } from '../../database/in-turn';
 import type { Backend } from '../platform-types';
 import { SqliteInstance } from './instance';
 

@@ -1,5 +1,5 @@
-import type { Connection } from './connection';
-import type { Platform } from './platform-types';
+import type { Connection } from '../database/connection';
+import type { Platform } from '../platform/platform-types';
 import { dropStrays, purgeTombstones } from './sweep';
 
 const SWEEP_DELAY_MS = 5000;

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
-import type { LibraryState, PlanEntry } from './library-types';
-import { entryOf } from './plan-documents';
+import type { LibraryState, PlanEntry } from '../library-types';
+import { entryOf } from '../documents/plan-documents';
 
 /** Things to show, and the ids of things to take away. A layout takes its plans with it. */
 export interface Change {
@@ -35,7 +35,7 @@ function updated<Item extends { id: string }>(
 }
 
 /** What the screens see. Each change is one step, so no plan is ever seen with the wrong layout. */
-export class Shelf {
+export class LibraryView {
   readonly store = createStore<LibraryState>(() => ({
     layouts: new Map(),
     planEntries: new Map(),

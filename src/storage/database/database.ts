@@ -2,10 +2,10 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { createRxDatabase, type RxDatabase } from 'rxdb/plugins/core';
 import { Collection } from './collection';
-import type { CarsDocument, LayoutDocument, TracksDocument } from './layout-documents';
-import type { PlanDocument, TargetsDocument } from './plan-documents';
-import type { Platform } from './platform-types';
-import { collections } from './schemas';
+import type { CarsDocument, LayoutDocument, TracksDocument } from '../documents/layout-documents';
+import type { PlanDocument, TargetsDocument } from '../documents/plan-documents';
+import type { Platform } from '../platform/platform-types';
+import { collections } from '../documents/schemas';
 
 export interface Database {
   layouts: Collection<LayoutDocument>;

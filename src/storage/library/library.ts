@@ -1,18 +1,18 @@
 import { findInconsistency } from '@/yard/consistency';
 import type { LayoutWithPlans } from '@/yard/plan';
-import { commit, commitAll } from './commit';
-import { connect } from './connection';
+import { commit, commitAll } from '../writing/commit';
+import { connect } from '../database/connection';
 import { createDeletes } from './deletes';
 import { createEdits } from './edits';
 import { inBatches } from './in-batches';
-import type { Library, StorageNotice } from './library-types';
-import { Past } from './past';
-import type { Platform } from './platform-types';
+import type { Library, StorageNotice } from '../library-types';
+import { Conflicts } from './conflicts';
+import type { Platform } from '../platform/platform-types';
 import { createReader } from './reader';
-import type { Saved } from './saved';
-import { Shelf } from './shelf';
-import { createSweeper } from './sweeper';
-import { WriteQueue, type Write } from './write-queue';
+import type { KnownVersions } from '../database/known-versions';
+import { LibraryView } from './view';
+import { createSweeper } from '../writing/sweeper';
+import { WriteQueue, type Write } from '../writing/write-queue';
 
 /** Each row of a list asks for its own plan. A few at a time, they show soon and block nothing. */
 const LOADED_TOGETHER = 3;
@@ -31,12 +31,12 @@ function assertStorable(items: readonly LayoutWithPlans[]): void {
 export async function openLibraryOn(platform: Platform): Promise<Library> {
   const listeners = new Set<(notice: StorageNotice) => void>();
   const notify = (notice: StorageNotice): void => listeners.forEach((listener) => listener(notice));
-  const shelf = new Shelf();
-  const past = new Past();
-  const saved: Saved = { layouts: new Map(), plans: new Map() };
+  const view = new LibraryView();
+  const conflicts = new Conflicts();
+  const known: KnownVersions = { layouts: new Map(), plans: new Map() };
   const queue = new WriteQueue({ perform, onBusy: () => platform.onPendingChange?.(true), onIdle });
-  const edits = createEdits({ shelf, past, queue, notify });
-  const reader = createReader({ shelf, saved, past, queue });
+  const edits = createEdits({ view, conflicts, queue, notify });
+  const reader = createReader({ view, known, conflicts, queue });
   const connection = connect(platform, {
     onChange(layoutId, planId) {
       reader.markStale(layoutId, planId);
@@ -56,7 +56,7 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
 
   function perform(write: Write): Promise<void> {
     return connection.use(async (db) => {
-      const outcome = await commit(db, saved, write).catch((error: unknown) => {
+      const outcome = await commit(db, known, write).catch((error: unknown) => {
         sweeper.schedule();
         throw error;
       });
@@ -70,10 +70,10 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
   function onIdle(left: readonly Write[]): void {
     platform.onPendingChange?.(left.length > 0);
     if (reader.hasStale()) void catchUp();
-    const before = shelf.state.unsaved;
+    const before = view.state.unsaved;
     const unsaved = new Set(left.map(({ id }) => id));
     if (unsaved.size === before.size && left.every(({ id }) => before.has(id))) return;
-    shelf.store.setState({ unsaved });
+    view.store.setState({ unsaved });
     if (before.size === 0) notify({ kind: 'write-failed' });
     if (unsaved.size === 0) notify({ kind: 'write-recovered' });
   }
@@ -84,12 +84,12 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
     await connection.use(async (db) => {
       const layouts = items.map(({ layout }) => layout);
       const plans = items.flatMap((item) => item.plans);
-      const isQueued = [...layouts, ...plans].some(({ id }) => shelf.state.unsaved.has(id));
+      const isQueued = [...layouts, ...plans].some(({ id }) => view.state.unsaved.has(id));
       if (isQueued) throw new Error('Earlier changes to these layouts are not saved yet');
       sweeper.schedule();
-      await commitAll(db, saved, items);
-      for (const { id } of [...layouts, ...plans]) past.forget(id);
-      shelf.show({ layouts, plans });
+      await commitAll(db, known, items);
+      for (const { id } of [...layouts, ...plans]) conflicts.forget(id);
+      view.show({ layouts, plans });
     });
   }
 
@@ -98,7 +98,7 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
     await catchUp();
   }
 
-  const stopWaitingForData = shelf.store.subscribe(({ layouts }) => {
+  const stopWaitingForData = view.store.subscribe(({ layouts }) => {
     if (layouts.size === 0) return;
     stopWaitingForData();
     platform.onFirstData?.();
@@ -113,16 +113,16 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
   sweeper.schedule();
 
   return {
-    store: shelf.store,
+    store: view.store,
     saveLayout: edits.saveLayout,
     savePlan: edits.savePlan,
-    ...createDeletes({ shelf, past, queue, edits, markStale: reader.markStale }),
+    ...createDeletes({ view, conflicts, queue, edits, markStale: reader.markStale }),
     addAll,
     flush,
     async loadPlans(ids) {
-      const isLoaded = ids.every((id) => shelf.state.plans.has(id));
+      const isLoaded = ids.every((id) => view.state.plans.has(id));
       if (!isLoaded) await load(ids);
-      return shelf.loadedPlans(ids);
+      return view.loadedPlans(ids);
     },
     onNotice(listener) {
       listeners.add(listener);

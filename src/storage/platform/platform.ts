@@ -1,4 +1,4 @@
-import { DATABASE_NAME } from './format';
+import { DATABASE_NAME } from './errors';
 import type { Platform } from './platform-types';
 import { openSqliteBackend } from './sqlite/backend';
 

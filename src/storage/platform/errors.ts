@@ -7,6 +7,6 @@ export class NewerFormatError extends Error {
   override name = 'NewerFormatError';
 
   constructor() {
-    super('The saved data is from a newer version of this app.');
+    super('The known data is from a newer version of this app.');
   }
 }

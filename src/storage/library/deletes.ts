@@ -2,14 +2,14 @@ import { findInconsistency } from '@/yard/consistency';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import type { Edits } from './edits';
-import type { Undo } from './library-types';
-import type { Past } from './past';
-import type { Shelf } from './shelf';
-import type { Removed, Write, WriteQueue } from './write-queue';
+import type { Undo } from '../library-types';
+import type { Conflicts } from './conflicts';
+import type { LibraryView } from './view';
+import type { Removed, Write, WriteQueue } from '../writing/write-queue';
 
 interface Parts {
-  shelf: Shelf;
-  past: Past;
+  view: LibraryView;
+  conflicts: Conflicts;
   queue: WriteQueue;
   edits: Edits;
   /** Has the layout and its plans read again, once its writes are done. */
@@ -19,7 +19,7 @@ interface Parts {
 const nothingToUndo: Undo = async () => undefined;
 
 /** Deletes at once. What went stays in memory for as long as the caller keeps the `Undo`. */
-export function createDeletes({ shelf, past, queue, edits, markStale }: Parts) {
+export function createDeletes({ view, conflicts, queue, edits, markStale }: Parts) {
   /** A delete that has not been written yet is undone by taking it out of the queue. */
   function undoOf(write: Write, bringBack: (wasWritten: boolean) => void): Undo {
     let isUndone = false;
@@ -27,7 +27,7 @@ export function createDeletes({ shelf, past, queue, edits, markStale }: Parts) {
       if (isUndone) return;
       isUndone = true;
       await queue.withdraw(write, (wasWritten) => {
-        if (past.deleted.get(write.id) === 'here') past.deleted.delete(write.id);
+        if (conflicts.deleted.get(write.id) === 'here') conflicts.deleted.delete(write.id);
         markStale(write.layoutId);
         bringBack(wasWritten);
       });
@@ -38,38 +38,38 @@ export function createDeletes({ shelf, past, queue, edits, markStale }: Parts) {
   function redo(write: Write, { changedElsewhere }: Removed): void {
     if (write.kind !== 'save-layout' && write.kind !== 'save-plan') return;
     const value = write.kind === 'save-plan' ? write.plan : write.layout;
-    if (changedElsewhere.has(write.id)) past.outdated.add(value);
+    if (changedElsewhere.has(write.id)) conflicts.outdated.add(value);
     if (write.kind === 'save-plan') edits.savePlan(write.plan, write.plan);
     else edits.saveLayout(write.layout, write.layout);
   }
 
   function restoreLayout(layout: Layout, found: readonly Plan[]): void {
     const { id } = layout;
-    const plans = found.filter((plan) => past.deleted.get(plan.id) !== 'here');
+    const plans = found.filter((plan) => conflicts.deleted.get(plan.id) !== 'here');
     queue.add({ kind: 'restore-layout', id, layoutId: id, layout, plans });
-    shelf.show({ layouts: [layout], plans });
+    view.show({ layouts: [layout], plans });
   }
 
   function deleteLayout(id: string): Undo {
-    const layout = shelf.state.layouts.get(id);
+    const layout = view.state.layouts.get(id);
     if (!layout) return nothingToUndo;
-    const entries = [...shelf.state.planEntries.values()].filter((each) => each.layoutId === id);
-    const plans = shelf.loadedPlans(entries.map((each) => each.id));
+    const entries = [...view.state.planEntries.values()].filter((each) => each.layoutId === id);
+    const plans = view.loadedPlans(entries.map((each) => each.id));
     let removed: Removed | undefined;
     const write: Write = { kind: 'delete-layout', id, layoutId: id, keep: (it) => (removed = it) };
-    past.deleted.set(id, 'here');
+    conflicts.deleted.set(id, 'here');
     const dropped = queue.remove((other) => other.layoutId === id && other.kind !== 'delete-plan');
     queue.add(write);
-    shelf.show({ removed: [id] });
+    view.show({ removed: [id] });
 
     return undoOf(write, (wasWritten) => {
-      if (shelf.state.layouts.has(id)) {
+      if (view.state.layouts.has(id)) {
         edits.copyWithPlans(removed?.layout ?? layout, removed?.plans ?? plans);
       } else if (!wasWritten) {
         for (const each of dropped) queue.add(each);
-        shelf.show({ layouts: [layout], entries, plans });
+        view.show({ layouts: [layout], entries, plans });
       } else if (removed) {
-        past.retire(layout, removed.layout);
+        conflicts.retire(layout, removed.layout);
         restoreLayout(removed.layout, removed.plans);
         for (const each of dropped) redo(each, removed);
       } else {
@@ -79,25 +79,25 @@ export function createDeletes({ shelf, past, queue, edits, markStale }: Parts) {
   }
 
   function deletePlan(id: string): Undo {
-    const entry = shelf.state.planEntries.get(id);
+    const entry = view.state.planEntries.get(id);
     if (!entry) return nothingToUndo;
     const { layoutId } = entry;
-    const loaded = shelf.loadedPlans([id]);
+    const loaded = view.loadedPlans([id]);
     let removed: Removed | undefined;
     const write: Write = { kind: 'delete-plan', id, layoutId, keep: (it) => (removed = it) };
-    past.deleted.set(id, 'here');
+    conflicts.deleted.set(id, 'here');
     const dropped = queue.add(write);
-    shelf.show({ removed: [id] });
+    view.show({ removed: [id] });
 
     return undoOf(write, (wasWritten) => {
-      const layout = shelf.state.layouts.get(layoutId);
+      const layout = view.state.layouts.get(layoutId);
       if (wasWritten) {
-        if (removed) past.retire(removed.layout);
+        if (removed) conflicts.retire(removed.layout);
         for (const plan of removed?.plans ?? loaded) edits.savePlan(plan);
         if (dropped && removed) redo(dropped, removed);
       } else if (layout) {
         const plans = loaded.filter((plan) => !findInconsistency(layout, plan));
-        shelf.show({ entries: [entry], plans });
+        view.show({ entries: [entry], plans });
         if (dropped?.kind === 'save-plan') edits.savePlan(dropped.plan);
       }
     });

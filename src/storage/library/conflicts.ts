@@ -6,7 +6,7 @@ import { usesRemovedParts } from './removed-parts';
 const FORMER_LAYOUTS_KEPT = 20;
 
 /** What has been deleted, replaced or copied, by which a save that comes late is recognised. */
-export class Past {
+export class Conflicts {
   readonly deleted = new Map<string, 'here' | 'elsewhere'>();
   /** Values that another tab's change has replaced. */
   readonly outdated = new WeakSet<Layout | Plan>();

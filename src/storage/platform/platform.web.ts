@@ -1,5 +1,5 @@
 import { getRxStorageDexie } from 'rxdb/plugins/storage-dexie';
-import { DATABASE_NAME, FORMAT_VERSION, NewerFormatError } from './format';
+import { DATABASE_NAME, FORMAT_VERSION, NewerFormatError } from './errors';
 import type { Backend, Platform } from './platform-types';
 
 /** An empty database carries the format's version. Held open, it makes a newer app wait. */

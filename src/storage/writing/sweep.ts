@@ -1,7 +1,7 @@
-import type { Collection } from './collection';
-import type { Database } from './database';
-import { childrenKey, type Parent } from './generation';
-import type { Saved } from './saved';
+import type { Collection } from '../database/collection';
+import type { Database } from '../database/database';
+import { childrenKey, type Parent } from '../documents/generation';
+import type { KnownVersions } from '../database/known-versions';
 
 async function dropChildren<Doc extends { id: string }>(
   children: Collection<Doc>,
@@ -18,10 +18,14 @@ export async function dropLayoutChildren(db: Database, layout: Parent): Promise<
 export const dropPlanChildren = (db: Database, plans: readonly Parent[]): Promise<void> =>
   dropChildren(db.targets, plans);
 
-export async function dropPlansOf(db: Database, saved: Saved, layoutId: string): Promise<void> {
+export async function dropPlansOf(
+  db: Database,
+  known: KnownVersions,
+  layoutId: string,
+): Promise<void> {
   const plans = await db.plans.find({ layoutId });
   await db.plans.remove(plans);
-  for (const { id } of plans) saved.plans.delete(id);
+  for (const { id } of plans) known.plans.delete(id);
   await dropPlanChildren(db, plans);
 }
 

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import type { Plan } from '@/yard/plan';
 import { childrenKey } from './generation';
-import type { PlanEntry } from './library-types';
-import { PackedSteps, packSteps } from './packed-steps';
+import type { PlanEntry } from '../library-types';
+import { PackedSteps, packSteps } from '../packed-steps';
 
 const Count = v.pipe(v.number(), v.integer(), v.minValue(0));
 

@@ -19,7 +19,7 @@ import {
   type StringKeys,
 } from 'rxdb/plugins/core';
 import { Subject, type Observable } from 'rxjs';
-import type { InTurn } from '../in-turn';
+import type { InTurn } from '../../database/in-turn';
 import { filterFor, type Filter } from './filter';
 
 interface Internals {

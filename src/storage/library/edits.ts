@@ -4,16 +4,16 @@ import type { Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { withSuffix } from '@/yard/names';
 import type { Plan } from '@/yard/plan';
-import type { StorageNotice } from './library-types';
-import type { Past } from './past';
-import { isStillConsistent } from './recheck';
+import type { StorageNotice } from '../library-types';
+import type { Conflicts } from './conflicts';
+import { isStillConsistent } from '../recheck';
 import { usesRemovedParts } from './removed-parts';
-import type { Shelf } from './shelf';
-import type { WriteQueue } from './write-queue';
+import type { LibraryView } from './view';
+import type { WriteQueue } from '../writing/write-queue';
 
 interface Parts {
-  shelf: Shelf;
-  past: Past;
+  view: LibraryView;
+  conflicts: Conflicts;
   queue: WriteQueue;
   notify(notice: StorageNotice): void;
 }
@@ -40,27 +40,28 @@ const ifUntouched = <Item extends { id: string }>(
 ): Item | undefined => (copy && shown.get(copy.id) === copy ? copy : undefined);
 
 /** Shows the user's edits at once and queues them, as copies where another tab got there first. */
-export function createEdits({ shelf, past, queue, notify }: Parts) {
+export function createEdits({ view, conflicts, queue, notify }: Parts) {
   const isStale = (id: string, basedOn?: Layout | Plan): boolean =>
-    past.deleted.get(id) === 'elsewhere' || (basedOn !== undefined && past.outdated.has(basedOn));
+    conflicts.deleted.get(id) === 'elsewhere' ||
+    (basedOn !== undefined && conflicts.outdated.has(basedOn));
 
   function layoutFor(plan: Plan): Layout | undefined {
-    const layout = shelf.state.layouts.get(plan.layoutId);
-    return layout && isStillConsistent(layout, plan, shelf.state.plans.get(plan.id))
+    const layout = view.state.layouts.get(plan.layoutId);
+    return layout && isStillConsistent(layout, plan, view.state.plans.get(plan.id))
       ? layout
       : undefined;
   }
 
   function breaksLoadedPlan(layout: Layout): boolean {
-    const shown = shelf.state.layouts.get(layout.id);
+    const shown = view.state.layouts.get(layout.id);
     const isBroken = shown && usesRemovedParts(shown, layout);
-    return !!isBroken && shelf.loadedPlans(shelf.planIdsOf(layout.id)).some(isBroken);
+    return !!isBroken && view.loadedPlans(view.planIdsOf(layout.id)).some(isBroken);
   }
 
   /** `redirects` sends later edits of the original to the copy too. */
   function copyLayout(layout: Layout, redirects: boolean): string {
     const copy = asLayoutCopy(layout, newId());
-    if (redirects) past.layoutCopies.set(layout.id, copy);
+    if (redirects) conflicts.layoutCopies.set(layout.id, copy);
     saveLayout(copy);
     const { id: copyId, name } = copy;
     notify({ kind: 'kept-as-copy', what: 'layout', id: layout.id, copyId, name });
@@ -69,64 +70,64 @@ export function createEdits({ shelf, past, queue, notify }: Parts) {
 
   function copyPlan(plan: Plan, layoutId: string, redirects: boolean): void {
     const copy = asPlanCopy(plan, newId(), layoutId);
-    if (redirects) past.planCopies.set(plan.id, copy);
+    if (redirects) conflicts.planCopies.set(plan.id, copy);
     savePlan(copy);
     notify({ kind: 'kept-as-copy', what: 'plan', id: plan.id, copyId: copy.id, name: copy.name });
   }
 
   /** A copy of the layout on which these plans make sense: the one already made, if it will do. */
   function layoutCopyFor(layout: Layout, plans: readonly Plan[], redirects: boolean): string {
-    const copy = ifUntouched(past.layoutCopies.get(layout.id), shelf.state.layouts);
+    const copy = ifUntouched(conflicts.layoutCopies.get(layout.id), view.state.layouts);
     const suits = copy && plans.every((plan) => !findInconsistency(copy, plan));
     return suits ? copy.id : copyLayout(layout, redirects);
   }
 
   function saveLayout(layout: Layout, basedOn?: Layout): void {
     const { id } = layout;
-    if (past.deleted.get(id) === 'here') return;
-    const shown = shelf.state.layouts.get(id);
-    const copy = ifUntouched(past.layoutCopies.get(id), shelf.state.layouts);
+    if (conflicts.deleted.get(id) === 'here') return;
+    const shown = view.state.layouts.get(id);
+    const copy = ifUntouched(conflicts.layoutCopies.get(id), view.state.layouts);
     if (copy) {
-      if (shown && !breaksLoadedPlan(layout)) shelf.show({ layouts: [layout] });
+      if (shown && !breaksLoadedPlan(layout)) view.show({ layouts: [layout] });
       const next = asLayoutCopy(layout, copy.id);
-      past.layoutCopies.set(id, next);
+      conflicts.layoutCopies.set(id, next);
       saveLayout(next);
     } else if (isStale(id, basedOn) || breaksLoadedPlan(layout)) {
       copyLayout(layout, !shown);
     } else {
-      if (shown) past.retire(shown, layout);
+      if (shown) conflicts.retire(shown, layout);
       queue.add({ kind: 'save-layout', id, layoutId: id, layout });
-      shelf.show({ layouts: [layout] });
+      view.show({ layouts: [layout] });
     }
   }
 
   function savePlan(plan: Plan, basedOn?: Plan): void {
     const { id, layoutId } = plan;
-    if (past.deleted.get(id) === 'here' || past.deleted.get(layoutId) === 'here') return;
-    const isShown = shelf.state.planEntries.has(id);
+    if (conflicts.deleted.get(id) === 'here' || conflicts.deleted.get(layoutId) === 'here') return;
+    const isShown = view.state.planEntries.has(id);
     const layout = layoutFor(plan);
-    const copy = ifUntouched(past.planCopies.get(id), shelf.state.plans);
+    const copy = ifUntouched(conflicts.planCopies.get(id), view.state.plans);
     const next = copy && asPlanCopy(plan, copy.id, copy.layoutId);
     if (next && layoutFor(next)) {
-      if (isShown && layout) shelf.show({ plans: [plan] });
-      past.planCopies.set(id, next);
+      if (isShown && layout) view.show({ plans: [plan] });
+      conflicts.planCopies.set(id, next);
       savePlan(next);
     } else if (!layout) {
-      const former = past.formerLayoutFor(plan);
+      const former = conflicts.formerLayoutFor(plan);
       if (!former) throw new Error(`The plan ${plan.name} is not consistent with its layout`);
-      copyPlan(plan, layoutCopyFor(former, [plan], !shelf.state.layouts.has(layoutId)), !isShown);
+      copyPlan(plan, layoutCopyFor(former, [plan], !view.state.layouts.has(layoutId)), !isShown);
     } else if (isStale(id, basedOn)) {
       copyPlan(plan, layoutId, !isShown);
     } else {
       queue.add({ kind: 'save-plan', id, layoutId, plan, layout });
-      shelf.show({ plans: [plan] });
+      view.show({ plans: [plan] });
     }
   }
 
   /** Another tab changed the plan first. */
   function keepPlanAsCopy(id: string): void {
     queue.remove((write) => write.id === id && write.kind === 'save-plan');
-    for (const plan of shelf.loadedPlans([id])) copyPlan(plan, plan.layoutId, true);
+    for (const plan of view.loadedPlans([id])) copyPlan(plan, plan.layoutId, true);
   }
 
   /** The stored layout or its plans no longer suit this tab's queued work, which all moves. */
@@ -134,12 +135,12 @@ export function createEdits({ shelf, past, queue, notify }: Parts) {
     const saves = queue.remove(
       (write) => write.layoutId === id && !write.kind.startsWith('delete'),
     );
-    const layout = shelf.state.layouts.get(id);
+    const layout = view.state.layouts.get(id);
     if (!layout) return;
     const saved = saves.flatMap<{ id: string }>((write) =>
       write.kind === 'restore-layout' ? write.plans : write,
     );
-    const plans = shelf.loadedPlans([...new Set(saved.map((each) => each.id))]);
+    const plans = view.loadedPlans([...new Set(saved.map((each) => each.id))]);
     const copyId = layoutCopyFor(layout, plans, true);
     for (const plan of plans) copyPlan(plan, copyId, true);
   }

@@ -2,9 +2,9 @@ import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { versionOf, type Stored } from './collection';
 import type { Database } from './database';
-import { childrenKey } from './generation';
-import { parseLayout } from './layout-documents';
-import { parsePlan, type PlanDocument } from './plan-documents';
+import { childrenKey } from '../documents/generation';
+import { parseLayout } from '../documents/layout-documents';
+import { parsePlan, type PlanDocument } from '../documents/plan-documents';
 
 /** `value` is null when the documents are damaged, or are a plan's that has not been loaded. */
 export interface Version<Value> {
@@ -13,24 +13,24 @@ export interface Version<Value> {
 }
 
 /** What this tab last read or wrote, which is what its next write must find still stored. */
-export interface Saved {
+export interface KnownVersions {
   layouts: Map<string, Version<Layout>>;
   plans: Map<string, Version<Plan>>;
 }
 
-export const isSameVersion = (document?: Stored<unknown>, known?: Version<unknown>): boolean =>
-  (document && versionOf(document)) === known?.version;
+export const isSameVersion = (document?: Stored<unknown>, seen?: Version<unknown>): boolean =>
+  (document && versionOf(document)) === seen?.version;
 
-/** The stored layout: the very object in `saved` when nobody has changed it. */
+/** The stored layout: the very object in `known` when nobody has changed it. */
 export async function readLayout(
   database: Database,
-  saved: Saved,
+  known: KnownVersions,
   id: string,
 ): Promise<Version<Layout> | undefined> {
   const layout = await database.layouts.one(id);
   if (!layout) return undefined;
-  const known = saved.layouts.get(id);
-  if (isSameVersion(layout, known)) return known;
+  const seen = known.layouts.get(id);
+  if (isSameVersion(layout, seen)) return seen;
   const key = childrenKey(layout);
   const [tracks, cars] = await Promise.all([database.tracks.one(key), database.cars.one(key)]);
   return { version: versionOf(layout), value: parseLayout({ layout, tracks, cars }) };
@@ -39,13 +39,13 @@ export async function readLayout(
 /** The plans that these documents hold, by id, reusing those that are loaded and unchanged. */
 export async function readPlans(
   database: Database,
-  saved: Saved,
+  known: KnownVersions,
   documents: readonly Stored<PlanDocument>[],
 ): Promise<Map<string, Plan | null>> {
   const plans = new Map<string, Plan | null>();
   for (const document of documents) {
-    const known = saved.plans.get(document.id);
-    if (known?.value && isSameVersion(document, known)) plans.set(document.id, known.value);
+    const seen = known.plans.get(document.id);
+    if (seen?.value && isSameVersion(document, seen)) plans.set(document.id, seen.value);
   }
   const unread = documents.filter(({ id }) => !plans.has(id));
   if (unread.length === 0) return plans;
