@@ -6,14 +6,15 @@ const expo = require('eslint-config-expo/flat');
 const CORE = {
   yard: [],
   wording: ['yard'],
+  records: ['wording', 'yard'],
   solver: ['yard'],
   puzzles: ['solver', 'wording', 'yard'],
-  transfer: ['wording', 'yard'],
+  transfer: ['records', 'wording', 'yard'],
   sheet: ['wording', 'yard'],
 };
 const BELOW_SCREENS = {
   ...CORE,
-  storage: ['wording', 'yard'],
+  storage: ['records', 'wording', 'yard'],
   device: ['wording', 'yard'],
   ui: [],
   board: ['device', 'ui', 'wording', 'yard'],

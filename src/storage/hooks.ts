@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
-import type { Library, LibraryState, PlanEntry } from './library-types';
+import type { Damage, Library, LibraryState, PlanEntry } from './library-types';
 import { byCreation, byLastChange } from './order';
 
 export const LibraryContext = createContext<Library | null>(null);
@@ -52,4 +52,8 @@ export function usePlans(ids: readonly string[]): Plan[] | undefined {
 
 export const useUnsaved = (): ReadonlySet<string> => useSelected(({ unsaved }) => unsaved);
 
-export const useUnreadableCount = (): number => useSelected(({ unreadable }) => unreadable.size);
+export const useDamaged = (): Damage[] => useList(({ damaged }) => [...damaged.values()]);
+
+export const useWasEmptied = (): boolean => useSelected(({ wasEmptied }) => wasEmptied);
+
+export const useUnreadableCount = (): number => useSelected(({ damaged }) => damaged.size);

@@ -5,6 +5,15 @@ import type { LayoutWithPlans, Plan } from '@/yard/plan';
 /** Enough of a plan to count, name and order it without loading it. */
 export type PlanEntry = Pick<Plan, 'id' | 'layoutId' | 'name' | 'createdAt'>;
 
+/** A stored layout or plan that cannot be read, and what can still be told of it. */
+export interface Damage {
+  what: 'layout' | 'plan';
+  id: string;
+  name: string | null;
+  /** A plan's layout, which may be gone too. */
+  layoutId: string | null;
+}
+
 export interface LibraryState {
   layouts: ReadonlyMap<string, Layout>;
   planEntries: ReadonlyMap<string, PlanEntry>;
@@ -12,8 +21,10 @@ export interface LibraryState {
   plans: ReadonlyMap<string, Plan>;
   /** Layouts and plans whose last write failed, and which live in memory alone until a retry. */
   unsaved: ReadonlySet<string>;
-  /** Stored layouts and plans found to be damaged. They are not shown, and are left as they are. */
-  unreadable: ReadonlySet<string>;
+  /** By id. They are not shown, and are left as they are until the user discards them. */
+  damaged: ReadonlyMap<string, Damage>;
+  /** The database held layouts when last used, and now has no trace of them. */
+  wasEmptied: boolean;
 }
 
 export type StorageNotice =
@@ -41,6 +52,10 @@ export interface Library {
   deletePlan(id: string): Undo;
   /** Stores new layouts with their plans, whole or not at all. Rejects when nothing was stored. */
   addAll(items: readonly LayoutWithPlans[]): Promise<void>;
+  /** Looks for damage in the plans not yet loaded, one at a time, and adds it to `damaged`. */
+  checkPlans(): Promise<void>;
+  /** Deletes for good all that is in `damaged`, and clears `wasEmptied`. */
+  discardDamaged(): Promise<void>;
   /** Tries the failed writes again now. Resolves once the queue is idle. */
   flush(): Promise<void>;
   onNotice(listener: (notice: StorageNotice) => void): () => void;

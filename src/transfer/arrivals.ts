@@ -1,3 +1,5 @@
+import { LayoutRecord } from '@/records/layout';
+import { PlanRecord } from '@/records/plan';
 import { LEAD, type Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { nameKey, withSuffix } from '@/yard/names';
@@ -10,32 +12,38 @@ export interface Arrival {
   item: LayoutWithPlans;
 }
 
-/** All that a user can see of a layout but its name. Ids and times differ between copies. */
+/** Fields that differ between copies of one layout. Every other field of the records counts. */
+const INCIDENTAL = new Set(['id', 'parentPlanId', 'createdAt', 'updatedAt']);
+
+/** All that a user can see of a layout but its name, with positions in place of its parts' ids. */
 function likenessOf({ layout, plans }: LayoutWithPlans): string {
   const trackIds = [LEAD, ...layout.tracks.map(({ id }) => id)];
   const tracks = new Map(trackIds.map((id, index) => [id, index]));
   const cars = new Map(layout.cars.map(({ id }, index) => [id, index]));
   const carsAt = (ids: readonly string[]): unknown[] => ids.map((id) => cars.get(id));
-  const likenesses = plans.map((plan) =>
-    JSON.stringify([
-      [plan.name, plan.countLocoOnLead, plan.holdOnLead, plan.par?.moves, plan.stepsRun],
-      trackIds.map((id) => carsAt(carsOn(plan.start, id))),
-      plan.moves.map(({ from, to, carIds }) => [tracks.get(from), tracks.get(to), carIds.length]),
-      plan.targets
-        .map(({ carId, trackId, order }) => `${cars.get(carId)} ${tracks.get(trackId)} ${order}`)
-        .sort(),
-    ]),
-  );
-  return JSON.stringify([
-    [layout.locoLength, layout.leadLength],
-    layout.tracks.map(({ name, length, connected }) => [name, length, connected]),
-    layout.cars.map(({ label, length, clearance }) => [label, length, clearance]),
-    likenesses.sort(),
-  ]);
+  const describe = (record: object): string =>
+    JSON.stringify(record, (key, value) => {
+      if (key === 'carId') return cars.get(value);
+      if (key === 'carIds') return carsAt(value);
+      if (key.endsWith('TrackId')) return tracks.get(value);
+      return INCIDENTAL.has(key) ? undefined : value;
+    });
+  const likenesses = plans.map((plan) => {
+    const record = PlanRecord.write(plan);
+    const initialState = trackIds.map((id) => carsAt(carsOn(plan.start, id)));
+    return describe({ ...record, initialState, targets: record.targets.map(describe).sort() });
+  });
+  return [describe({ ...LayoutRecord.write(layout), name: '' }), ...likenesses.sort()].join();
 }
 
 const copyName = ({ name }: Layout, count: number): string =>
   withSuffix(name, count === 1 ? ' (copy)' : ` (copy ${count})`, LIMITS.layoutName);
+
+/** Whether the name is this layout's own, or one that a copy of it would be given. */
+function isNamedAfter(layout: Layout, name: string): boolean {
+  const count = Number(/ \(copy (\d+)\)$/.exec(name)?.[1] ?? 1);
+  return name === layout.name || name === copyName(layout, count);
+}
 
 function withNewIds({ layout, plans }: LayoutWithPlans, newId: () => string): LayoutWithPlans {
   const layoutId = newId();
@@ -54,7 +62,7 @@ function withNewIds({ layout, plans }: LayoutWithPlans, newId: () => string): La
 export interface Stored {
   items: readonly LayoutWithPlans[];
   /** The ids of damaged layouts and plans, which stay taken. */
-  unreadable: ReadonlySet<string>;
+  damagedIds: readonly string[];
 }
 
 /** A layout is already there when one has its id or its name, or is a copy made from it before. */
@@ -65,7 +73,7 @@ export function planArrivals(
 ): Arrival[] {
   const idsOf = ({ layout, plans }: LayoutWithPlans): string[] =>
     [layout, ...plans].map(({ id }) => id);
-  const takenIds = new Set([...stored.unreadable, ...stored.items.flatMap(idsOf)]);
+  const takenIds = new Set([...stored.damagedIds, ...stored.items.flatMap(idsOf)]);
   const takenNames = new Set(stored.items.map(({ layout }) => nameKey(layout.name)));
   const storedIds = new Set(stored.items.map(({ layout }) => layout.id));
   const storedNames = new Set(takenNames);
@@ -76,16 +84,12 @@ export function planArrivals(
       const clashes = idsOf(item).some((id) => takenIds.has(id));
       return { fate: 'added', item: clashes ? withNewIds(item, newId) : item };
     }
-    const names = [layout.name];
-    while (takenNames.has(nameKey(copyName(layout, names.length)))) {
-      names.push(copyName(layout, names.length));
-    }
+    const namesakes = stored.items.filter((other) => isNamedAfter(layout, other.layout.name));
     const likeness = likenessOf(item);
-    const isThere = stored.items.some(
-      (other) => names.includes(other.layout.name) && likenessOf(other) === likeness,
-    );
-    if (isThere) return { fate: 'skipped', item };
-    const name = copyName(layout, names.length);
+    if (namesakes.some((other) => likenessOf(other) === likeness)) return { fate: 'skipped', item };
+    let count = 1;
+    while (takenNames.has(nameKey(copyName(layout, count)))) count++;
+    const name = copyName(layout, count);
     takenNames.add(nameKey(name));
     return { fate: 'copied', item: withNewIds({ ...item, layout: { ...layout, name } }, newId) };
   });

@@ -43,7 +43,37 @@ function firstFault(layout: Layout, plan: Replayable, steps: readonly Step[]): P
   return cause ? { step: index + 1, cause } : null;
 }
 
-const lastReplays = new WeakMap<YardState, { layout: Layout; plan: Replayable; replay: Replay }>();
+interface Remembered {
+  layout: Layout;
+  plan: Replayable;
+  replay: Replay;
+}
+
+/** Each step holds a whole state, so the replays of a large backup would not all fit in memory. */
+const STEPS_REMEMBERED = 20_000;
+const LEAST_WEIGHT = 20;
+
+/** By their start, the oldest first. */
+const lastReplays = new Map<YardState, Remembered>();
+let totalWeight = 0;
+
+const weightOf = ({ steps }: Replay): number => Math.max(steps.length, LEAST_WEIGHT);
+
+function forget(start: YardState): void {
+  const last = lastReplays.get(start);
+  if (last) totalWeight -= weightOf(last.replay);
+  lastReplays.delete(start);
+}
+
+function remember(latest: Remembered): void {
+  forget(latest.plan.start);
+  lastReplays.set(latest.plan.start, latest);
+  totalWeight += weightOf(latest.replay);
+  for (const oldest of lastReplays.keys()) {
+    if (totalWeight <= STEPS_REMEMBERED) break;
+    forget(oldest);
+  }
+}
 
 /** Plays a plan on today's layout. Steps shared with the last replay of its start are reused. */
 export function replayPlan(layout: Layout, plan: Replayable): Replay {
@@ -63,7 +93,7 @@ export function replayPlan(layout: Layout, plan: Replayable): Replay {
     .concat(applyMoves(layout, plan, resumeFrom, plan.moves.slice(shared)));
   const end = steps[steps.length - 1]?.after ?? plan.start;
   const replay = { start: plan.start, end, steps, fault: firstFault(layout, plan, steps) };
-  lastReplays.set(plan.start, { layout, plan, replay });
+  remember({ layout, plan, replay });
   return replay;
 }
 

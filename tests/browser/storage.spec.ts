@@ -72,9 +72,9 @@ test('a save succeeds after the browser drops its connections', async ({ context
 test('data from a newer version is refused and left alone', async ({ page }) => {
   await page.goto(server.url);
   const outcome = await page.evaluate(async () => {
-    await new Promise((done) => (indexedDB.open('shunting-planner', 2).onsuccess = done));
+    await new Promise((done) => (indexedDB.open('shunting-planner', 3).onsuccess = done));
     const { name } = await storage.openLibrary().catch((error) => error);
     return [name, await indexedDB.databases()];
   });
-  expect(outcome).toEqual(['NewerFormatError', [{ name: 'shunting-planner', version: 2 }]]);
+  expect(outcome).toEqual(['NewerFormatError', [{ name: 'shunting-planner', version: 3 }]]);
 });

@@ -35,7 +35,9 @@ test('plans load on demand, and a move renders only what shows that plan', async
 
 test('a failed load throws in render', async () => {
   await seed(yard);
-  onStatement((_, [collection]) => collection === 'targets-0' && Promise.reject(new Error('I/O')));
+  onStatement((sql, [collection]) => {
+    if (collection === 'targets-0' && sql.includes('id IN')) throw new Error('I/O');
+  });
   const { renders } = await renderWithLibrary(function useCaught() {
     try {
       return usePlans(['plan']);

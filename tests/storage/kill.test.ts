@@ -48,7 +48,7 @@ test.each(Object.keys(scenarios))(
       const library = await open();
       const contents = await contentsOf(library);
       expect([[yard], after]).toContainEqual(contents);
-      expect(library.state().unreadable.size).toBe(0);
+      expect(library.state().damaged.size).toBe(0);
       await library.close();
       expect(countRows()).toBe(rowsFor(contents));
       outcomes.push(expect.objectContaining({ contents: after }).asymmetricMatch({ contents }));

@@ -7,6 +7,7 @@ import { contentsOf, layout, otherYard, plan, shuttle } from './samples';
 const platform = {
   databaseName: 'hermes',
   openBackend: async () => ({ storage: getRxStorageMemory(), close: async () => {} }),
+  holdsLayouts: { read: async () => false, write: async () => {} },
   isShared: false,
 };
 

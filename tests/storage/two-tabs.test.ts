@@ -267,7 +267,7 @@ test('over random work in two tabs with failing writes, no move is lost and both
     expect(marks.filter((mark) => !JSON.stringify(contents).includes(mark))).toEqual([]);
     const library = await relaunch();
     await contentsOf(library);
-    expect(library.state().unreadable.size).toBe(0);
+    expect(library.state().damaged.size).toBe(0);
     await cleanUp();
   }
 });

@@ -10,5 +10,7 @@ export async function arrivalsIn(
   incoming: readonly LayoutWithPlans[],
 ): Promise<Arrival[]> {
   const items = await loadContents(library);
-  return planArrivals(incoming, { items, unreadable: library.store.getState().unreadable }, newId);
+  const damaged = [...library.store.getState().damaged.values()];
+  const damagedIds = damaged.flatMap(({ id, layoutId }) => [id, layoutId ?? id]);
+  return planArrivals(incoming, { items, damagedIds }, newId);
 }

@@ -3,15 +3,16 @@ import { useLibrary } from '@/storage/hooks';
 import type { Library } from '@/storage/library-types';
 import type { Arrival } from '@/transfer/arrivals';
 import { showProblem, showToast } from '@/ui/toast';
+import { quoted } from '@/wording/names';
 import { countOf } from '@/wording/numbers';
 import type { LayoutWithPlans } from '@/yard/plan';
 import { arrivalsIn } from './arrivals';
 
 function describeArrivals(arrivals: readonly Arrival[]): string {
   const added = arrivals.filter(({ fate }) => fate !== 'skipped');
-  if (added.length === 0) return 'Already here, so nothing was added';
   const [only] = added;
-  return `Added ${added.length > 1 ? countOf(added.length, 'layout') : `“${only?.item.layout.name}”`}`;
+  if (!only) return 'Already here, so nothing was added';
+  return `Added ${added.length > 1 ? countOf(added.length, 'layout') : quoted(only.item.layout.name)}`;
 }
 
 async function store(

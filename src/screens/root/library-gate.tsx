@@ -1,17 +1,17 @@
-import { reloadAppAsync } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { LibraryContext } from '@/storage/hooks';
 import type { Library, StorageNotice } from '@/storage/library-types';
 import { openLibrary } from '@/storage/open-library';
-import { Button } from '@/ui/button';
 import { showProblem, showToast } from '@/ui/toast';
+import { quoted } from '@/wording/names';
 import { fail, succeed, type Result } from '@/yard/result';
 import { loadAhead } from './load-ahead';
-import { Trouble } from './trouble';
+import { NotOpened } from './not-opened';
 
 const AFTER_FIRST_SCREEN_MS = 100;
+const AFTER_LAUNCH_MS = 5000;
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -23,7 +23,7 @@ function tell(notice: StorageNotice): void {
       return showToast('Everything is saved');
     case 'kept-as-copy':
       return showProblem(
-        `Another tab changed this ${notice.what}. Yours is kept as “${notice.name}”.`,
+        `Another tab changed this ${notice.what}. Yours is kept as ${quoted(notice.name)}.`,
       );
   }
 }
@@ -38,11 +38,8 @@ interface LibraryGateProps {
 export function LibraryGate({ isReady, children }: LibraryGateProps): ReactElement | null {
   const [opened, setOpened] = useState<Result<Library, unknown>>();
 
-  useEffect(() => {
-    const opening = openLibrary().then(succeed, fail);
-    void opening.then(setOpened);
-    return () => void opening.then((result) => (result.ok ? result.value.close() : undefined));
-  }, []);
+  // Never closed: the library lasts as long as the process, which can outlive these screens.
+  useEffect(() => void openLibrary().then(succeed, fail).then(setOpened), []);
 
   useEffect(() => {
     if (!opened?.ok) return;
@@ -60,19 +57,16 @@ export function LibraryGate({ isReady, children }: LibraryGateProps): ReactEleme
     if (!isShown) return;
     SplashScreen.hide();
     if (!opened.ok) return;
-    const timer = setTimeout(() => void loadAhead(opened.value), AFTER_FIRST_SCREEN_MS);
-    return () => clearTimeout(timer);
+    const library = opened.value;
+    const timers = [
+      setTimeout(() => void loadAhead(library), AFTER_FIRST_SCREEN_MS),
+      // A plan that cannot be checked now is checked when it is loaded.
+      setTimeout(() => void library.checkPlans().catch(() => undefined), AFTER_LAUNCH_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
   }, [isShown, opened]);
 
   if (!isShown) return null;
   if (opened.ok) return <LibraryContext value={opened.value}>{children}</LibraryContext>;
-  return (
-    <Trouble
-      title="Your layouts could not be opened"
-      detail="They have been left untouched. Free some storage or update the app, and try again."
-      error={opened.fault}
-    >
-      <Button label="Try again" kind="primary" onPress={() => void reloadAppAsync()} />
-    </Trouble>
-  );
+  return <NotOpened error={opened.fault} onError={(error) => setOpened(fail(error))} />;
 }

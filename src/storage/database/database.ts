@@ -1,6 +1,11 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import { createRxDatabase, type RxDatabase } from 'rxdb/plugins/core';
+import {
+  createRxDatabase,
+  INTERNAL_STORAGE_NAME,
+  type RxDatabase,
+  type RxStorage,
+} from 'rxdb/plugins/core';
+import { getRxStorageMemory } from 'rxdb/plugins/storage-memory';
+import { checksumOf } from '../documents/checksum';
 import { Collection } from './collection';
 import type { CarsDocument, LayoutDocument, TracksDocument } from '../documents/layout-documents';
 import type { PlanDocument, TargetsDocument } from '../documents/plan-documents';
@@ -13,6 +18,8 @@ export interface Database {
   cars: Collection<CarsDocument>;
   plans: Collection<PlanDocument>;
   targets: Collection<TargetsDocument>;
+  /** Updates the platform's `holdsLayouts`. Failing to is no reason to fail a write. */
+  noteLayoutsHeld(isSo: boolean): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -20,8 +27,20 @@ export interface Database {
 export type ChangeListener = (layoutId: string, planId?: string) => void;
 
 /** RxDB's own needs `crypto.subtle`. It only ever hashes schemas here, which are text. */
-const hashFunction = async (input: unknown): Promise<string> =>
-  bytesToHex(sha256(utf8ToBytes(String(input))));
+const hashFunction = async (input: unknown): Promise<string> => String(checksumOf(String(input)));
+
+/**
+ * RxDB notes each collection's schema, and refuses the whole database (DB6) once that note differs,
+ * by a new field or by damage. Documents carry their own format here, so its notes stay in memory.
+ */
+const withNotesInMemory = (storage: RxStorage<unknown, unknown>): RxStorage<unknown, unknown> => ({
+  name: storage.name,
+  rxdbVersion: storage.rxdbVersion,
+  createStorageInstance: (params) =>
+    params.collectionName === INTERNAL_STORAGE_NAME
+      ? getRxStorageMemory().createStorageInstance({ ...params, options: {} })
+      : storage.createStorageInstance(params),
+});
 
 export async function openDatabase(
   platform: Platform,
@@ -39,7 +58,7 @@ export async function openDatabase(
   try {
     rxdb = await createRxDatabase({
       name: platform.databaseName,
-      storage: backend.storage,
+      storage: withNotesInMemory(backend.storage),
       multiInstance: platform.isShared,
       hashFunction,
     });
@@ -62,6 +81,7 @@ export async function openDatabase(
       cars: new Collection(cars.storageInstance, token),
       plans: new Collection(plans.storageInstance, token),
       targets: new Collection(targets.storageInstance, token),
+      noteLayoutsHeld: (isSo) => platform.holdsLayouts.write(isSo).catch(() => undefined),
       close,
     };
   } catch (error) {

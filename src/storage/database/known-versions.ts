@@ -33,7 +33,7 @@ export async function readLayout(
   if (isSameVersion(layout, seen)) return seen;
   const key = childrenKey(layout);
   const [tracks, cars] = await Promise.all([database.tracks.one(key), database.cars.one(key)]);
-  return { version: versionOf(layout), value: parseLayout({ layout, tracks, cars }) };
+  return { version: versionOf(layout), value: parseLayout(layout, tracks, cars) };
 }
 
 /** The plans that these documents hold, by id, reusing those that are loaded and unchanged. */
@@ -52,7 +52,7 @@ export async function readPlans(
   const found = await database.targets.get(unread.map(childrenKey));
   const targets = new Map(found.map((document) => [document.id, document]));
   for (const plan of unread) {
-    plans.set(plan.id, parsePlan({ plan, targets: targets.get(childrenKey(plan)) }));
+    plans.set(plan.id, parsePlan(plan, targets.get(childrenKey(plan))));
   }
   return plans;
 }

@@ -1,120 +1,49 @@
 import * as v from 'valibot';
+import { LayoutRecord } from '@/records/layout';
+import { upgrade } from '@/records/upgrades';
 import { LEAD, type Layout } from '@/yard/layout';
-import { fromCentimetres, toCentimetres } from '@/yard/length';
+import { formatOf, isIntact, type Seal } from './checksum';
 import { childrenKey } from './generation';
+import { readRecord } from './read-record';
 
-const Centimetres = v.pipe(v.number(), v.finite(), v.minValue(0));
-
-const hasUniqueIds = <Item extends { id: string }>(items: Item[]): boolean =>
-  new Set(items.map(({ id }) => id)).size === items.length;
-
-const LayoutDocument = v.object({
-  id: v.string(),
-  name: v.string(),
-  locoLengthCm: Centimetres,
-  leadTrackId: v.literal(LEAD),
-  generation: v.string(),
-  createdAt: v.string(),
-  updatedAt: v.string(),
-});
-
-const TracksDocument = v.object({
-  id: v.string(),
-  layoutId: v.string(),
-  records: v.array(
-    v.object({
-      id: v.string(),
-      name: v.string(),
-      lengthCm: Centimetres,
-      isLead: v.boolean(),
-      connectedToLead: v.boolean(),
-      sortIndex: v.number(),
-    }),
-  ),
-});
-
-const CarsDocument = v.object({
-  id: v.string(),
-  layoutId: v.string(),
-  records: v.array(
-    v.object({
-      id: v.string(),
-      label: v.string(),
-      lengthCm: Centimetres,
-      clearanceCm: Centimetres,
-    }),
-  ),
-});
-
-const LayoutDocuments = v.object({
-  layout: LayoutDocument,
-  tracks: TracksDocument,
-  cars: CarsDocument,
-});
-
-export type LayoutDocument = v.InferOutput<typeof LayoutDocument>;
-export type TracksDocument = v.InferOutput<typeof TracksDocument>;
-export type CarsDocument = v.InferOutput<typeof CarsDocument>;
-type LayoutDocuments = v.InferOutput<typeof LayoutDocuments>;
-
-export function makeLayoutDocuments(layout: Layout, generation: string): LayoutDocuments {
-  const { id, name, createdAt, updatedAt } = layout;
-  const children = { id: childrenKey({ id, generation }), layoutId: id };
-  const lead = { id: LEAD, name: 'Lead', length: layout.leadLength, connected: true };
-  const locoLengthCm = toCentimetres(layout.locoLength);
+/** Splits a layout's record over three collections. The lead is stored as the first track. */
+export function makeLayoutDocuments(layout: Layout, generation: string) {
+  const { leadLengthCm, tracks, cars, ...fields } = LayoutRecord.write(layout);
+  const children = { id: childrenKey({ id: layout.id, generation }), layoutId: layout.id };
+  const lead = { id: LEAD, name: 'Lead', lengthCm: leadLengthCm, connectedToLead: true };
+  const records = [lead, ...tracks].map((track, sortIndex) => ({
+    ...track,
+    isLead: track === lead,
+    sortIndex,
+  }));
   return {
-    layout: { id, name, locoLengthCm, leadTrackId: LEAD, generation, createdAt, updatedAt },
-    tracks: {
-      ...children,
-      records: [lead, ...layout.tracks].map((track, sortIndex) => ({
-        id: track.id,
-        name: track.name,
-        lengthCm: toCentimetres(track.length),
-        isLead: track === lead,
-        connectedToLead: track.connected,
-        sortIndex,
-      })),
-    },
-    cars: {
-      ...children,
-      records: layout.cars.map((car) => ({
-        id: car.id,
-        label: car.label,
-        lengthCm: toCentimetres(car.length),
-        clearanceCm: toCentimetres(car.clearance),
-      })),
-    },
+    layout: { ...fields, leadTrackId: LEAD, generation },
+    tracks: { ...children, records },
+    cars: { ...children, records: cars },
   };
 }
 
+type LayoutDocuments = ReturnType<typeof makeLayoutDocuments>;
+export type LayoutDocument = LayoutDocuments['layout'];
+export type TracksDocument = LayoutDocuments['tracks'];
+export type CarsDocument = LayoutDocuments['cars'];
+
+const Children = v.object({
+  records: v.pipe(
+    v.array(v.looseObject({ id: v.string() })),
+    v.check((records) => new Set(records.map(({ id }) => id)).size === records.length),
+  ),
+});
+
 /** Null when the documents are damaged or one is missing. */
-export function parseLayout(documents: Record<keyof LayoutDocuments, unknown>): Layout | null {
-  const parsed = v.safeParse(LayoutDocuments, documents);
-  if (!parsed.success) return null;
-  const { layout, tracks, cars } = parsed.output;
-  const lead = tracks.records.find(({ id }) => id === LEAD);
-  if (!lead || !hasUniqueIds(tracks.records) || !hasUniqueIds(cars.records)) return null;
-  return {
-    id: layout.id,
-    name: layout.name,
-    locoLength: fromCentimetres(layout.locoLengthCm),
-    leadLength: fromCentimetres(lead.lengthCm),
-    tracks: tracks.records
-      .filter((track) => track !== lead)
-      .sort((a, b) => a.sortIndex - b.sortIndex)
-      .map(({ id, name, lengthCm, connectedToLead }) => ({
-        id,
-        name,
-        length: fromCentimetres(lengthCm),
-        connected: connectedToLead,
-      })),
-    cars: cars.records.map(({ id, label, lengthCm, clearanceCm }) => ({
-      id,
-      label,
-      length: fromCentimetres(lengthCm),
-      clearance: fromCentimetres(clearanceCm),
-    })),
-    createdAt: layout.createdAt,
-    updatedAt: layout.updatedAt,
+export function parseLayout(layout: Seal, tracks?: Seal, cars?: Seal): Layout | null {
+  if (!tracks || !cars || ![layout, tracks, cars].every(isIntact)) return null;
+  if (!v.is(Children, tracks) || !v.is(Children, cars)) return null;
+  const record = {
+    ...layout,
+    leadLengthCm: tracks.records.find(({ id }) => id === LEAD)?.lengthCm,
+    tracks: tracks.records.filter(({ id }) => id !== LEAD),
+    cars: cars.records,
   };
+  return readRecord(LayoutRecord, upgrade('layout', record, formatOf(layout)));
 }

@@ -1,10 +1,37 @@
 import * as v from 'valibot';
+import { PlanRecord, TargetRecord } from '@/records/plan';
+import { upgrade } from '@/records/upgrades';
 import type { Plan } from '@/yard/plan';
-import { childrenKey } from './generation';
 import type { PlanEntry } from '../library-types';
-import { PackedSteps, packSteps } from '../packed-steps';
+import { PackedSteps, packSteps } from './packed-steps';
+import { formatOf, isIntact, type Seal } from './checksum';
+import { childrenKey } from './generation';
+import { readRecord } from './read-record';
 
-const Count = v.pipe(v.number(), v.integer(), v.minValue(0));
+export function makePlanDocument(plan: Plan, generation: string) {
+  const { initialState, steps, targets, ...fields } = PlanRecord.write({
+    ...plan,
+    moves: [],
+    targets: [],
+  });
+  return {
+    ...fields,
+    layoutId: plan.layoutId,
+    generation,
+    // Text, because the Dexie storage rewrites object keys that begin with "|" or "__".
+    initialState: JSON.stringify(initialState),
+    steps: packSteps(plan.moves),
+  };
+}
+
+export const makeTargetsDocument = (plan: Plan, generation: string) => ({
+  id: childrenKey({ id: plan.id, generation }),
+  planId: plan.id,
+  records: plan.targets.map(TargetRecord.write),
+});
+
+export type PlanDocument = ReturnType<typeof makePlanDocument>;
+export type TargetsDocument = ReturnType<typeof makeTargetsDocument>;
 
 const Entry = v.object({
   id: v.string(),
@@ -13,34 +40,6 @@ const Entry = v.object({
   createdAt: v.string(),
 });
 
-const PlanDocument = v.object({
-  ...Entry.entries,
-  parentPlanId: v.nullable(v.string()),
-  branchedAtStep: v.nullable(Count),
-  countLocoOnLead: v.boolean(),
-  holdOnLead: v.boolean(),
-  // Text, because the Dexie storage rewrites object keys that begin with "|" or "__".
-  initialState: v.pipe(v.string(), v.parseJson(), v.record(v.string(), v.array(v.string()))),
-  steps: PackedSteps,
-  par: v.nullable(v.object({ moves: Count, proven: v.boolean() })),
-  stepsRun: v.nullable(Count),
-  generation: v.string(),
-  updatedAt: v.string(),
-});
-
-const TargetsDocument = v.object({
-  id: v.string(),
-  planId: v.string(),
-  records: v.array(
-    v.object({ carId: v.string(), targetTrackId: v.string(), targetOrder: v.nullable(Count) }),
-  ),
-});
-
-const PlanDocuments = v.object({ plan: PlanDocument, targets: TargetsDocument });
-
-export type PlanDocument = v.InferInput<typeof PlanDocument>;
-export type TargetsDocument = v.InferInput<typeof TargetsDocument>;
-
 export const entryOf = ({ id, layoutId, name, createdAt }: PlanEntry): PlanEntry => ({
   id,
   layoutId,
@@ -48,42 +47,22 @@ export const entryOf = ({ id, layoutId, name, createdAt }: PlanEntry): PlanEntry
   createdAt,
 });
 
-export const makePlanDocument = (plan: Plan, generation: string): PlanDocument => ({
-  ...entryOf(plan),
-  parentPlanId: plan.parentPlanId,
-  branchedAtStep: plan.branchedAtStep,
-  countLocoOnLead: plan.countLocoOnLead,
-  holdOnLead: plan.holdOnLead,
-  initialState: JSON.stringify(plan.start),
-  steps: packSteps(plan.moves),
-  par: plan.par && { moves: plan.par.moves, proven: plan.par.proven },
-  stepsRun: plan.stepsRun,
-  generation,
-  updatedAt: plan.updatedAt,
-});
-
-export const makeTargetsDocument = (plan: Plan, generation: string): TargetsDocument => ({
-  id: childrenKey({ id: plan.id, generation }),
-  planId: plan.id,
-  records: plan.targets.map(({ carId, trackId, order }) => ({
-    carId,
-    targetTrackId: trackId,
-    targetOrder: order,
-  })),
-});
-
+/** Leaves the checksum for when the plan is loaded, so that a launch stays quick. */
 export const parseEntry = (document: unknown): PlanEntry | null =>
   v.is(Entry, document) ? entryOf(document) : null;
 
+const Unpacked = v.looseObject({
+  layoutId: v.string(),
+  initialState: v.pipe(v.string(), v.parseJson()),
+  steps: PackedSteps,
+});
+
 /** Null when the documents are damaged or one is missing. */
-export function parsePlan(documents: { plan: unknown; targets: unknown }): Plan | null {
-  const parsed = v.safeParse(PlanDocuments, documents);
-  if (!parsed.success) return null;
-  const { initialState, steps, generation, ...fields } = parsed.output.plan;
-  const targets = parsed.output.targets.records.map(({ carId, targetTrackId, targetOrder }) => ({
-    carId,
-    trackId: targetTrackId,
-    order: targetOrder,
-  }));
-  return { ...fields, start: initialState, moves: steps, targets };
+export function parsePlan(document: Seal, targets?: TargetsDocument & Seal): Plan | null {
+  if (!targets || !isIntact(document) || !isIntact(targets)) return null;
+  const unpacked = v.safeParse(Unpacked, document);
+  if (!unpacked.success) return null;
+  const record = { ...unpacked.output, targets: targets.records };
+  const plan = readRecord(PlanRecord, upgrade('plan', record, formatOf(document)));
+  return plan && { ...plan, layoutId: record.layoutId };
 }

@@ -1,82 +1,37 @@
+import { toJsonSchema } from '@valibot/to-json-schema';
 import type { RxJsonSchema } from 'rxdb/plugins/core';
+import * as v from 'valibot';
+import { CarRecord, LayoutRecord, TrackRecord } from '@/records/layout';
+import { PlanRecord, TargetRecord } from '@/records/plan';
 
-// RxDB refuses a database whose schemas differ from these, so any change here is a new format.
-
-const key = { type: 'string', maxLength: 400 };
-const text = { type: 'string' };
-const number = { type: 'number' };
-const integer = { type: 'integer' };
-const boolean = { type: 'boolean' };
-
-const orNull = <Field extends { type: string }>(field: Field) => ({
-  ...field,
-  type: [field.type, 'null'],
-});
-
-const record = (properties: Record<string, object>) => ({
-  type: 'object',
-  properties,
-  required: Object.keys(properties),
-});
-
-const records = (properties: Record<string, object>) => ({
-  type: 'array',
-  items: record(properties),
-});
+const key = v.pipe(v.string(), v.maxLength(400));
+const text = v.string();
 
 function collection(
-  properties: Record<string, object>,
+  entries: v.ObjectEntries,
   indexes: string[] = [],
 ): { schema: RxJsonSchema<Record<string, unknown>> } {
-  return {
-    schema: { version: 0, primaryKey: 'id', indexes, ...record({ id: key, ...properties }) },
-  };
+  const document = v.object({ ...entries, id: key, format: v.number(), checksum: v.number() });
+  // Rules that are code, such as a name's, have no JSON schema.
+  const { properties, required } = toJsonSchema(document, { errorMode: 'ignore' });
+  const fields = { properties, required } as Pick<RxJsonSchema<object>, 'properties'>;
+  // RxDB keeps each version's documents apart. Here each document says its own format instead.
+  return { schema: { version: 0, primaryKey: 'id', type: 'object', indexes, ...fields } };
 }
 
-export const collections = () => ({
-  layouts: collection({
-    name: text,
-    locoLengthCm: number,
-    leadTrackId: text,
-    generation: text,
-    createdAt: text,
-    updatedAt: text,
-  }),
-  tracks: collection({
-    layoutId: key,
-    records: records({
-      id: text,
-      name: text,
-      lengthCm: number,
-      isLead: boolean,
-      connectedToLead: boolean,
-      sortIndex: integer,
-    }),
-  }),
-  cars: collection({
-    layoutId: key,
-    records: records({ id: text, label: text, lengthCm: number, clearanceCm: number }),
-  }),
-  plans: collection(
-    {
-      layoutId: key,
-      name: text,
-      parentPlanId: orNull(text),
-      branchedAtStep: orNull(integer),
-      countLocoOnLead: boolean,
-      holdOnLead: boolean,
-      initialState: text,
-      steps: text,
-      par: orNull(record({ moves: integer, proven: boolean })),
-      stepsRun: orNull(integer),
-      generation: text,
-      createdAt: text,
-      updatedAt: text,
-    },
-    ['layoutId'],
-  ),
-  targets: collection({
-    planId: key,
-    records: records({ carId: text, targetTrackId: text, targetOrder: orNull(integer) }),
-  }),
-});
+/** RxDB's collections, with the JSON schemas of the declared records. */
+export function collections() {
+  const { leadLengthCm, tracks, cars, ...layout } = LayoutRecord.entries;
+  const { targets, ...plan } = PlanRecord.entries;
+  const track = { ...TrackRecord.entries, id: text, isLead: v.boolean(), sortIndex: v.number() };
+  return {
+    layouts: collection({ ...layout, leadTrackId: text, generation: text }),
+    tracks: collection({ layoutId: key, records: v.array(v.object(track)) }),
+    cars: collection({ layoutId: key, records: v.array(CarRecord.schema) }),
+    plans: collection(
+      { ...plan, layoutId: key, generation: text, initialState: text, steps: text },
+      ['layoutId'],
+    ),
+    targets: collection({ planId: key, records: v.array(TargetRecord.schema) }),
+  };
+}

@@ -1,7 +1,7 @@
 import { findInconsistency } from '@/yard/consistency';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
-import { usesRemovedParts } from './removed-parts';
+import { usesRemovedParts } from '../writing/removed-parts';
 
 const FORMER_LAYOUTS_KEPT = 20;
 

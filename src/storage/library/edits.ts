@@ -6,8 +6,8 @@ import { withSuffix } from '@/yard/names';
 import type { Plan } from '@/yard/plan';
 import type { StorageNotice } from '../library-types';
 import type { Conflicts } from './conflicts';
-import { isStillConsistent } from '../recheck';
-import { usesRemovedParts } from './removed-parts';
+import { isStillConsistent } from './recheck';
+import { usesRemovedParts } from '../writing/removed-parts';
 import type { LibraryView } from './view';
 import type { WriteQueue } from '../writing/write-queue';
 

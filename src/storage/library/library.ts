@@ -1,6 +1,9 @@
 import { findInconsistency } from '@/yard/consistency';
 import type { LayoutWithPlans } from '@/yard/plan';
-import { commit, commitAll } from '../writing/commit';
+import { writeAll } from '../writing/by-generation';
+import { commit } from '../writing/commit';
+import { rewriteOldFormats } from '../writing/upgrade';
+import { createDamageChecks } from './damage';
 import { connect } from '../database/connection';
 import { createDeletes } from './deletes';
 import { createEdits } from './edits';
@@ -44,10 +47,11 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
     },
     onReopen: reader.markAllStale,
   });
-  const sweeper = createSweeper(platform, connection);
+  const sweeper = createSweeper(platform, connection, known);
   const load = inBatches(LOADED_TOGETHER, (ids: string[]) =>
     connection.use((db) => reader.loadPlans(db, ids)),
   );
+  const damage = createDamageChecks({ view, known, connection, platform, loadPlans: load });
 
   /** A refresh that fails stays due, and meanwhile each write still checks what is stored. */
   function catchUp(): Promise<void> {
@@ -87,7 +91,7 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
       const isQueued = [...layouts, ...plans].some(({ id }) => view.state.unsaved.has(id));
       if (isQueued) throw new Error('Earlier changes to these layouts are not saved yet');
       sweeper.schedule();
-      await commitAll(db, known, items);
+      await writeAll(db, known, items);
       for (const { id } of [...layouts, ...plans]) conflicts.forget(id);
       view.show({ layouts, plans });
     });
@@ -101,11 +105,17 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
   const stopWaitingForData = view.store.subscribe(({ layouts }) => {
     if (layouts.size === 0) return;
     stopWaitingForData();
+    view.store.setState({ wasEmptied: false });
     platform.onFirstData?.();
   });
 
   try {
-    await connection.use(reader.refreshStale);
+    await connection.use(async (db) => {
+      // Older formats can be read as they are, so a full disk only puts this off.
+      await rewriteOldFormats(db, known).catch(() => undefined);
+      await reader.refreshStale(db);
+      await damage.checkForLosses(db);
+    });
   } catch (error) {
     await connection.close().catch(() => undefined);
     throw error;
@@ -119,6 +129,8 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
     ...createDeletes({ view, conflicts, queue, edits, markStale: reader.markStale }),
     addAll,
     flush,
+    checkPlans: damage.checkPlans,
+    discardDamaged: () => connection.use(damage.discard).finally(sweeper.schedule),
     async loadPlans(ids) {
       const isLoaded = ids.every((id) => view.state.plans.has(id));
       if (!isLoaded) await load(ids);

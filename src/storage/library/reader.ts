@@ -11,6 +11,7 @@ import {
   readPlans,
   type KnownVersions,
 } from '../database/known-versions';
+import { damageTo } from './damage';
 import type { LibraryView } from './view';
 import type { WriteQueue } from '../writing/write-queue';
 
@@ -54,14 +55,14 @@ export function createReader({ view, known, conflicts, queue }: Parts) {
       const shown = view.state.plans.get(id);
       if (shown && shown !== value) conflicts.outdated.add(shown);
       known.plans.set(id, { version: versionOf(document), value });
-      const isStillUnreadable = view.state.unreadable.has(id) && isSameVersion(document, seen);
-      const isUnreadable = read.has(id) ? !value : isStillUnreadable;
-      return { id, value, entry: isUnreadable ? null : parseEntry(document) };
+      const isStillDamaged = view.state.damaged.has(id) && isSameVersion(document, seen);
+      const isDamaged = read.has(id) ? !value : isStillDamaged;
+      return { document, value, entry: isDamaged ? null : parseEntry(document) };
     });
     return {
       entries: found.flatMap(({ entry }) => entry ?? []),
       plans: found.flatMap(({ value }) => value ?? []),
-      unreadable: found.filter(({ entry }) => !entry).map(({ id }) => id),
+      damaged: found.flatMap(({ document, entry }) => (entry ? [] : damageTo('plan', document))),
     };
   }
 
@@ -74,6 +75,7 @@ export function createReader({ view, known, conflicts, queue }: Parts) {
     if (layout) {
       documents = await (scope === 'all' ? db.plans.find({ layoutId }) : db.plans.get([...scope]));
     }
+    const broken = stored && !layout ? await db.layouts.get([layoutId]) : [];
     const loaded = documents.filter(({ id }) => view.state.plans.has(id));
     const read = await readPlans(db, known, loaded);
     if (queue.touches(layoutId)) return markStale(layoutId);
@@ -92,7 +94,7 @@ export function createReader({ view, known, conflicts, queue }: Parts) {
     for (const id of present) conflicts.forget(id);
     removed.forEach(noteDeletedElsewhere);
     if (layout) view.show({ layouts: [layout], removed, ...adopt(layout, documents, read) });
-    else view.show({ removed, unreadable: stored ? [layoutId] : [] });
+    else view.show({ removed, damaged: broken.map((document) => damageTo('layout', document)) });
   }
 
   async function refreshStale(db: Database): Promise<void> {

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
-import type { LibraryState, PlanEntry } from '../library-types';
+import type { Damage, LibraryState, PlanEntry } from '../library-types';
 import { entryOf } from '../documents/plan-documents';
 
 /** Things to show, and the ids of things to take away. A layout takes its plans with it. */
@@ -10,7 +10,7 @@ export interface Change {
   entries?: readonly PlanEntry[];
   plans?: readonly Plan[];
   removed?: readonly string[];
-  unreadable?: readonly string[];
+  damaged?: readonly Damage[];
 }
 
 const isSameEntry = (a: PlanEntry, b: PlanEntry): boolean =>
@@ -41,7 +41,8 @@ export class LibraryView {
     planEntries: new Map(),
     plans: new Map(),
     unsaved: new Set(),
-    unreadable: new Set(),
+    damaged: new Map(),
+    wasEmptied: false,
   }));
 
   get state(): LibraryState {
@@ -57,18 +58,18 @@ export class LibraryView {
     return ids.flatMap((id) => this.state.plans.get(id) ?? []);
   }
 
-  show({ layouts = [], entries = [], plans = [], removed = [], unreadable = [] }: Change): void {
+  show({ layouts = [], entries = [], plans = [], removed = [], damaged = [] }: Change): void {
     const { state } = this;
-    const gone = [...removed, ...unreadable].flatMap((id) =>
+    const gone = [...removed, ...damaged.map(({ id }) => id)].flatMap((id) =>
       state.layouts.has(id) ? [id, ...this.planIdsOf(id)] : [id],
     );
     const allEntries = [...entries, ...plans].map(entryOf);
-    const isNewlyUnreadable = unreadable.some((id) => !state.unreadable.has(id));
+    const mended = [...layouts, ...plans].map(({ id }) => id);
     this.store.setState({
       layouts: updated(state.layouts, layouts, gone),
       planEntries: updated(state.planEntries, allEntries, gone, isSameEntry),
       plans: updated(state.plans, plans, gone),
-      ...(isNewlyUnreadable && { unreadable: new Set([...state.unreadable, ...unreadable]) }),
+      damaged: updated(state.damaged, damaged, mended),
     });
   }
 }

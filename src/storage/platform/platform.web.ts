@@ -1,13 +1,20 @@
 import { getRxStorageDexie } from 'rxdb/plugins/storage-dexie';
-import { DATABASE_NAME, FORMAT_VERSION, NewerFormatError } from './errors';
-import type { Backend, Platform } from './platform-types';
+import { FORMAT_VERSION } from '@/records/upgrades';
+import { NewerFormatError, OlderTabError } from './errors';
+import { DATABASE_NAME, type Backend, type Platform } from './platform-types';
 
-/** An empty database carries the format's version. Held open, it makes a newer app wait. */
+const HOLDS_LAYOUTS = `${DATABASE_NAME}-holds-layouts`;
+
+/** An empty database carries the format's version. Held open, it keeps a newer app out. */
 function openBackend(): Promise<Backend> {
   return new Promise((resolve, reject) => {
     const request = indexedDB.open(DATABASE_NAME, FORMAT_VERSION);
     request.onerror = () =>
       reject(request.error?.name === 'VersionError' ? new NewerFormatError() : request.error);
+    request.onblocked = () => {
+      request.onsuccess = () => request.result.close();
+      reject(new OlderTabError());
+    };
     request.onsuccess = () =>
       resolve({
         storage: getRxStorageDexie({ chromeTransactionDurability: 'strict' }),
@@ -21,6 +28,10 @@ const askBeforeLeaving = (event: Event): void => event.preventDefault();
 export const platform: Platform = {
   databaseName: DATABASE_NAME,
   openBackend,
+  holdsLayouts: {
+    read: async () => localStorage.getItem(HOLDS_LAYOUTS) === 'true',
+    write: async (isSo) => localStorage.setItem(HOLDS_LAYOUTS, String(isSo)),
+  },
   isShared: true,
   // Browsers withhold locks and persistence from pages served over plain HTTP.
   lock: globalThis.isSecureContext

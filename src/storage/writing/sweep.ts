@@ -1,7 +1,9 @@
-import type { Collection } from '../database/collection';
+import type { Collection, Stored } from '../database/collection';
 import type { Database } from '../database/database';
+import { readPlans, type KnownVersions } from '../database/known-versions';
 import { childrenKey, type Parent } from '../documents/generation';
-import type { KnownVersions } from '../database/known-versions';
+import type { PlanDocument } from '../documents/plan-documents';
+import { findStrayChildren, findStrayPlans } from './strays';
 
 async function dropChildren<Doc extends { id: string }>(
   children: Collection<Doc>,
@@ -18,45 +20,30 @@ export async function dropLayoutChildren(db: Database, layout: Parent): Promise<
 export const dropPlanChildren = (db: Database, plans: readonly Parent[]): Promise<void> =>
   dropChildren(db.targets, plans);
 
-export async function dropPlansOf(
+/** Drops the plans of a deleted layout. A damaged one stays until the user discards it. */
+export async function dropWholePlans(
   db: Database,
   known: KnownVersions,
-  layoutId: string,
+  documents: readonly Stored<PlanDocument>[],
 ): Promise<void> {
-  const plans = await db.plans.find({ layoutId });
-  await db.plans.remove(plans);
-  for (const { id } of plans) known.plans.delete(id);
-  await dropPlanChildren(db, plans);
+  const read = await readPlans(db, known, documents);
+  const whole = documents.filter(({ id }) => read.get(id));
+  await db.plans.remove(whole);
+  for (const { id } of whole) known.plans.delete(id);
+  await dropPlanChildren(db, whole);
 }
 
-async function dropStrayChildren<Doc extends { id: string }, ParentDoc extends Parent>(
-  children: Collection<Doc>,
-  parents: Collection<ParentDoc>,
-): Promise<void> {
-  if ((await children.count()) === (await parents.count())) return;
-  const found = await parents.find();
-  // A damaged parent may no longer name its children, and they are all that could restore it.
-  if ((await children.get(found.map(childrenKey))).length < found.length) return;
-  const keys = new Set(found.map(childrenKey));
-  await children.remove((await children.find()).filter(({ id }) => !keys.has(id)));
+export async function purgeChildTombstones(db: Database): Promise<void> {
+  for (const children of [db.tracks, db.cars, db.targets]) await children.purgeTombstones();
 }
 
 /** Removes what interrupted writes left. Only safe while no other tab can be in mid-write. */
-export async function dropStrays(db: Database): Promise<void> {
-  const layouts = await db.layouts.find();
-  let placed = 0;
-  for (const { id } of layouts) placed += await db.plans.count({ layoutId: id });
-  if (placed < (await db.plans.count())) {
-    const layoutIds = new Set(layouts.map(({ id }) => id));
-    await db.plans.remove((await db.plans.find()).filter((plan) => !layoutIds.has(plan.layoutId)));
-  }
-  await dropStrayChildren(db.tracks, db.layouts);
-  await dropStrayChildren(db.cars, db.layouts);
-  await dropStrayChildren(db.targets, db.plans);
-}
-
-export async function purgeTombstones(db: Database): Promise<void> {
-  for (const collection of [db.layouts, db.tracks, db.cars, db.plans, db.targets]) {
-    await collection.purgeTombstones();
-  }
+export async function dropLeftovers(db: Database, known: KnownVersions): Promise<void> {
+  await dropWholePlans(db, known, (await findStrayPlans(db)).leftovers);
+  await db.tracks.remove((await findStrayChildren(db.tracks, db.layouts)).leftovers);
+  await db.cars.remove((await findStrayChildren(db.cars, db.layouts)).leftovers);
+  await db.targets.remove((await findStrayChildren(db.targets, db.plans)).leftovers);
+  // Last, since these are the proof that the rest were leftovers.
+  await db.plans.purgeTombstones();
+  await db.layouts.purgeTombstones();
 }

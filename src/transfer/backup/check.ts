@@ -1,4 +1,5 @@
 import { describeBlocked } from '@/wording/faults';
+import { quoted } from '@/wording/names';
 import { findInconsistency, type Inconsistency } from '@/yard/consistency';
 import type { Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
@@ -28,8 +29,9 @@ function describeInconsistency(layout: Layout, fault: Inconsistency): string {
   }
 }
 
-function checkPlan(layout: Layout, plan: Plan): Refusal | null {
-  const where = `Plan “${plan.name}” of “${layout.name}”`;
+/** What a schema cannot see. A plan that merely no longer fits passes, and will need review. */
+export function checkPlan(layout: Layout, plan: Plan): Refusal | null {
+  const where = `Plan ${quoted(plan.name)} of ${quoted(layout.name)}`;
   if (plan.moves.length > LIMITS.steps) return { kind: 'too-many', what: 'steps', where };
   if ((plan.stepsRun ?? 0) > plan.moves.length) {
     return { kind: 'invalid', where, cause: 'More steps have been run than it has' };
@@ -38,8 +40,9 @@ function checkPlan(layout: Layout, plan: Plan): Refusal | null {
   return fault && { kind: 'invalid', where, cause: describeInconsistency(layout, fault) };
 }
 
-function checkLayout({ name, tracks, cars }: Layout): Refusal | null {
-  const where = `Layout “${name}”`;
+/** Looser than the editor: tracks "A" and "Track A", or one named "Lead", were once allowed. */
+export function checkLayout({ name, tracks, cars }: Layout): Refusal | null {
+  const where = `Layout ${quoted(name)}`;
   if (tracks.length > LIMITS.tracks) return { kind: 'too-many', what: 'tracks', where };
   if (cars.length > LIMITS.cars) return { kind: 'too-many', what: 'cars', where };
   const repeats = Object.entries({
@@ -52,18 +55,10 @@ function checkLayout({ name, tracks, cars }: Layout): Refusal | null {
   return what ? { kind: 'invalid', where, cause: `Two ${what} “${value}”` } : null;
 }
 
-/** What a schema cannot see. A plan that merely no longer fits passes, and will need review. */
-export function checkContents(items: readonly LayoutWithPlans[]): Refusal | null {
+export function checkIds(items: readonly LayoutWithPlans[]): Refusal | null {
   const everything = items.flatMap(({ layout, plans }) => [layout, ...plans]);
   const repeat = findRepeat(everything, ({ id }) => id);
-  if (repeat) {
-    const cause = `Another layout or plan has its id, “${repeat.id}”`;
-    return { kind: 'invalid', where: `“${repeat.name}”`, cause };
-  }
-  for (const { layout, plans } of items) {
-    let refusal = checkLayout(layout);
-    for (const plan of plans) refusal ??= checkPlan(layout, plan);
-    if (refusal) return refusal;
-  }
-  return null;
+  if (!repeat) return null;
+  const cause = `Another layout or plan has its id, “${repeat.id}”`;
+  return { kind: 'invalid', where: quoted(repeat.name), cause };
 }

@@ -21,6 +21,8 @@ import {
 import { Subject, type Observable } from 'rxjs';
 import type { InTurn } from '../../database/in-turn';
 import { filterFor, type Filter } from './filter';
+import { documentIn, ROW_COLUMNS, type Row } from './rows';
+import { inTransaction } from './transaction';
 
 interface Internals {
   sqlite: SQLiteDatabase;
@@ -28,22 +30,6 @@ interface Internals {
 }
 
 type Changes<Doc> = EventBulk<RxStorageChangeEvent<Doc>, unknown>;
-
-async function inTransaction<Value>(
-  sqlite: SQLiteDatabase,
-  task: () => Promise<Value>,
-): Promise<Value> {
-  try {
-    await sqlite.execAsync('BEGIN IMMEDIATE');
-    const value = await task();
-    await sqlite.execAsync('COMMIT');
-    return value;
-  } catch (error) {
-    // SQLite rolls back by itself after some errors, and then refuses this.
-    await sqlite.execAsync('ROLLBACK').catch(() => undefined);
-    throw error;
-  }
-}
 
 /** One collection's share of the `documents` table. */
 export class SqliteInstance<Doc> implements RxStorageInstance<Doc, Internals, unknown> {
@@ -143,11 +129,11 @@ export class SqliteInstance<Doc> implements RxStorageInstance<Doc, Internals, un
   }
 
   private async select({ sql, values }: Filter): Promise<RxDocumentData<Doc>[]> {
-    const rows = await this.internals.sqlite.getAllAsync<{ data: string }>(
-      `SELECT data FROM documents WHERE collection = ? ${sql}`,
+    const rows = await this.internals.sqlite.getAllAsync<Row>(
+      `SELECT ${ROW_COLUMNS} FROM documents WHERE collection = ? ${sql}`,
       [this.table, ...values],
     );
-    return rows.map(({ data }) => JSON.parse(data));
+    return rows.map(documentIn<Doc>);
   }
 
   private selectByIds(ids: string[]): Promise<RxDocumentData<Doc>[]> {

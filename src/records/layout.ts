@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+import { SCALES, type Scale } from '@/yard/convert';
+import { LEAD, type Car, type Layout, type Track } from '@/yard/layout';
+import { CLEARANCE_RANGE } from '@/yard/length';
+import { LIMITS } from '@/yard/limits';
+import { list, optional, plain, recordOf, writtenAs } from './field';
+import { centimetres, Flag, Id, name, Text, Time } from './values';
+
+export const TrackRecord = recordOf<Track>()({
+  id: plain(v.pipe(Id.schema, v.notValue(LEAD, 'This id belongs to the lead'))),
+  name: name(LIMITS.trackName),
+  length: writtenAs('lengthCm', centimetres()),
+  connected: writtenAs('connectedToLead', Flag),
+});
+
+export const CarRecord = recordOf<Car>()({
+  id: Id,
+  label: name(LIMITS.carLabel),
+  length: writtenAs('lengthCm', centimetres()),
+  clearance: writtenAs('clearanceCm', centimetres(CLEARANCE_RANGE)),
+  fullName: optional(Text),
+});
+
+export const LayoutRecord = recordOf<Layout>()({
+  id: Id,
+  name: name(LIMITS.layoutName),
+  locoLength: writtenAs('locoLengthCm', centimetres()),
+  leadLength: writtenAs('leadLengthCm', centimetres()),
+  scale: optional(plain(v.picklist(Object.keys(SCALES) as Scale[]))),
+  createdAt: Time,
+  updatedAt: Time,
+  tracks: list(TrackRecord),
+  cars: list(CarRecord),
+});

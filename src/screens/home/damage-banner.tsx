@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useDamaged, useLibrary, useWasEmptied } from '@/storage/hooks';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/card';
+import { confirm } from '@/ui/confirm';
+import { Banner } from '@/ui/notice';
+import { showProblem } from '@/ui/toast';
+import { countOf } from '@/wording/numbers';
+import { listDamage } from './damage-wording';
+
+/** Names the stored work that cannot be read, until the user deletes it. */
+export function DamageBanner(): ReactElement | null {
+  const library = useLibrary();
+  const damaged = useDamaged();
+  const wasEmptied = useWasEmptied();
+  const discard = (): Promise<void> =>
+    library.discardDamaged().catch(() => showProblem('Could not save that. Try again.'));
+
+  if (wasEmptied) {
+    return (
+      <Banner
+        mood="bad"
+        title="Your saved layouts are gone"
+        detail="Their database was found empty. If you have a backup, bring it in with Import."
+      >
+        <Row>
+          <Button label="Dismiss" onPress={() => void discard()} />
+        </Row>
+      </Banner>
+    );
+  }
+  if (damaged.length === 0) return null;
+
+  const names = listDamage(damaged, library.store.getState().layouts);
+  async function askToDiscard(): Promise<void> {
+    const hasLayout = damaged.some(({ what }) => what === 'layout');
+    const isAgreed = await confirm({
+      title: 'Delete what is damaged?',
+      message: `This deletes ${names} for good.${hasLayout ? ' A layout’s plans go with it.' : ''}`,
+      confirm: 'Delete',
+      destructive: true,
+    });
+    if (isAgreed) await discard();
+  }
+  return (
+    <Banner
+      mood="caution"
+      title={`${countOf(damaged.length, 'saved item')} could not be read`}
+      detail={`Damaged, and left untouched: ${names}. Import can bring back what a backup holds.`}
+    >
+      <Row>
+        <Button label="Delete what is damaged" onPress={() => void askToDiscard()} />
+      </Row>
+    </Banner>
+  );
+}
