@@ -64,7 +64,9 @@ export function* findBoxedIn(model: Model, state: YardState): Generator<void, Ob
     const cars = [...track.start.slice(-leaving), ...others.flatMap(({ start }) => start)];
     const lengths = cars.map(({ length }) => length);
     if (yield* mayHold(rooms, lengths, store.meter)) continue;
-    return [{ kind: 'boxed-in', carId: carsOn(state, track.id)[leaving - 1]! }];
+    const carIds = carsOn(state, track.id).slice(0, leaving);
+    const free = sum(rooms) - sum(others.map(({ index }) => piles[index]!.length));
+    return [{ kind: 'no-room', trackId: track.id, carIds, free }];
   }
   return [];
 }

@@ -1,20 +1,12 @@
 import fc from 'fast-check';
-import { countMet } from '@/yard/target';
 import { FAMILIES, OUTSIZE_FAMILIES } from '../../bench/solver/families';
 import { drawYards } from '../../bench/solver/yards';
-import { finish, smallJobs, stepsFrom, walk } from '../../tests/support/search';
+import { finish, shortestLength, smallJobs, stepsFrom } from '../../tests/support/search';
 import { crowdedYard, makeLayout, target } from '../../tests/support/yards';
 import { toJob } from '../../tools/solve-problem';
 import { makeModel } from './model';
 import { findBoxedIn } from './packing';
 import { solve } from './solve';
-
-function shortestLength(job) {
-  for (const { state, depth } of walk(job)) {
-    if (countMet(state, job.targets) === job.targets.length) return depth;
-  }
-  return Infinity;
-}
 
 function answerAfter(job, slices) {
   const search = solve(job);
@@ -87,14 +79,14 @@ test('a car is named when the room to dig it out is there, but in pieces too sho
   });
   expect(finish(solve(jobWith(25.9)))).toMatchObject({
     status: 'impossible',
-    obstacles: [{ kind: 'boxed-in', carId: 'Z' }],
+    obstacles: [{ kind: 'no-room', trackId: 'A', carIds: ['X', 'Y', 'Z'], free: 509 }],
   });
   expect(finish(solve(jobWith(26))).status).toBe('shortest');
 });
 
 test('that settles a crowded yard with too many positions to search', () => {
   const job = toJob(drawYards('tight', FAMILIES.tight, 103)[12]);
-  expect(answerAfter(job, 2000).obstacles).toMatchObject([{ kind: 'boxed-in' }]);
+  expect(answerAfter(job, 2000).obstacles).toMatchObject([{ kind: 'no-room' }]);
 });
 
 test('the same work gives the same answer', () => {

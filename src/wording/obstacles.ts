@@ -1,41 +1,49 @@
-import { carOf, type CarId, type Layout } from '@/yard/layout';
+import { lengthOfCars, type CarId, type Layout } from '@/yard/layout';
 import type { Obstacle } from '@/yard/obstacles';
-import { listOf, trackTitle } from './names';
+import { carLabel, listOf, trackTitle } from './names';
 import { cm, countOf } from './numbers';
 
 const MOST_CARS_NAMED = 4;
 
+/** States what is so, and never what would help: only a remedy that has been tried says that. */
 export function describeObstacle(layout: Layout, obstacle: Obstacle): string {
-  const label = (carId: CarId): string => carOf(layout, carId).label;
+  const cars = (...carIds: readonly CarId[]): string => {
+    const labels = carIds.map((carId) => carLabel(layout, carId));
+    return `${labels.length === 1 ? 'Car' : 'Cars'} ${listOf(labels, MOST_CARS_NAMED)}`;
+  };
+
   switch (obstacle.kind) {
     case 'not-in-yard':
-      return `Car ${label(obstacle.carId)} has a target but is not in the yard`;
+      return `${cars(obstacle.carId)} has a target but is not in the yard`;
     case 'not-connected':
       return `${trackTitle(layout, obstacle.trackId)} is not connected to the lead`;
     case 'same-order': {
       const { carIds, order, trackId } = obstacle;
-      const cars = listOf(carIds.map(label), MOST_CARS_NAMED);
       const each = carIds.length === 2 ? 'both' : 'all';
-      return `Cars ${cars} cannot ${each} be in position ${order} on ${trackTitle(layout, trackId)}`;
+      return `${cars(...carIds)} cannot ${each} be in position ${order} on ${trackTitle(layout, trackId)}`;
     }
     case 'order-too-high': {
-      const { carId, cars, order, trackId } = obstacle;
-      const place = `position ${order} on ${trackTitle(layout, trackId)}`;
-      return `Car ${label(carId)} cannot be in ${place}: only ${countOf(cars, 'car')} can end there`;
+      const place = `position ${obstacle.order} on ${trackTitle(layout, obstacle.trackId)}`;
+      return `${cars(obstacle.carId)} cannot be in ${place}: at most ${countOf(obstacle.cars, 'car')} can end there`;
     }
     case 'too-few-spare-cars': {
       const needed = countOf(obstacle.gaps, 'car');
-      return `The gaps in the orders need ${needed} with no target, and the yard has ${obstacle.spare}`;
+      return `The gaps in the orders need ${needed} with no target, and the yard has ${obstacle.spare} within reach`;
     }
     case 'track-too-short':
-      return `${trackTitle(layout, obstacle.trackId)} would need ${cm(obstacle.lacks)} more`;
+      return `${trackTitle(layout, obstacle.trackId)} is ${cm(obstacle.lacks)} too short for the cars that must end there`;
     case 'lead-too-short': {
       const need = obstacle.withLoco ? 'and the locomotive need' : 'needs';
-      return `Car ${label(obstacle.carId)} ${need} ${cm(obstacle.needs)} of lead`;
+      return `${cars(obstacle.carId)} ${need} ${cm(obstacle.needs)} of lead`;
     }
-    case 'buried':
-      return `Car ${label(obstacle.carId)} can never be dug out: the other tracks lack ${cm(obstacle.lacks)}`;
-    case 'boxed-in':
-      return `Car ${label(obstacle.carId)} can never be dug out: however the cars are shared among the other tracks, one would need to be longer`;
+    case 'no-room': {
+      const { carIds, trackId, free } = obstacle;
+      const needs = lengthOfCars(layout, carIds);
+      const room =
+        free >= needs
+          ? `the ${cm(free)} free within reach is in pieces too short`
+          : `${free === 0 ? 'nothing' : `only ${cm(free)}`} is free within reach`;
+      return `${cars(...carIds)} must come off ${trackTitle(layout, trackId)}. That takes ${cm(needs)}, and ${room}`;
+    }
   }
 }

@@ -12,14 +12,20 @@ function causes(targets, { state = { A: ['X', 'Y', 'Z'] }, rules = {}, ...yard }
 test('a short track is named with what it lacks, and an exact fit is no obstacle', () => {
   const targets = [target('X', 'B'), target('Y', 'B')];
   const yard = (length) => ({ tracks: { A: 100, B: length, C: 100 } });
-  expect(causes(targets, yard(20))).toEqual(['Track B would need 6 cm more']);
-  expect(causes(targets, yard(25.9))).toEqual(['Track B would need 0.1 cm more']);
+  expect(causes(targets, yard(20))).toEqual([
+    'Track B is 6 cm too short for the cars that must end there',
+  ]);
+  expect(causes(targets, yard(25.9))).toEqual([
+    'Track B is 0.1 cm too short for the cars that must end there',
+  ]);
   expect(causes(targets, yard(26))).toEqual([]);
 });
 
 test('the shortest spare cars are counted for the gaps in an order', () => {
   const yard = { tracks: { A: 100, B: 20, C: 100 }, cars: { X: [12, 1], Y: [20, 1], Z: [9, 1] } };
-  expect(causes([target('X', 'B', 2)], yard)).toEqual(['Track B would need 3 cm more']);
+  expect(causes([target('X', 'B', 2)], yard)).toEqual([
+    'Track B is 3 cm too short for the cars that must end there',
+  ]);
 });
 
 test('a short lead is named for each car that must pass it', () => {
@@ -37,9 +43,20 @@ test('a short lead is named for each car that must pass it', () => {
 test('a buried car is named, unless the lead may hold the cars in its way', () => {
   const yard = { tracks: { A: 100, B: 13, C: 13 } };
   expect(causes([target('Z', 'B')], yard)).toEqual([
-    'Car Z can never be dug out: the other tracks lack 13 cm',
+    'Cars X, Y and Z must come off Track A. That takes 39 cm, and only 26 cm is free within reach',
   ]);
   expect(causes([target('Z', 'B')], { ...yard, rules: { holdOnLead: true } })).toEqual([]);
+});
+
+test('a car that stands alone is not said to be buried', () => {
+  const yard = {
+    tracks: { A: 20, B: 35 },
+    cars: { X: [15, 0], Y: [10, 0] },
+    state: { A: ['X'], B: ['Y'] },
+  };
+  expect(causes([target('Y', 'B', 1), target('X', 'B', 2)], yard)).toEqual([
+    'Car Y must come off Track B. That takes 10 cm, and only 5 cm is free within reach',
+  ]);
 });
 
 test('cars that share an order are named together', () => {
@@ -51,10 +68,10 @@ test('cars that share an order are named together', () => {
 
 test('orders that the yard has too few cars for are named', () => {
   expect(causes([target('X', 'B', 4)])).toEqual([
-    'Car X cannot be in position 4 on Track B: only 3 cars can end there',
+    'Car X cannot be in position 4 on Track B: at most 3 cars can end there',
   ]);
   expect(causes([target('X', 'B', 2), target('Y', 'A', 2)])).toEqual([
-    'The gaps in the orders need 2 cars with no target, and the yard has 1',
+    'The gaps in the orders need 2 cars with no target, and the yard has 1 within reach',
   ]);
 });
 

@@ -14,8 +14,8 @@ export type Obstacle =
   | { kind: 'too-few-spare-cars'; gaps: number; spare: number }
   | { kind: 'track-too-short'; trackId: TrackId; lacks: Millimetres }
   | { kind: 'lead-too-short'; carId: CarId; needs: Millimetres; withLoco: boolean }
-  | { kind: 'buried'; carId: CarId; lacks: Millimetres }
-  | { kind: 'boxed-in'; carId: CarId };
+  /** `carIds` must all be off their track at once. `free` is too little, or in pieces too short. */
+  | { kind: 'no-room'; trackId: TrackId; carIds: readonly CarId[]; free: Millimetres };
 
 /** A connected track, with the targets that name it. */
 interface Siding {
@@ -157,8 +157,9 @@ function findStuckCars(yard: Survey): Obstacle[] {
       if (needs > layout.leadLength)
         obstacles.push({ kind: 'lead-too-short', carId, needs, withLoco });
     }
-    const lacks = lengthOfCars(layout, carIds) - (allFree - free[index]!);
-    if (lacks > 0) obstacles.push({ kind: 'buried', carId: carIds[carIds.length - 1]!, lacks });
+    const elsewhere = allFree - free[index]!;
+    if (lengthOfCars(layout, carIds) > elsewhere)
+      obstacles.push({ kind: 'no-room', trackId: siding.track.id, carIds, free: elsewhere });
   });
   return obstacles;
 }
@@ -170,5 +171,5 @@ export function findObstacles(job: Job): Obstacle[] {
   const obstacles = proofs.flatMap((prove) => prove(yard));
   // Connecting a track adds room, which may be all that a buried car needs.
   const isCutOff = obstacles.some(({ kind }) => kind === 'not-connected');
-  return isCutOff ? obstacles.filter(({ kind }) => kind !== 'buried') : obstacles;
+  return isCutOff ? obstacles.filter(({ kind }) => kind !== 'no-room') : obstacles;
 }

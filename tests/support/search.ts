@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { LEAD } from '@/yard/layout';
 import { applyMove } from '@/yard/move';
 import { carsOn } from '@/yard/state';
+import { countMet } from '@/yard/target';
 import { makeLayout } from './yards';
 
 export function finish(work) {
@@ -39,6 +40,14 @@ export function* walk({ layout, rules, state }) {
       if (!found.has(key)) found.set(key, { state: after, depth: position.depth + 1 });
     }
   }
+}
+
+/** The fewest moves that meet every target, or Infinity. */
+export function shortestLength(job) {
+  for (const { state, depth } of walk(job)) {
+    if (countMet(state, job.targets) === job.targets.length) return depth;
+  }
+  return Infinity;
 }
 
 const TRACKS = ['A', 'B', 'C'];
