@@ -11,3 +11,8 @@ export interface Answer {
   /** The plain causes, where there are any, of an impossible job. */
   obstacles: readonly Obstacle[];
 }
+
+export const hasPlan = (
+  answer: Answer | undefined,
+): answer is Answer & { status: 'shortest' | 'found' } =>
+  answer?.status === 'shortest' || answer?.status === 'found';

@@ -4,6 +4,7 @@ import { findObstacles } from '@/yard/obstacles';
 import { carsOn } from '@/yard/state';
 import { countMet, type Job } from '@/yard/target';
 import type { Answer } from './answer';
+import { during } from './during';
 import { makeModel, type Model } from './model';
 import { findBoxedIn } from './packing';
 import type { Hop, Progress } from './progress';
@@ -29,18 +30,6 @@ function* replay(job: Job, { places }: Model, plan: readonly Hop[]): Generator<v
   if (countMet(state, job.targets) < job.targets.length)
     throw new Error('The solver missed a target');
   return moves;
-}
-
-/** Does the work, and repeats `answer` at each of its pauses. */
-function* during<Outcome>(
-  work: Generator<void, Outcome>,
-  answer: Answer,
-): Generator<Answer, Outcome> {
-  for (;;) {
-    const { done, value } = work.next();
-    if (done) return value;
-    yield answer;
-  }
 }
 
 /** Searches in short slices, yielding the best answer so far after each, until it is proven. */

@@ -1,0 +1,50 @@
+import { LEAD, trackOf, type CarId, type Layout, type Track, type TrackId } from './layout';
+import type { Millimetres } from './length';
+import type { Job } from './target';
+
+/** Needs work on the real layout. `trackId` may be the lead's, for a length. */
+export type LayoutChange =
+  | { kind: 'lengthen'; trackId: TrackId; length: Millimetres }
+  | { kind: 'connect'; trackId: TrackId };
+
+export type PlanChange = { kind: 'let-cars-wait' } | { kind: 'drop-target'; carId: CarId };
+
+/** Something that the user could do about a job that is impossible. */
+export type Change = LayoutChange | PlanChange;
+
+/** One change, or two together, with which a plan has been found. */
+export type Remedy = readonly Change[];
+
+export const isLayoutChange = (change: Change): change is LayoutChange => 'trackId' in change;
+
+export const lengthOfPlace = (layout: Layout, trackId: TrackId): Millimetres =>
+  trackId === LEAD ? layout.leadLength : trackOf(layout, trackId).length;
+
+export const extraLength = (layout: Layout, change: Change): Millimetres =>
+  change.kind === 'lengthen' ? change.length - lengthOfPlace(layout, change.trackId) : 0;
+
+const withTrack = (layout: Layout, trackId: TrackId, fields: Partial<Track>): Layout => ({
+  ...layout,
+  tracks: layout.tracks.map((track) => (track.id === trackId ? { ...track, ...fields } : track)),
+});
+
+function applyChange(job: Job, change: Change): Job {
+  const { layout, rules, targets } = job;
+  switch (change.kind) {
+    case 'lengthen': {
+      const { trackId, length } = change;
+      return trackId === LEAD
+        ? { ...job, layout: { ...layout, leadLength: length } }
+        : { ...job, layout: withTrack(layout, trackId, { length }) };
+    }
+    case 'connect':
+      return { ...job, layout: withTrack(layout, change.trackId, { connected: true }) };
+    case 'let-cars-wait':
+      return { ...job, rules: { ...rules, holdOnLead: true } };
+    case 'drop-target':
+      return { ...job, targets: targets.filter(({ carId }) => carId !== change.carId) };
+  }
+}
+
+export const applyChanges = (job: Job, changes: readonly Change[]): Job =>
+  changes.reduce(applyChange, job);
