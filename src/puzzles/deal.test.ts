@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import { solve } from '@/solver/solve';
 import { applyMoves } from '@/yard/move';
+import { placedCars } from '@/yard/state';
 import { allMet } from '@/yard/target';
 import { finish } from '../../tests/support/search';
 import { makeLayout } from '../../tests/support/yards';
-import { dealJob, spreadCars } from './deal';
+import { dealJob } from './deal';
+import { spreadCars } from './spread';
 
 const seeded = (seed) => () => (seed = (seed * 48271) % 2147483647) / 2147483647;
 const carsOf = (labels, length) =>
@@ -53,6 +55,34 @@ test.each(['easy', 'hard'])('an Inglenook deals five cars from eight at %s', (le
   const { targets } = finish(dealJob(yard, 'train', level, seeded(7))).value;
   expect(targets.map(({ trackId, order }) => trackId + order)).toEqual(
     [1, 2, 3, 4, 5].map((order) => `Main${order}`),
+  );
+});
+
+test.each([
+  [{ A: 40, B: 40, C: 30 }, 11, 6],
+  [{ A: 40, B: 40, C: 30 }, 6, 6],
+  [{ A: 26, B: 13 }, 2, 2],
+  [{ A: 13, B: 13 }, 5, 1],
+])('tracks of %j with %i cars get a job with %i of them', (tracks, count, placed) => {
+  const yard = yardOf(makeLayout({ tracks, cars: carsOf('KLMNOPQRSTU'.slice(0, count), 13) }));
+  expect(placedCars(yard.state)).toHaveLength(placed);
+  for (const kind of ['train', 'sort']) {
+    expect(finish(dealJob(yard, kind, 'medium', seeded(3))).ok).toBe(true);
+  }
+});
+
+test('whatever the cars measure, the spread ones leave room for a job', () => {
+  const lengths = (min, max, minLength, maxLength) =>
+    fc.array(fc.integer({ min, max }), { minLength, maxLength, size: 'max' });
+  fc.assert(
+    fc.property(lengths(25, 70, 2, 4), lengths(7, 25, 1, 16), (tracks, cars) => {
+      const layout = makeLayout({
+        tracks: Object.fromEntries(tracks.map((length, at) => [`T${at}`, length])),
+        cars: Object.fromEntries(cars.map((length, at) => [`C${at}`, [length, 0]])),
+      });
+      expect(finish(dealJob(yardOf(layout), 'sort', 'easy', seeded(3))).ok).toBe(true);
+    }),
+    { seed: 6, numRuns: 60 },
   );
 });
 

@@ -1,5 +1,5 @@
 import { solve } from '@/solver/solve';
-import { spaceFor, type Layout } from '@/yard/layout';
+import { spaceFor } from '@/yard/layout';
 import type { Par } from '@/yard/plan';
 import { fail, succeed, type Result } from '@/yard/result';
 import { carsOn, placedCars, type YardState } from '@/yard/state';
@@ -105,18 +105,4 @@ export function* dealJob(
   deals.sort((a, b) => a.par.moves - b.par.moves);
   const deal = deals[Math.min(LEVELS[level].rank, deals.length - 1)];
   return deal ? succeed(deal) : fail('no-room');
-}
-
-/** A start for a layout with no plan: each car goes to the connected track with the most room. */
-export function spreadCars(layout: Layout): YardState {
-  const rooms = layout.tracks
-    .filter(({ connected }) => connected)
-    .map(({ id, length }) => ({ id, free: length, carIds: [] as string[] }));
-  for (const car of layout.cars) {
-    const [roomiest] = [...rooms].sort((a, b) => b.free - a.free);
-    if (!roomiest || roomiest.free < spaceFor(car)) continue;
-    roomiest.free -= spaceFor(car);
-    roomiest.carIds.push(car.id);
-  }
-  return Object.fromEntries(rooms.map(({ id, carIds }) => [id, carIds]));
 }

@@ -1,20 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { newStamp } from '@/device/stamp';
-import {
-  dealJob,
-  spreadCars,
-  type Deal,
-  type DealRefusal,
-  type JobKind,
-  type Level,
-} from '@/puzzles/deal';
+import { dealJob, type Deal, type DealRefusal, type JobKind, type Level } from '@/puzzles/deal';
+import { spreadCars } from '@/puzzles/spread';
 import { BoardScreen } from '@/screens/shared/board-screen';
 import { Missing } from '@/screens/shared/missing';
 import { PlanGate } from '@/screens/shared/plan-gate';
 import { ReviewBanner } from '@/screens/shared/review-banner';
 import { routes, showInPlanner } from '@/screens/shared/routes';
 import { runSliced } from '@/screens/shared/run-sliced';
+import { usePlanNames } from '@/screens/shared/use-plan-names';
 import { useLayout, useLibrary, usePlanEntries, usePlans } from '@/storage/hooks';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
@@ -26,6 +21,7 @@ import { unusedName } from '@/yard/names';
 import { newPlan, type Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
 import type { Result } from '@/yard/result';
+import { placedCars, type YardState } from '@/yard/state';
 import type { Target } from '@/yard/target';
 
 const KINDS: Record<JobKind, string> = { train: 'Build a train', sort: 'Sort the yard' };
@@ -42,9 +38,16 @@ const optionsOf = <Key extends string>(
 ): { value: Key; label: string }[] =>
   (Object.keys(labels) as Key[]).map((value) => ({ value, label: labels[value] }));
 
+function describeSpread({ cars }: Layout, state: YardState): string {
+  const placed = placedCars(state).length;
+  return placed < cars.length
+    ? `${placed} of the ${cars.length} cars, leaving room to move`
+    : 'With the cars spread over the tracks';
+}
+
 function Dealer({ layout, plan }: { layout: Layout; plan?: Plan }): ReactElement {
   const library = useLibrary();
-  const names = usePlanEntries(layout.id).map(({ name }) => name);
+  const names = usePlanNames(layout.id);
   const [kind, setKind] = useState<JobKind>('train');
   const [level, setLevel] = useState<Level>('medium');
   const [isDealing, setDealing] = useState(false);
@@ -82,7 +85,7 @@ function Dealer({ layout, plan }: { layout: Layout; plan?: Plan }): ReactElement
   return (
     <BoardScreen
       title="Deal a job"
-      subtitle={plan ? `From the end of ${plan.name}` : 'With the cars spread over the tracks'}
+      subtitle={plan ? `From the end of ${plan.name}` : describeSpread(layout, yard.state)}
       parent={routes.plans(layout.id)}
       notice={fault && <ReviewBanner layout={layout} fault={fault} />}
       board={{ ...yard, targets: NO_TARGETS }}
