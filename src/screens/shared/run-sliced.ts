@@ -1,4 +1,5 @@
-const SLICE_MS = 8;
+/** A phone's timers fire once a frame, so a slice takes most of one and leaves the rest for drawing. */
+const SLICE_MS = 12;
 
 /**
  * Drives long work in short slices, so that the screen stays live, and reports the latest value
