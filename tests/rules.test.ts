@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describeBlocked } from '@/wording/faults';
 import { titleOfTrack } from '@/wording/names';
 import { cm, setDecimalSeparator } from '@/wording/numbers';
+import { describeHint } from '@/wording/progress';
 import { comparePlans } from '@/yard/comparison';
 import { cutAt, sendCut } from '@/yard/cut';
 import { measurePlan } from '@/yard/metrics';
@@ -88,6 +89,54 @@ test('plans under different lead rules are ranked by trips', () => {
   expect([moves, trips]).toEqual([
     [false, false],
     [false, true],
+  ]);
+});
+
+describe('the stars of Compare', () => {
+  const meeting = (met, total) => ({
+    ...plan,
+    targets: [...'WXYZ'].slice(0, total).map((id, at) => target(id, at < met ? 'A' : 'B')),
+    start: { A: [...'WXYZ'] },
+  });
+  const yard = makeLayout({
+    tracks: { A: 100, B: 20 },
+    cars: { W: [12, 1], X: [12, 1], Y: [12, 1], Z: [12, 1] },
+  });
+  const stars = (...plans) =>
+    Object.fromEntries(
+      comparePlans(yard, plans).rows.map(({ measure, cells }) => [
+        measure,
+        cells.map(({ isBest }) => isBest),
+      ]),
+    );
+
+  test('go to the greatest share of targets met, and never to none', () => {
+    expect(stars(meeting(0, 4), meeting(0, 4)).targetsMet).toEqual([false, false]);
+    expect(stars(meeting(0, 0), meeting(1, 4)).targetsMet).toEqual([false, true]);
+    expect(stars(meeting(3, 4), meeting(3, 3)).targetsMet).toEqual([false, true]);
+  });
+
+  test('never go to a plan that needs review', () => {
+    const blocked = { ...meeting(0, 2), moves: [move('A', 'B', 'W', 'X')] };
+    const sound = {
+      ...meeting(0, 2),
+      moves: [move('A', 'B', 'W'), move('B', 'A', 'W'), move('A', 'B', 'W')],
+    };
+    for (const row of Object.values(stars(blocked, sound))) expect(row).toEqual([false, true]);
+  });
+});
+
+test('a hint counts a long cut, so that it soon names its tracks', () => {
+  const labels = ['ATSF 142857', 'SP 690210', 'UP 498001'];
+  const yard = makeLayout({ cars: Object.fromEntries(labels.map((label) => [label, [12, 1]])) });
+  expect([
+    describeHint(yard, move('A', 'B', ...labels.slice(0, 2))),
+    describeHint(yard, move('A', 'B', ...labels)),
+    describeHint(yard, move('lead', 'B', ...labels)),
+  ]).toEqual([
+    'Hint: cars ATSF 142857, SP 690210 from Track A to Track B',
+    'Hint: 3 cars from Track A to Track B',
+    'Hint: push 3 cars to Track B',
   ]);
 });
 

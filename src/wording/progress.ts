@@ -1,6 +1,12 @@
+import { LEAD, type Layout } from '@/yard/layout';
+import type { Move } from '@/yard/move';
 import type { Par } from '@/yard/plan';
 import type { RunPlace } from '@/yard/run-place';
+import { carLabels } from './names';
 import { countOf } from './numbers';
+import { phrasesOfMove } from './steps';
+
+const LONGEST_LIST = 26;
 
 export const describePar = ({ moves, proven }: Par): string =>
   `Par ${moves}${proven ? '' : ' (unproven)'}`;
@@ -12,6 +18,14 @@ export function describeFinish(moveCount: number, par: Par | null): string {
   const over = moveCount - par.moves;
   if (over === 0) return `${finish}: on par${par.proven ? ', the shortest possible' : ''}`;
   return `${finish}: ${Math.abs(over)} ${over > 0 ? 'over' : 'under'} par`;
+}
+
+/** A long cut is counted and not listed, since the board shows it and the tracks matter more. */
+export function describeHint(layout: Layout, move: Move): string {
+  const [listed, route] = phrasesOfMove(layout, move);
+  const verb = move.to === LEAD ? 'pull ' : move.from === LEAD ? 'push ' : '';
+  const isLong = carLabels(layout, move.carIds).length > LONGEST_LIST;
+  return `Hint: ${isLong ? verb + countOf(move.carIds.length, 'car') : listed} ${route}`;
 }
 
 export function describeRunPlace({ kind, done }: RunPlace, stepCount: number): string {

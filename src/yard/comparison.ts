@@ -4,18 +4,19 @@ import type { Plan } from './plan';
 import { sameState } from './state';
 import { sameTargets } from './target';
 
-const BEST_OF = {
-  moveCount: Math.min,
-  locoTrips: Math.min,
-  carsMoved: Math.min,
-  peakLead: Math.min,
-  minFree: Math.max,
-  crowdingPct: Math.min,
-  fullestTrackPct: Math.min,
-  targetsMet: Math.max,
-};
+/** The higher the score, the better the plan. Null is never best. */
+const SCORES = {
+  moveCount: ({ moveCount }) => -moveCount,
+  locoTrips: ({ locoTrips }) => -locoTrips,
+  carsMoved: ({ carsMoved }) => -carsMoved,
+  peakLead: ({ peakLead }) => -peakLead,
+  minFree: ({ minFree }) => minFree,
+  crowdingPct: ({ crowdingPct }) => -crowdingPct,
+  fullestTrackPct: ({ fullestTrackPct }) => -fullestTrackPct,
+  targetsMet: ({ targetsMet, targetsTotal }) => (targetsMet ? targetsMet / targetsTotal : null),
+} satisfies Record<string, (metrics: PlanMetrics) => number | null>;
 
-export type Measure = keyof typeof BEST_OF;
+export type Measure = keyof typeof SCORES;
 
 export interface Comparison {
   rows: { measure: Measure; cells: { metrics: PlanMetrics; isBest: boolean }[] }[];
@@ -29,20 +30,24 @@ export function comparePlans(layout: Layout, plans: readonly Plan[]): Comparison
     plans.some((plan) => !same(plan, plans[0] ?? plan));
   // A move is one trip under one lead rule and two under the other, so only trips can be ranked.
   const mixesRules = differ((a, b) => a.holdOnLead === b.holdOnLead);
-  const measures = (Object.keys(BEST_OF) as Measure[]).filter(
+  const measures = (Object.keys(SCORES) as Measure[]).filter(
     (measure) => mixesRules || measure !== 'locoTrips',
   );
   const rows = measures.map((measure) => {
-    const best = BEST_OF[measure](...all.map((metrics) => metrics[measure]));
     const isRanked = !(mixesRules && measure === 'moveCount');
+    const scores = all.map((metrics) =>
+      isRanked && !metrics.needsReview ? SCORES[measure](metrics) : null,
+    );
+    const best = Math.max(...scores.map((score) => score ?? -Infinity));
     return {
       measure,
-      cells: all.map((metrics) => ({ metrics, isBest: isRanked && metrics[measure] === best })),
+      cells: all.map((metrics, index) => ({ metrics, isBest: scores[index] === best })),
     };
   });
   const differences: Comparison['differences'] = [];
   if (differ((a, b) => sameState(a.start, b.start))) differences.push('start');
   if (differ((a, b) => sameTargets(a.targets, b.targets))) differences.push('targets');
-  if (new Set(all.map(({ targetsMet }) => targetsMet)).size > 1) differences.push('targets met');
+  const sound = all.filter(({ needsReview }) => !needsReview);
+  if (new Set(sound.map(({ targetsMet }) => targetsMet)).size > 1) differences.push('targets met');
   return { rows, differences };
 }

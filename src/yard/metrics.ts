@@ -18,6 +18,8 @@ export interface PlanMetrics {
   fullestTrackPct: number;
   targetsMet: number;
   targetsTotal: number;
+  /** A step is blocked, so these are the figures of a plan that cannot be run. */
+  needsReview: boolean;
 }
 
 const sum = (numbers: readonly number[]): number => numbers.reduce((a, b) => a + b, 0);
@@ -36,7 +38,7 @@ export function peakLeadUse(
 }
 
 export function measurePlan(layout: Layout, plan: Plan): PlanMetrics {
-  const { steps, end } = replayPlan(layout, plan);
+  const { steps, end, fault } = replayPlan(layout, plan);
   const loads = layout.tracks.map(({ id, length }) => ({
     length,
     used: usedLength(layout, end, id),
@@ -58,5 +60,6 @@ export function measurePlan(layout: Layout, plan: Plan): PlanMetrics {
     fullestTrackPct: Math.max(0, ...loads.map(({ length, used }) => percentOf(used, length))),
     targetsMet: countMet(end, plan.targets),
     targetsTotal: plan.targets.length,
+    needsReview: fault !== null,
   };
 }

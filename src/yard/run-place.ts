@@ -17,4 +17,5 @@ export function runPlaceOf(plan: Plan, fault: PlanFault | null): RunPlace {
 export const withRunPlace = (plan: Plan, done: number): Plan => ({
   ...plan,
   stepsRun: done < 0 ? null : done,
+  hasRunFurther: undefined,
 });

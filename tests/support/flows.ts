@@ -1,6 +1,6 @@
 /** Whole jobs beyond the acceptance checks, written once for Jest and the browser. */
-import { makeLayout, makePlan, target } from './yards';
-import { car, enterLayout, importPlan, move, seeCars, seeSteps, startPlan, track } from './drivers';
+import { car, enterLayout, move, seeCars, seeSteps, startPlan, track } from './drivers';
+import { PLANNER_FLOWS } from './planner-flows';
 import { TRANSFER_FLOWS } from './transfer-flows';
 
 const LEAD = /^Lead, /;
@@ -53,6 +53,7 @@ async function spendEvening(user, yardName) {
 
 export const FLOWS = Object.entries({
   ...TRANSFER_FLOWS,
+  ...PLANNER_FLOWS,
 
   async 'the example opens with its targets still to meet'(user) {
     await user.tap('Try an example');
@@ -74,7 +75,7 @@ export const FLOWS = Object.entries({
     await user.tap('History');
     await user.tap(/^Step 1:/);
     await user.tap('Return here');
-    await user.sees(/removes the 1 later step/);
+    await user.sees(/^This removes step 2\. To keep it/);
     await user.tap('Remove steps');
     await seeSteps(user, ['car X from Track A to Track B']);
   },
@@ -169,21 +170,6 @@ export const FLOWS = Object.entries({
     await user.sees('2/2 met');
     await user.tap('Remove');
     await seeCars(user, { A: 'XYZ' });
-  },
-
-  async 'when only waiting cars would do, Solve offers a plan in which they may'(user) {
-    const layout = makeLayout({ tracks: { A: 26, B: 13 }, cars: { X: [12, 1], Y: [12, 1] } });
-    const plan = makePlan({
-      start: { A: ['X', 'Y'] },
-      targets: [target('Y', 'A', 1), target('X', 'A', 2)],
-    });
-    await importPlan(user, { layout, plans: [plan] });
-    await user.tap('Solve');
-    await user.sees('Impossible');
-    await user.tap('New plan with waiting cars');
-    await user.tap('Solve');
-    await user.tap('Add to this plan');
-    await user.sees('2/2 met');
   },
 
   async 'hints lead to the targets, and a run keeps its place'(user) {

@@ -31,12 +31,17 @@ const ROWS: Record<Measure, [title: string, format: (metrics: PlanMetrics) => st
   minFree: ['Minimum free length', ({ minFree }) => cm(minFree)],
   crowdingPct: ['Crowding %', ({ crowdingPct }) => percent(crowdingPct)],
   fullestTrackPct: ['Fullest track %', ({ fullestTrackPct }) => percent(fullestTrackPct)],
-  targetsMet: ['Targets met', ({ targetsMet, targetsTotal }) => `${targetsMet}/${targetsTotal}`],
+  targetsMet: [
+    'Targets met',
+    ({ targetsMet, targetsTotal, needsReview }) =>
+      needsReview ? 'Not checked' : `${targetsMet}/${targetsTotal}`,
+  ],
 };
 
 function Compare({ layout, plans }: { layout: Layout; plans: readonly Plan[] }): ReactElement {
   const styles = useStyles();
   const { rows, differences } = comparePlans(layout, plans);
+  const needsReview = plans.some((plan) => replayPlan(layout, plan).fault);
   const room = Math.min(useWindowDimensions().width, COLUMN) - 2 * SPACE.m;
   // A column of titles would scroll out of sight, so then each cell carries its own.
   const hasTitleColumn = (plans.length + 1) * CELL * useTheme().textScale <= room;
@@ -89,7 +94,7 @@ function Compare({ layout, plans }: { layout: Layout; plans: readonly Plan[] }):
           </View>
         </ScrollView>
         <Text variant="small" tone="muted">
-          ★ marks the best of each row.
+          {`★ marks the best of each row.${needsReview ? ' A plan that needs review gets none.' : ''}`}
         </Text>
         {differences.length > 0 && (
           <Banner

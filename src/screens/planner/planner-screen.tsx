@@ -14,20 +14,24 @@ import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
 import { dismissToast } from '@/ui/toast';
 import { cm, countOf } from '@/wording/numbers';
-import { describeFinish, describePar } from '@/wording/progress';
+import { describeFinish, describeHint, describePar } from '@/wording/progress';
 import { describeMove, REAL_LAYOUT_REMINDER } from '@/wording/steps';
 import type { Cut } from '@/yard/cut';
 import { lengthOfCars } from '@/yard/layout';
 import { peakLeadUse } from '@/yard/metrics';
-import { applyMoves, type Move } from '@/yard/move';
+import type { Move } from '@/yard/move';
+import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
-import { allMet, type Job } from '@/yard/target';
+import { allMet, type Target } from '@/yard/target';
+import { AdvicePanel } from './advice-panel';
 import { LatestSteps } from './latest-steps';
 import { SolvePanel } from './solve-panel';
 import { Toolbar } from './toolbar';
 import { useHint } from './use-hint';
 import { usePlanner } from './use-planner';
-import { useSearch } from './use-search';
+import { useSolving } from './use-solving';
+
+const NO_TARGETS: readonly Target[] = [];
 
 /** The Planner's toasts mean nothing on another screen. */
 const dismissOnLeaving = (): (() => void) => dismissToast;
@@ -44,32 +48,30 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
   const isRoomy = useIsWide() && height >= 600;
   useFocusEffect(dismissOnLeaving);
 
-  // Solve closes by itself when the position changes, so a stale answer can never be applied.
-  const [solving, setSolving] = useState<Job | null>(null);
-  const isSolving = solving === job;
-  const search = useSearch(isSolving ? job : null);
-  const found = search.answer?.moves;
-  const foundSteps = useMemo(
-    () => applyMoves(layout, rules, state, found ?? []),
-    [layout, rules, state, found],
-  );
-  const [preview, setPreview] = useState<{ found: unknown; step: number }>();
-  const previewed = found && preview?.found === found ? preview.step : 0;
-  const previewedStep = foundSteps[previewed - 1];
+  const isFinished = !fault && allMet(state, targets);
+  const hasWorkLeft = !fault && targets.length > 0 && !isFinished;
+
+  // Solve stays open through a remedy, on the changed job, and closes when the position changes.
+  const [solvedFor, setSolvedFor] = useState<Plan | null>(null);
+  const isSolving =
+    hasWorkLeft && solvedFor?.start === plan.start && solvedFor.moves === plan.moves;
+  const closeSolve = (): void => setSolvedFor(null);
+  const solving = useSolving(isSolving ? job : null);
+  const answer = solving.search.latest;
+  const previewedStep = solving.steps[solving.previewed - 1];
 
   const [hinted, setHinted] = useState<{ cut: Cut; move: Move }>();
   const hint = cut && hinted?.cut === cut ? hinted.move : undefined;
   const hints = useHint(job, (move) => {
-    if (!move) return setSolving(job);
+    if (!move) return setSolvedFor(plan);
     const hintedCut = { from: move.from, carIds: move.carIds };
     planner.choose(hintedCut);
     setHinted({ cut: hintedCut, move });
     announce(`Try ${describeMove(layout, move)}`);
   });
 
-  const isFinished = allMet(state, targets);
   function describeStatus(): string | undefined {
-    if (hint) return `Hint: ${describeMove(layout, hint)}`;
+    if (hint) return describeHint(layout, hint);
     if (hints.isThinking) return 'Looking for a hint…';
     if (!cut)
       return isFinished
@@ -81,7 +83,8 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
   const shown = {
     layout,
     rules,
-    targets,
+    // The board ticks the cars that are home, which no car is after a blocked step.
+    targets: fault ? NO_TARGETS : targets,
     state,
     lastMove: steps[steps.length - 1]?.move,
     peak: peakLeadUse(layout, rules, plan.start, steps),
@@ -106,6 +109,13 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
           : planner.verdictFor,
       };
 
+  const solvePanel =
+    answer?.status === 'impossible' ? (
+      <AdvicePanel plan={plan} job={job} obstacles={answer.obstacles} onClose={closeSolve} />
+    ) : (
+      <SolvePanel layout={layout} plan={plan} solving={solving} onClose={closeSolve} />
+    );
+
   return (
     <BoardScreen
       title={plan.name}
@@ -115,7 +125,7 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
       parent={routes.plans(layout.id)}
       actions={
         <>
-          <TargetsBadge state={board.state} targets={targets} />
+          {!fault && <TargetsBadge state={board.state} targets={targets} />}
           <PlanMenu
             label="More"
             plan={plan}
@@ -135,7 +145,12 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
         !isSolving && (
           <>
             {isRoomy && <LatestSteps layout={layout} plan={plan} />}
-            <TargetsCard layout={layout} state={state} targets={targets}>
+            <TargetsCard
+              layout={layout}
+              state={state}
+              targets={targets}
+              needsReview={fault !== null}
+            >
               <Text tone="muted">Give cars a target track, and Solve can find the moves.</Text>
               <Button
                 label="Set targets"
@@ -149,26 +164,18 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
       fillsPanel={isSolving}
       controls={
         isSolving ? (
-          <SolvePanel
-            layout={layout}
-            plan={plan}
-            job={job}
-            search={search}
-            steps={foundSteps}
-            previewed={previewed}
-            onPreview={(step) => setPreview({ found, step })}
-            onClose={() => setSolving(null)}
-          />
+          solvePanel
         ) : (
           <Toolbar
             layout={layout}
             plan={plan}
             planner={planner}
             status={describeStatus()}
-            hasWorkLeft={targets.length > 0 && !isFinished}
+            hasWorkLeft={hasWorkLeft}
+            needsReview={fault !== null}
             isThinking={hints.isThinking}
             onHint={hints.ask}
-            onSolve={() => setSolving(job)}
+            onSolve={() => setSolvedFor(plan)}
           />
         )
       }

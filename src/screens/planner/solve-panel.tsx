@@ -1,85 +1,46 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import type { ReactElement } from 'react';
 import { newStamp, now } from '@/device/stamp';
 import type { PlanProps } from '@/screens/shared/plan-gate';
 import { showInPlanner } from '@/screens/shared/routes';
 import { StepList } from '@/screens/shared/step-list';
+import { usePlanNames } from '@/screens/shared/use-plan-names';
+import { hasPlan } from '@/solver/answer';
 import { useLibrary } from '@/storage/hooks';
-import { Button, ButtonRow, IconButton } from '@/ui/button';
-import { Fill, Row } from '@/ui/card';
-import { Heading, Text } from '@/ui/text';
+import { Button, ButtonRow } from '@/ui/button';
+import type { Tone } from '@/ui/text';
 import { showProblem, showToast } from '@/ui/toast';
 import { countOf } from '@/wording/numbers';
-import { describeObstacle } from '@/wording/obstacles';
-import { LIMITS } from '@/yard/limits';
-import type { Step } from '@/yard/move';
-import { withSuffix } from '@/yard/names';
-import { addMoves, branchPlan, newPlan, truncatePlan, type Plan } from '@/yard/plan';
-import type { Job } from '@/yard/target';
+import { addMoves, branchPlan, truncatePlan } from '@/yard/plan';
+import { PanelHeading } from './panel-heading';
 import { hasRoomFor } from './use-planner';
-import { hasPlan, useSearch, type Search } from './use-search';
+import type { Solving } from './use-solving';
 
-const MOST_CAUSES = 5;
-
-function summarise({ answer, isSearching }: Search): { title: string; detail: string } {
-  if (answer?.status === 'impossible') {
-    return { title: 'Impossible', detail: 'No sequence of moves meets every target.' };
-  }
+function summarise({ search, steps }: Solving): { title: string; detail: string; tone?: Tone } {
+  const answer = search.latest;
   if (!hasPlan(answer)) {
-    return { title: isSearching ? 'Searching…' : 'Stopped', detail: 'No plan has been found yet.' };
+    const title = search.isWorking ? 'Searching…' : 'Stopped';
+    return { title, detail: 'No plan has been found yet.' };
   }
-  const count = answer.moves.length;
-  const bound = `${countOf(count, 'move')}; no plan is shorter than ${answer.lowerBound}`;
-  return {
-    title: countOf(count, 'more move'),
-    detail: answer.status === 'shortest' ? 'Shortest possible' : bound,
-  };
-}
-
-/** Offers the other lead rule, once a plan under it has been found. */
-function WaitingOffer({ plan, job }: { plan: Plan; job: Job }): ReactElement | null {
-  const library = useLibrary();
-  const waiting = useMemo(() => ({ ...job, rules: { ...job.rules, holdOnLead: true } }), [job]);
-  const { answer, isSearching, stop } = useSearch(waiting);
-  useEffect(() => {
-    if (isSearching && hasPlan(answer)) stop();
-  });
-  if (!hasPlan(answer)) return null;
-  function accept(): void {
-    const name = withSuffix(plan.name, ' (cars may wait)', LIMITS.planName);
-    const offered = newPlan(newStamp(), {
-      ...waiting.rules,
-      layoutId: plan.layoutId,
-      name,
-      start: job.state,
-      targets: job.targets,
-    });
-    library.savePlan(offered);
-    showInPlanner(offered.id);
-  }
-  return (
-    <>
-      <Text variant="small">It can be done if cars may wait on the lead.</Text>
-      <Button label="New plan with waiting cars" kind="primary" onPress={accept} />
-    </>
-  );
+  const title = countOf(steps.length, 'more move');
+  return steps.length === answer.lowerBound
+    ? { title, detail: 'Shortest possible', tone: 'good' }
+    : {
+        title,
+        detail: `${countOf(steps.length, 'move')}; no plan is shorter than ${answer.lowerBound}`,
+      };
 }
 
 interface SolvePanelProps extends PlanProps {
-  job: Job;
-  search: Search;
-  steps: readonly Step[];
-  previewed: number;
-  onPreview: (step: number) => void;
+  solving: Solving;
   onClose: () => void;
 }
 
-export function SolvePanel(props: SolvePanelProps): ReactElement {
-  const { layout, plan, job, search, steps, previewed, onPreview, onClose } = props;
+export function SolvePanel({ layout, plan, solving, onClose }: SolvePanelProps): ReactElement {
   const library = useLibrary();
-  const { answer, isSearching, isDone } = search;
-  const { title, detail } = summarise(search);
+  const names = usePlanNames(layout.id);
+  const { search, steps, previewed, preview } = solving;
   const moves = steps.map(({ move }) => move);
+  const fewest = search.latest?.moves.length ?? 0;
   const stepsBefore = plan.moves.length;
 
   function add(): void {
@@ -100,38 +61,19 @@ export function SolvePanel(props: SolvePanelProps): ReactElement {
 
   function branch(): void {
     if (!hasRoomFor(plan, moves)) return;
-    const solved = addMoves(branchPlan(plan, stepsBefore, newStamp()), moves, now());
+    const solved = addMoves(branchPlan(plan, stepsBefore, newStamp(), names), moves, now());
     library.savePlan(solved);
     showInPlanner(solved.id);
   }
 
   return (
     <>
-      <Row>
-        <Fill aria-live="polite">
-          <Heading variant="title">{title}</Heading>
-          <Text variant="barStrong" tone={answer?.status === 'shortest' ? 'good' : 'muted'}>
-            {detail}
-          </Text>
-        </Fill>
-        {!isDone && (
-          <Button
-            label={isSearching ? 'Stop' : 'Keep looking'}
-            onPress={isSearching ? search.stop : search.resume}
-          />
-        )}
-        <IconButton icon="close" label="Close" onPress={onClose} />
-      </Row>
-      {answer?.status === 'impossible' && (
-        <ScrollView tabIndex={0} contentContainerStyle={{ gap: 8 }}>
-          {answer.obstacles.slice(0, MOST_CAUSES).map((obstacle, index) => (
-            <Text key={index}>{describeObstacle(layout, obstacle)}</Text>
-          ))}
-          {answer.obstacles.length === 0 && (
-            <Text>A longer lead, longer tracks or fewer targets may help.</Text>
-          )}
-          {!plan.holdOnLead && <WaitingOffer plan={plan} job={job} />}
-        </ScrollView>
+      <PanelHeading {...summarise(solving)} work={search} onClose={onClose} />
+      {fewest < steps.length && (
+        <Button
+          label={`Show a shorter plan, of ${countOf(fewest, 'move')}`}
+          onPress={() => preview(0)}
+        />
       )}
       {steps.length > 0 && (
         <>
@@ -141,7 +83,7 @@ export function SolvePanel(props: SolvePanelProps): ReactElement {
             stepsBefore={stepsBefore}
             startTitle="Now. Tap a step to preview it."
             selected={previewed}
-            onSelect={onPreview}
+            onSelect={preview}
           />
           <ButtonRow>
             <Button label="Save as branch" grow={1} onPress={branch} />

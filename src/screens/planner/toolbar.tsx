@@ -15,14 +15,17 @@ interface ToolbarProps extends PlanProps {
   planner: Planner;
   /** Takes the reminder's place. */
   status: string | undefined;
+  /** There are targets to meet, from a position that the steps can really reach. */
   hasWorkLeft: boolean;
+  needsReview: boolean;
   isThinking: boolean;
   onHint: () => void;
   onSolve: () => void;
 }
 
 export function Toolbar(props: ToolbarProps): ReactElement {
-  const { layout, plan, planner, status, hasWorkLeft, isThinking, onHint, onSolve } = props;
+  const { layout, plan, planner, status, hasWorkLeft, needsReview } = props;
+  const { isThinking, onHint, onSolve } = props;
   const { id } = plan;
   const { exportPdf, isBusy } = useExportPdf(layout, plan);
   return (
@@ -32,7 +35,7 @@ export function Toolbar(props: ToolbarProps): ReactElement {
           <Text
             variant={status ? 'barStrong' : 'bar'}
             tone={status ? 'ink' : 'muted'}
-            numberOfLines={4}
+            numberOfLines={status ? undefined : 4}
           >
             {status ?? REAL_LAYOUT_REMINDER}
           </Text>
@@ -49,12 +52,14 @@ export function Toolbar(props: ToolbarProps): ReactElement {
         <ToolButton
           label="Undo"
           icon="undo"
+          repeats
           disabled={plan.moves.length === 0}
           onPress={planner.undo}
         />
         <ToolButton
           label="Redo"
           icon="redo"
+          repeats
           disabled={!planner.redo}
           onPress={() => planner.redo?.()}
         />
@@ -72,7 +77,12 @@ export function Toolbar(props: ToolbarProps): ReactElement {
         {hasWorkLeft ? (
           <Button label="Solve" kind="primary" grow={1} onPress={onSolve} />
         ) : (
-          <Button label="Run" kind="signal" grow={1} onPress={() => router.push(routes.run(id))} />
+          <Button
+            label="Run"
+            kind={needsReview ? 'secondary' : 'signal'}
+            grow={1}
+            onPress={() => router.push(routes.run(id))}
+          />
         )}
       </View>
     </>

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { runSliced } from '@/screens/shared/run-sliced';
+import { hasPlan } from '@/solver/answer';
 import { solve } from '@/solver/solve';
 import { applyMoves, type Move, type Step } from '@/yard/move';
 import { sameState } from '@/yard/state';
 import type { Job } from '@/yard/target';
-import { hasPlan } from './use-search';
 
 const POLISH_MS = 700;
 const GIVE_UP_MS = 6000;

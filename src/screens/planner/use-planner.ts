@@ -12,17 +12,15 @@ import { cutAt, sendCut, type Cut } from '@/yard/cut';
 import { LEAD, type CarId, type Layout, type TrackId } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import type { Blocked, Move } from '@/yard/move';
-import { addMoves, truncatePlan, type Plan } from '@/yard/plan';
+import { addMoves, type Plan } from '@/yard/plan';
 import type { YardState } from '@/yard/state';
+import { useUndo, type Undoing } from './use-undo';
 
-export interface Planner {
+export interface Planner extends Undoing {
   cut: Cut | null;
   choose(cut: Cut | null): void;
   input: BoardInput;
   verdictFor(trackId: TrackId): Verdict | undefined;
-  undo(): void;
-  /** Undefined with nothing to redo. */
-  redo: (() => void) | undefined;
 }
 
 /** Says so when the plan cannot take that many more steps. */
@@ -41,11 +39,9 @@ function verdictOn(blocked: Blocked): Verdict | undefined {
 
 export function usePlanner(layout: Layout, plan: Plan, state: YardState): Planner {
   const library = useLibrary();
-  // A choice and the undone moves each hold only for the position that they were made in.
+  // A choice holds only for the position that it was made in.
   const [choice, setChoice] = useState<{ cut: Cut | null; state: YardState }>();
-  const [undone, setUndone] = useState<{ moves: Move[]; after: Plan['moves']; layout: Layout }>();
   const cut = choice?.state === state ? choice.cut : null;
-  const redoable = undone?.after === plan.moves && undone.layout === layout ? undone.moves : [];
 
   function choose(chosen: Cut | null): void {
     setChoice({ cut: chosen, state });
@@ -66,13 +62,12 @@ export function usePlanner(layout: Layout, plan: Plan, state: YardState): Planne
     announce(`Moved ${carLabels(layout, sent.carIds)} to ${trackTitle(layout, to)}`);
   }
 
-  function retrace(next: Plan, moves: Move[], outcome: string): void {
+  const undoing = useUndo(layout, plan, (next, outcome) => {
     library.savePlan(next);
-    setUndone({ moves, after: next.moves, layout });
     setChoice(undefined);
     dismissToast();
     announce(outcome);
-  }
+  });
 
   function tapCar(carId: CarId, trackId: TrackId): void {
     if (cut && cut.from !== trackId) return send(cut, trackId);
@@ -81,8 +76,8 @@ export function usePlanner(layout: Layout, plan: Plan, state: YardState): Planne
     choose(isTappedAgain ? null : tapped);
   }
 
-  const count = plan.moves.length;
   return {
+    ...undoing,
     cut,
     choose,
     input: {
@@ -99,19 +94,5 @@ export function usePlanner(layout: Layout, plan: Plan, state: YardState): Planne
       const moves = sendCut(layout, plan, state, cut, trackId);
       return moves.ok ? { fits: true, text: 'Fits' } : verdictOn(moves.fault);
     },
-    undo: () =>
-      retrace(
-        truncatePlan(plan, count - 1, now()),
-        [...plan.moves.slice(-1), ...redoable],
-        `Undid step ${count}`,
-      ),
-    redo: redoable.length
-      ? () =>
-          retrace(
-            addMoves(plan, redoable.slice(0, 1), now()),
-            redoable.slice(1),
-            `Redid step ${count + 1}`,
-          )
-      : undefined,
   };
 }

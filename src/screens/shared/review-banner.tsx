@@ -1,8 +1,19 @@
+import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/card';
 import { Banner } from '@/ui/notice';
 import { describePlanFault } from '@/wording/faults';
-import type { Layout } from '@/yard/layout';
+import { LEAD, type Layout } from '@/yard/layout';
 import type { PlanFault } from '@/yard/replay';
+import { lengthField } from './length-field';
+import { routes } from './routes';
+
+/** The editor, at the track or the lead that a plan no longer fits. */
+export function editorAtFault(layout: Layout, fault: PlanFault): Href {
+  const trackId = 'trackId' in fault.cause ? fault.cause.trackId : LEAD;
+  return routes.layout(layout.id, lengthField(trackId), describePlanFault(layout, fault));
+}
 
 export function ReviewBanner({
   layout,
@@ -11,5 +22,16 @@ export function ReviewBanner({
   layout: Layout;
   fault: PlanFault;
 }): ReactElement {
-  return <Banner mood="caution" title="Needs review" detail={describePlanFault(layout, fault)} />;
+  return (
+    <Banner mood="caution" title="Needs review" detail={describePlanFault(layout, fault)}>
+      <Row>
+        <Button
+          label="Edit layout"
+          icon="edit"
+          kind="primary"
+          onPress={() => router.push(editorAtFault(layout, fault))}
+        />
+      </Row>
+    </Banner>
+  );
 }

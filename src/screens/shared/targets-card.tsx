@@ -22,17 +22,24 @@ const SHOWN_AT_FIRST = 30;
 interface TargetsProps {
   state: YardState;
   targets: readonly Target[];
+  /** `state` lies beyond a blocked step, so no target counts as met in it. */
+  needsReview?: boolean;
 }
 
-export function TargetsBadge({ state, targets }: TargetsProps): ReactElement {
+export function TargetsBadge({ state, targets, needsReview }: TargetsProps): ReactElement {
+  if (needsReview) return <Badge label="Needs review" mood="caution" />;
   return (
     <Badge label={targetStatus(state, targets)} mood={allMet(state, targets) ? 'good' : 'muted'} />
   );
 }
 
-const TargetLine = memo(function TargetLine({ text, isDone }: { text: string; isDone: boolean }) {
+type Standing = 'met' | 'remaining' | 'not checked';
+
+const TargetLine = memo(function TargetLine(props: { text: string; standing: Standing }) {
+  const { text, standing } = props;
+  const isDone = standing === 'met';
   return (
-    <View accessible role="listitem" aria-label={`${text}, ${isDone ? 'met' : 'remaining'}`}>
+    <View accessible role="listitem" aria-label={`${text}, ${standing}`}>
       <Text tone={isDone ? 'good' : 'ink'}>{`${isDone ? '✓' : '○'}  ${text}`}</Text>
     </View>
   );
@@ -49,22 +56,23 @@ export function TargetsCard(props: TargetsCardProps): ReactElement | null {
   return deferred && <TargetList {...deferred} />;
 }
 
-function TargetList({ layout, state, targets, children }: TargetsCardProps): ReactElement {
+function TargetList(props: TargetsCardProps): ReactElement {
+  const { layout, state, targets, needsReview, children } = props;
   const styles = useStyles();
   const [showsAll, setShowsAll] = useState(false);
   const ordered = useMemo(() => inYardOrder(layout, targets), [layout, targets]);
-  const met = ordered.filter((target) => isMet(state, target));
-  const remaining = ordered.filter((target) => !isMet(state, target));
+  const isDone = (target: Target): boolean => !needsReview && isMet(state, target);
+  const met = ordered.filter(isDone);
+  const remaining = ordered.filter((target) => !isDone(target));
   const shown = [...remaining, ...met].slice(0, showsAll ? undefined : SHOWN_AT_FIRST);
   return (
     <Card>
       <Row style={styles.header}>
         <Heading>Targets</Heading>
         {targets.length > 0 && (
-          <Text
-            variant="small"
-            tone="muted"
-          >{`${remaining.length} remaining · ${met.length} met`}</Text>
+          <Text variant="small" tone="muted">
+            {needsReview ? 'Not checked' : `${remaining.length} remaining · ${met.length} met`}
+          </Text>
         )}
       </Row>
       {targets.length === 0 ? (
@@ -75,7 +83,9 @@ function TargetList({ layout, state, targets, children }: TargetsCardProps): Rea
             <TargetLine
               key={target.carId}
               text={describeTarget(layout, target)}
-              isDone={index >= remaining.length}
+              standing={
+                needsReview ? 'not checked' : index < remaining.length ? 'remaining' : 'met'
+              }
             />
           ))}
         </View>

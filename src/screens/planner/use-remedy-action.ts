@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { newStamp, now } from '@/device/stamp';
+import { routes, showInPlanner } from '@/screens/shared/routes';
+import { saveWithUndo } from '@/screens/shared/save-with-undo';
+import { usePlanNames } from '@/screens/shared/use-plan-names';
+import { lengthField } from '@/screens/shared/length-field';
+import { useLibrary } from '@/storage/hooks';
+import { describeApplied, describeRemedy } from '@/wording/remedies';
+import { applyChanges, isLayoutChange, type Remedy } from '@/yard/change';
+import { LIMITS } from '@/yard/limits';
+import { unusedName } from '@/yard/names';
+import { newPlan, type Plan } from '@/yard/plan';
+import type { Job } from '@/yard/target';
+
+interface RemedyAction {
+  label: string;
+  onPress: () => void;
+}
+
+/** What one tap does about a remedy. Only the user can say that the real layout has changed. */
+export function useRemedyAction(plan: Plan, job: Job): (remedy: Remedy) => RemedyAction {
+  const library = useLibrary();
+  const names = usePlanNames(plan.layoutId);
+  const { layout } = job;
+
+  return (remedy) => {
+    const onLayout = remedy.find(isLayoutChange);
+    if (onLayout) {
+      const editor = routes.layout(
+        layout.id,
+        lengthField(onLayout.trackId),
+        describeRemedy(layout, remedy),
+      );
+      return { label: 'Edit layout', onPress: () => router.push(editor) };
+    }
+    const { rules, targets } = applyChanges(job, remedy);
+    const changed = { ...plan, ...rules, targets, par: null };
+    if (plan.moves.length === 0 || rules.holdOnLead === plan.holdOnLead) {
+      const apply = (): void =>
+        saveWithUndo(
+          library,
+          plan,
+          { ...changed, updatedAt: now() },
+          describeApplied(layout, remedy),
+        );
+      return { label: 'Apply', onPress: apply };
+    }
+    // The plan's steps were made under the other lead rule.
+    function beginHere(): void {
+      const name = unusedName(plan.name, names, LIMITS.planName, 'cars may wait');
+      const next = newPlan(newStamp(), {
+        ...rules,
+        layoutId: layout.id,
+        name,
+        start: job.state,
+        targets,
+      });
+      library.savePlan(next);
+      showInPlanner(next.id);
+    }
+    return { label: 'New plan', onPress: beginHere };
+  };
+}

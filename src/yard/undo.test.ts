@@ -1,0 +1,31 @@
+import { makePlan, move, NOW } from '../../tests/support/yards';
+import { addMoves } from './plan';
+import { runPlaceOf, withRunPlace } from './run-place';
+import { leadsOnAlike, redoStep, undoStep } from './undo';
+
+const finished = makePlan({
+  moves: [move('A', 'B', 'X'), move('A', 'B', 'Y'), move('A', 'B', 'Z')],
+  stepsRun: 3,
+});
+const first = undoStep(finished, NOW);
+const second = undoStep(first.after, NOW);
+const redoBoth = (plan) => redoStep(redoStep(plan, second, NOW), first, NOW);
+
+test('a finished run is finished again after Undo twice and Redo twice', () => {
+  expect(redoBoth(second.after)).toEqual(finished);
+});
+
+test('Redo leaves alone a run that was taken up after the Undo', () => {
+  const plan = redoBoth(withRunPlace(second.after, 1));
+  expect(runPlaceOf(plan, null)).toEqual({ kind: 'step', done: 1 });
+});
+
+test.each([
+  [{ name: 'Renamed', targets: [] }, true],
+  [{ start: { A: ['X'], B: ['Y', 'Z'] } }, false],
+  [{ holdOnLead: true }, false],
+  [{ countLocoOnLead: false }, false],
+  [addMoves(second.after, [move('B', 'A', 'X')], NOW), false],
+])('change %# keeps undone steps only if they would do the same', (change, canRedo) => {
+  expect(leadsOnAlike(second.after, { ...second.after, ...change })).toBe(canRedo);
+});
