@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/lean';
+import { Text, View } from '@/ui/lean';
 import { RADIUS, TOUCH } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { trackTitle } from '@/wording/names';
@@ -34,28 +34,23 @@ export function RowArrow({ trackId, count, left, onPress }: RowArrowProps): Reac
         {
           top: geometry.headerHeight,
           height: geometry.carHeight + 2 * RING,
-          backgroundColor: colors.well,
-          borderColor: colors.surface,
+          backgroundColor: colors.surface,
         },
       ]}
       onPress={onPress}
     >
-      <Icon name={isLeft ? 'back' : 'forward'} size={18} />
-      <Text style={[type.target, { color: colors.ink }]} allowFontScaling={false}>
-        {count}
-      </Text>
+      <View style={[styles.face, { backgroundColor: colors.well }]}>
+        <Icon name={isLeft ? 'back' : 'forward'} size={18} />
+        <Text style={[type.target, { color: colors.ink }]} allowFontScaling={false}>
+          {count}
+        </Text>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  arrow: {
-    position: 'absolute',
-    width: TOUCH,
-    borderWidth: RING,
-    borderRadius: RADIUS.small + RING,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  arrow: { position: 'absolute', width: TOUCH, padding: RING },
+  face: { flex: 1, borderRadius: RADIUS.small, alignItems: 'center', justifyContent: 'center' },
   right: { right: 0 },
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { renderApp, runningLibrary, seed, settle } from '../support/jest/app';
 import { items } from '../support/jest/kv-store';
@@ -116,6 +116,14 @@ test('a draft survives a restart, and cannot delete a car that a plan has come t
   await user.tap('Save');
   expect(await storedLayout()).toMatchObject({ leadLength: 750, cars: makeLayout().cars });
   expect(items.size).toBe(0);
+});
+
+test('a finger that bounces on a bin deletes one car', async () => {
+  await edit();
+  const finger = userEvent.setup({ advanceTimers: jest.advanceTimersByTimeAsync });
+  for (let press = 0; press < 2; press++) await finger.press(screen.getByLabelText('Delete car 1'));
+  await settle();
+  await user.readsField('Car 1 label', 'Y');
 });
 
 test('the editor opens at a field on a later page, with a note of what to change', async () => {

@@ -161,7 +161,7 @@ export function SetupForm({ layout, begin, draftName }: SetupFormProps): ReactEl
   return (
     <BoardScreen
       {...screen}
-      notice={setup.isRestored && <RestoredBanner onDiscard={setup.startAgain} />}
+      notice={setup.isRestored && <RestoredBanner onDiscard={setup.discard} />}
       board={{
         layout,
         rules: draft,

@@ -38,7 +38,7 @@ export interface SetupDraft {
   /** A change that is given in `words` can be undone, and this returns what undoes it. */
   change(fields: Changes, words?: string): () => void;
   undo: (() => void) | undefined;
-  startAgain(): void;
+  discard(): void;
   /** Stops keeping the draft, once it is saved or discarded. */
   forget(): void;
 }
@@ -91,7 +91,7 @@ export function useSetupDraft(key: string, layout: Layout, initial: Plan): Setup
         setSteps(steps.slice(0, -1));
         announce(`Undone: ${last.words}`);
       }),
-    startAgain() {
+    discard() {
       dismissToast();
       setChanges(undefined);
       setRestored(false);

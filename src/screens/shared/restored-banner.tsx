@@ -15,7 +15,7 @@ export function RestoredBanner({ onDiscard }: { onDiscard: () => void }): ReactE
         <Text variant="smallStrong">Your unsaved changes are back.</Text>
       </Fill>
       <Button
-        label="Start again"
+        label="Discard them"
         kind="quiet"
         onPress={() => void confirmDiscard().then((isAgreed) => isAgreed && onDiscard())}
       />

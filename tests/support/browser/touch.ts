@@ -5,8 +5,8 @@ const STEPS = 10;
 const BOUNCE = { milliseconds: 320, pixels: 90 };
 
 /** A locator's middle once it has stopped moving, or a point as it is. */
-export async function pointOf(place) {
-  if (!place.boundingBox) return place;
+async function pointOf(place) {
+  if (!place.boundingBox) return { x: place.x, y: place.y };
   await (await place.elementHandle()).waitForElementState('stable');
   const { x, y, width, height } = await place.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
@@ -47,6 +47,13 @@ async function withFinger(page, place, use) {
   await session.detach();
   last = { ...start, at: Date.now() };
 }
+
+/** One deliberate tap, on whatever is there. */
+export const tapAt = (page, point) =>
+  withFinger(page, point, async (start, touch) => {
+    await touch('touchStart', start);
+    await touch('touchEnd');
+  });
 
 /** Two taps, 150 ms apart by their own clock however busy the machine. `shift` moves the second. */
 export const doubleTap = (page, place, shift = { x: 0, y: 0 }) =>
