@@ -32,6 +32,8 @@ export function describeRunPlace({ kind, done }: RunPlace, stepCount: number): s
   switch (kind) {
     case 'check-start':
       return 'Before you start';
+    case 'check-again':
+      return 'Changed since it was run';
     case 'step':
       return `Step ${done + 1} of ${stepCount}`;
     case 'stopped':

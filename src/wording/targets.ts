@@ -1,4 +1,5 @@
 import type { Layout } from '@/yard/layout';
+import type { Replay } from '@/yard/replay';
 import type { YardState } from '@/yard/state';
 import { countMet, type Target } from '@/yard/target';
 import { carLabel, trackTitle } from './names';
@@ -14,3 +15,7 @@ export const describeTarget = (layout: Layout, target: Target): string =>
 /** "7/9 met" */
 export const targetStatus = (state: YardState, targets: readonly Target[]): string =>
   targets.length === 0 ? 'No targets' : `${countMet(state, targets)}/${targets.length} met`;
+
+/** As `targetStatus` at a plan's end, which a plan that needs review never reaches. */
+export const finalStatus = ({ end, fault }: Replay, targets: readonly Target[]): string =>
+  fault && targets.length > 0 ? 'Targets not checked' : targetStatus(end, targets);

@@ -29,3 +29,9 @@ test.each([
 ])('change %# keeps undone steps only if they would do the same', (change, canRedo) => {
   expect(leadsOnAlike(second.after, { ...second.after, ...change })).toBe(canRedo);
 });
+
+test('when steps that were run are replaced, the run goes on only after a check of the cars', () => {
+  const replaced = addMoves(second.after, [move('B', 'A', 'X')], NOW);
+  expect(runPlaceOf(replaced, null)).toEqual({ kind: 'check-again', done: 1 });
+  expect(runPlaceOf(withRunPlace(replaced, 1), null)).toEqual({ kind: 'step', done: 1 });
+});

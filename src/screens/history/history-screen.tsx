@@ -59,6 +59,7 @@ function History({ layout, plan }: PlanProps): ReactElement {
   }
 
   const state = stateAt(replay, step);
+  const needsReview = replay.fault !== null && step >= replay.fault.step;
   const lastMove = replay.steps[step - 1]?.move;
   const peak = peakLeadUse(layout, plan, plan.start, replay.steps.slice(0, step));
   return (
@@ -68,7 +69,7 @@ function History({ layout, plan }: PlanProps): ReactElement {
       parent={routes.planner(plan.id)}
       actions={
         <>
-          <TargetsBadge state={state} targets={plan.targets} />
+          <TargetsBadge state={state} targets={plan.targets} needsReview={needsReview} />
           <MoreButton
             label="More"
             title={`Step ${step}`}
@@ -86,7 +87,7 @@ function History({ layout, plan }: PlanProps): ReactElement {
         layout,
         rules: plan,
         state,
-        targets: plan.targets,
+        targets: needsReview ? [] : plan.targets,
         lastMove,
         follow: lastMove,
         peak,

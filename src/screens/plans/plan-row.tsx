@@ -19,17 +19,18 @@ import { Touchable } from '@/ui/touchable';
 import { quoted } from '@/wording/names';
 import { countOf } from '@/wording/numbers';
 import { describeRunPlace } from '@/wording/progress';
-import { targetStatus } from '@/wording/targets';
+import { finalStatus } from '@/wording/targets';
 import type { Layout } from '@/yard/layout';
 import { duplicatePlan, type Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
 import { runPlaceOf } from '@/yard/run-place';
 
 function summarise(layout: Layout, plan: Plan): { status: string; review?: string; run?: string } {
-  const { end, fault } = replayPlan(layout, plan);
+  const replay = replayPlan(layout, plan);
+  const { fault } = replay;
   const place = describeRunPlace(runPlaceOf(plan, fault), plan.moves.length);
   return {
-    status: `${countOf(plan.moves.length, 'step')} · ${targetStatus(end, plan.targets)}`,
+    status: `${countOf(plan.moves.length, 'step')} · ${finalStatus(replay, plan.targets)}`,
     review: fault ? 'Needs review' : undefined,
     run: plan.stepsRun === null ? undefined : `Run: ${place.toLowerCase()}`,
   };

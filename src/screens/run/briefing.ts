@@ -29,6 +29,11 @@ export function briefingAt(layout: Layout, plan: Plan, place: RunPlace): Briefin
   switch (place.kind) {
     case 'check-start':
       return plainly('Check the starting positions', REAL_LAYOUT_REMINDER);
+    case 'check-again':
+      return plainly(
+        'Put the cars as shown',
+        'Steps that you had already run have been taken out of this plan.',
+      );
     case 'finished':
       return plainly('All steps done', targetStatus(end, plan.targets));
     case 'stopped':

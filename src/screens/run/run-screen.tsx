@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { feelMove } from '@/device/haptics';
 import { BoardScreen } from '@/screens/shared/board-screen';
 import { PlanGate, type PlanProps } from '@/screens/shared/plan-gate';
+import { editorAtFault } from '@/screens/shared/review-banner';
 import { routes } from '@/screens/shared/routes';
 import { saveWithUndo } from '@/screens/shared/save-with-undo';
 import { TargetsCard } from '@/screens/shared/targets-card';
@@ -49,8 +50,12 @@ function Run({ layout, plan }: PlanProps): ReactElement {
   );
   const onward = {
     'check-start': { label: 'Done, next', onPress: () => goTo(0) },
+    'check-again': { label: 'Done, next', onPress: () => goTo(done) },
     step: { label: 'Done, next', onPress: () => goTo(done + 1) },
-    stopped: { label: 'Edit layout', onPress: () => router.push(routes.layout(layout.id)) },
+    stopped: {
+      label: 'Edit layout',
+      onPress: () => router.push(editorAtFault(layout, replay.fault!)),
+    },
     finished: { label: 'Next plan', onPress: planOnwards },
   }[kind];
   const showsTargets = kind === 'finished' && plan.targets.length > 0;
