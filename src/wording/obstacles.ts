@@ -43,7 +43,11 @@ export function describeObstacle(layout: Layout, obstacle: Obstacle): string {
         free >= needs
           ? `the ${cm(free)} free within reach is in pieces too short`
           : `${free === 0 ? 'nothing' : `only ${cm(free)}`} is free within reach`;
-      return `${cars(...carIds)} must come off ${trackTitle(layout, trackId)}. That takes ${cm(needs)}, and ${room}`;
+      const inFront = carIds.length - 1;
+      const others = inFront
+        ? ` and the ${inFront === 1 ? 'car' : `${inFront} cars`} in front of it`
+        : '';
+      return `${cars(carIds[inFront]!)}${others} must come off ${trackTitle(layout, trackId)}: that takes ${cm(needs)}, and ${room}`;
     }
   }
 }

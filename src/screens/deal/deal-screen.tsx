@@ -6,7 +6,7 @@ import { spreadCars } from '@/puzzles/spread';
 import { BoardScreen } from '@/screens/shared/board-screen';
 import { Missing } from '@/screens/shared/missing';
 import { PlanGate } from '@/screens/shared/plan-gate';
-import { ReviewBanner } from '@/screens/shared/review-banner';
+import { EditLayoutButton, ReviewBanner } from '@/screens/shared/review-banner';
 import { routes, showInPlanner } from '@/screens/shared/routes';
 import { runSliced } from '@/screens/shared/run-sliced';
 import { usePlanNames } from '@/screens/shared/use-plan-names';
@@ -93,13 +93,17 @@ function Dealer({ layout, plan }: { layout: Layout; plan?: Plan }): ReactElement
         <>
           <Choice label="Job" options={optionsOf(KINDS)} value={kind} onChange={setKind} />
           <Choice label="Level" options={optionsOf(LEVELS)} value={level} onChange={setLevel} />
-          <Button
-            label={isDealing ? 'Dealing…' : 'Deal'}
-            icon="deal"
-            kind="signal"
-            disabled={isDealing || Boolean(fault)}
-            onPress={() => setDealing(true)}
-          />
+          {fault ? (
+            <EditLayoutButton layout={layout} fault={fault} />
+          ) : (
+            <Button
+              label={isDealing ? 'Dealing…' : 'Deal'}
+              icon="deal"
+              kind="signal"
+              disabled={isDealing}
+              onPress={() => setDealing(true)}
+            />
+          )}
         </>
       }
     />

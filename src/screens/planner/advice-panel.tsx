@@ -20,7 +20,8 @@ const MOST_CAUSES = 3;
 const SHARE_OF_HEIGHT = 0.34;
 
 function headingOver(count: number, { isWorking, isDone }: Sliced<unknown>): string {
-  if (count > 0) return count === 1 ? 'This change gives a plan' : 'Each of these gives a plan';
+  if (count > 0)
+    return count === 1 ? 'This change gives a plan' : `Each of these ${count} gives a plan`;
   if (isDone) return 'No one or two changes were found that help';
   return isWorking ? 'Trying changes…' : 'No change that helps has been found yet';
 }

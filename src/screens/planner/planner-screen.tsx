@@ -22,7 +22,7 @@ import { peakLeadUse } from '@/yard/metrics';
 import type { Move } from '@/yard/move';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
-import { allMet, type Target } from '@/yard/target';
+import { allMet } from '@/yard/target';
 import { AdvicePanel } from './advice-panel';
 import { LatestSteps } from './latest-steps';
 import { SolvePanel } from './solve-panel';
@@ -30,8 +30,6 @@ import { Toolbar } from './toolbar';
 import { useHint } from './use-hint';
 import { usePlanner } from './use-planner';
 import { useSolving } from './use-solving';
-
-const NO_TARGETS: readonly Target[] = [];
 
 /** The Planner's toasts mean nothing on another screen. */
 const dismissOnLeaving = (): (() => void) => dismissToast;
@@ -83,8 +81,7 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
   const shown = {
     layout,
     rules,
-    // The board ticks the cars that are home, which no car is after a blocked step.
-    targets: fault ? NO_TARGETS : targets,
+    targets,
     state,
     lastMove: steps[steps.length - 1]?.move,
     peak: peakLeadUse(layout, rules, plan.start, steps),
@@ -172,7 +169,7 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
             planner={planner}
             status={describeStatus()}
             hasWorkLeft={hasWorkLeft}
-            needsReview={fault !== null}
+            fault={fault}
             isThinking={hints.isThinking}
             onHint={hints.ask}
             onSolve={() => setSolvedFor(plan)}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { PlanProps } from '@/screens/shared/plan-gate';
+import { EditLayoutButton } from '@/screens/shared/review-banner';
 import { routes } from '@/screens/shared/routes';
 import { useExportPdf } from '@/screens/shared/use-export-pdf';
 import { Button, ToolButton } from '@/ui/button';
@@ -9,6 +10,7 @@ import { View } from '@/ui/lean';
 import { Text } from '@/ui/text';
 import { SPACE, TOUCH } from '@/ui/theme';
 import { REAL_LAYOUT_REMINDER } from '@/wording/steps';
+import type { PlanFault } from '@/yard/replay';
 import type { Planner } from './use-planner';
 
 interface ToolbarProps extends PlanProps {
@@ -17,14 +19,14 @@ interface ToolbarProps extends PlanProps {
   status: string | undefined;
   /** There are targets to meet, from a position that the steps can really reach. */
   hasWorkLeft: boolean;
-  needsReview: boolean;
+  fault: PlanFault | null;
   isThinking: boolean;
   onHint: () => void;
   onSolve: () => void;
 }
 
 export function Toolbar(props: ToolbarProps): ReactElement {
-  const { layout, plan, planner, status, hasWorkLeft, needsReview } = props;
+  const { layout, plan, planner, status, hasWorkLeft, fault } = props;
   const { isThinking, onHint, onSolve } = props;
   const { id } = plan;
   const { exportPdf, isBusy } = useExportPdf(layout, plan);
@@ -42,6 +44,8 @@ export function Toolbar(props: ToolbarProps): ReactElement {
         </View>
         {planner.cut ? (
           <Button label="Cancel" kind="quiet" onPress={() => planner.choose(null)} />
+        ) : fault ? (
+          <EditLayoutButton layout={layout} fault={fault} />
         ) : (
           hasWorkLeft && (
             <Button label="Hint" icon="hint" kind="quiet" disabled={isThinking} onPress={onHint} />
@@ -79,7 +83,7 @@ export function Toolbar(props: ToolbarProps): ReactElement {
         ) : (
           <Button
             label="Run"
-            kind={needsReview ? 'secondary' : 'signal'}
+            kind={fault ? 'secondary' : 'signal'}
             grow={1}
             onPress={() => router.push(routes.run(id))}
           />

@@ -1,7 +1,6 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/card';
 import { Banner } from '@/ui/notice';
 import { describePlanFault } from '@/wording/faults';
 import { LEAD, type Layout } from '@/yard/layout';
@@ -15,23 +14,20 @@ export function editorAtFault(layout: Layout, fault: PlanFault): Href {
   return routes.layout(layout.id, lengthField(trackId), describePlanFault(layout, fault));
 }
 
-export function ReviewBanner({
-  layout,
-  fault,
-}: {
+interface FaultProps {
   layout: Layout;
   fault: PlanFault;
-}): ReactElement {
-  return (
-    <Banner mood="caution" title="Needs review" detail={describePlanFault(layout, fault)}>
-      <Row>
-        <Button
-          label="Edit layout"
-          icon="edit"
-          kind="primary"
-          onPress={() => router.push(editorAtFault(layout, fault))}
-        />
-      </Row>
-    </Banner>
-  );
 }
+
+export const ReviewBanner = ({ layout, fault }: FaultProps): ReactElement => (
+  <Banner mood="caution" title="Needs review" detail={describePlanFault(layout, fault)} />
+);
+
+export const EditLayoutButton = ({ layout, fault }: FaultProps): ReactElement => (
+  <Button
+    label="Edit layout"
+    icon="edit"
+    kind="primary"
+    onPress={() => router.push(editorAtFault(layout, fault))}
+  />
+);
