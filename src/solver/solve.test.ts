@@ -4,8 +4,8 @@ import { drawYards } from '../../bench/solver/yards';
 import { finish, shortestLength, smallJobs, stepsFrom } from '../../tests/support/search';
 import { crowdedYard, makeLayout, target } from '../../tests/support/yards';
 import { toJob } from '../../tools/solve-problem';
-import { makeModel } from './model';
-import { findBoxedIn } from './packing';
+import { makeModel } from './one-lead/model';
+import { findBoxedIn } from './one-lead/packing';
 import { solve } from './solve';
 
 function answerAfter(job, slices) {

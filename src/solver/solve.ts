@@ -5,10 +5,10 @@ import { carsOn } from '@/yard/state';
 import { countMet, type Job } from '@/yard/target';
 import type { Answer } from './answer';
 import { during } from './during';
-import { makeModel, type Model } from './model';
-import { findBoxedIn } from './packing';
-import type { Hop, Progress } from './progress';
-import { search } from './strategy';
+import { makeModel, type Model } from './one-lead/model';
+import { findBoxedIn } from './one-lead/packing';
+import type { Hop, Progress } from './searches/progress';
+import { search } from './searches/strategy';
 
 const MOVES_A_SLICE = 20;
 /** With no plan after this many slices, it is worth asking whether there can be one. */

@@ -1,7 +1,7 @@
-import type { Model } from './model';
-import { makeExpand, type Ceiling, type Visit } from './moves';
-import type { PileStore } from './pile-store';
-import { positionAfter } from './position';
+import type { Model } from '../one-lead/model';
+import { makeExpand, type Ceiling, type Visit } from '../one-lead/moves';
+import type { PileStore } from '../one-lead/pile-store';
+import { positionAfter } from '../one-lead/position';
 import { NONE, type PositionTable } from './position-table';
 import { offerPlan, raiseLowerBound, type Progress } from './progress';
 

@@ -1,8 +1,8 @@
-import { WORK_A_SLICE, type Meter } from './meter';
+import type { Hop } from '../searches/progress';
+import { WORK_A_SLICE, type WorkCounter } from '../work-counter';
 import type { Kind, Model } from './model';
 import type { Pile } from './pile';
 import type { PileStore } from './pile-store';
-import type { Hop } from './progress';
 
 /** Where every car stands, with the sums of its piles' terms. */
 export interface Position {
@@ -24,11 +24,11 @@ export function positionOf(piles: Pile[]): Position {
   let hash = 0;
   for (let index = piles.length - 1; index >= 0; index--) {
     const pile = piles[index]!;
-    const { footing } = pile;
+    const { settled } = pile;
     parts += pile.parts;
     pulls += pile.pulls;
-    pushes += footing.pushes;
-    tiedCars += footing.tiedCars;
+    pushes += settled.pushes;
+    tiedCars += settled.tiedCars;
     cost += pile.cost;
     hash ^= pile.hash;
   }
@@ -38,15 +38,15 @@ export function positionOf(piles: Pile[]): Position {
 /** The cars on each place after `hops`, from the buffer or the locomotive outwards. */
 export function* standingsAfter(
   { places, holdOnLead }: Model,
-  meter: Meter,
+  counter: WorkCounter,
   hops: readonly Hop[],
 ): Generator<void, Kind[][]> {
   const standings: Kind[][] = places.map(({ start }) => start.slice());
   for (const { from, to, count } of hops) {
     const cut = standings[from]!.splice(-count);
     standings[to]!.push(...(holdOnLead ? cut.reverse() : cut));
-    if ((meter.work += 10) < WORK_A_SLICE) continue;
-    meter.work = 0;
+    if ((counter.work += 10) < WORK_A_SLICE) continue;
+    counter.work = 0;
     yield;
   }
   return standings;
@@ -55,16 +55,16 @@ export function* standingsAfter(
 /** The position that `hops` reach from the start. */
 export function* positionAfter(
   model: Model,
-  { empties, meter, stack }: PileStore,
+  { empties, counter, stack }: PileStore,
   hops: readonly Hop[],
 ): Generator<void, Position> {
-  const standings = yield* standingsAfter(model, meter, hops);
+  const standings = yield* standingsAfter(model, counter, hops);
   const piles = empties.slice();
   for (const { index } of model.places) {
     for (const kind of standings[index]!) {
       piles[index] = stack(piles[index]!, kind);
-      if (meter.work < WORK_A_SLICE) continue;
-      meter.work = 0;
+      if (counter.work < WORK_A_SLICE) continue;
+      counter.work = 0;
       yield;
     }
   }

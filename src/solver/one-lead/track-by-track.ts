@@ -1,10 +1,10 @@
 import type { Millimetres } from '@/yard/length';
+import { offerPlan, type Hop, type Progress } from '../searches/progress';
+import { WORK_A_SLICE } from '../work-counter';
 import { mayStandAt } from './bound';
 import { giveHomes } from './homes';
-import { WORK_A_SLICE } from './meter';
 import type { Kind, Model, Place } from './model';
 import { standingsAfter } from './position';
-import { offerPlan, type Hop, type Progress } from './progress';
 
 const lengthOf = (cars: Kind[]): Millimetres => cars.reduce((sum, { length }) => sum + length, 0);
 
@@ -18,8 +18,8 @@ export function* finishTrackByTrack(
   opening: readonly Hop[],
 ): Generator<void, void> {
   const { places, lead, holdOnLead } = model;
-  const meter = { work: 0 };
-  const housed = giveHomes(model, yield* standingsAfter(model, meter, opening));
+  const counter = { work: 0 };
+  const housed = giveHomes(model, yield* standingsAfter(model, counter, opening));
   if (!housed) return;
   const yard: Kind[][] = housed;
   const tracks = places.slice(0, -1);
@@ -63,7 +63,7 @@ export function* finishTrackByTrack(
   function fetchNext(track: Place): boolean {
     const height = yard[track.index]!.length;
     for (let depth = 1; depth <= model.carCount; depth++) {
-      meter.work += 2 * tracks.length;
+      counter.work += 2 * tracks.length;
       const from = yard.findIndex(
         (cars, index) => index !== track.index && belongs(cars[cars.length - depth], track, height),
       );
@@ -89,8 +89,8 @@ export function* finishTrackByTrack(
     if (!clear(track.index, settled, track)) return;
     while (cars.length < totals[track.index]!) {
       if (hops.length >= progress.upperBound || !fetchNext(track)) return;
-      if ((meter.work += 50 + 4 * tracks.length) < WORK_A_SLICE) continue;
-      meter.work = 0;
+      if ((counter.work += 50 + 4 * tracks.length) < WORK_A_SLICE) continue;
+      counter.work = 0;
       yield;
     }
   }

@@ -1,10 +1,10 @@
-import type { Model } from './model';
-import { makeExpand, type Ceiling, type Visit } from './moves';
-import type { Pile } from './pile';
-import { makePileStore } from './pile-store';
-import { positionAfter, positionOf, type Position } from './position';
+import type { Model } from '../one-lead/model';
+import { makeExpand, type Ceiling, type Visit } from '../one-lead/moves';
+import type { Pile } from '../one-lead/pile';
+import { makePileStore } from '../one-lead/pile-store';
+import { positionAfter, positionOf, type Position } from '../one-lead/position';
+import type { Ranking } from '../one-lead/ranking';
 import { offerPlan, type Hop, type Progress } from './progress';
-import type { Ranking } from './ranking';
 import { shortlist } from './shortlist';
 
 /** The moves so far, last first. It holds no piles, so the positions behind it can be freed. */
@@ -63,7 +63,7 @@ export function* searchByBeam(
   { opening, width, patience, ranking }: BeamSettings,
 ): Generator<void, Closest> {
   const store = makePileStore(model, ranking.costOf, MOST_PILES);
-  const { meter } = store;
+  const { counter } = store;
   const ceiling: Ceiling = { bound: Infinity, cost: Infinity };
   // Hashes of the positions expanded, and of those offered at this depth. A clash only loses a move.
   const seen = new Int32Array(LAST_SLOT + 1);
@@ -80,8 +80,8 @@ export function* searchByBeam(
     const hash = position.hash ^ source.hash ^ there.hash ^ left.hash ^ made.hash;
     const mark = seen[hash & LAST_SLOT];
     if (mark === hash || mark === (hash ^ depth)) return;
-    const tied = left.footing.tiedCars + made.footing.tiedCars;
-    const untied = source.footing.tiedCars + there.footing.tiedCars;
+    const tied = left.settled.tiedCars + made.settled.tiedCars;
+    const untied = source.settled.tiedCars + there.settled.tiedCars;
     const shortage = position.tiedCars + tied - untied - model.freeCars;
     let cost = position.cost + left.cost + made.cost - source.cost - there.cost;
     if (shortage > 0) cost += shortage * ranking.shortage;
@@ -89,7 +89,7 @@ export function* searchByBeam(
     seen[hash & LAST_SLOT] = hash ^ depth;
     shortlist(next, width, { cost, trail: { from, to, count, before }, piles, left, made });
     if (next.length === width) ceiling.cost = next[0]!.cost;
-    meter.work += 12;
+    counter.work += 12;
   };
   const stride = Math.ceil(model.lead.index / (DESTINATIONS + 2 * width));
   const expand = makeExpand(model, store, ceiling, visit, stride);
@@ -97,7 +97,7 @@ export function* searchByBeam(
   function expandPosition(): Generator<void, void> {
     seen[position.hash & LAST_SLOT] = position.hash;
     ceiling.bound = progress.upperBound - depth;
-    meter.work += 10 + position.piles.length;
+    counter.work += 10 + position.piles.length;
     return expand(position, before);
   }
 

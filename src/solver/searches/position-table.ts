@@ -1,6 +1,6 @@
-import type { Pile } from './pile';
-import type { PileStore } from './pile-store';
-import { positionOf, type Position } from './position';
+import type { Pile } from '../one-lead/pile';
+import type { PileStore } from '../one-lead/pile-store';
+import { positionOf, type Position } from '../one-lead/position';
 import type { Hop } from './progress';
 
 /** No entry has this number. */
@@ -40,7 +40,7 @@ const BYTES_IN_QUEUE = 12;
 const BYTES_A_PILE = 500;
 
 export function makePositionTable(store: PileStore): PositionTable {
-  const { meter } = store;
+  const { counter } = store;
   const stride = PILES + store.empties.length;
   const buckets = new Int32Array(LAST_BUCKET + 1);
   const pages: Int32Array[] = [];
@@ -64,13 +64,13 @@ export function makePositionTable(store: PileStore): PositionTable {
     const position = positionOf(piles);
     opened = entry;
     openedHash = position.hash;
-    meter.work += 2 * stride;
+    counter.work += 2 * stride;
     return position;
   }
 
   function find(from: number, to: number, left: Pile, made: Pile): number {
     const hash = openedHash ^ piles[from]!.hash ^ piles[to]!.hash ^ left.hash ^ made.hash;
-    meter.work += 4;
+    counter.work += 4;
     for (let entry = buckets[hash & LAST_BUCKET]!; entry !== NONE;) {
       const page = pages[entry >> PAGE_BITS]!;
       const at = (entry & IN_PAGE) * stride;
@@ -103,7 +103,7 @@ export function makePositionTable(store: PileStore): PositionTable {
     page[at + PARENT] = parent;
     page[at + HOP] = hop;
     buckets[hash & LAST_BUCKET] = entry;
-    meter.work += stride >> 1;
+    counter.work += stride >> 1;
     return entry;
   }
 

@@ -2,7 +2,7 @@ import type { Millimetres } from '@/yard/length';
 import type { Kind, Place } from './model';
 
 /** The cars against a buffer that could stay there for good, and what must still join them. */
-export interface Footing {
+export interface SettledCars {
   place: Place;
   /** Where its outermost car must end, or 0 while no order fixes that. */
   position: number;
@@ -28,13 +28,13 @@ export interface Pile {
   cost: number;
   /** Couplings that must be parted: one under each run of the cars that must leave. */
   parts: number;
-  /** Where the outermost run, or else the footing, must end. */
+  /** Where the outermost run, or else the settled cars, must end. */
   target: number;
   hash: number;
   /** Both are null for an empty place. */
   below: Pile | null;
   kind: Kind | null;
-  footing: Footing;
+  settled: SettledCars;
   /** Trips that the leaving cars take, and the length of the last. */
   pulls: number;
   load: Millimetres;

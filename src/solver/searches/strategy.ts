@@ -1,10 +1,10 @@
+import { boundOf } from '../one-lead/bound';
+import type { Model } from '../one-lead/model';
+import { makePileStore } from '../one-lead/pile-store';
+import { positionAfter } from '../one-lead/position';
 import { searchByBeams } from './beams';
 import { searchFromBothEnds } from './both-ends';
-import { boundOf } from './bound';
 import { searchExactly } from './exact';
-import type { Model } from './model';
-import { makePileStore } from './pile-store';
-import { positionAfter } from './position';
 import { makePositionTable } from './position-table';
 import { offerPlan, raiseLowerBound, type Progress } from './progress';
 

@@ -1,7 +1,7 @@
 import type { Millimetres } from '@/yard/length';
 import type { Obstacle } from '@/yard/obstacles';
 import { carsOn, type YardState } from '@/yard/state';
-import { WORK_A_SLICE, type Meter } from './meter';
+import { WORK_A_SLICE, type WorkCounter } from '../work-counter';
 import { sum, type Model } from './model';
 import { makePileStore } from './pile-store';
 import { positionAfter } from './position';
@@ -16,7 +16,7 @@ const longestFirst = (a: Millimetres, b: Millimetres): number => b - a;
 function* mayHold(
   empty: Millimetres[],
   cars: Millimetres[],
-  meter: Meter,
+  counter: WorkCounter,
 ): Generator<void, boolean> {
   cars.sort(longestFirst);
   const shortest = cars[cars.length - 1]!;
@@ -37,10 +37,10 @@ function* mayHold(
       if (!seen.has(key) && sum(left) >= stillToPlace)
         pending.push({ placed: placed + 1, rooms: left });
       seen.add(key);
-      meter.work += 10 * rooms.length;
+      counter.work += 10 * rooms.length;
     });
-    if (meter.work < WORK_A_SLICE) continue;
-    meter.work = 0;
+    if (counter.work < WORK_A_SLICE) continue;
+    counter.work = 0;
     yield;
   }
   return false;
@@ -63,7 +63,7 @@ export function* findBoxedIn(model: Model, state: YardState): Generator<void, Ob
     const rooms = others.map(({ capacity, index }) => Math.max(capacity, piles[index]!.length));
     const cars = [...track.start.slice(-leaving), ...others.flatMap(({ start }) => start)];
     const lengths = cars.map(({ length }) => length);
-    if (yield* mayHold(rooms, lengths, store.meter)) continue;
+    if (yield* mayHold(rooms, lengths, store.counter)) continue;
     const carIds = carsOn(state, track.id).slice(0, leaving);
     const free = sum(rooms) - sum(others.map(({ index }) => piles[index]!.length));
     return [{ kind: 'no-room', trackId: track.id, carIds, free }];

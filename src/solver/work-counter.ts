@@ -1,5 +1,5 @@
 /** Counts work in place of a clock, so that a search pauses often and is still repeatable. */
-export interface Meter {
+export interface WorkCounter {
   work: number;
 }
 

@@ -1,5 +1,5 @@
 import { NO_TARGET, type Kind, type Model, type Place } from './model';
-import type { Footing, Pile } from './pile';
+import type { SettledCars, Pile } from './pile';
 
 /**
  * Never more than the moves that are really needed, and 0 only when every target is met. The terms
@@ -13,7 +13,7 @@ export function boundOf(model: Model, parts: number, pulls: number, pushes: numb
 export const mayStandAt = ({ isClaimed }: Place, order: number, position: number): boolean =>
   position > 0 && (order ? order === position : !isClaimed[position]);
 
-function makeFooting(
+function makeSettledCars(
   model: Model,
   place: Place,
   position: number,
@@ -21,7 +21,7 @@ function makeFooting(
   wantedLength: number,
   spareCars: number,
   spareLength: number,
-): Footing {
+): SettledCars {
   const missing = position ? position - 1 : Math.max(wanted, place.lastOrder);
   const missingLength = wantedLength + (missing - wanted) * model.shortestCar;
   const pushes = missing && Math.ceil(missingLength / model.longestPush);
@@ -39,10 +39,10 @@ function makeFooting(
   };
 }
 
-/** The footing with one more car, or null when no finished yard has these cars at this buffer. */
-function settle(model: Model, footing: Footing, kind: Kind): Footing | null {
-  const { place } = footing;
-  let { wanted, wantedLength, spareCars, spareLength } = footing;
+/** The settled cars with one more, or null when no finished yard has these cars at this buffer. */
+function settle(model: Model, settled: SettledCars, kind: Kind): SettledCars | null {
+  const { place } = settled;
+  let { wanted, wantedLength, spareCars, spareLength } = settled;
   if (kind.target === place.index) {
     wanted--;
     wantedLength -= kind.length;
@@ -51,11 +51,19 @@ function settle(model: Model, footing: Footing, kind: Kind): Footing | null {
     spareLength -= kind.length;
   } else return null;
 
-  const isFixed = footing.position > 0 || kind.order > 0;
-  const position = footing.position ? footing.position - 1 : isFixed ? place.lastOrder : 0;
+  const isFixed = settled.position > 0 || kind.order > 0;
+  const position = settled.position ? settled.position - 1 : isFixed ? place.lastOrder : 0;
   if (isFixed && !mayStandAt(place, kind.order, position)) return null;
-  const next = makeFooting(model, place, position, wanted, wantedLength, spareCars, spareLength);
-  if (footing.missing === 0) next.tiedCars = footing.tiedCars;
+  const next = makeSettledCars(
+    model,
+    place,
+    position,
+    wanted,
+    wantedLength,
+    spareCars,
+    spareLength,
+  );
+  if (settled.missing === 0) next.tiedCars = settled.tiedCars;
   const fillers = next.missing - wanted;
   const canFill = fillers >= 0 && fillers <= spareCars;
   return canFill && model.fillerLengths[fillers]! <= spareLength ? next : null;
@@ -63,7 +71,7 @@ function settle(model: Model, footing: Footing, kind: Kind): Footing | null {
 
 /** Adds the pile's own car to the run below it, if the two could stand unbroken in a finished yard. */
 function extendRun(model: Model, pile: Pile, below: Pile, kind: Kind): boolean {
-  const isOnLead = below.footing.place === model.lead;
+  const isOnLead = below.settled.place === model.lead;
   const runLength = below.runLength + kind.length;
   if (!isOnLead && runLength > model.lead.capacity) return false;
   const isFree = kind.target === NO_TARGET;
@@ -93,15 +101,15 @@ function extendRun(model: Model, pile: Pile, below: Pile, kind: Kind): boolean {
   return true;
 }
 
-const settledPile = (footing: Footing, below: Pile | null, kind: Kind | null): Pile => ({
+const settledPile = (settled: SettledCars, below: Pile | null, kind: Kind | null): Pile => ({
   length: below && kind ? below.length + kind.length : 0,
   cost: 0,
   parts: 0,
-  target: footing.place.index,
+  target: settled.place.index,
   hash: 0,
   below,
   kind,
-  footing,
+  settled,
   pulls: 0,
   load: 0,
   position: 0,
@@ -114,15 +122,15 @@ const settledPile = (footing: Footing, below: Pile | null, kind: Kind | null): P
 
 export function emptyPile(model: Model, place: Place): Pile {
   const { wanted, wantedLength, spareCars, spareLength } = place;
-  const footing = makeFooting(model, place, 0, wanted, wantedLength, spareCars, spareLength);
-  return settledPile(footing, null, null);
+  const settled = makeSettledCars(model, place, 0, wanted, wantedLength, spareCars, spareLength);
+  return settledPile(settled, null, null);
 }
 
 /** The pile with one more car. Growing each run as far as it goes gives the fewest runs. */
 export function pileWith(model: Model, below: Pile, kind: Kind): Pile {
-  const { footing, parts } = below;
-  const grown = parts === 0 ? settle(model, footing, kind) : null;
-  const pile = settledPile(grown ?? footing, below, kind);
+  const { settled, parts } = below;
+  const grown = parts === 0 ? settle(model, settled, kind) : null;
+  const pile = settledPile(grown ?? settled, below, kind);
   if (grown) return pile;
 
   if (parts > 0 && extendRun(model, pile, below, kind)) pile.parts = parts;
@@ -134,7 +142,7 @@ export function pileWith(model: Model, below: Pile, kind: Kind): Pile {
     pile.runLength = kind.length;
     if (kind.target === NO_TARGET) pile.runFreeLength = kind.length;
   }
-  if (footing.place === model.lead) return pile;
+  if (settled.place === model.lead) return pile;
   const isSameTrip = parts > 0 && below.load + kind.length <= model.lead.capacity;
   pile.pulls = isSameTrip ? below.pulls : below.pulls + 1;
   pile.load = isSameTrip ? below.load + kind.length : kind.length;

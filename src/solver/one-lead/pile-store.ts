@@ -1,8 +1,8 @@
+import { scramble } from '../scramble';
+import type { WorkCounter } from '../work-counter';
 import { emptyPile, pileWith } from './bound';
-import type { Meter } from './meter';
 import type { Kind, Model } from './model';
 import type { Pile } from './pile';
-import { scramble } from './scramble';
 
 /** Makes each pile once, so equal piles are one object and their terms are worked out once. */
 export interface PileStore {
@@ -11,7 +11,7 @@ export interface PileStore {
   /** One for each place. */
   empties: Pile[];
   /** The work of the search that owns the store. */
-  meter: Meter;
+  counter: WorkCounter;
   stack(below: Pile, kind: Kind): Pile;
 }
 
@@ -25,7 +25,7 @@ export function makePileStore(
   mostPiles = Infinity,
 ): PileStore {
   const mask = BUCKETS - 1;
-  const meter: Meter = { work: 0 };
+  const counter: WorkCounter = { work: 0 };
   const piles: Pile[] = [];
   const buckets = new Array<Pile | undefined>(BUCKETS);
 
@@ -33,7 +33,7 @@ export function makePileStore(
     pile.hash = scramble(seed);
     pile.cost = costOf(pile);
     pile.id = piles.push(pile) - 1;
-    meter.work += WORK_A_PILE;
+    counter.work += WORK_A_PILE;
     return pile;
   }
 
@@ -56,5 +56,5 @@ export function makePileStore(
   }
 
   const empties = model.places.map((place) => keep(emptyPile(model, place), ~place.index));
-  return { piles, empties, meter, stack };
+  return { piles, empties, counter, stack };
 }

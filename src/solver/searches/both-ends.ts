@@ -1,8 +1,8 @@
-import { findGoals } from './goals';
-import type { Model } from './model';
-import { makeExpand, type Visit } from './moves';
-import type { PileStore } from './pile-store';
-import { positionAfter } from './position';
+import { findGoals } from '../one-lead/goals';
+import type { Model } from '../one-lead/model';
+import { makeExpand, type Visit } from '../one-lead/moves';
+import type { PileStore } from '../one-lead/pile-store';
+import { positionAfter } from '../one-lead/position';
 import { NONE, type PositionTable } from './position-table';
 import { offerPlan, raiseLowerBound, type Hop, type Progress } from './progress';
 
@@ -24,7 +24,7 @@ export function* searchFromBothEnds(
   table: PositionTable,
 ): Generator<void, void> {
   const { piles } = yield* positionAfter(model, store, []);
-  if (piles.some(({ length, footing }) => length > Math.max(0, footing.place.capacity))) return;
+  if (piles.some(({ length, settled }) => length > Math.max(0, settled.place.capacity))) return;
   const goals = yield* findGoals(model, store);
   if (!goals) return;
 

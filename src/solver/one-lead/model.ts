@@ -3,7 +3,7 @@ import type { Millimetres } from '@/yard/length';
 import { leadUseOf } from '@/yard/move';
 import { carsOn, usedLength } from '@/yard/state';
 import type { Job, Target } from '@/yard/target';
-import { scramble } from './scramble';
+import { scramble } from '../scramble';
 
 export const NO_TARGET = -1;
 

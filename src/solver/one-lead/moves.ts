@@ -1,10 +1,10 @@
+import type { Hop } from '../searches/progress';
+import { WORK_A_SLICE } from '../work-counter';
 import { boundOf } from './bound';
-import { WORK_A_SLICE } from './meter';
 import { NO_TARGET, type Model } from './model';
 import type { Pile } from './pile';
 import type { PileStore } from './pile-store';
 import type { Position } from './position';
-import type { Hop } from './progress';
 
 /** Hears of a move: what it leaves on the two places that it changes, and the bound after it. */
 export type Visit = (
@@ -36,7 +36,7 @@ export function makeExpand(
   visit: Visit,
   stride = 1,
 ): Expand {
-  const { stack, meter } = store;
+  const { stack, counter } = store;
   const capacities = model.places.map(({ capacity }) => capacity);
 
   function consider(
@@ -55,8 +55,8 @@ export function makeExpand(
       position.parts + left.parts + made.parts - source.parts - there.parts,
       position.pulls + left.pulls + made.pulls - source.pulls - there.pulls,
       position.pushes +
-        (left.footing.pushes + made.footing.pushes) -
-        (source.footing.pushes + there.footing.pushes),
+        (left.settled.pushes + made.settled.pushes) -
+        (source.settled.pushes + there.settled.pushes),
     );
     if (bound < ceiling.bound) visit(from, to, count, left, made, bound);
   }
@@ -72,7 +72,7 @@ export function makeExpand(
       made = stack(made, kind);
       consider(position, from, to, ++count, left, made);
     }
-    meter.work += 3 * count + 2;
+    counter.work += 3 * count + 2;
   }
 
   function* pullOrPush(position: Position, last: Hop | null): Generator<void, void> {
@@ -83,8 +83,8 @@ export function makeExpand(
       if (track === justWorked) continue;
       transfer(position, track, lead);
       transfer(position, lead, track);
-      if (meter.work < WORK_A_SLICE) continue;
-      meter.work = 0;
+      if (counter.work < WORK_A_SLICE) continue;
+      counter.work = 0;
       yield;
     }
   }
@@ -118,7 +118,7 @@ export function makeExpand(
       if (to === from || made.length + length > capacities[to]!) continue;
       for (let rest = cut; rest.kind; rest = rest.below!) made = stack(made, rest.kind);
       consider(position, from, to, count, left, made);
-      if ((meter.work += count + 2) >= WORK_A_SLICE) return to + 1;
+      if ((counter.work += count + 2) >= WORK_A_SLICE) return to + 1;
     }
     return tracks;
   }
@@ -141,12 +141,12 @@ export function makeExpand(
         const cost = otherCost + left.cost + cut.cost;
         const isHopeless = parts > ceiling.bound || cost - 1 - count * SAVING_A_CAR >= ceiling.cost;
         const target = parts >= ceiling.bound || cost >= ceiling.cost ? kind.target : NO_TARGET;
-        meter.work += isHopeless ? 2 : 3 + (tracks >> 2);
+        counter.work += isHopeless ? 2 : 3 + (tracks >> 2);
         let to = 0;
         do {
           to = isHopeless ? tracks : pushCut(position, from, count, left, cut, target, to);
-          if (meter.work < WORK_A_SLICE) continue;
-          meter.work = 0;
+          if (counter.work < WORK_A_SLICE) continue;
+          counter.work = 0;
           yield;
         } while (to < tracks);
       }

@@ -1,11 +1,11 @@
 import { NO_TARGET, type Kind, type Model } from './model';
-import type { Footing, Pile } from './pile';
+import type { SettledCars, Pile } from './pile';
 import type { Weights } from './weights';
 
 /** How a beam guesses at the work that is left. It need not be right, as the bound must. */
 export interface Ranking {
   costOf(pile: Pile): number;
-  /** The cost of each free car that the footings need and the yard lacks. */
+  /** The cost of each free car that the settled cars need and the yard lacks. */
   shortage: number;
 }
 
@@ -19,26 +19,28 @@ export function makeRanking(model: Model, w: Weights, stress: readonly number[] 
   const { lead, places, meanCar } = model;
   const mostStress = Math.max(1, ...stress);
 
-  /** Nears 1 when clearing the track down to its footing takes all the room in the yard. */
-  function hardnessOf({ wantedLength, spareLength }: Footing): number {
+  /** Nears 1 when clearing the track down to its settled cars takes all the room in the yard. */
+  function hardnessOf({ wantedLength, spareLength }: SettledCars): number {
     const share = Math.min(1.2, (wantedLength + spareLength) / Math.max(1, model.room));
     return share * share * share;
   }
 
-  const costOfFooting = ({ missing, wanted, pushes }: Footing): number =>
+  const costOfSettledCars = ({ missing, wanted, pushes }: SettledCars): number =>
     w.missing * missing + w.filler * (missing - wanted) + w.pushes * pushes;
 
   /** Room is worth most in one piece, and nothing where no cars can fill it. */
-  function costOfRoom({ footing: { place }, length }: Pile): number {
+  function costOfRoom({ settled: { place }, length }: Pile): number {
     const room = place.capacity - length;
     if (place === lead || room <= 0) return 0;
     const waste = model.wastes[room] ?? 0;
     return mostStress * (w.room * Math.sqrt(room / meanCar) + (w.waste * waste) / meanCar);
   }
 
-  function costOfSettling({ footing }: Pile, below: Pile, kind: Kind): number {
-    const isBuried = kind.target === NO_TARGET && !footing.position && footing.missing > 0;
-    return costOfFooting(footing) - costOfFooting(below.footing) + (isBuried ? w.buriedFree : 0);
+  function costOfSettling({ settled }: Pile, below: Pile, kind: Kind): number {
+    const isBuried = kind.target === NO_TARGET && !settled.position && settled.missing > 0;
+    return (
+      costOfSettledCars(settled) - costOfSettledCars(below.settled) + (isBuried ? w.buriedFree : 0)
+    );
   }
 
   /** The gaps in an order that this car fills, or shows to be filled, within its run. */
@@ -46,7 +48,7 @@ export function makeRanking(model: Model, w: Weights, stress: readonly number[] 
     if (!pile.position || pile.runCars === 1) return 0;
     const isAheadOfLast = pile.position < places[pile.target]!.lastOrder;
     if (!kind.order) return isAheadOfLast ? 1 : 0;
-    return !below.position && (isAheadOfLast || pile.footing.place === lead) ? below.runCars : 0;
+    return !below.position && (isAheadOfLast || pile.settled.place === lead) ? below.runCars : 0;
   }
 
   /** Trains are made up from the buffer, so a car is in the way of those that go in before it. */
@@ -66,7 +68,7 @@ export function makeRanking(model: Model, w: Weights, stress: readonly number[] 
         urgency = order / lastOrder > urgency ? order / lastOrder : urgency;
       else if (fixesRun && order > kind.order) inversion = 1;
     }
-    if (pile.footing.place === lead) return w.leadInversion * inversion;
+    if (pile.settled.place === lead) return w.leadInversion * inversion;
     return w.inversion * inversion + w.late * late + w.urgent * urgency * urgency;
   }
 
@@ -76,22 +78,22 @@ export function makeRanking(model: Model, w: Weights, stress: readonly number[] 
   }
 
   function costOnTrack(pile: Pile, below: Pile, kind: Kind): number {
-    const { footing } = pile;
-    const isBlocking = footing.missing > 0;
+    const { settled } = pile;
+    const isBlocking = settled.missing > 0;
     let cost = (w.leaver * kind.length) / meanCar + w.trip * (pile.pulls - below.pulls);
-    cost += w.depth * below.parts + w.blocking * footing.missing;
+    cost += w.depth * below.parts + w.blocking * settled.missing;
     if (pile.runCars === 1) {
-      const hardness = hardnessOf(footing);
+      const hardness = hardnessOf(settled);
       cost += 1 + w.hardRun * hardness + (isBlocking ? w.blockingRun : 0);
       if (below.parts === 0) cost += w.hardTrack * hardness + (isBlocking ? w.blockedTrack : 0);
     }
     const isFirstOfRun = pile.runCars === 1 || below.target === NO_TARGET;
-    return cost + (isFirstOfRun && kind.target === footing.place.index ? w.homecoming : 0);
+    return cost + (isFirstOfRun && kind.target === settled.place.index ? w.homecoming : 0);
   }
 
   function costOfCar(pile: Pile, below: Pile, kind: Kind): number {
     if (pile.parts === 0) return costOfSettling(pile, below, kind);
-    const isOnLead = pile.footing.place === lead;
+    const isOnLead = pile.settled.place === lead;
     const cost = isOnLead ? costOnLead(pile, below, kind) : costOnTrack(pile, below, kind);
     return cost + costOfCovering(pile, below, kind) - w.filled * gapsFilled(pile, below, kind);
   }
@@ -100,10 +102,10 @@ export function makeRanking(model: Model, w: Weights, stress: readonly number[] 
   const leastOfCut = stress.length > 0 ? -Infinity : -w.room / 2;
 
   function costOf(pile: Pile): number {
-    const { below, kind, footing } = pile;
-    if (footing.place === lead && !model.holdOnLead) return kind ? pile.parts + leastOfCut : 0;
-    const scale = stress[footing.place.index] ?? 1;
-    if (!below || !kind) return scale * costOfFooting(footing) + costOfRoom(pile);
+    const { below, kind, settled } = pile;
+    if (settled.place === lead && !model.holdOnLead) return kind ? pile.parts + leastOfCut : 0;
+    const scale = stress[settled.place.index] ?? 1;
+    if (!below || !kind) return scale * costOfSettledCars(settled) + costOfRoom(pile);
     const noise = (NOISE * (pile.hash & 255)) / 256;
     const added = scale * costOfCar(pile, below, kind) + costOfRoom(pile) - costOfRoom(below);
     return below.cost + added + noise;

@@ -1,10 +1,10 @@
+import type { Model } from '../one-lead/model';
+import { makeRanking } from '../one-lead/ranking';
+import { finishTrackByTrack } from '../one-lead/track-by-track';
+import { drawWeights } from '../one-lead/weights';
+import { makeChance } from '../scramble';
 import { searchByBeam, type Closest } from './beam';
-import type { Model } from './model';
 import type { Progress } from './progress';
-import { makeRanking } from './ranking';
-import { makeChance } from './scramble';
-import { finishTrackByTrack } from './track-by-track';
-import { drawWeights } from './weights';
 
 const WIDEST = 2000;
 const GROWTH = 1.7;
@@ -37,9 +37,9 @@ export function* searchByBeams(model: Model, progress: Progress): Generator<void
       yield* finishTrackByTrack(model, progress, closest.hops);
       plainLength = progress.upperBound;
       const unfinished = closest.position.piles.filter(
-        ({ parts, footing }) => parts + footing.missing > 0,
+        ({ parts, settled }) => parts + settled.missing > 0,
       );
-      const { place } = unfinished[Math.floor(chance() * unfinished.length)]!.footing;
+      const { place } = unfinished[Math.floor(chance() * unfinished.length)]!.settled;
       stress[place.index]! += ADDED_STRESS;
       closest = yield* beam(closest.hops, stress);
     }

@@ -1,4 +1,4 @@
-import { WORK_A_SLICE } from './meter';
+import { WORK_A_SLICE } from '../work-counter';
 import type { Kind, Model } from './model';
 import type { Pile } from './pile';
 import type { PileStore } from './pile-store';
@@ -14,7 +14,7 @@ interface Draft {
 
 /** Every position that meets all the targets, or null when they are too many to list. */
 export function* findGoals(model: Model, store: PileStore): Generator<void, Pile[][] | null> {
-  const { empties, meter, stack } = store;
+  const { empties, counter, stack } = store;
   const goals: Pile[][] = [];
   const drafts: Draft[] = [
     { piles: [empties[0]!], unplaced: model.places.flatMap(({ start }) => start) },
@@ -23,7 +23,7 @@ export function* findGoals(model: Model, store: PileStore): Generator<void, Pile
     if (goals.length > MOST_GOALS || tries > MOST_TRIES) return null;
     const { piles, unplaced } = drafts.pop()!;
     const last = piles[piles.length - 1]!;
-    if (last.footing.missing === 0) {
+    if (last.settled.missing === 0) {
       const empty = empties[piles.length];
       if (empty) drafts.push({ piles: piles.concat(empty), unplaced });
       else if (unplaced.length === 0) goals.push(piles);
@@ -36,8 +36,8 @@ export function* findGoals(model: Model, store: PileStore): Generator<void, Pile
         unplaced: unplaced.filter((_, other) => other !== index),
       });
     });
-    if ((meter.work += 20 + 4 * unplaced.length) < WORK_A_SLICE) continue;
-    meter.work = 0;
+    if ((counter.work += 20 + 4 * unplaced.length) < WORK_A_SLICE) continue;
+    counter.work = 0;
     yield;
   }
   return goals;

@@ -1,5 +1,5 @@
+import type { Chance } from '../scramble';
 import type { Model } from './model';
-import type { Chance } from './scramble';
 
 /**
  * What each feature of a position adds to a beam's guess, in moves: in a roomy yard, in a crowded
