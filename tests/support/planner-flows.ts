@@ -14,6 +14,7 @@ export const PLANNER_FLOWS = {
     await user.tap('Solve');
     await user.sees('Impossible');
     await user.tap('Edit layout: Make Track B 6 cm longer (26 cm)');
+    await user.sees('Make Track B 6 cm longer (26 cm)');
     await user.fill('Track 2 length', '26');
     await user.tap('Save');
     await user.tap('Add to this plan');
@@ -47,6 +48,7 @@ export const PLANNER_FLOWS = {
     await move(user, 'Y', 'A');
     await offers(user, ['Run']);
     await user.tap('Edit layout');
+    await user.sees('Step 1: Track B lacks 6 cm');
     await user.fill('Track 2 length', '26');
     await user.tap('Save');
     await offers(user, ['Hint', 'Solve']);
