@@ -5,8 +5,13 @@ import { chromium } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
-/** Keeps the browser itself off the network. */
-export const CHROMIUM_FLAGS = ['--disable-quic', '--disable-gpu'];
+export const CHROMIUM_FLAGS = [
+  // Keeps the browser itself off the network: no other name or address resolves, even by proxy.
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+  '--no-proxy-server',
+  '--disable-quic',
+  '--disable-gpu',
+];
 
 function findChromium(): string | undefined {
   const folders = process.env.PATH?.split(delimiter) ?? [];

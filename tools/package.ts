@@ -1,7 +1,7 @@
 /** Zips the web build in dist/, or in WEB_DIR, into release/ or the folder given. */
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { archive, ARCHIVE_NAME } from './archive';
+import { archive, ARCHIVE_NAME } from './web/archive';
 
 const folder = process.argv[2] ?? 'release';
 const path = join(folder, `${ARCHIVE_NAME}.zip`);

@@ -1,46 +1,70 @@
-import { execFileSync } from 'node:child_process';
 import {
   appendFileSync,
+  existsSync,
+  mkdirSync,
   mkdtempSync,
   readdirSync,
   readFileSync,
   renameSync,
   rmSync,
   writeFileSync,
-  mkdirSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
+import { basename, dirname, extname, join } from 'node:path';
 import { unzipSync } from 'fflate';
-import { filesIn, writeServiceWorker } from '../../tools/installable';
-import { serve } from '../../tools/static-server';
-import { expect, test as base } from '../support/browser/test';
+import sirv from 'sirv';
+import { listen } from '../../tools/static-server';
+import { archive } from '../../tools/web/archive';
+import { filesIn, rewrite, scriptsIn } from '../../tools/web/files';
+import { writeServiceWorker } from '../../tools/web/service-worker';
+import { expect, test as base, WEB_DIR } from '../support/browser/test';
 import { doMainJob, move, seeCars, startPlan } from '../support/drivers';
 
-/** Each test has the release archive to itself, unpacked outside the checkout. */
+const DROPPED = /(^|\/)([_.]|node_modules\/)/;
+
+/** Unpacks the release as free hosts publish it: without the files that they drop. */
+function publish(release, folder) {
+  for (const [path, bytes] of Object.entries(release)) {
+    const name = path.replace(/^[^/]+\//, '');
+    if (path.endsWith('/') || DROPPED.test(name)) continue;
+    mkdirSync(dirname(join(folder, name)), { recursive: true });
+    writeFileSync(join(folder, name), bytes);
+  }
+}
+
+/** Sends /planner on to /planner/ and has the app's 404 page, as Apache or nginx would. */
+function plainHost(root, folder) {
+  const files = sirv(root, { dev: true });
+  return (request, response) => {
+    const { pathname, search } = new URL(request.url, 'http://host');
+    const path = join(root, decodeURI(pathname));
+    if (!existsSync(path)) response.writeHead(404).end(readFileSync(join(folder, '404.html')));
+    else if (extname(path)) files(request, response);
+    else if (pathname.endsWith('/')) response.end(readFileSync(join(path, 'index.html')));
+    else response.writeHead(301, { location: `${pathname}/${search}` }).end();
+  };
+}
+
+/** Each test has the release to itself, outside the checkout, at `at` on a site of its own. */
 const test = base.extend({
-  async site({}, provide) {
-    const scratch = mkdtempSync(join(tmpdir(), 'shunting-release-'));
-    execFileSync(process.execPath, ['--import', 'tsx', 'tools/package.ts', scratch]);
-    const [zip] = readdirSync(scratch);
-    for (const [name, bytes] of Object.entries(unzipSync(readFileSync(join(scratch, zip))))) {
-      if (name.endsWith('/')) continue;
-      mkdirSync(dirname(join(scratch, name)), { recursive: true });
-      writeFileSync(join(scratch, name), bytes);
-    }
-    const folder = join(scratch, zip.replace(/\.zip$/, ''));
-    const server = await serve(folder);
-    await provide({ folder, ...server });
+  release: [({}, provide) => provide(unzipSync(archive(WEB_DIR))), { scope: 'worker' }],
+  at: ['/club%20site/yard/', { option: true }],
+  async site({ release, at }, provide) {
+    const root = mkdtempSync(join(tmpdir(), 'shunting-release-'));
+    const folder = join(root, decodeURI(at));
+    publish(release, folder);
+    const server = await listen(plainHost(root, folder));
+    await provide({ ...server, folder, home: server.url + at });
     await server.close();
-    rmSync(scratch, { recursive: true });
+    rmSync(root, { recursive: true });
   },
   baseURL: ({ site }, provide) => provide(site.url),
 });
 
 test.use({ installs: true });
 
-async function install(page) {
-  await page.goto('/');
+async function install(page, site) {
+  await page.goto(site.home);
   await expect
     .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
     .toBe('activated');
@@ -48,50 +72,78 @@ async function install(page) {
 
 /** The same app under a new script name, which says that it is the new one. */
 async function publishUpdate(folder) {
-  const files = filesIn(folder);
-  const script = files.find((file) => /^_expo.*\.js$/.test(file));
+  const script = scriptsIn(folder).find((path) => basename(path).startsWith('index-'));
   const next = script.replace(/-\w+\.js$/, `-${'0'.repeat(32)}.js`);
-  renameSync(join(folder, script), join(folder, next));
-  appendFileSync(join(folder, next), '\nwindow.isUpdated = true;');
-  for (const page of files.filter((file) => file.endsWith('.html'))) {
-    writeFileSync(
-      join(folder, page),
-      readFileSync(join(folder, page), 'utf8').replace(script, next),
-    );
+  renameSync(script, next);
+  appendFileSync(next, '\nwindow.isUpdated = true;');
+  for (const page of filesIn(folder).filter((file) => file.endsWith('.html'))) {
+    rewrite(join(folder, page), (html) => html.replace(basename(script), basename(next)));
   }
   await writeServiceWorker(folder);
 }
 
-test('the unpacked archive does the main job', async ({ page, user, site }) => {
-  expect(readFileSync(join(site.folder, 'LICENSE.txt'), 'utf8')).toContain('MIT License');
-  await page.goto('/');
-  await doMainJob(user);
+test('the archive has its licence, and no file that a host would drop', ({ release }) => {
+  expect(Object.keys(release).filter((path) => DROPPED.test(path))).toEqual([]);
+  const [, licence] = Object.entries(release).find(([path]) => path.endsWith('/LICENSE.txt'));
+  expect(Buffer.from(licence).toString()).toContain('MIT License');
 });
 
-test('a plain server has a page for every route', async ({ site, request }) => {
-  const home = await (await request.get('/')).text();
-  const routes = readdirSync('src/app').filter((file) => /^(?!index)[a-z]/.test(file));
-  expect(routes).toContain('planner.tsx');
-  for (const route of routes) {
-    const response = await request.get(`${site.url}/${route.replace('.tsx', '')}/?plan=1`);
-    expect([route, response.status(), await response.text()]).toEqual([route, 200, home]);
-  }
+test.describe('in a folder named like a screen, with no service worker', () => {
+  test.use({ at: '/planner/', installs: false });
+
+  test('it does the main job', async ({ page, user, site }) => {
+    await page.goto(site.home);
+    await doMainJob({ ...user, relaunch: () => user.relaunch(site.home) });
+    expect(page.url()).toContain(`${site.home}planner?plan=`);
+    await page.reload();
+    await seeCars(user, { B: 'ZXY' });
+  });
+
+  test('a wrong address leads home', async ({ page, user, site, faults }) => {
+    await page.goto(`${site.home}no/such/page`, { waitUntil: 'commit' });
+    await user.sees('No layouts yet');
+    expect(page.url()).toBe(site.home);
+    expect(faults.splice(0).filter((fault) => !fault.includes('404'))).toEqual([]);
+  });
+
+  test('every route has a page, however a host spells it', async ({ page, user, site }) => {
+    const routes = readdirSync('src/app').filter((file) => /^(?!index)[a-z]/.test(file));
+    expect(routes).toContain('planner.tsx');
+    for (const route of routes) {
+      expect((await page.request.get(site.home + route.replace('.tsx', ''))).status()).toBe(200);
+    }
+    for (const spelling of ['layout.html', 'layout/index.html']) {
+      await page.goto(site.home + spelling);
+      await user.sees('New layout');
+    }
+  });
 });
 
-test('Chromium finds the manifest and its icons fit to install', async ({ page, context }) => {
-  await install(page);
+test('Chromium finds the manifest and its icons fit to install', async ({
+  page,
+  context,
+  site,
+}) => {
+  await install(page, site);
   const session = await context.newCDPSession(page);
-  const { errors, data } = await session.send('Page.getAppManifest');
+  const { errors, manifest } = await session.send('Page.getAppManifest');
   expect(errors).toEqual([]);
-  expect(JSON.parse(data)).toMatchObject({ name: 'Shunting Planner', display: 'standalone' });
-  for (const { src, sizes } of JSON.parse(data).icons) {
-    const png = await (await page.request.get(src)).body();
+  const { home } = site;
+  expect(manifest).toMatchObject({
+    name: 'Shunting Planner',
+    id: home,
+    startUrl: home,
+    scope: home,
+  });
+  const { icons } = JSON.parse(readFileSync(join(site.folder, 'manifest.webmanifest'), 'utf8'));
+  for (const { src, sizes } of icons) {
+    const png = await (await page.request.get(new URL(src, home).href)).body();
     expect(`${png.readUInt32BE(16)}x${png.readUInt32BE(20)}`).toBe(sizes);
   }
 });
 
-test('the page is refused any other origin', async ({ page, server, faults }) => {
-  await page.goto('/');
+test('the page is refused any other origin', async ({ page, server, site, faults }) => {
+  await page.goto(site.home);
   const outcome = await page.evaluate(
     (url) =>
       fetch(url, { mode: 'no-cors' }).then(
@@ -105,13 +157,21 @@ test('the page is refused any other origin', async ({ page, server, faults }) =>
   faults.splice(0);
 });
 
+// Left alone, Chromium takes every name under .localhost to this machine, and so to this server.
+test('the test browser resolves no name but localhost', async ({ page, site, faults }) => {
+  await expect(page.goto(site.home.replace('127.0.0.1', 'elsewhere.localhost'))).rejects.toThrow(
+    /ERR_NAME_NOT_RESOLVED/,
+  );
+  faults.splice(0);
+});
+
 test('with its server gone, it starts, works and opens a deep link', async ({
   page,
   context,
   user,
   site,
 }) => {
-  await install(page);
+  await install(page, site);
   await site.close();
   await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
   await page.reload();
@@ -125,31 +185,39 @@ test('with its server gone, it starts, works and opens a deep link', async ({
   await user.readsSheet([/Mill Yard/]);
 });
 
-test('an update waits for the next launch and keeps the work', async ({ page, user, site }) => {
-  await install(page);
-  await startPlan(user);
-  await move(user, 'X', 'B');
-  await publishUpdate(site.folder);
-  await page.evaluate(() => {
-    navigator.serviceWorker.addEventListener(
-      'controllerchange',
-      () => (window.hasNewWorker = true),
+test.describe('at the root of a site', () => {
+  test.use({ at: '/' });
+
+  test('an update waits for the next launch and keeps the work', async ({ page, user, site }) => {
+    await install(page, site);
+    // An installed app looks here for its updates, whichever version installed it.
+    expect(await page.evaluate(() => navigator.serviceWorker.controller.scriptURL)).toBe(
+      `${site.url}/service-worker.js`,
     );
-    document.dispatchEvent(new Event('visibilitychange'));
+    await startPlan(user);
+    await move(user, 'X', 'B');
+    await publishUpdate(site.folder);
+    await page.evaluate(() => {
+      navigator.serviceWorker.addEventListener(
+        'controllerchange',
+        () => (window.hasNewWorker = true),
+      );
+      document.dispatchEvent(new Event('visibilitychange'));
+    });
+    const state = () =>
+      page.evaluate(() => [
+        window.hasNewWorker,
+        navigator.serviceWorker.controller.state,
+        window.isUpdated,
+      ]);
+    await expect.poll(state).toEqual([true, 'activated', undefined]);
+
+    await move(user, 'Y', 'B');
+    expect(await state()).toEqual([true, 'activated', undefined]);
+
+    await site.close();
+    await user.relaunch(page.url());
+    await seeCars(user, { A: 'Z', B: 'YX' });
+    expect(await page.evaluate(() => window.isUpdated)).toBe(true);
   });
-  const state = () =>
-    page.evaluate(() => [
-      window.hasNewWorker,
-      navigator.serviceWorker.controller.state,
-      window.isUpdated,
-    ]);
-  await expect.poll(state).toEqual([true, 'activated', undefined]);
-
-  await move(user, 'Y', 'B');
-  expect(await state()).toEqual([true, 'activated', undefined]);
-
-  await site.close();
-  await user.relaunch(page.url());
-  await seeCars(user, { A: 'Z', B: 'YX' });
-  expect(await page.evaluate(() => window.isUpdated)).toBe(true);
 });

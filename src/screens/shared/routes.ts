@@ -1,11 +1,16 @@
 import { router, type Href } from 'expo-router';
+import { APP_FOLDER } from '@/device/app-folder';
 
-const to = (pathname: string, params: Record<string, string | number>): Href => ({
-  pathname,
+// The router takes the app's folder off the front of a link, even where /planner is meant as a route.
+const to = (path: string, params: Record<string, string | number> = {}): Href => ({
+  pathname: APP_FOLDER + path,
   params,
 });
 
 export const routes = {
+  help: () => to('/help'),
+  importFiles: () => to('/import'),
+  newLayout: () => to('/layout'),
   /** `field` is the key of the field to begin at, and `note` says what to change there. */
   layout: (id: string, field?: string, note?: string) =>
     to('/layout', { id, ...(field && { field }), ...(note && { note }) }),

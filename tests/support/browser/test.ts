@@ -5,7 +5,7 @@ import { userOf } from './user';
 
 export { expect };
 
-const WEB_DIR = process.env.WEB_DIR ?? 'dist';
+export const WEB_DIR = process.env.WEB_DIR ?? 'dist';
 
 const isLocal = (url, origin) => /^(data|blob|about):/.test(url) || new URL(url).origin === origin;
 

@@ -1,19 +1,19 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { strToU8, zipSync } from 'fflate';
-import { name, version } from '../package.json';
-import { filesIn } from './installable';
+import { name, version } from '../../package.json';
+import { filesIn } from './files';
 
 export const ARCHIVE_NAME = `${name}-web-${version}`;
 
 const README = `Shunting Planner ${version}
 
-Serve this folder at the root of a site, with any static file server. To try it here:
+Serve this folder at any address, with any static file server. To try it here:
 
   python3 -m http.server 8080 --bind 127.0.0.1
 
 and open http://localhost:8080. Over HTTPS, a phone can add it to its home screen and then use it
-with no connection. Layouts and plans stay in the browser, under the site's address.
+with no connection. Layouts and plans stay in the browser, under the site's name.
 
 To update, replace the files and keep the address.
 `;
