@@ -1,10 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { FILE_TYPES, type ChosenFile, type OutgoingFile } from './file-types';
 
 /** Empties a folder of the cache, so that users' files do not pile up there. */
-function freshFolder(name: string): Directory {
+export function freshFolder(name: string): Directory {
   const folder = new Directory(Paths.cache, name);
   if (folder.exists) folder.delete();
   folder.create();
@@ -14,10 +15,12 @@ function freshFolder(name: string): Directory {
 /** Resolves to none when the user cancels. Every type is offered: providers mislabel CSV and XML. */
 export async function chooseFiles(multiple: boolean): Promise<ChosenFile[]> {
   freshFolder('DocumentPicker');
-  const { assets } = await getDocumentAsync({ multiple, copyToCacheDirectory: true });
+  // Android's copy would lie outside the folders that Expo Go lets an app read.
+  const copyToCacheDirectory = Platform.OS !== 'android';
+  const { assets } = await getDocumentAsync({ multiple, copyToCacheDirectory });
   return (assets ?? []).map(({ name, uri }) => {
-    const copy = new File(uri);
-    return { name, size: copy.size, bytes: () => copy.bytes() };
+    const file = new File(uri);
+    return { name, size: file.size, bytes: () => file.bytes() };
   });
 }
 

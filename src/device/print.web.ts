@@ -1,27 +1,40 @@
 import type { PrintJob } from './print';
 
-let frame: HTMLIFrameElement | undefined;
+const SHEET_ALONE = `
+html, body { height: auto; overflow: visible; background: none; color-scheme: light }
+body > :not(#sheet) { display: none !important }
+#sheet { display: block }`;
 
-/**
- * Loads the sheet, and resolves to a function that opens the print dialog on it. Its frame stays
- * until the next, since some browsers print late.
- */
-export async function prepareSheet({ html, fileName }: PrintJob): Promise<() => Promise<void>> {
-  frame?.remove();
-  const sheet = (frame = document.createElement('iframe'));
-  sheet.title = 'Switching sheet';
-  sheet.tabIndex = -1;
-  sheet.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
-  sheet.srcdoc = html;
-  await new Promise((resolve) => {
-    sheet.addEventListener('load', resolve);
-    document.body.append(sheet);
-  });
-  return async () => {
-    // Browsers name the PDF after the top page.
-    const appTitle = document.title;
-    document.title = fileName.replace(/\.pdf$/, '');
-    sheet.contentWindow?.print();
+let restorePage: (() => void) | undefined;
+
+/** Makes the page print as the sheet, and returns a function that undoes that. */
+function dressAsSheet({ html, fileName, page }: PrintJob): () => void {
+  const { head, body } = new DOMParser().parseFromString(html(page.margin), 'text/html');
+  const style = document.createElement('style');
+  style.media = 'print';
+  style.append(head.querySelector('style')!.textContent, SHEET_ALONE);
+  const sheet = Object.assign(document.createElement('div'), { id: 'sheet', hidden: true });
+  sheet.append(style, ...body.childNodes);
+  document.body.append(sheet);
+  // Browsers name the PDF after the page.
+  const appTitle = document.title;
+  document.title = fileName.replace(/\.pdf$/, '');
+  return () => {
+    sheet.remove();
     document.title = appTitle;
   };
+}
+
+/**
+ * Resolves to a function that opens the print dialog on the sheet. The page itself is printed:
+ * asked to print a frame, Chrome and Firefox on iOS print the app around it.
+ */
+export async function prepareSheet(job: PrintJob): Promise<() => Promise<void>> {
+  restorePage?.();
+  const restore = (restorePage = dressAsSheet(job));
+  // A phone goes on drawing the page after `afterprint`, so the sheet stays until the user is back.
+  for (const event of ['pointerdown', 'keydown']) {
+    addEventListener(event, restore, { capture: true, once: true });
+  }
+  return async () => print();
 }

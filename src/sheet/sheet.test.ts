@@ -33,6 +33,25 @@ test('the compact sheet names a long cut by its ends', () => {
   );
 });
 
+test('a plan that needs review is not said to meet its targets', () => {
+  const aimed = { ...plan, targets: [{ carId: 'X', trackId: 'B', order: null }] };
+  const sheetFor = (B) => sheetHtml(makeLayout({ tracks: { A: 100, B } }), aimed, 'full', 'A4');
+  expect(sheetFor(80)).toMatch(/1\/1 met[^]*>Met</);
+  expect(sheetFor(20)).not.toMatch(/\bmet\b/i);
+  expect(sheetFor(20)).toContain('Not reached');
+});
+
+test.each(['W', 'Ж', '貨', '🚂'])(
+  'plans named alike in %s get file names of their own',
+  (letter) => {
+    const long = letter.repeat(59);
+    const names = ['1', '2'].map((end) => fileName([long, long + end, 'list'], 'pdf'));
+    expect(names[0]).not.toBe(names[1]);
+    expect(Buffer.byteLength(names[0])).toBeLessThanOrEqual(255);
+    expect(names[0]).toContain(letter.repeat(25));
+  },
+);
+
 test('a file name cannot name a folder', () => {
   expect(fileName(['../Mill: Yard', 'a/b?'], 'pdf')).toBe('Mill Yard - a b.pdf');
 });

@@ -60,8 +60,8 @@ thead th:nth-child(even) { width: 22% }
 tr:nth-child(5n) > * { border-bottom: 1pt solid }
 .small { font-size: 7pt; line-height: 1.15; white-space: pre-line }`;
 
-export const styleFor = (paper: Paper): string => `
-@page { size: ${paper}; margin: ${MARGIN}pt }
+export const styleFor = (paper: Paper, margin: number): string => `
+@page { size: ${paper}; margin: ${margin}pt }
 @page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt system-ui, sans-serif } }
 ${SHARED}${FULL}${DIAGRAM}${COMPACT}
 @media screen { body { padding: 12px } .compact { margin-bottom: 18pt } }

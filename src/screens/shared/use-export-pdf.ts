@@ -11,7 +11,7 @@ const exportPdf = (layout: Layout, plan: Plan, kind: SheetKind): Promise<void> =
   share(
     async () =>
       prepareSheet({
-        html: sheetHtml(layout, plan, kind, devicePaper()),
+        html: (margin) => sheetHtml(layout, plan, kind, devicePaper(), margin),
         fileName: fileName([layout.name, plan.name, kind === 'compact' ? 'list' : ''], 'pdf'),
         page: { ...PAPER_SIZES[devicePaper()], margin: MARGIN },
       }),

@@ -1,7 +1,7 @@
 /** Stand-ins for the phone's own services. Files go through expo-file-system's in-memory mock. */
 import { File, Paths } from 'expo-file-system';
 import { useEffect } from 'react';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 /** What the app has asked of the phone since the test began. */
 export const phone = {
@@ -24,22 +24,27 @@ export function setLocale(languageTag) {
   locale = { languageTag, languageCode: language, regionCode: region, decimalSeparator };
 }
 
-function setWindow({ width = 390, height = 844, fontScale = 1 } = {}) {
+export function setWindow({ width = 390, height = 844, fontScale = 1 } = {}) {
   const size = { width, height, fontScale, scale: 3 };
   Dimensions.set({ window: size, screen: size });
 }
 
-function cacheFile(extension, content) {
-  const file = new File(Paths.cache, `file-${++fileCount}.${extension}`);
-  file.create();
-  file.write(content);
-  return file;
+function fileIn(folder, content) {
+  const file = new File(folder, `file-${++fileCount}`);
+  file.create({ intermediates: true });
+  file.writeSync(content);
+  return file.uri;
 }
+
+/** A module's own file. In Expo Go on Android it lies where the app cannot read it. */
+const cacheFile = (content) =>
+  Platform.OS === 'android' ? 'file:///expo-go/cache/file' : fileIn(Paths.cache, content);
 
 const defaults = {
   async printToFileAsync(options) {
     phone.printed.push(options);
-    return { uri: cacheFile('pdf', options.html).uri, numberOfPages: 1 };
+    const base64 = options.base64 ? Buffer.from(options.html).toString('base64') : undefined;
+    return { uri: cacheFile(options.html), base64, numberOfPages: 1 };
   },
   async shareAsync(uri, options) {
     const name = decodeURIComponent(uri.split('/').pop());
@@ -56,10 +61,15 @@ export const expoDocumentPicker = { getDocumentAsync: jest.fn() };
 
 /** What the user will choose in the next file picker, each as `{ name, text }`. */
 export function willChoose(files) {
-  expoDocumentPicker.getDocumentAsync.mockImplementationOnce(async () => ({
-    canceled: false,
-    assets: files.map(({ name, text }) => ({ name, uri: cacheFile('copy', text).uri })),
-  }));
+  expoDocumentPicker.getDocumentAsync.mockImplementationOnce(
+    async ({ copyToCacheDirectory = true }) => ({
+      canceled: false,
+      assets: files.map(({ name, text }) => ({
+        name,
+        uri: copyToCacheDirectory ? cacheFile(text) : fileIn('content://provider/document', text),
+      })),
+    }),
+  );
 }
 
 export const expoHaptics = {
