@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EXAMPLE_YARD } from '@/puzzles/ready-made';
 import { chooseToImport } from '@/screens/shared/chosen-files';
+import { routes } from '@/screens/shared/routes';
 import { useIsSharing } from '@/screens/shared/sharing';
 import { useLayouts, useLibrary, useUnreadableCount } from '@/storage/hooks';
 import { Button, ButtonRow, IconButton, ToolButton } from '@/ui/button';
@@ -10,13 +11,14 @@ import { Banner, EmptyState } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { countOf } from '@/wording/numbers';
 import { backUp } from './back-up';
+import { KeepingNotice } from './keeping-notice';
 import { LayoutRow } from './layout-row';
 import { ReadyMadeYards, useAddReadyMade } from './ready-made-yards';
 
-const createLayout = (): void => router.push('/layout');
+const createLayout = (): void => router.push(routes.newLayout());
 
 async function importFiles(): Promise<void> {
-  if (await chooseToImport()) router.push('/import');
+  if (await chooseToImport()) router.push(routes.importFiles());
 }
 
 function NoLayouts(): ReactElement {
@@ -54,7 +56,7 @@ export function HomeScreen(): ReactElement {
       title="Layouts"
       subtitle="Shunting Planner"
       parent={null}
-      actions={<IconButton icon="help" label="Help" onPress={() => router.push('/help')} />}
+      actions={<IconButton icon="help" label="Help" onPress={() => router.push(routes.help())} />}
       footer={footer}
     >
       {unreadable > 0 && (
@@ -70,7 +72,12 @@ export function HomeScreen(): ReactElement {
         renderItem={({ item }) => <LayoutRow key={item.id} layout={item} />}
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={NoLayouts}
-        ListFooterComponent={ReadyMadeYards}
+        ListFooterComponent={
+          <>
+            <KeepingNotice />
+            <ReadyMadeYards />
+          </>
+        }
       />
     </Screen>
   );
