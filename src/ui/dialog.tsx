@@ -1,13 +1,16 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { AboveKeyboard } from './above-keyboard';
 import { ButtonRow, IconButton } from './button';
 import { Fill, Row } from './card';
 import { Overlay } from './overlay';
 import { Heading } from './text';
 import { makeStyles, RADIUS, SPACE } from './theme';
 import { dismissToast } from './toast';
+import { ToastRoom } from './toast-room';
+import { Touchable } from './touchable';
 
 interface DialogProps {
   title: string;
@@ -19,15 +22,23 @@ interface DialogProps {
   children?: ReactNode;
 }
 
+const useOpenCount = create(() => 0);
+
+export const useIsDialogOpen = (): boolean => useOpenCount((count) => count > 0);
+
 /** A sheet that rises from the bottom. Render it only while it is open. */
 export function Dialog(props: DialogProps): ReactElement {
   const { title, onClose, actions, holdsList, children } = props;
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
-  useEffect(() => dismissToast(), []);
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  useEffect(() => {
+    dismissToast();
+    useOpenCount.setState((count) => count + 1, true);
+    return () => useOpenCount.setState((count) => count - 1, true);
+  }, []);
   return (
     <Overlay label={title} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <AboveKeyboard style={[styles.scrim, { paddingLeft: left, paddingRight: right }]}>
         <View
           style={[
             styles.sheet,
@@ -44,26 +55,34 @@ export function Dialog(props: DialogProps): ReactElement {
             </Fill>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
-          {holdsList ? (
-            <Fill>{children}</Fill>
-          ) : (
-            <ScrollView
-              style={styles.body}
-              contentContainerStyle={styles.content}
-              keyboardShouldPersistTaps="handled"
-              tabIndex={0}
-            >
-              {children}
-            </ScrollView>
-          )}
+          <View style={holdsList ? styles.list : styles.body}>
+            {holdsList ? (
+              children
+            ) : (
+              <ScrollView
+                contentContainerStyle={styles.content}
+                keyboardShouldPersistTaps="handled"
+                tabIndex={0}
+              >
+                {children}
+              </ScrollView>
+            )}
+            <ToastRoom />
+          </View>
           {actions ? (
             <View style={styles.actions}>
               <ButtonRow>{actions}</ButtonRow>
             </View>
           ) : null}
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      </KeyboardAvoidingView>
+        <Touchable
+          label=""
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </AboveKeyboard>
     </Overlay>
   );
 }
@@ -82,7 +101,8 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   tall: { flexGrow: 1, backgroundColor: colors.ground },
   header: { paddingLeft: SPACE.l, paddingRight: SPACE.xs, paddingTop: SPACE.s },
-  body: { flexGrow: 0 },
+  list: { flex: 1 },
+  body: { flexShrink: 1 },
   content: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs, gap: SPACE.m },
   actions: { paddingHorizontal: SPACE.l, paddingTop: SPACE.m },
 }));

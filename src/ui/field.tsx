@@ -1,6 +1,5 @@
 import { useId, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
-  TextInput,
   View,
   type StyleProp,
   type TextInputProps,
@@ -9,6 +8,7 @@ import {
 } from 'react-native';
 import { AROUND_SEALED, SEALED } from './containment';
 import { FONT } from './fonts';
+import { Input } from './input';
 import { font, Text } from './text';
 import { makeStyles, RADIUS, SPACE, TOUCH, useTheme } from './theme';
 
@@ -49,7 +49,7 @@ export function Field(props: FieldProps): ReactElement {
       <View style={styles.line}>
         <View style={[styles.box, error ? styles.invalid : null]}>
           <View style={[styles.room, AROUND_SEALED]}>
-            <TextInput
+            <Input
               aria-label={label}
               aria-invalid={Boolean(error)}
               aria-describedby={note ? noteId : undefined}

@@ -6,7 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { Fill } from './card';
 
@@ -22,6 +22,8 @@ export interface OverlayProps {
 
 export function Overlay({ onClose, children }: OverlayProps): null {
   const id = useId();
+  // Before the content arrives, so that a field of its own can still take the focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useLayoutEffect(() => useLayers.setState({ [id]: children }), [id, children]);
   useLayoutEffect(() => () => useLayers.setState(({ [id]: _closed, ...rest }) => rest, true), [id]);
   // Subscribed once, so that Android's back button goes to the overlay that opened last.

@@ -3,10 +3,13 @@ import { StatusBar } from 'expo-status-bar';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, type ScrollViewProps, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from './above-keyboard';
 import { IconButton } from './button';
+import { useIsDialogOpen } from './dialog';
 import { View } from './lean';
 import { Text } from './text';
 import { COLUMN, makeStyles, SPACE, useTheme } from './theme';
+import { ToastRoom } from './toast-room';
 
 /** Goes back, or to `parent` when the screen was opened by a link and has nothing behind it. */
 export function goBack(parent: Href = '/'): void {
@@ -28,53 +31,81 @@ export interface ScreenProps {
   actions?: ReactNode;
   /** The main actions, in a bar under the thumb. */
   footer?: ReactNode;
+  /** The width of a panel on the right that holds the main actions instead. */
+  panelWidth?: number;
   children?: ReactNode;
 }
 
 export function Screen(props: ScreenProps): ReactElement {
-  const { title, subtitle, parent = '/', closes, actions, footer, children } = props;
+  const { title, subtitle, parent = '/', closes, actions, footer, panelWidth, children } = props;
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { isDark } = useTheme();
   const sides = { paddingLeft: left, paddingRight: right };
   return (
     <View role="main" style={[styles.screen, { paddingTop: top }]}>
-      <FocusedStatusBar isDark={isDark} />
-      <View style={[styles.fill, sides, !footer && { paddingBottom: bottom }]}>
-        <View style={[styles.header, parent === null && styles.inset]}>
-          {parent !== null && (
-            <IconButton
-              icon={closes ? 'close' : 'back'}
-              label={closes ? 'Close' : 'Back'}
-              onPress={() => goBack(parent)}
-            />
-          )}
-          <View style={styles.fill}>
-            <Text variant="title" role="heading" aria-level={1} numberOfLines={1}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="bar" tone="muted" numberOfLines={1} ellipsizeMode="middle">
-                {subtitle}
+      <WhileFocused>
+        <StatusBar style={isDark ? 'light' : 'dark'} />
+      </WhileFocused>
+      <ClearOfKeyboard>
+        <View style={[styles.fill, sides, !footer && { paddingBottom: bottom }]}>
+          <View style={[styles.header, parent === null && styles.inset]}>
+            {parent !== null && (
+              <IconButton
+                icon={closes ? 'close' : 'back'}
+                label={closes ? 'Close' : 'Back'}
+                onPress={() => goBack(parent)}
+              />
+            )}
+            <View style={styles.fill}>
+              <Text variant="title" role="heading" aria-level={1} numberOfLines={1}>
+                {title}
               </Text>
-            ) : null}
+              {subtitle ? (
+                <Text variant="bar" tone="muted" numberOfLines={1} ellipsizeMode="middle">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            {actions}
           </View>
-          {actions}
+          {use(AppNoticeContext)}
+          <View style={styles.fill}>
+            {children}
+            <WhileFocused>
+              <ToastRoom right={panelWidth} />
+            </WhileFocused>
+          </View>
         </View>
-        {use(AppNoticeContext)}
-        <View style={styles.fill}>{children}</View>
-      </View>
-      {footer ? (
-        <View style={[styles.footer, sides, { paddingBottom: bottom }]}>
-          <View style={styles.footerColumn}>{footer}</View>
-        </View>
-      ) : null}
+        {footer ? (
+          <View style={[styles.footer, sides, { paddingBottom: bottom }]}>
+            <View style={styles.footerColumn}>{footer}</View>
+          </View>
+        ) : null}
+      </ClearOfKeyboard>
     </View>
   );
 }
 
-const FocusedStatusBar = ({ isDark }: { isDark: boolean }): ReactElement | null =>
-  useIsFocused() ? <StatusBar style={isDark ? 'light' : 'dark'} /> : null;
+const WhileFocused = ({ children }: { children: ReactNode }): ReactNode =>
+  useIsFocused() && children;
+
+/** On a phone held sideways, the footer would take all the room that the keyboard leaves. */
+const LOWEST_TO_LIFT = 500;
+
+function ClearOfKeyboard({ children }: { children: ReactNode }): ReactElement {
+  const isFocused = useIsFocused();
+  const isCovered = useIsDialogOpen();
+  return (
+    <AboveKeyboard
+      isOn={isFocused && !isCovered}
+      leastHeight={LOWEST_TO_LIFT}
+      style={useStyles().fill}
+    >
+      {children}
+    </AboveKeyboard>
+  );
+}
 
 /** Centres a list item or a form at a readable width, with the screen's side margins. */
 export function Column({ style, ...props }: ViewProps): ReactElement {

@@ -1,10 +1,11 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import { Platform, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { toast, Toaster } from 'sonner-native';
 import { announce } from './announce';
 import { Icon } from './icon';
 import { Text } from './text';
 import { COLUMN, makeStyles, RADIUS, SPACE, TOUCH } from './theme';
+import { useFrontRoom } from './toast-room';
 import { Touchable } from './touchable';
 
 interface ToastOptions {
@@ -13,8 +14,6 @@ interface ToastOptions {
 }
 
 const OFFER = 'offer';
-/** Clears the bar of actions at the bottom of a screen. */
-const OFFSET = 124;
 let toastCount = 0;
 let dismissedCount = 0;
 
@@ -73,17 +72,24 @@ function TapThrough({ toastId, children }: ViewProps & { toastId: string | numbe
 export function ToastHost(): ReactElement {
   // The first screen need not wait for the toaster's code.
   const hasLaunched = useDeferredValue(true, false);
+  const room = useFrontRoom() ?? StyleSheet.absoluteFill;
   return (
-    <View aria-live="polite" style={useStyles().host}>
+    <View aria-live="polite" style={[useStyles().host, room]}>
       {hasLaunched && (
-        <Toaster position="bottom-center" offset={OFFSET} ToastWrapper={TapThrough} />
+        <Toaster
+          position="bottom-center"
+          offset={SPACE.s}
+          ToastWrapper={TapThrough}
+          // On iOS a window of its own would hide the rest of the app from VoiceOver.
+          fullWindowOverlay={false}
+        />
       )}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  host: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  host: { position: 'absolute', pointerEvents: 'box-none' },
   wrapper: { width: '100%' },
   inert: { pointerEvents: 'none' },
   frame: { width: '100%', maxWidth: COLUMN, alignSelf: 'center', paddingHorizontal: SPACE.m },

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { deviceDecimalSeparator } from '@/device/locale';
 import { ConfirmHost } from '@/ui/confirm';
 import { FONT_FILES } from '@/ui/fonts';
@@ -28,7 +29,12 @@ function Screens(): ReactElement {
           <AppNoticeContext value={UNSAVED_BANNER}>
             <Stack
               unstable_screenErrorBoundary={ScreenCrash}
-              screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
+              screenOptions={{
+                headerShown: false,
+                contentStyle: { backgroundColor },
+                // From iOS 26 a swipe anywhere goes back, which is how a car is dragged.
+                fullScreenGestureEnabled: false,
+              }}
             />
           </AppNoticeContext>
         </OverlayHost>
@@ -45,7 +51,10 @@ export function AppRoot(): ReactElement {
   return (
     <ThemeProvider>
       <KeyboardProvider>
-        <Screens />
+        {/* In a browser the router's own provider reports no insets. */}
+        <SafeAreaProvider>
+          <Screens />
+        </SafeAreaProvider>
       </KeyboardProvider>
     </ThemeProvider>
   );

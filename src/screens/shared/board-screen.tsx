@@ -27,7 +27,7 @@ export function BoardScreen(props: BoardScreenProps): ReactElement {
   const isWide = useIsWide();
   const width = panelWidthIn(useWindowDimensions().width);
   return (
-    <Screen {...screen} footer={!isWide && controls}>
+    <Screen {...screen} footer={!isWide && controls} panelWidth={isWide ? width : 0}>
       <View style={styles.columns}>
         <View style={styles.main}>
           {notice ? <View style={styles.notice}>{notice}</View> : null}

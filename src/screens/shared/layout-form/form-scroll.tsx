@@ -5,10 +5,13 @@ import { Heading, Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
 import { FormContext, type Form } from './form-field';
 
+/** The room needed under a field: for its error, and for the footer that rides on the keyboard. */
+const FOOTER_AND_ERROR = 136;
+
 /** A column of cards that keeps the field being typed in above the keyboard. */
 export const FormScroll = (props: { form: Form; children: ReactNode }): ReactElement => (
   <FormContext value={props.form}>
-    <KeyboardAwareScrollView bottomOffset={64} keyboardShouldPersistTaps="handled">
+    <KeyboardAwareScrollView bottomOffset={FOOTER_AND_ERROR} keyboardShouldPersistTaps="handled">
       <Column style={{ gap: SPACE.m, paddingBottom: SPACE.xl }}>{props.children}</Column>
     </KeyboardAwareScrollView>
   </FormContext>
