@@ -7,7 +7,7 @@ import type { Target } from '@/yard/target';
 import { list, nullable, optional, plain, recordOf, writtenAs } from './field';
 import { Flag, Id, isBuiltInKey, name, Text, Time, UNUSABLE_ID, wholeNumber } from './values';
 
-const State = plain<YardState>(
+export const State = plain<YardState>(
   v.pipe(
     // `record` would skip a key such as "constructor", and its cars with it.
     v.custom<YardState>((state) => !Object.keys(Object(state)).some(isBuiltInKey), UNUSABLE_ID),

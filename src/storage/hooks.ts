@@ -55,5 +55,3 @@ export const useUnsaved = (): ReadonlySet<string> => useSelected(({ unsaved }) =
 export const useDamaged = (): Damage[] => useList(({ damaged }) => [...damaged.values()]);
 
 export const useWasEmptied = (): boolean => useSelected(({ wasEmptied }) => wasEmptied);
-
-export const useUnreadableCount = (): number => useSelected(({ damaged }) => damaged.size);

@@ -58,7 +58,12 @@ export function Field(props: FieldProps): ReactElement {
               autoCorrect={false}
               autoComplete="off"
               placeholderTextColor={useTheme().colors.muted}
-              style={[styles.input, SEALED, input.multiline && styles.lines]}
+              style={[
+                styles.input,
+                SEALED,
+                input.multiline && styles.lines,
+                errorId !== undefined && styles.tight,
+              ]}
               {...input}
             />
           </View>
@@ -102,6 +107,7 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
     borderRadius: RADIUS.control - 3,
     color: colors.ink,
   },
+  tight: { paddingRight: 2 },
   lines: { height: 132, paddingVertical: SPACE.s, textAlignVertical: 'top' },
   unit: { paddingRight: 10, paddingLeft: SPACE.xs },
 }));

@@ -87,7 +87,7 @@ function History({ layout, plan }: PlanProps): ReactElement {
         layout,
         rules: plan,
         state,
-        targets: needsReview ? [] : plan.targets,
+        targets: plan.targets,
         lastMove,
         follow: lastMove,
         peak,

@@ -5,12 +5,12 @@ import { EXAMPLE_YARD } from '@/puzzles/ready-made';
 import { chooseToImport } from '@/screens/shared/chosen-files';
 import { routes } from '@/screens/shared/routes';
 import { useIsSharing } from '@/screens/shared/sharing';
-import { useLayouts, useLibrary, useUnreadableCount } from '@/storage/hooks';
+import { useLayouts, useLibrary } from '@/storage/hooks';
 import { Button, ButtonRow, IconButton, ToolButton } from '@/ui/button';
-import { Banner, EmptyState } from '@/ui/notice';
+import { EmptyState } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-import { countOf } from '@/wording/numbers';
 import { backUp } from './back-up';
+import { DamageBanner } from './damage-banner';
 import { KeepingNotice } from './keeping-notice';
 import { LayoutRow } from './layout-row';
 import { ReadyMadeYards, useAddReadyMade } from './ready-made-yards';
@@ -36,7 +36,6 @@ function NoLayouts(): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const layouts = useLayouts();
-  const unreadable = useUnreadableCount();
   const library = useLibrary();
   const isSharing = useIsSharing();
   const footer = (
@@ -59,13 +58,7 @@ export function HomeScreen(): ReactElement {
       actions={<IconButton icon="help" label="Help" onPress={() => router.push(routes.help())} />}
       footer={footer}
     >
-      {unreadable > 0 && (
-        <Banner
-          mood="caution"
-          title={`${countOf(unreadable, 'saved item')} could not be read`}
-          detail="Damaged layouts and plans are not shown, and have been left untouched."
-        />
-      )}
+      <DamageBanner />
       <FlashList
         data={layouts}
         keyExtractor={({ id }) => id}

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { keepDraft, loadDraft } from '@/screens/shared/drafts';
 import { Draft, readDraft, sameDraft, type Reading } from '@/screens/shared/layout-form/draft';
+import { dismissToast } from '@/ui/toast';
 import { rebaseDraft } from './rebase';
 
 export type Edit = (change: (draft: Draft) => Draft) => void;
@@ -50,6 +51,10 @@ export function makeDraftStore(
         errors: shallow(errors, old.errors) ? old.errors : errors,
       });
     },
-    forget: () => keepDraft(key, undefined),
+    forget() {
+      // An Undo still on offer would begin the draft again.
+      dismissToast();
+      keepDraft(key, undefined);
+    },
   }));
 }

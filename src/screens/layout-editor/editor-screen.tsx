@@ -112,11 +112,11 @@ function Editor({ id }: { id: string }): ReactElement {
     const { errors, measured, hasChanges: isChanged } = store.getState();
     if (showMistake(errors.keys())) return false;
     release();
+    forget();
     if (!isChanged) return true;
     if (measured.locoLength >= measured.leadLength) showProblem(NO_ROOM_ON_LEAD);
     const createdAt = basedOn?.createdAt ?? now();
     library.saveLayout({ ...measured, id, createdAt, updatedAt: now() }, basedOn);
-    forget();
     return true;
   }
 

@@ -1,5 +1,7 @@
 import { useMemo, useState } from 'react';
-import * as v from 'valibot';
+import { list, optional, recordOf } from '@/records/field';
+import { State, TargetRecord } from '@/records/plan';
+import { Flag, Text } from '@/records/values';
 import { keepDraft } from '@/screens/shared/drafts';
 import { useDraft } from '@/screens/shared/use-draft';
 import { announce } from '@/ui/announce';
@@ -10,18 +12,17 @@ import { carsOn, sameState } from '@/yard/state';
 import { sameTargets } from '@/yard/target';
 
 /** Only what the user has changed, so that the rest follows the saved plan. */
-const Changes = v.partial(
-  v.object({
-    name: v.string(),
-    countLocoOnLead: v.boolean(),
-    holdOnLead: v.boolean(),
-    start: v.record(v.string(), v.array(v.string())),
-    targets: v.array(
-      v.object({ carId: v.string(), trackId: v.string(), order: v.nullable(v.number()) }),
-    ),
-  }),
-);
-export type Changes = Partial<Pick<Plan, keyof v.InferOutput<typeof Changes>>>;
+export type Changes = Partial<
+  Pick<Plan, 'name' | 'countLocoOnLead' | 'holdOnLead' | 'start' | 'targets'>
+>;
+
+const ChangesRecord = recordOf<Changes>()({
+  name: optional(Text),
+  countLocoOnLead: optional(Flag),
+  holdOnLead: optional(Flag),
+  start: optional(State),
+  targets: optional(list(TargetRecord)),
+});
 
 const sameSetup = (a: Plan, b: Plan): boolean =>
   a.name === b.name &&
@@ -49,7 +50,10 @@ interface UndoStep {
 }
 
 export function useSetupDraft(key: string, layout: Layout, initial: Plan): SetupDraft {
-  const [changes, setChanges] = useDraft<Changes>(key, Changes);
+  const [written, setWritten] = useDraft(key, ChangesRecord.schema);
+  const changes = useMemo(() => written && ChangesRecord.read(written), [written]);
+  const setChanges = (next: Changes | undefined): void =>
+    setWritten(next && ChangesRecord.write(next));
   const [isRestored, setRestored] = useState(changes !== undefined);
   const [steps, setSteps] = useState<readonly UndoStep[]>([]);
   const draft = useMemo(
