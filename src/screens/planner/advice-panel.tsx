@@ -22,7 +22,7 @@ const SHARE_OF_HEIGHT = 0.34;
 function headingOver(count: number, { isWorking, isDone }: Sliced<unknown>): string {
   if (count > 0)
     return count === 1 ? 'This change gives a plan' : `Each of these ${count} gives a plan`;
-  if (isDone) return 'No one or two changes were found that help';
+  if (isDone) return 'No change that helps was found';
   return isWorking ? 'Trying changes…' : 'No change that helps has been found yet';
 }
 

@@ -1,4 +1,5 @@
 import { applyChanges, type Change, type Remedy } from '@/yard/change';
+import { placedCars } from '@/yard/state';
 import type { Job } from '@/yard/target';
 import type { Answer } from '../answer';
 import { solve } from '../solve';
@@ -19,12 +20,14 @@ function* solveWithin(job: Job, slices: number): Generator<void, Answer> {
 /** Trials of one job, with some number of slices each. What is settled is never solved again. */
 export function makeTrials(job: Job): (slices: number) => Trial {
   const settled = new Map<string, boolean>();
+  // Even a plan that needs no search takes up to a slice a car to build and replay.
+  const overhead = placedCars(job.state).length;
   return (slices) => {
     const unsettled = new Set<string>();
     return function* (changes) {
       const key = JSON.stringify(changes);
       if (!settled.has(key) && !unsettled.has(key)) {
-        const { status } = yield* solveWithin(applyChanges(job, changes), slices);
+        const { status } = yield* solveWithin(applyChanges(job, changes), overhead + slices);
         if (status === 'unknown') unsettled.add(key);
         else settled.set(key, status !== 'impossible');
       }
