@@ -9,5 +9,8 @@ export const LIMITS = {
   trackName: 30,
   carLabel: 12,
   rosterBytes: 20 * MEGABYTE,
-  backupBytes: 200 * MEGABYTE,
+  /** Written and read within a heap of 512 MB: see bench/backup-size.ts. */
+  backupBytes: 64 * MEGABYTE,
+  /** Format 1 was indented, and its files could be this large. */
+  format1BackupBytes: 200 * MEGABYTE,
 } as const;

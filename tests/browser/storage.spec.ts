@@ -1,6 +1,8 @@
 /* global storage, library */
 import { expect, test } from '@playwright/test';
+import releasedDatabases from '../storage/format-1/indexeddb.json';
 import { serveStorage } from '../storage/in-browser';
+import { RELEASED } from '../transfer/format-1';
 
 let server;
 test.beforeAll(async () => (server = await serveStorage(require.resolve('../storage/page'))));
@@ -77,4 +79,70 @@ test('data from a newer version is refused and left alone', async ({ page }) => 
     return [name, await indexedDB.databases()];
   });
   expect(outcome).toEqual(['NewerFormatError', [{ name: 'shunting-planner', version: 3 }]]);
+});
+
+/** What a launch finds. */
+const launch = (page) => page.evaluate(() => storage.launch());
+
+async function installReleasedData(page) {
+  const origin = new URL(server.url).origin;
+  const origins = [{ origin, localStorage: [], indexedDB: releasedDatabases }];
+  await page.context().setStorageState({ cookies: [], origins });
+  await page.goto(server.url);
+}
+
+test('what version 1.0.0 stored opens whole, also after a kill at each write of the upgrade', async ({
+  page,
+}) => {
+  test.slow();
+  await installReleasedData(page);
+  const launches = await page.evaluate(() => storage.launchesAfterKills());
+  expect(launches.length).toBeGreaterThan(20);
+  for (const found of launches) {
+    expect(found).toEqual({ contents: RELEASED, damaged: [], wasEmptied: false });
+  }
+});
+
+test('a changed record is named, and emptied databases are reported', async ({ page }) => {
+  await installReleasedData(page);
+  await launch(page);
+  await page.evaluate(() =>
+    storage.withDocuments('layouts', async (documents, resultOf) =>
+      documents.put({ ...(await resultOf(documents.get('twin'))), locoLengthCm: 16 }),
+    ),
+  );
+  expect(await launch(page)).toEqual({
+    contents: [RELEASED[0]],
+    damaged: [{ what: 'layout', id: 'twin', name: 'Mühle & <Söhne>', layoutId: null }],
+    wasEmptied: false,
+  });
+  await page.evaluate(async () => {
+    for (const { name } of await indexedDB.databases()) {
+      await new Promise((done) => (indexedDB.deleteDatabase(name).onsuccess = done));
+    }
+  });
+  expect(await launch(page)).toEqual({ contents: [], damaged: [], wasEmptied: true });
+});
+
+test('a tab of the older version is named as the reason, and closing it is enough', async ({
+  context,
+}) => {
+  const [older, page] = [await context.newPage(), await context.newPage()];
+  await Promise.all([older.goto(server.url), page.goto(server.url)]);
+  await older.evaluate(
+    () =>
+      new Promise(
+        (done) => ((window.held = indexedDB.open('shunting-planner', 1)).onsuccess = () => done()),
+      ),
+  );
+  const open = () =>
+    page.evaluate(() =>
+      storage.openLibrary().then(
+        () => 'open',
+        ({ name }) => name,
+      ),
+    );
+  expect(await open()).toBe('OlderTabError');
+  await older.close();
+  expect(await open()).toBe('open');
 });

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { readBackup } from '@/transfer/backup/backup';
 import { FORMAT_1 } from '../transfer/format-1';
-import { failWrites, openDatabaseAsync } from '../storage/expo-sqlite';
+import { failWrites, openDatabaseAsync, pathOf } from '../storage/expo-sqlite';
 import { backupOf, car, move, seeCars, track } from '../support/drivers';
-import { renderApp, runningLibrary, seed } from '../support/jest/app';
+import { renderApp, restartScreens, runningLibrary, seed } from '../support/jest/app';
 import { expoPrint, expoSharing, phone, setLocale } from '../support/jest/phone';
 import { user } from '../support/jest/user';
 import { makeLayout, makePlan } from '../support/yards';
@@ -93,6 +95,60 @@ test('damaged work is reported and kept, and a backup brings it back beside it',
   await user.relaunch();
   await user.hears('Mühle & <Söhne>, 3 tracks · 2 plans');
   await user.sees('1 saved item could not be read');
+});
+
+test('a damaged plan is named unasked, left out of a backup by name, and can be deleted', async () => {
+  await seed(...FORMAT_1);
+  const database = await openDatabaseAsync();
+  await database.execAsync(
+    `UPDATE documents SET data = substr(data, 1, 40) WHERE id GLOB 'plan|*'`,
+  );
+  await database.closeAsync();
+  await renderApp();
+  await user.sees(/left untouched: the plan “Morning local” of “Mühle & <Söhne>”/);
+  await user.tap('Back up');
+  await user.sees(/left out of the file: the plan “Morning local”/);
+  const [item] = readBackup((await user.takesFile('Include the rest')).text).value;
+  expect(item.plans).toEqual([FORMAT_1[0].plans[1]]);
+  await user.tap('Delete what is damaged');
+  await user.tap('Delete');
+  await user.relaunch();
+  await user.hears('Mühle & <Söhne>, 3 tracks · 1 plan');
+  expect(screen.queryByText(/could not be read/)).toBeNull();
+});
+
+test('an emptied file is reported, and a backup can be brought in', async () => {
+  await seed(...FORMAT_1);
+  writeFileSync(pathOf(), '');
+  await renderApp();
+  await user.sees('Your saved layouts are gone');
+  await user.choosesFiles('Import', [backupOf(...FORMAT_1)]);
+  await user.tap('Add');
+  await user.hears('Mühle & <Söhne>, 3 tracks · 2 plans');
+  expect(screen.queryByText('Your saved layouts are gone')).toBeNull();
+});
+
+test('a file that SQLite cannot read is said to be damaged, and can be set aside', async () => {
+  const reload = jest.spyOn(globalThis.expo, 'reloadAppAsync').mockResolvedValue();
+  writeFileSync(pathOf(), 'junk '.repeat(1000));
+  await renderApp();
+  await user.sees(/left untouched. Their file is damaged/);
+  await user.tap('Set it aside and start empty');
+  expect(reload).toHaveBeenCalledTimes(1);
+  reload.mockRestore();
+  await user.relaunch();
+  await user.sees('No layouts yet');
+  expect(readFileSync(pathOf(), 'utf8')).toBe('junk '.repeat(1000));
+});
+
+test('when Android starts the screens again, the work is there, saved or not', async () => {
+  await openOn(PLANNER);
+  await user.hears('Undo');
+  failWrites();
+  await move(user, 'Y', 'B');
+  await restartScreens(PLANNER);
+  await seeCars(user, { A: 'Z', B: 'XY' });
+  failWrites(false);
 });
 
 test('changing the start of a plan with steps offers a copy, and keeps the steps', async () => {

@@ -1,5 +1,5 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { NewerFormatError } from '@/storage/platform/errors';
+import { DamagedFileError, NewerFormatError } from '@/storage/platform/errors';
 import { platform } from '@/storage/platform/platform';
 import { failWrites, limitGrowth, onStatement, pathOf } from './expo-sqlite';
 import { cleanUp, countRows, open, openWith, relaunch, storedContents, withFile } from './harness';
@@ -145,6 +145,18 @@ describe('a database that will not open', () => {
     expect(readFileSync(pathOf(), 'utf8')).toBe('junk '.repeat(1000));
   });
 
+  test('can be set aside, untouched, for a new one that lasts', async () => {
+    await (await openWith(otherYard('other'))).close();
+    writeFileSync(pathOf(), 'junk '.repeat(1000));
+    await expect(open()).rejects.toThrow(DamagedFileError);
+    await platform.setAside();
+    const library = await open();
+    expect(library.state().wasEmptied).toBe(false);
+    await library.addAll([yard]);
+    expect(await storedContents()).toEqual([yard]);
+    expect(readFileSync(pathOf(), 'utf8')).toBe('junk '.repeat(1000));
+  });
+
   test('opens on a retry, whichever statement failed', async () => {
     await (await openWith(yard)).close();
     let failures = 0;
@@ -159,30 +171,4 @@ describe('a database that will not open', () => {
     failWrites(false);
     expect(await storedContents()).toEqual([yard]);
   });
-});
-
-test.each([
-  ['layouts-0', 'layout', '$.locoLengthCm', 'long'],
-  ['layouts-0', 'layout', '$.generation', 'lost'],
-  ['tracks-0', 'layout', '$.records[0].id', 'not the lead'],
-  ['cars-0', 'layout', '$.records[1].id', 'X'],
-  ['plans-0', 'plan', '$.name', 7],
-  ['plans-0', 'plan', '$.steps', '{"ids":'],
-  ['plans-0', 'plan', '$.steps', '{"ids":["A","B"],"steps":[[0,1,9]]}'],
-  ['plans-0', 'plan', '$.initialState', '{"A":["Y","X","Z"]}'],
-  ['targets-0', 'plan', '$.records[0].carId', 'nobody'],
-])('damage in %s to %s at %s is named, kept, and hides nothing else', async (...damage) => {
-  const [collection, id, path, value] = damage;
-  const other = otherYard('other');
-  await openWith(yard, other);
-  const rows = countRows();
-  const sql = 'UPDATE documents SET data = json_set(data, ?, ?) WHERE collection = ? AND id GLOB ?';
-  withFile((file) => file.prepare(sql).run(path, value, collection, `${id}*`));
-  const library = await relaunch();
-  expect(await contentsOf(library)).toEqual(
-    id === 'plan' ? [{ layout, plans: [] }, other] : [other],
-  );
-  expect([...library.state().damaged.keys()]).toEqual([id]);
-  await library.close();
-  expect(countRows()).toBe(rows);
 });

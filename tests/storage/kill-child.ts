@@ -6,12 +6,17 @@ import { scenarios } from './kill-scenarios';
 const [folder, scenario, fatalWrite] = process.argv.slice(2);
 
 resetDatabases(folder);
+let writes = 0;
+/** A kill anywhere in a transaction is the same as one just before its COMMIT. */
+function dieAtFatalWrite(sql) {
+  const isWrite = /^\s*(DELETE|COMMIT|INSERT)/.test(sql);
+  if (isWrite && writes++ === Number(fatalWrite)) process.kill(process.pid, 'SIGKILL');
+}
+
+// With no scenario, the writes are those of opening the database.
+if (!scenario) onStatement(dieAtFatalWrite);
 openLibrary().then(async (library) => {
-  let writes = 0;
-  onStatement((sql) => {
-    const isWrite = /^(REPLACE|DELETE|COMMIT)/.test(sql);
-    if (isWrite && writes++ === Number(fatalWrite)) process.kill(process.pid, 'SIGKILL');
-  });
-  await scenarios[scenario].act(library);
+  onStatement(dieAtFatalWrite);
+  await scenarios[scenario]?.act(library);
   await library.close();
 });

@@ -17,6 +17,10 @@ export const scenarios = {
     act: (library) => library.savePlan(retargeted),
     after: [{ layout, plans: [retargeted] }],
   },
+  'a new layout': {
+    act: (library) => library.saveLayout(imported[0].layout),
+    after: [yard, { layout: imported[0].layout, plans: [] }],
+  },
   'a branch': {
     act: (library) => library.savePlan(branch),
     after: [{ layout, plans: [plan, branch] }],

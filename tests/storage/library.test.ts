@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { openLibrary } from '@/storage/open-library';
 import { LIMITS } from '@/yard/limits';
 import { branchPlan } from '@/yard/plan';
 import { makeLayout, makePlan, move, NOW, target } from '../support/yards';
@@ -233,6 +234,18 @@ test('a layout and a plan at the limits come back whole', async () => {
   };
   await (await open()).addAll([big]);
   expect(await storedContents()).toEqual([big]);
+});
+
+test('a process has one library until it is closed, since RxDB refuses a second', async () => {
+  const [first, second] = await Promise.all([openLibrary(), openLibrary()]);
+  expect(second).toBe(first);
+  await expect(open()).rejects.toMatchObject({ code: 'DB8' });
+  first.saveLayout(layout);
+  await first.close();
+  const third = await openLibrary();
+  expect(third).not.toBe(first);
+  expect(third.store.getState().layouts.size).toBe(1);
+  await third.close();
 });
 
 test('the platform hears of pending work, and once of the first data', async () => {

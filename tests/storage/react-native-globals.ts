@@ -1,5 +1,5 @@
 // A phone's Hermes has TextEncoder, and this older VM does not. Schemas, all it is given, are ASCII.
-globalThis.TextEncoder = class {
+globalThis.TextEncoder ??= class {
   encode(text) {
     return Uint8Array.from(text, (character) => character.charCodeAt(0));
   }

@@ -29,3 +29,26 @@ export const FORMAT_1 = [
     ],
   },
 ];
+
+/**
+ * What version 1.0.0 was given to write the files in tests/storage/format-1. None may change. It
+ * allowed two layouts or plans of one name, tracks "A" and "Track A", and a track named "Lead".
+ */
+export const RELEASED = [
+  ...FORMAT_1,
+  {
+    layout: {
+      ...makeLayout({ id: 'twin', name: FORMAT_1[0].layout.name }),
+      tracks: ['A', 'Track A', 'Lead'].map((name, at) => ({
+        id: `t${at + 1}`,
+        name,
+        length: 805,
+        connected: true,
+      })),
+      cars: [{ id: 'c1', label: 'ATSF 142857', length: 161, clearance: 11 }],
+    },
+    plans: ['twin-1', 'twin-2'].map((id) =>
+      makePlan({ id, layoutId: 'twin', start: { t1: ['c1'] }, targets: [target('c1', 't3', 1)] }),
+    ),
+  },
+];

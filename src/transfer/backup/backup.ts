@@ -1,2 +1,3 @@
 export { readBackup } from './read';
 export { writeBackup } from './write';
+export { fitBackup } from './size';

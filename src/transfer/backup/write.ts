@@ -5,16 +5,12 @@ import type { Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import type { LayoutWithPlans, Plan } from '@/yard/plan';
 import { fail, succeed } from '@/yard/result';
-import type { Reading, Refusal } from '../refusal';
+import type { Reading } from '../refusal';
 import { checkIds } from './check';
 import { FORMAT, readLayout, readPlan } from './read';
-
-const TOO_LARGE: Refusal = { kind: 'too-large', bytes: LIMITS.backupBytes };
+import { tooLarge } from './size';
 
 const byteLength = (text: string): number => new TextEncoder().encode(text).length;
-
-// Unescaped, U+FFFD would be taken for the mark of a file in another encoding.
-const toJson = (record: object): string => JSON.stringify(record).replace(/\uFFFD/g, '\\ufffd');
 
 /**
  * Writes a line for each layout and each plan, and reads each record back first, so that the file is
@@ -44,18 +40,18 @@ export function writeBackup(
       onLeftOut(layout);
       continue;
     }
-    add(`${layoutCount++ ? ',' : ''}\n${toJson(layoutRecord).slice(0, -1)},"plans":[`);
+    add(`${layoutCount++ ? ',' : ''}\n${JSON.stringify(layoutRecord).slice(0, -1)},"plans":[`);
     let planCount = 0;
     for (const plan of plans) {
       const planRecord = PlanRecord.write(plan);
       const planRead = readPlan(layoutRead.value, planRecord);
-      if (planRead.ok) add(`${planCount++ ? ',' : ''}\n${toJson(planRecord)}`);
+      if (planRead.ok) add(`${planCount++ ? ',' : ''}\n${JSON.stringify(planRecord)}`);
       else if (onLeftOut) onLeftOut(layout, plan);
       else return planRead;
-      if (bytes > LIMITS.backupBytes) return fail(TOO_LARGE);
+      if (bytes > LIMITS.backupBytes) return tooLarge();
     }
     add('\n]}');
   }
   add('\n]}\n');
-  return bytes > LIMITS.backupBytes ? fail(TOO_LARGE) : succeed(pieces.join(''));
+  return bytes > LIMITS.backupBytes ? tooLarge() : succeed(pieces.join(''));
 }

@@ -27,6 +27,12 @@ export async function relaunch(url = '/') {
   return renderApp(url);
 }
 
+/** Starts the screens again in the same process, as Android does when it recreates the activity. */
+export async function restartScreens(url = '/') {
+  await cleanup();
+  return renderApp(url);
+}
+
 /** The running app's library, for reading what it holds. */
 export const runningLibrary = () => opened.at(-1);
 

@@ -9,7 +9,9 @@ export interface Row {
   data: string;
 }
 
-export const ROW_COLUMNS = 'id, layout_id, deleted, CAST(data AS TEXT) AS data';
+/** Named outright, since one bit changes a value's type, or the case of a column's stored name. */
+export const ROW_COLUMNS =
+  'id AS id, layout_id AS layout_id, deleted AS deleted, CAST(data AS TEXT) AS data';
 
 const Json = v.fallback(v.pipe(v.string(), v.parseJson()), undefined);
 
