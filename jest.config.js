@@ -1,11 +1,14 @@
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
+/** Jest runs modules as CommonJS, in which `import()` has to become `require`. */
+const plugins = ['@babel/plugin-transform-dynamic-import'];
+
 const SHIPPED_AS_MODULES = [
   'sonner-native',
   'lucide-react-native',
   '@shopify',
   '@noble',
-  '@nodable',
+  'saxen',
   '@exodus',
 ];
 
@@ -25,7 +28,7 @@ function phone(displayName, preset) {
     setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setup.ts'],
     transform: {
       '/tests/.*\\.tsx?$': scripts,
-      '\\.m?[jt]sx?$': [babelJest, { ...babel, caller }],
+      '\\.m?[jt]sx?$': [babelJest, { ...babel, caller, plugins }],
       ...assets,
     },
     transformIgnorePatterns: [
@@ -43,8 +46,10 @@ module.exports = {
       displayName: 'core',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,tests,tools}/**/*.test.ts'],
-      transform: { '\\.[jt]s$': ['babel-jest', { presets: ['expo/internal/babel-preset'] }] },
-      transformIgnorePatterns: ['/node_modules/(?!@noble/|@nodable/|@exodus/)'],
+      transform: {
+        '\\.[jt]s$': ['babel-jest', { presets: ['expo/internal/babel-preset'], plugins }],
+      },
+      transformIgnorePatterns: ['/node_modules/(?!@noble/|saxen/|@exodus/)'],
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     },
     phone('ios', getIOSPreset()),

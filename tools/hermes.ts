@@ -16,6 +16,14 @@ const HERMES = join(
   'hermes',
 );
 
+/** Stand-ins for what a phone has and this VM lacks. Libraries look for them as they load. */
+const PHONE_GLOBALS = `
+  globalThis.Blob = function () {};
+  globalThis.TextEncoder = function () {};
+  TextEncoder.prototype.encode = (text) =>
+    Uint8Array.from(unescape(encodeURIComponent(text)), (byte) => byte.charCodeAt(0));
+`;
+
 function bundle(entry: string): string {
   const { outputFiles } = buildSync({
     absWorkingDir: ROOT,
@@ -26,6 +34,10 @@ function bundle(entry: string): string {
     globalName: 'entry',
     target: 'es2019',
     supported: { 'async-await': false },
+    // A library's build for browsers counts on more than a phone has.
+    platform: 'neutral',
+    mainFields: ['module', 'main'],
+    external: ['fs', 'stream'],
   });
   return outputFiles[0]!.text;
 }
@@ -51,7 +63,7 @@ export function runOn(
   flags: string[] = [],
 ): string[] {
   const isHermes = engine === 'hermes';
-  const code = isHermes ? lower(bundle(entry)) : bundle(entry);
+  const code = isHermes ? PHONE_GLOBALS + lower(bundle(entry)) : bundle(entry);
   const json = JSON.stringify(JSON.stringify(input ?? null));
   const call = `entry.main(JSON.parse(${json}), ${isHermes ? 'print' : 'console.log'});`;
   const folder = mkdtempSync(join(tmpdir(), 'shunting-'));

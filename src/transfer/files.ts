@@ -1,112 +1,109 @@
 import { LIMITS } from '@/yard/limits';
 import type { LayoutWithPlans } from '@/yard/plan';
 import { fail, succeed, type Result } from '@/yard/result';
-import { readBackup } from './backup/backup';
-import { isJmriTable, readJmriTable } from './jmri/csv';
+import { gatherRailway, type OpenFile } from './jmri/folder';
 import type { Railway } from './jmri/railway';
-import { readJmriXml } from './jmri/xml';
-import type { Reading, Refusal } from './refusal';
-import { readRoster, type Roster } from './roster/roster';
-import { readTable, type Row } from './roster/table';
+import { rosterOfRailway } from './jmri/roster';
+import { kindOfText, openFile, type Contents } from './open';
+import type { FileRefusal, Reading, Refusal } from './refusal';
+import { MAX_ROWS, readRoster, type Roster } from './roster/roster';
+import { readTable, rowsOf } from './roster/table';
 
-/** Decoded as UTF-8, with U+FFFD for whatever is not. */
-export interface TextFile {
+/** It is read only if its size allows. */
+export interface SourceFile {
   name: string;
-  text: string;
+  size: number;
+  bytes(): Promise<Uint8Array>;
+}
+
+/** A table that holds cars, if perhaps too many. Only a workbook has several, or names them. */
+export interface Sheet {
+  name: string;
+  roster: Reading<Roster>;
 }
 
 export type Found =
   | { kind: 'backup'; items: LayoutWithPlans[] }
-  | { kind: 'roster'; roster: Roster }
-  | { kind: 'jmri'; railway: Railway };
+  | { kind: 'roster'; sheets: Sheet[]; isFromJmri?: boolean }
+  | { kind: 'jmri'; railway: Railway; passedOver: string[] };
 
-export type FileRefusal = Refusal & { fileName?: string };
-
-type Kind = 'json' | 'xml' | 'table';
-
-/** Asked before a file is read. Only a backup may be large. */
-export function checkSize(name: string, size: number): Refusal | null {
-  const bytes = /\.json$/i.test(name) ? LIMITS.backupBytes : LIMITS.rosterBytes;
-  return size > bytes ? { kind: 'too-large', bytes } : null;
+/** Only a backup may be large. */
+function checkSize(name: string, size: number): Refusal | null {
+  const isBackup = /\.json$/i.test(name);
+  if (size <= (isBackup ? LIMITS.format1BackupBytes : LIMITS.rosterBytes)) return null;
+  return { kind: 'too-large', bytes: isBackup ? LIMITS.backupBytes : LIMITS.rosterBytes };
 }
 
-/** Goes by the contents, since files get renamed on their way to a phone. */
-function kindOf(text: string): Reading<Kind> {
-  const start = text.trimStart().slice(0, 200);
-  if (!start) return fail({ kind: 'empty' });
-  if (start.startsWith('PK\u0003\u0004')) return fail({ kind: 'workbook' });
-  if (/^(%PDF|\{\\rtf|\uFFFDPNG|GIF8|\uFFFD{4}\u0000)/.test(start))
-    return fail({ kind: 'other-kind' });
-  if (/[\uFFFD\u0000]/.test(text)) return fail({ kind: 'not-utf8' });
-  if (/^(\{\s*("|}|$)|\[\s*([{["]|]\s*$))/.test(start)) return succeed('json');
-  return succeed(/^<(\?xml|!|operations-config|html|svg)/i.test(start) ? 'xml' : 'table');
+function withCars(all: readonly Sheet[]): Reading<Sheet[]> {
+  const sheets = all.filter(({ roster }) => roster.ok || roster.fault.kind === 'too-many');
+  if (sheets.some(({ roster }) => roster.ok)) return succeed(sheets);
+  const roster = (sheets[0] ?? all[0])?.roster;
+  return roster?.ok === false ? roster : fail({ kind: 'no-cars' });
 }
 
-function readJmriRows(text: string): Reading<Row[] | null> {
-  const sample = readTable(text, 100);
-  if (!sample.ok) return sample;
-  return isJmriTable(sample.value) ? readTable(text, Infinity) : succeed(null);
-}
-
-function readRailway(files: readonly (TextFile & { kind: Kind })[]): Result<Railway, FileRefusal> {
-  const parts: Partial<Railway> = {};
-  let table: Row[] | undefined;
-  for (const { name: fileName, text, kind } of files) {
-    if (kind === 'json') return fail({ kind: 'mixed-kinds' });
-    const reading = kind === 'xml' ? readJmriXml(text.trimStart()) : readJmriRows(text);
-    if (!reading.ok) return fail({ ...reading.fault, fileName });
-    const { value } = reading;
-    if (!value) return fail({ kind: 'mixed-kinds' });
-    if (Array.isArray(value)) table = value;
-    const part = Array.isArray(value) ? { cars: [] } : value;
-    if (Object.keys(part).some((key) => key in parts)) return fail({ kind: 'same-twice' });
-    Object.assign(parts, part);
+function sheetsIn(contents: Contents): Reading<Sheet[]> {
+  if (contents.kind === 'workbook') {
+    return withCars(
+      contents.sheets.map(({ name, cells }) => ({ name, roster: readRoster(rowsOf(cells)) })),
+    );
   }
-  if (table) Object.assign(parts, readJmriTable(table, parts.locations ?? []));
-  if (!parts.locations) return fail({ kind: 'needs-locations' });
-  const locations = parts.locations.filter(({ tracks }) => tracks.length > 0);
-  if (locations.length === 0) return fail({ kind: 'no-locations' });
-  return succeed({ cars: null, unit: null, scale: null, ...parts, locations });
+  if (contents.kind !== 'table') return fail({ kind: 'not-a-spreadsheet' });
+  const rows = readTable(contents.text, MAX_ROWS + 1);
+  return rows.ok ? withCars([{ name: '', roster: readRoster(rows.value) }]) : rows;
 }
 
-function readAlone(file: TextFile & { kind: Kind }): Result<Found, FileRefusal> {
-  if (file.kind === 'json') {
-    const backup = readBackup(file.text.trimStart());
-    return backup.ok ? succeed({ kind: 'backup', items: backup.value }) : backup;
+function readJmri(files: readonly OpenFile[]): Result<Found, FileRefusal> {
+  const gathered = gatherRailway(files);
+  if (!gathered.ok) return gathered;
+  const { railway } = gathered.value;
+  if (railway.locations.length > 0) return succeed({ kind: 'jmri', ...gathered.value });
+  if (!railway.cars) return fail({ kind: 'no-locations' });
+  const sheets = withCars([{ name: '', roster: rosterOfRailway(railway) }]);
+  return sheets.ok ? succeed({ kind: 'roster', sheets: sheets.value, isFromJmri: true }) : sheets;
+}
+
+function readAlone(file: OpenFile, isForRoster: boolean): Result<Found, FileRefusal> {
+  if (!file.contents.ok) return file.contents;
+  const contents = file.contents.value;
+  if (contents.kind === 'backup') return succeed(contents);
+  if (contents.kind === 'xml') return readJmri([file]);
+  if (contents.kind === 'table' && !isForRoster) {
+    const jmri = readJmri([file]);
+    if (jmri.ok && jmri.value.kind === 'jmri') return jmri;
   }
-  const railway = readRailway([file]);
-  if (railway.ok) return succeed({ kind: 'jmri', railway: railway.value });
-  if (file.kind === 'xml') return railway;
-  // A JMRI roster whose cars are on no track is a spreadsheet like any other.
-  const roster = readSpreadsheet(file);
-  return roster.ok ? succeed({ kind: 'roster', roster: roster.value }) : roster;
+  const sheets = sheetsIn(contents);
+  return sheets.ok ? succeed({ kind: 'roster', sheets: sheets.value }) : sheets;
 }
 
-/** For the Layout editor, which takes only cars. Pasted rows have no name. */
-export function readSpreadsheet({ name, text }: TextFile): Result<Roster, FileRefusal> {
-  const refuse = (refusal: Refusal) => fail({ ...refusal, fileName: name });
-  if (text.length > LIMITS.rosterBytes)
-    return refuse({ kind: 'too-large', bytes: LIMITS.rosterBytes });
-  const kind = kindOf(text);
-  if (!kind.ok) return refuse(kind.fault);
-  if (kind.value !== 'table') return refuse({ kind: 'not-a-spreadsheet' });
-  const roster = readRoster(text);
-  return roster.ok ? roster : refuse(roster.fault);
+async function open({ name, size, bytes }: SourceFile): Promise<OpenFile> {
+  const refusal = checkSize(name, size);
+  if (refusal) return { name, contents: fail(refusal) };
+  const contents = bytes()
+    .then(openFile)
+    .catch(() => fail({ kind: 'unreadable' } as const));
+  return { name, contents: await contents };
 }
 
 /** Works out what the chosen files are, and reads them. */
-export function readFiles(files: readonly TextFile[]): Result<Found, FileRefusal> {
-  const known: (TextFile & { kind: Kind })[] = [];
-  for (const file of files) {
-    const kind = kindOf(file.text);
-    if (!kind.ok) return fail({ ...kind.fault, fileName: file.name });
-    known.push({ ...file, kind: kind.value });
-  }
-  const [first] = known;
-  if (first && known.length === 1) {
-    const found = readAlone(first);
-    return found.ok ? found : fail({ fileName: first.name, ...found.fault });
-  }
-  const railway = readRailway(known);
-  return railway.ok ? succeed({ kind: 'jmri', railway: railway.value }) : railway;
+export async function readFiles(files: readonly SourceFile[]): Promise<Result<Found, FileRefusal>> {
+  const opened: OpenFile[] = [];
+  for (const file of files) opened.push(await open(file));
+  const [first] = opened;
+  if (!first || opened.length > 1) return readJmri(opened);
+  const found = readAlone(first, false);
+  return found.ok ? found : fail({ ...found.fault, fileName: first.name });
+}
+
+/** For the Layout editor, which takes only rows. */
+export async function readSpreadsheet(file: SourceFile): Promise<Result<Sheet[], FileRefusal>> {
+  const found = readAlone(await open(file), true);
+  if (found.ok && found.value.kind === 'roster') return succeed(found.value.sheets);
+  return fail({ ...(found.ok ? { kind: 'not-a-spreadsheet' } : found.fault), fileName: file.name });
+}
+
+export function readPasted(text: string): Reading<Sheet[]> {
+  const refusal = checkSize('', text.length);
+  const kind = refusal ? fail(refusal) : kindOfText(text);
+  if (!kind.ok) return kind;
+  return sheetsIn({ kind: kind.value === 'table' ? 'table' : 'xml', text });
 }

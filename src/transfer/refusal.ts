@@ -1,49 +1,69 @@
+import { quoted } from '@/wording/names';
 import { LIMITS } from '@/yard/limits';
 import type { Result } from '@/yard/result';
 
 type Limited = 'tracks' | 'cars' | 'steps';
 
+const megabytes = (bytes: number): string => `${bytes / 2 ** 20} MB`;
+
+/** A railway may have more cars than any one of its yards. */
+export const MOST_JMRI_RECORDS = 10_000;
+
+const WANTED = 'a Shunting Planner backup, a spreadsheet of cars or a JMRI operations file';
+const CAUSES = {
+  empty: 'The file is empty.',
+  unreadable: 'The file could not be opened. Choose it again.',
+  'other-kind': `This is not ${WANTED}.`,
+  picture: `This is a picture, not ${WANTED}.`,
+  document: `This is a document, not ${WANTED}.`,
+  archive: 'This is a zip archive. Unpack it, and choose the files in it.',
+  prose: 'This is text, not a table of cars. A roster has a row for each car, with its label.',
+  'no-cars': 'No cars were found. A roster has a row for each car, with its label.',
+  'not-a-spreadsheet':
+    'This is not a spreadsheet. Backups and JMRI’s tracks go through Import, on the home screen.',
+  'not-utf8':
+    'This backup was saved again in another encoding, which may have changed its names. Choose the original, or save it as UTF-8.',
+  'text-before-backup':
+    'Some text stands before the backup’s first “{”. Take it out, or choose the original.',
+  'unpacks-too-large': `A workbook holds ${megabytes(LIMITS.rosterBytes)} at most once it is unpacked. Save the sheet of cars by itself.`,
+  'too-many-cells': `It has far more rows or cells than ${LIMITS.cars} cars need. Copy the cars to a spreadsheet of their own.`,
+  'too-large-a-railway': `A JMRI file holds ${MOST_JMRI_RECORDS} cars or tracks at most.`,
+  'own-entities': 'The file declares XML entities of its own, which JMRI never does.',
+  'no-locations':
+    'No cars or tracks were found. JMRI keeps them in OperationsCarRoster.xml and OperationsLocationRoster.xml.',
+  'mixed-kinds':
+    'Only the files of one JMRI railway can be imported together. Choose a backup or a spreadsheet by itself.',
+};
+const WAYS_TO_SAVE = {
+  '.ods': 'In LibreOffice, choose Save As, and save it as .xlsx or CSV.',
+  '.xls': 'In Excel, choose Save As, and save it as .xlsx or CSV, with no password.',
+  '.xlsb': 'In Excel, choose Save As, and save it as .xlsx or CSV.',
+  '.numbers': 'In Numbers, choose Export, and save it as Excel (.xlsx) or CSV.',
+};
+
 /** Why a file cannot be imported, or a backup written. */
 export type Refusal =
-  | { kind: 'empty' | 'not-utf8' | 'workbook' | 'other-kind' | 'no-cars' | 'own-entities' }
-  | {
-      kind: 'needs-locations' | 'no-locations' | 'mixed-kinds' | 'same-twice' | 'not-a-spreadsheet';
-    }
+  | { kind: keyof typeof CAUSES }
+  | { kind: 'other-workbook'; format: keyof typeof WAYS_TO_SAVE }
+  | { kind: 'same-twice'; names: [string, string] }
   | { kind: 'too-large'; bytes: number }
   | { kind: 'too-many'; what: Limited; where?: string }
   | { kind: 'cut-short'; detail?: string }
   | { kind: 'newer-version'; version: number }
   | { kind: 'invalid'; where: string; cause: string };
 
+export type FileRefusal = Refusal & { fileName?: string };
+
 export type Reading<Value> = Result<Value, Refusal>;
 
 const HOLDER: Record<Limited, string> = { tracks: 'layout', cars: 'layout', steps: 'plan' };
-const megabytes = (bytes: number): string => `${bytes / 2 ** 20} MB`;
 
 export function describeRefusal(refusal: Refusal): string {
   switch (refusal.kind) {
-    case 'empty':
-      return 'The file is empty.';
-    case 'not-utf8':
-      return 'The file is not UTF-8 text. Save it again as “CSV UTF-8”, or with the encoding UTF-8.';
-    case 'workbook':
-      return 'This is a workbook or a zip archive. Save the sheet as “CSV UTF-8”, or unpack the archive.';
-    case 'other-kind':
-      return 'This is not a Shunting Planner backup, a spreadsheet of cars or a JMRI operations file.';
-    case 'not-a-spreadsheet':
-      return 'This is not a spreadsheet. Backups and JMRI’s XML files go through Import, on the home screen.';
-    case 'no-cars':
-      return 'No cars were found. Each row needs a label and a length, separated by a comma, a semicolon or a tab.';
-    case 'own-entities':
-      return 'The file declares XML entities of its own, which JMRI never does.';
-    case 'needs-locations':
-      return 'The tracks are in OperationsLocationRoster.xml. Choose that file too.';
-    case 'no-locations':
-      return 'JMRI has no location with tracks in this file.';
-    case 'mixed-kinds':
-      return 'Only the files of one JMRI railway can be imported together. Choose a backup or a spreadsheet by itself.';
+    case 'other-workbook':
+      return `The app cannot read ${refusal.format} files. ${WAYS_TO_SAVE[refusal.format]}`;
     case 'same-twice':
-      return 'Two of the files hold JMRI’s cars, or two its locations. Choose one of each.';
+      return `${refusal.names.map(quoted).join(' and ')} hold the same part of a JMRI railway. Choose one of them.`;
     case 'too-large':
       return refusal.bytes === LIMITS.backupBytes
         ? `A backup holds ${megabytes(refusal.bytes)} at most.`
@@ -58,5 +78,7 @@ export function describeRefusal(refusal: Refusal): string {
       return `A newer version of the app wrote this backup (format ${refusal.version}). Update the app to open it.`;
     case 'invalid':
       return `${refusal.where}: ${refusal.cause}.`;
+    default:
+      return CAUSES[refusal.kind];
   }
 }

@@ -36,14 +36,14 @@ export function locationsFile(locations) {
   return document('OperationsLocationRoster.xml', xml);
 }
 
-/** Each car is `[road, number, length, track, destination]`. */
+/** Each car is `[road, number, length, track, destination, more attributes]`. */
 export function carsFile(cars) {
-  const body = cars.map(([roadName, roadNumber, length, track, destination]) => {
+  const body = cars.map(([roadName, roadNumber, length, track, destination, more]) => {
     const place = track && { locationId: parseInt(track), secLocationId: track };
     const bound = destination && { secDestinationId: destination };
     const id = roadName + roadNumber;
     const rest = { type: 'Boxcar', color: 'Red', weight: 3.5, moves: 0, date: '', load: 'E' };
-    return `<car ${attributes({ id, roadName, roadNumber, length, ...rest, ...place, ...bound })} />`;
+    return `<car ${attributes({ id, roadName, roadNumber, length, ...rest, ...place, ...bound, ...more })} />`;
   });
   const xml = `<roads><road name="B&amp;O" /></roads>\n<cars>\n${body.join('\n')}\n</cars>`;
   return document('OperationsCarRoster.xml', xml);

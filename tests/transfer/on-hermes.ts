@@ -1,23 +1,17 @@
 /** Runs inside the Hermes VM: reads each set of files as far as its preview. */
-import { readFiles } from '@/transfer/files';
-import { jmriYard } from '@/transfer/jmri/yard';
-import { firstChoices, previewRoster } from '@/transfer/roster/preview';
+import { importFiles } from './read';
 
-function carsIn(files) {
-  const found = readFiles(files).value;
-  if (found.kind === 'backup') return found.items[0].layout.cars;
-  if (found.kind === 'roster') {
-    const rows = previewRoster(found.roster, firstChoices(found.roster), []);
-    return rows.flatMap(({ car }) => car ?? []);
-  }
-  const measure = { unit: 'ft', scale: 'HO' };
-  return jmriYard(found.railway, found.railway.locations[0], measure).value.cars;
-}
+const bytesOf = (latin1) => {
+  const bytes = new Uint8Array(latin1.length);
+  for (let at = 0; at < bytes.length; at++) bytes[at] = latin1.charCodeAt(at);
+  return bytes;
+};
 
-export function main(sets, print) {
-  for (const files of sets) {
+export async function main(sets, print) {
+  for (const { files, ...options } of sets) {
+    const sources = files.map(({ name, latin1 }) => ({ name, bytes: bytesOf(latin1) }));
     const began = Date.now();
-    const cars = carsIn(files).map(({ label, length }) => `${label}: ${length}`);
-    print(JSON.stringify({ cars, ms: Date.now() - began }));
+    const read = await importFiles(sources, options).catch((error) => ({ error: error.stack }));
+    print(JSON.stringify({ read, ms: Date.now() - began }));
   }
 }

@@ -1,22 +1,29 @@
 import fc from 'fast-check';
 import { parse } from 'papaparse';
-import { readSpreadsheet } from '@/transfer/files';
+import { readFiles, readPasted } from '@/transfer/files';
 import { describeRefusal } from '@/transfer/refusal';
 import { rosterCsv } from '@/transfer/roster/export';
-import { firstChoices, previewRoster } from '@/transfer/roster/preview';
+import { outcomeOf } from '@/transfer/roster/outcome';
+import { numberingRepeats } from '@/transfer/roster/remedies';
+import { shortLabels } from '@/transfer/short-names';
 import { setDecimalSeparator } from '@/wording/numbers';
+import { LIMITS } from '@/yard/limits';
 import { cars } from '../support/arbitraries';
 
-function preview(text, choices = {}, taken = []) {
-  const { value: roster } = readSpreadsheet({ name: 'cars.csv', text });
-  return previewRoster(roster, { ...firstChoices(roster), ...choices }, taken);
+/** Takes the first reply to each question, but centimetres for any unit. */
+function preview(text, answers = {}, layout = undefined) {
+  const { question, ...outcome } = outcomeOf(readPasted(text).value, answers, layout);
+  if (!question) return outcome;
+  const { replies } = question;
+  const reply = replies.find(({ label }) => label === 'Centimetres') ?? replies[0];
+  return preview(text, { ...answers, ...reply.answers }, layout);
 }
 /** Each row that is not left out, as its car or its faults. */
 const read = (...args) =>
-  preview(...args)
-    .filter(({ isLeftOut }) => !isLeftOut)
-    .map(({ car, faults }) => (car ? Object.values(car) : faults));
-const refusal = (text) => describeRefusal(readSpreadsheet({ name: '', text }).fault);
+  preview(...args).table.rows.flatMap(
+    ({ car, faults }) => faults ?? (car ? [Object.values(car)] : []),
+  );
+const refusal = (text) => describeRefusal(readPasted(text).fault);
 
 afterEach(() => setDecimalSeparator('.'));
 
@@ -34,7 +41,10 @@ test.each(
     'a title and no header': 'Roster 2027\nSP 4522,14.5,0.5\nB&O 0012,16,1',
     'unknown headings': 'Vaunu,Pituus,Väli\nSP 4522,14.5,0.5\nB&O 0012,16,1',
     'road and number': 'Number,Road,Length (cm),Clearance\n4522,SP,14.5,0.5\n="0012",B&O,16,1',
-    'road and number without a header': 'SP,4522,14.5,0.5\nB&O,0012,16,1',
+    'road and number without a header': 'SP,14.5,4522,0.5\nB&O,16,0012,1',
+    'ruled lines and captions':
+      '| Car | Length | Gap |\n|---|---|---|\n| Boxcars |\n| SP 4522 | 14.5 | 0.5 |\n| B&O 0012 | 16 | 1 |',
+    'a total in another language': 'Car;Length;Gap\nSP 4522;14,5;0,5\nB&O 0012;16;1\nYhteensä;30,5',
     'units in the cells': 'SP 4522,14.5 cm,5mm\nB&O 0012,16cm,1 CM',
     'units in the headings': 'label,length_mm,Clearance in cm\nSP 4522,145,0.5\nB&O 0012,160,1',
     'a row of units': 'Label,Length,Clearance\n,mm,mm\nSP 4522,145,5\nB&O 0012,160,10',
@@ -48,26 +58,55 @@ test.each(
 });
 
 test('every row that is not empty is shown, under its number in the spreadsheet', () => {
-  const rows = preview('Roster\n\nLabel,Length\nX,12');
-  expect(rows.map(({ row, isLeftOut }) => [row.number, isLeftOut])).toEqual([
-    [1, true],
-    [3, true],
-    [4, false],
+  const { rows } = preview(
+    'Roster\r\n\r\nLabel,Length,Notes\r\nX,12,"a\r\n\r\nb"\r\n,,\r\nY,12',
+  ).table;
+  expect(rows.map(({ row, fate }) => [row.number, fate])).toEqual([
+    [1, 'left-out'],
+    [3, 'heading'],
+    [4, 'added'],
+    [6, 'added'],
   ]);
+});
+
+test('a question shows each candidate’s first cells, and what they would become', () => {
+  const sheets = readPasted('SP 1,2,5.5\nSP 2,1,6\nUP 3,1,7\nUP 4,3,7').value;
+  const replies = (answers) =>
+    outcomeOf(sheets, answers).question.replies.map(({ label, detail }) => `${label}: ${detail}`);
+  expect(replies({}).slice(0, 2)).toEqual(['Column 2: 2 · 1 · 1', 'Column 3: 5.5 · 6 · 7']);
+  expect(replies({ length: 2 })).toContain('Inches: 14 cm · 15.2 cm · 17.8 cm');
 });
 
 test('bad rows are named with their causes', () => {
   const text = 'Label,Length\nA,abc\n,12\nB,12.55\nC,12\nc,12\nOLD,12\nD,14,5\nE,0\n"F\nG",3';
-  expect(read(text, {}, ['old'])).toEqual([
+  expect(read(text, {}, { tracks: [], cars: [{ label: 'old', length: 99 }] })).toEqual([
     { length: 'Enter a length in cm' },
     { label: 'Enter a label' },
     { length: 'Use one decimal place at most' },
     ['C', 120, 0],
     { label: 'This label is already in use' },
-    { label: 'This label is already in use' },
+    { label: 'The layout has it already, but 9.9 cm long' },
     { row: expect.stringContaining('a comma may have split a number') },
     { length: 'Must be from 0.1 to 10000 cm' },
     { label: 'Take out the line break' },
+  ]);
+});
+
+test('cars of one name can be numbered in one go', () => {
+  const text = 'Name,Length (cm)\nBoxcar,12\nBoxcar,13\nBoxcar~2,14\nboxcar,15';
+  const answers = numberingRepeats({}, preview(text).table.rows);
+  expect(read(text, answers).map(([label]) => label)).toEqual([
+    'Boxcar',
+    'Boxcar~3',
+    'Boxcar~2',
+    'boxcar~4',
+  ]);
+});
+
+test('rows that stray quotation marks join are never lost unseen', () => {
+  expect(read('Car,Length (cm),Notes\nA,12,"\nB,14,"\nC,9,')).toEqual([
+    { row: expect.stringContaining('stray quotation mark') },
+    ['C', 90, 0],
   ]);
 });
 
@@ -77,10 +116,8 @@ test('a first row with a bad length is not taken for a header', () => {
 
 test('the user can mend rows, leave them out, and say which column is which', () => {
   const choices = {
-    columns: { label: 1, number: null, length: 2, clearance: null },
-    unit: 'in',
-    leftOut: new Set([2]),
-    mended: new Map([[3, { label: 'Z', length: '6', clearance: '1/4' }]]),
+    ...{ label: 1, number: null, length: 2, units: { 2: 'in' } },
+    mends: { 2: { isLeftOut: true }, 3: { label: 'Z', length: '6', clearance: '1/4 in' } },
   };
   expect(read('a,X,5 1/2\nb,Y,5\nc,,?', choices)).toEqual([
     ['X', 140, 0],
@@ -88,24 +125,46 @@ test('the user can mend rows, leave them out, and say which column is which', ()
   ]);
 });
 
-test('bare lengths too great for centimetres wait for a unit', () => {
-  expect(read('Car,Length\nX,140\nY,152')[0]).toEqual({ length: 'Choose the unit' });
+test.each([
+  [['STL&SF 126873'], ['STL&SF126873']],
+  [
+    ['Southern Pacific 4522', 'Union Pacific 4522'],
+    ['Sou Pac 4522', 'Uni Pac 4522'],
+  ],
+  [
+    ['Covered hopper red', 'Covered hopper blue'],
+    ['Cove hop red', 'Cove hop blu'],
+  ],
+  [['DB 31 80 5356 123-4'], ['318053561234']],
+  [
+    ['Kesselwagen Esso', 'Kesselwagen Shell'],
+    ['Kesselw Esso', 'Kessel Shell'],
+  ],
+  [
+    ['Hochbordwagenalt', 'Hochbordwagenneu'],
+    ['Hochbord~alt', 'Hochbord~neu'],
+  ],
+])('%j are shortened to %j', (names, labels) => {
+  const short = shortLabels(names);
+  expect(names.map((name) => short.get(name))).toEqual(labels);
 });
 
-test('long labels get short ones that nothing else has', () => {
-  const text = 'STL&SF 126873,14\nSTL&SFX 126873,14\nSTL&SF126873,14\nThe green guard van,9';
-  expect(read(text).map(([label]) => label)).toEqual([
-    'STL&126873~2',
-    'STL&126873~3',
-    'STL&SF126873',
-    'The green gu',
-  ]);
+test('short labels fit, differ, and do not depend on the order of the rows', () => {
+  const word = fc.constantFrom('SP', 'Pacific', 'Pacifica', 'hopper', '31-80', '123456', '🚂', '#');
+  const name = fc.array(word, { minLength: 1, maxLength: 9 }).map((words) => words.join(' '));
+  const property = fc.property(fc.uniqueArray(name, { maxLength: 40, size: 'max' }), (names) => {
+    const short = shortLabels(names);
+    const labels = names.map((each) => (short.get(each) ?? each).toLowerCase());
+    expect(labels.filter((label) => [...label].length > 12 || !label)).toEqual([]);
+    expect(new Set(labels).size).toBe(names.length);
+    expect(shortLabels([...names].reverse())).toEqual(short);
+  });
+  fc.assert(property, { seed: 3, numRuns: 100 });
 });
 
-test('JMRI’s roster goes by position, and brings its coupler allowance', () => {
+test('JMRI’s roster brings its coupler allowance', () => {
   const text = 'Nummer,Gesellschaft,Typ,Länge\n000001,B&O,Boxcar,40\n12,SP,Tank,50';
-  expect(read(text)[0]).toEqual({ length: 'Choose the unit' });
-  expect(read(text, { unit: 'ft', scale: 'HO' })).toEqual([
+  expect(read(text, { units: { 3: 'ft' }, scale: 'HO' })).toEqual([
     ['B&O 000001', 140, 14],
     ['SP 12', 175, 14],
   ]);
@@ -114,28 +173,36 @@ test('JMRI’s roster goes by position, and brings its coupler allowance', () =>
 test.each([
   ['', /empty/],
   ['Label,Length\n', /No cars/],
-  ['Dear diary\nIt rained', /No cars/],
+  ['Dear diary\nIt rained', /not a table/],
   ['Label,Length\n"SP 1,14\nSP 2,15', /Row 2: A quotation mark is not closed/],
-  [new TextDecoder().decode(Buffer.from('ÖBB 1,14', 'latin1')), /CSV UTF-8/],
-  [new TextDecoder().decode(Buffer.from('\uFEFFX,14', 'utf16le')), /CSV UTF-8/],
-  ['PK\u0003\u0004', /workbook/],
   ['{"format":1}', /not a spreadsheet/],
   [Array.from({ length: 1001 }, (_, at) => `C${at},12`).join('\n'), /1000 cars at most/],
 ])('unusable text %# is refused with its cause', (text, cause) => {
   expect(refusal(text)).toMatch(cause);
 });
 
+test.each([
+  ['a.JSON', LIMITS.format1BackupBytes, /^A backup holds/],
+  ['a.csv', LIMITS.rosterBytes, /20 MB at most/],
+])('%s is refused unread past %i bytes', async (name, limit, cause) => {
+  const causeAt = async (size) =>
+    describeRefusal((await readFiles([{ name, size, bytes: async () => new Uint8Array() }])).fault);
+  expect(await causeAt(limit)).toMatch(/empty/);
+  expect(await causeAt(limit + 1)).toMatch(cause);
+});
+
 test.each(['.', ','])(
   'an export with “%s” imports unchanged, and holds no formula',
   (separator) => {
     setDecimalSeparator(separator);
-    const property = fc.property(cars, (roster) => {
-      // U+FFFD marks text that was garbled on its way, and is refused.
-      fc.pre(roster.length > 0 && !roster.some(({ label }) => label.includes('\uFFFD')));
+    const property = fc.property(cars, fc.boolean(), ([first, ...others], hasFullName) => {
+      fc.pre(first !== undefined);
+      const roster = [
+        { ...first, fullName: hasFullName ? '=Southern Pacific, "4522"' : undefined },
+        ...others,
+      ];
       const csv = rosterCsv(roster);
-      expect(preview(csv).flatMap(({ car }) => car ?? [])).toEqual(
-        roster.map(({ id, ...car }) => car),
-      );
+      expect(preview(csv).added).toEqual(roster.map(({ id, ...car }) => car));
       const cells = parse(csv, { delimiter: separator === ',' ? ';' : ',' }).data.flat();
       expect(cells.filter((cell) => /^[=+\-@]/.test(cell))).toEqual([]);
     });

@@ -1,9 +1,10 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
-import { chooseToImport, useChosenFiles } from '@/screens/shared/chosen-files';
+import { useEffect, type ReactElement } from 'react';
+import { chooseToImport, NONE_CHOSEN, useChosenFiles } from '@/screens/shared/chosen-files';
+import { fingerprintOf } from '@/screens/shared/pick-files';
 import { RefusalBanner } from '@/screens/shared/refusal-banner';
-import { readFiles } from '@/transfer/files';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { Banner, EmptyState } from '@/ui/notice';
 import { Screen, Scroll } from '@/ui/screen';
 import { Heading, Text } from '@/ui/text';
 import { listOf } from '@/wording/names';
@@ -13,30 +14,51 @@ import { RosterImport } from './roster-import';
 
 const KINDS = {
   'A backup or a shared layout': 'The .json file that “Back up” or “Share layout” wrote.',
-  'A spreadsheet of cars': 'Saved as CSV or TSV, with a label and a length for each car.',
-  'JMRI OperationsPro':
-    'OperationsLocationRoster.xml, OperationsCarRoster.xml and Operations.xml, chosen together. Or its car CSV.',
+  'A spreadsheet of cars': 'An Excel workbook (.xlsx), CSV or TSV, with a row for each car.',
+  'JMRI OperationsPro': 'Everything in its “operations” folder, or only its file of cars.',
 };
 
 export function ImportScreen(): ReactElement {
   const chosen = useChosenFiles();
-  useEffect(() => () => useChosenFiles.setState(null, true), []);
-  const found = useMemo(() => (chosen?.ok ? readFiles(chosen.value) : chosen), [chosen]);
-  const title = listOf(chosen?.ok ? chosen.value.map(({ name }) => name) : [], 1);
+  const { files, found, refusal } = chosen;
+  useEffect(() => () => useChosenFiles.setState(NONE_CHOSEN, true), []);
+  const unused = found?.kind === 'jmri' ? found.passedOver : [];
+  const title = listOf(
+    files.flatMap(({ name }) => (unused.includes(name) ? [] : name)),
+    1,
+  );
+  const refused = refusal && <RefusalBanner refusal={refusal} />;
   const moreFiles = (
     <Button label="Add more files" icon="add" onPress={() => void chooseToImport(chosen)} />
   );
-  if (found?.ok) {
-    const { value } = found;
-    if (value.kind === 'backup') return <BackupImport title={title} items={value.items} />;
-    if (value.kind === 'roster') return <RosterImport title={title} roster={value.roster} />;
-    return <JmriImport title={title} railway={value.railway} moreFiles={moreFiles} />;
+  if (found?.kind === 'backup') return <BackupImport title={title} items={found.items} />;
+  if (found?.kind === 'jmri') {
+    return <JmriImport title={title} {...found} notice={refused} moreFiles={moreFiles} />;
+  }
+  if (found) {
+    const source = { id: fingerprintOf(files), sheets: found.sheets };
+    const notice = found.isFromJmri && (
+      <>
+        {refused}
+        <Banner title="The tracks are in OperationsLocationRoster.xml. Without it, only cars are added.">
+          {moreFiles}
+        </Banner>
+      </>
+    );
+    return <RosterImport key={source.id} title={title} source={source} notice={notice} />;
+  }
+  if (files.length > 0 && !refusal) {
+    return (
+      <Screen title="Import" subtitle={title}>
+        <EmptyState title="Reading…" />
+      </Screen>
+    );
   }
   const footer = (
     <>
-      {found?.fault.kind === 'needs-locations' && moreFiles}
+      {refusal?.kind === 'no-locations' && moreFiles}
       <Button
-        label={found ? 'Choose other files' : 'Choose files'}
+        label={refusal ? 'Choose other files' : 'Choose files'}
         icon="importFile"
         kind="primary"
         onPress={() => void chooseToImport()}
@@ -46,7 +68,7 @@ export function ImportScreen(): ReactElement {
   return (
     <Screen title="Import" footer={footer}>
       <Scroll>
-        {found && <RefusalBanner refusal={found.fault} />}
+        {refused}
         {Object.entries(KINDS).map(([kind, detail]) => (
           <Card key={kind}>
             <Heading>{kind}</Heading>

@@ -1,23 +1,22 @@
 import { carDraftOf, fieldKey, type Draft } from '@/screens/shared/layout-form/draft';
 import type { JmriYard } from '@/transfer/jmri/yard';
 import { formatLength } from '@/wording/numbers';
-import { LIMITS } from '@/yard/limits';
-import { withSuffix } from '@/yard/names';
+import type { Typed } from './use-typed';
 
-/** What the user has typed, by field key. */
-export type Typed = Readonly<Record<string, string>>;
+/** By name, since the ids change when JMRI's files do. */
+export const typedKey = (field: 'length' | 'label', name: string): string => `${field} of ${name}`;
 
 /** A JMRI location as a layout's fields, with what was typed over what the files say. */
 export const jmriDraft = (name: string, yard: JmriYard | undefined, typed: Typed): Draft => ({
-  name: typed.name ?? withSuffix(name, '', LIMITS.layoutName),
+  name: typed.name ?? name,
   loco: typed.loco ?? '',
   lead: typed.lead ?? '',
   tracks: (yard?.tracks ?? []).map(({ length, ...track }) => ({
     ...track,
-    length: length === null ? (typed[fieldKey(track.id, 'length')] ?? '') : formatLength(length),
+    length: length === null ? (typed[typedKey('length', track.name)] ?? '') : formatLength(length),
   })),
   cars: (yard?.cars ?? []).map((car) =>
-    carDraftOf({ ...car, label: typed[fieldKey(car.id, 'label')] ?? car.label }),
+    carDraftOf({ ...car, label: typed[typedKey('label', car.fullName ?? car.label)] ?? car.label }),
   ),
 });
 
@@ -27,5 +26,5 @@ export const askedKeys = (yard: JmriYard | undefined): string[] => [
   'loco',
   'lead',
   ...(yard?.tracks ?? []).flatMap(({ id, length }) => (length ? [] : fieldKey(id, 'length'))),
-  ...(yard?.cars ?? []).flatMap(({ id, longLabel }) => (longLabel ? fieldKey(id, 'label') : [])),
+  ...(yard?.cars ?? []).flatMap(({ id, fullName }) => (fullName ? fieldKey(id, 'label') : [])),
 ];

@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { newStamp } from '@/device/stamp';
 import { BasicFields } from '@/screens/shared/layout-form/basics';
+import { ScaleContext } from '@/screens/shared/layout-form/convert';
 import { readDraft } from '@/screens/shared/layout-form/draft';
 import { FormScroll, Section } from '@/screens/shared/layout-form/form-scroll';
 import { useForm } from '@/screens/shared/layout-form/use-form';
-import { MeasureChoice } from '@/screens/shared/measure-choice';
 import { RefusalBanner } from '@/screens/shared/refusal-banner';
+import { FirstLengths } from '@/screens/shared/roster/first-lengths';
 import { routes } from '@/screens/shared/routes';
+import { useLayouts } from '@/storage/hooks';
 import { carCounts, type Railway } from '@/transfer/jmri/railway';
 import { jmriYard } from '@/transfer/jmri/yard';
 import { Button } from '@/ui/button';
@@ -15,17 +17,26 @@ import { Card } from '@/ui/card';
 import { Banner } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Select } from '@/ui/select';
+import { Text } from '@/ui/text';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
+import { listOf } from '@/wording/names';
 import { countOf } from '@/wording/numbers';
-import { isPrototype, type Measure } from '@/yard/convert';
+import { LIMITS } from '@/yard/limits';
+import { isAmong, unusedName } from '@/yard/names';
 import { newPlan } from '@/yard/plan';
-import { askedKeys, jmriDraft, type Typed } from './jmri-draft';
+import { askedKeys, jmriDraft } from './jmri-draft';
+import { JmriMeasureChoice, useJmriMeasure } from './jmri-measure';
 import { JmriPreview } from './jmri-preview';
 import { useAdd } from './use-add';
+import { useTyped } from './use-typed';
 
 interface JmriImportProps {
   title: string;
   railway: Railway;
+  /** The names of the chosen files that are not used. */
+  passedOver: readonly string[];
+  /** Shown above all else. */
+  notice: ReactNode;
   /** The button that adds more files. */
   moreFiles: ReactNode;
 }
@@ -37,30 +48,27 @@ function lackOf({ cars, unit, scale }: Railway): string | null {
     : 'The unit and the scale are in Operations.xml. Or choose them below.';
 }
 
-export function JmriImport({ title, railway, moreFiles }: JmriImportProps): ReactElement {
+export function JmriImport(props: JmriImportProps): ReactElement {
+  const { title, railway, passedOver, notice, moreFiles } = props;
   const { locations } = railway;
+  const layouts = useLayouts();
   const { add, isAdding } = useAdd();
-  const [locationId, setLocationId] = useState<string>();
-  const [chosen, setChosen] = useState<Measure>();
-  const [typed, setTyped] = useState<Typed>({});
+  const [locationName, setLocationName] = useState<string>();
+  const measure = useJmriMeasure(railway);
   const [isChecked, setChecked] = useState(false);
-  const { unit, scale } = chosen ?? railway;
-  const location = locations.find(({ id }) => id === locationId || locations.length === 1);
-  const reading =
-    location && isPrototype(unit) && scale ? jmriYard(railway, location, { unit, scale }) : null;
+  const { unit, scale } = measure;
+  const location = locations.find(({ name }) => name === locationName || locations.length === 1);
+  const [typed, setTyped] = useTyped(`JMRI ${location?.name}`);
+  const reading = location && unit && scale ? jmriYard(railway, location, { unit, scale }) : null;
   const yard = reading?.ok ? reading.value : undefined;
-  const draft = jmriDraft(location?.name ?? '', yard, typed);
-  const { measured, errors } = readDraft(draft);
+  const names = layouts.map(({ name }) => name);
+  const draft = jmriDraft(unusedName(location?.name ?? '', names, LIMITS.layoutName), yard, typed);
+  const { measured, errors } = readDraft({ ...draft, scale: scale ?? undefined }, isAmong(names));
   const asked = askedKeys(yard);
   const { form, wanted, goTo } = useForm(() => asked, isChecked);
-  const release = useLeaveGuard(Object.keys(typed).length > 0);
+  const release = useLeaveGuard(Object.keys(typed).length > 0, () => setTyped(undefined));
   const counts = carCounts(railway);
   const lack = lackOf(railway);
-
-  function chooseLocation(id: string): void {
-    setLocationId(id);
-    setTyped(({ loco }): Typed => (loco ? { loco } : {}));
-  }
 
   async function addYard(): Promise<void> {
     const mistake = asked.find((key) => errors.has(key));
@@ -77,41 +85,46 @@ export function JmriImport({ title, railway, moreFiles }: JmriImportProps): Reac
     const [first] = added.flatMap(({ plans }) => plans);
     if (first) router.replace(routes.placeCars(first.id));
     else router.dismissTo('/');
+    setTyped(undefined);
   }
 
   const footer = (
-    <Button
-      label="Add"
-      kind="primary"
-      disabled={isAdding || !yard}
-      onPress={() => void addYard()}
-    />
+    <>
+      <FirstLengths cars={yard ? measured.cars : []} />
+      <Button
+        label="Add"
+        kind="primary"
+        disabled={isAdding || !yard}
+        onPress={() => void addYard()}
+      />
+    </>
   );
   return (
     <Screen title="Import from JMRI" subtitle={title} footer={footer}>
       <FormScroll form={form}>
+        {notice}
         {lack && <Banner title={lack}>{moreFiles}</Banner>}
         <Card>
           <Select
             label="Location"
             options={locations.map((each) => ({
-              value: each.id,
+              value: each.name,
               label: each.name,
               detail: `${countOf(each.tracks.length, 'track')} · ${countOf(counts.get(each.id) ?? 0, 'car')}`,
             }))}
-            value={location?.id}
-            onChange={chooseLocation}
+            value={location?.name}
+            onChange={setLocationName}
           />
-          <MeasureChoice
-            units={['ft', 'm']}
-            needsScale
-            value={{ unit, scale }}
-            onChange={setChosen}
-          />
+          <JmriMeasureChoice {...measure} />
+          {passedOver.length > 0 && (
+            <Text variant="small" tone="muted">
+              Not needed: {listOf(passedOver, 2)}.
+            </Text>
+          )}
         </Card>
         {reading?.ok === false && <RefusalBanner refusal={reading.fault} />}
         {yard && (
-          <>
+          <ScaleContext value={{ scale: measured.scale }}>
             <Card>
               <Section title="Still to measure" advice="JMRI knows no lead and no switcher." />
               <BasicFields
@@ -127,7 +140,7 @@ export function JmriImport({ title, railway, moreFiles }: JmriImportProps): Reac
               wanted={wanted}
               onType={(key, text) => setTyped({ ...typed, [key]: text })}
             />
-          </>
+          </ScaleContext>
         )}
       </FormScroll>
     </Screen>

@@ -13,6 +13,7 @@ import { carMeasurements, listOf } from '@/wording/names';
 import { cm, countOf } from '@/wording/numbers';
 import { LIMITS } from '@/yard/limits';
 import { carsOn } from '@/yard/state';
+import { typedKey } from './jmri-draft';
 
 const MOST_NOTES = 12;
 
@@ -34,13 +35,13 @@ function carSizes({ cars }: JmriYard): string[] {
 export function JmriPreview(props: JmriPreviewProps): ReactElement {
   const { yard, draft, errors, wanted, onType } = props;
   const labels = new Map(draft.cars.map(({ id, label }) => [id, label]));
-  const field = (key: string, value = '') => ({
-    name: key,
+  const field = (id: string, part: 'length' | 'label', name: string, value = '') => ({
+    name: fieldKey(id, part),
     value,
-    error: errors.get(key),
-    onChangeText: (text: string) => onType(key, text),
+    error: errors.get(fieldKey(id, part)),
+    onChangeText: (text: string) => onType(typedKey(part, name), text),
   });
-  const shortened = yard.cars.filter(({ longLabel }) => longLabel);
+  const shortened = yard.cars.filter(({ fullName }) => fullName);
   const hidden = yard.notes.length - MOST_NOTES;
   const notes = [
     ...yard.notes.slice(0, MOST_NOTES),
@@ -51,7 +52,7 @@ export function JmriPreview(props: JmriPreviewProps): ReactElement {
       <Banner
         mood="caution"
         title="Check the order on each track"
-        detail="JMRI does not record it. Plan setup opens next, where you can put the cars as they stand."
+        detail={`${yard.isDated ? 'The cars that arrived last are put nearest the lead.' : 'JMRI does not record it.'} Plan setup opens next, where you can put the cars as they stand.`}
       />
       {notes.length > 0 && <Banner title="Changed on the way" detail={notes.join('\n')} />}
       <Card>
@@ -68,7 +69,7 @@ export function JmriPreview(props: JmriPreviewProps): ReactElement {
             {length === null ? (
               <LengthField
                 label={`${name} length`}
-                {...field(fieldKey(id, 'length'), draft.tracks[index]?.length)}
+                {...field(id, 'length', name, draft.tracks[index]?.length)}
               />
             ) : (
               <Row aria-label={`${name}, ${cm(length)}`} role="group" accessible>
@@ -94,12 +95,12 @@ export function JmriPreview(props: JmriPreviewProps): ReactElement {
           noun="Long labels"
           items={shortened}
           wanted={wanted}
-          renderRow={({ id, longLabel }) => (
+          renderRow={({ id, fullName }) => (
             <FormField
               key={id}
-              label={`Short label for ${longLabel}`}
+              label={`Short label for ${fullName}`}
               hint={`A label has ${LIMITS.carLabel} characters at most.`}
-              {...field(fieldKey(id, 'label'), labels.get(id))}
+              {...field(id, 'label', fullName!, labels.get(id))}
             />
           )}
         />

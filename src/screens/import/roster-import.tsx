@@ -1,15 +1,17 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { newId, now } from '@/device/stamp';
-import { BasicFields, type Basics } from '@/screens/shared/layout-form/basics';
+import { BasicFields } from '@/screens/shared/layout-form/basics';
 import { readDraft } from '@/screens/shared/layout-form/draft';
 import { FormContext } from '@/screens/shared/layout-form/form-field';
 import { useForm } from '@/screens/shared/layout-form/use-form';
+import { additionsOf } from '@/screens/shared/roster/additions';
+import { FirstLengths } from '@/screens/shared/roster/first-lengths';
 import { RosterPreview } from '@/screens/shared/roster/roster-preview';
-import { usePreview } from '@/screens/shared/roster/use-preview';
+import { usePreview, type Source } from '@/screens/shared/roster/use-preview';
 import { routes } from '@/screens/shared/routes';
 import { useLayouts, useLibrary } from '@/storage/hooks';
-import type { Roster } from '@/transfer/roster/roster';
+import { NEW_LAYOUT } from '@/transfer/roster/outcome';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Screen } from '@/ui/screen';
@@ -18,69 +20,92 @@ import { showToast } from '@/ui/toast';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
 import { countOf } from '@/wording/numbers';
 import { LIMITS } from '@/yard/limits';
-import { withSuffix } from '@/yard/names';
+import { isAmong, unusedName } from '@/yard/names';
 import { useAdd } from './use-add';
+import { useTyped } from './use-typed';
 
-const NO_LABELS: readonly string[] = [];
+interface RosterImportProps {
+  title: string;
+  source: Source;
+  /** Shown above all else. */
+  notice?: ReactNode;
+}
 
-/** A spreadsheet holds only cars, so they join a layout or begin one. */
-export function RosterImport({ title, roster }: { title: string; roster: Roster }): ReactElement {
+/** A spreadsheet holds only cars or only tracks, so they join a layout or begin one. */
+export function RosterImport({ title, source, notice }: RosterImportProps): ReactElement {
   const library = useLibrary();
   const layouts = useLayouts();
   const { add, isAdding } = useAdd();
-  const [layoutId, setLayoutId] = useState<string | null>(null);
+  const [{ layoutId, ...typed }, setTyped] = useTyped(source.id);
   const layout = layouts.find(({ id }) => id === layoutId);
-  const preview = usePreview(roster, layout?.cars.map(({ label }) => label) ?? NO_LABELS);
-  const [typed, setTyped] = useState<Partial<Basics>>({});
-  const name = withSuffix(title.replace(/\.\w+$/, ''), '', LIMITS.layoutName);
+  const preview = usePreview(source, layout ?? NEW_LAYOUT, layout ? [layout] : layouts);
+  const subject = preview.table?.settled.subject ?? 'car';
+  const names = layouts.map(({ name }) => name);
+  const name = unusedName(title.replace(/\.\w+$/, ''), names, LIMITS.layoutName);
   const basics = { name, loco: '', lead: '', ...typed };
-  const { measured, errors, order } = readDraft({ ...basics, tracks: [], cars: [] });
+  const { measured, errors, order } = readDraft(
+    { ...basics, tracks: [], cars: [] },
+    isAmong(names),
+  );
   const [isChecked, setChecked] = useState(false);
   const { form, goTo } = useForm(() => order, isChecked);
-  const release = useLeaveGuard(Object.keys(typed).length + preview.choices.mended.size > 0);
+  function forget(): void {
+    setTyped(undefined);
+    preview.forget();
+  }
+  const release = useLeaveGuard(Object.keys(typed).length > 0 || preview.hasTyping, forget);
 
-  async function addCars(): Promise<void> {
-    const cars = preview.cars.map((car) => ({ ...car, id: newId() }));
+  async function addRows(): Promise<void> {
     const [mistake] = errors.keys();
-    let id = layout?.id;
-    if (layout) {
-      library.saveLayout({ ...layout, cars: [...layout.cars, ...cars], updatedAt: now() }, layout);
-      showToast(`Added ${countOf(cars.length, 'car')}`);
-    } else if (mistake) {
+    if (!layout && mistake) {
       setChecked(true);
       return goTo(mistake);
-    } else {
-      const fresh = { ...measured, cars, id: newId(), createdAt: now(), updatedAt: now() };
-      const added = await add([{ layout: fresh, plans: [] }]);
-      if (!added) return;
-      id = added[0]?.layout.id;
     }
+    const base = layout ?? { ...measured, id: newId(), createdAt: now() };
+    const { cars, tracks } = additionsOf(preview);
+    const joined = {
+      ...base,
+      ...(preview.scale && { scale: preview.scale }),
+      cars: [...base.cars, ...cars],
+      tracks: [...base.tracks, ...tracks],
+      updatedAt: now(),
+    };
+    if (layout) {
+      library.saveLayout(joined, layout);
+      showToast(`Added ${countOf(preview.added.length, subject)}`);
+    }
+    const stored = layout ? [{ layout }] : await add([{ layout: joined, plans: [] }]);
+    if (!stored) return;
     release();
-    if (id) router.replace(routes.layout(id));
+    if (stored[0]) router.replace(routes.layout(stored[0].layout.id));
     else router.dismissTo('/');
+    forget();
   }
 
   const footer = (
-    <Button
-      label="Add"
-      kind="primary"
-      disabled={isAdding || !preview.isReady}
-      onPress={() => void addCars()}
-    />
+    <>
+      <FirstLengths cars={preview.added} />
+      <Button
+        label="Add"
+        kind="primary"
+        disabled={isAdding || !preview.isReady}
+        onPress={() => void addRows()}
+      />
+    </>
   );
   return (
-    <Screen title="Import cars" subtitle={title} footer={footer}>
+    <Screen title={`Import ${subject}s`} subtitle={title} footer={footer}>
       <FormContext value={form}>
-        <RosterPreview preview={preview}>
+        <RosterPreview preview={preview} notice={notice}>
           <Card>
             <Select
-              label="Add the cars to"
+              label={`Add the ${subject}s to`}
               options={[
-                { value: null, label: 'A new layout' },
+                { value: '', label: 'A new layout' },
                 ...layouts.map((each) => ({ value: each.id, label: each.name })),
               ]}
-              value={layout?.id ?? null}
-              onChange={setLayoutId}
+              value={layout?.id ?? ''}
+              onChange={(id) => setTyped({ ...typed, layoutId: id })}
             />
             {!layout && (
               <BasicFields

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { newId } from '@/device/stamp';
-import { carDraftOf, fieldKey, type CarDraft } from '@/screens/shared/layout-form/draft';
+import { fieldKey, type CarDraft } from '@/screens/shared/layout-form/draft';
 import { Section } from '@/screens/shared/layout-form/form-scroll';
 import { Pages } from '@/screens/shared/layout-form/pages';
 import { Button, ButtonRow } from '@/ui/button';
@@ -94,11 +94,7 @@ export function CarsCard(props: ListCardProps & { onExport(): void }): ReactElem
         />
       )}
       {dialog === 'spreadsheet' && (
-        <FromSpreadsheet
-          taken={labels}
-          onAdd={(cars) => add(cars.map((car) => carDraftOf({ ...car, id: newId() })))}
-          onClose={close}
-        />
+        <FromSpreadsheet store={props.store} goTo={goTo} onClose={close} />
       )}
     </Card>
   );

@@ -1,66 +1,114 @@
 import { useState, type ReactElement } from 'react';
-import { chooseTextFiles } from '@/screens/shared/choose-text-files';
+import * as v from 'valibot';
+import { useStore } from 'zustand';
+import { carDraftOf, fieldKey, type Draft } from '@/screens/shared/layout-form/draft';
+import { fingerprintOf, pickFiles } from '@/screens/shared/pick-files';
 import { RefusalBanner } from '@/screens/shared/refusal-banner';
+import { additionsOf } from '@/screens/shared/roster/additions';
+import { FirstLengths } from '@/screens/shared/roster/first-lengths';
 import { RosterPreview } from '@/screens/shared/roster/roster-preview';
-import { usePreview } from '@/screens/shared/roster/use-preview';
-import { readSpreadsheet, type FileRefusal } from '@/transfer/files';
-import type { Roster } from '@/transfer/roster/roster';
+import { usePreview, type Source } from '@/screens/shared/roster/use-preview';
+import { useDraft } from '@/screens/shared/use-draft';
+import { readPasted, readSpreadsheet, type Sheet } from '@/transfer/files';
+import type { FileRefusal } from '@/transfer/refusal';
 import { Button } from '@/ui/button';
-import { confirmDiscard } from '@/ui/confirm';
 import { Dialog } from '@/ui/dialog';
 import { Field } from '@/ui/field';
 import { Text } from '@/ui/text';
-import { countOf } from '@/wording/numbers';
-import type { Car } from '@/yard/layout';
+import { showUndo } from '@/ui/undo';
+import { countOf, formatLength } from '@/wording/numbers';
 import type { Result } from '@/yard/result';
 import type { DraftStore } from './draft-store';
 
 const TITLE = 'Cars from a spreadsheet';
 
 interface FromSpreadsheetProps {
-  /** The labels that the layout already has. */
-  taken: readonly string[];
-  onAdd: (cars: readonly Omit<Car, 'id'>[]) => void;
+  store: DraftStore;
+  /** Turns the page to a row. */
+  goTo: (key: string) => void;
   onClose: () => void;
-  store?: DraftStore;
-  goTo?: (key: string) => void;
 }
 
-function PreviewDialog(
-  props: FromSpreadsheetProps & { roster: Roster; onBack(): void },
-): ReactElement {
-  const preview = usePreview(props.roster, props.taken);
-  async function back(): Promise<void> {
-    if (preview.choices.mended.size === 0 || (await confirmDiscard())) props.onBack();
+interface PreviewDialogProps extends Omit<FromSpreadsheetProps, 'onClose'> {
+  source: Source;
+  onAdded: () => void;
+  onBack: () => void;
+}
+
+function PreviewDialog({ store, goTo, source, onAdded, onBack }: PreviewDialogProps): ReactElement {
+  const { measured, edit } = useStore(store);
+  const preview = usePreview(source, measured, [{ name: 'this layout', scale: measured.scale }]);
+  const { added, table, isReady } = preview;
+  const count = countOf(added.length, table?.settled.subject ?? 'car');
+  function add(): void {
+    const { cars, tracks } = additionsOf(preview);
+    edit((draft) => ({
+      ...draft,
+      scale: preview.scale ?? draft.scale,
+      cars: [...draft.cars, ...cars.map(carDraftOf)],
+      tracks: [
+        ...draft.tracks,
+        ...tracks.map((each) => ({ ...each, length: formatLength(each.length) })),
+      ],
+    }));
+    const ids = [...tracks, ...cars].map(({ id }) => id);
+    const isOld = ({ id }: { id: string }): boolean => !ids.includes(id);
+    const remove = (draft: Draft): Draft => ({
+      ...draft,
+      scale: measured.scale,
+      cars: draft.cars.filter(isOld),
+      tracks: draft.tracks.filter(isOld),
+    });
+    showUndo(`Added ${count}`, () => edit(remove));
+    goTo(fieldKey(ids[ids.length - 1]!, ''));
+    preview.forget();
+    onAdded();
   }
   const actions = (
-    <Button
-      label={`Add ${countOf(preview.cars.length, 'car')}`}
-      kind="primary"
-      grow={1}
-      disabled={!preview.isReady}
-      onPress={() => {
-        props.onAdd(preview.cars);
-        props.onClose();
-      }}
-    />
+    <>
+      <FirstLengths cars={added} />
+      <Button
+        label={isReady ? `Add ${count}` : 'Add'}
+        kind="primary"
+        grow={1}
+        disabled={!isReady}
+        onPress={add}
+      />
+    </>
   );
   return (
-    <Dialog title={TITLE} holdsList onClose={() => void back()} actions={actions}>
+    <Dialog title={TITLE} holdsList onClose={onBack} actions={actions}>
       <RosterPreview preview={preview} />
     </Dialog>
   );
 }
 
-export function FromSpreadsheet(props: FromSpreadsheetProps): ReactElement {
-  const [pasted, setPasted] = useState('');
-  const [reading, setReading] = useState<Result<Roster, FileRefusal>>();
-  async function chooseFile(): Promise<void> {
-    const chosen = await chooseTextFiles(false);
-    if (chosen) setReading(chosen.ok ? readSpreadsheet(chosen.value[0]!) : chosen);
+export function FromSpreadsheet({ onClose, ...editor }: FromSpreadsheetProps): ReactElement {
+  const [pasted = '', setPasted] = useDraft('pasted-rows', v.string());
+  const [read, setRead] = useState<{ id: string; sheets: Result<Sheet[], FileRefusal> }>();
+  const [discarded, setDiscarded] = useState('');
+  function type(text: string): void {
+    setPasted(text || undefined);
+    setDiscarded(text ? '' : pasted);
   }
-  if (reading?.ok) {
-    return <PreviewDialog {...props} roster={reading.value} onBack={() => setReading(undefined)} />;
+  async function chooseFile(): Promise<void> {
+    const [file] = await pickFiles(false);
+    if (file) setRead({ id: fingerprintOf([file]), sheets: await readSpreadsheet(file) });
+  }
+  function finish(): void {
+    if (read?.id === pasted) setPasted(undefined);
+    onClose();
+  }
+  if (read?.sheets.ok) {
+    const source = { id: read.id, sheets: read.sheets.value };
+    return (
+      <PreviewDialog
+        {...editor}
+        source={source}
+        onAdded={finish}
+        onBack={() => setRead(undefined)}
+      />
+    );
   }
   const actions = (
     <>
@@ -70,25 +118,36 @@ export function FromSpreadsheet(props: FromSpreadsheetProps): ReactElement {
         kind="primary"
         grow={1}
         disabled={!pasted.trim()}
-        onPress={() => setReading(readSpreadsheet({ name: '', text: pasted }))}
+        onPress={() => setRead({ id: pasted, sheets: readPasted(pasted) })}
       />
     </>
   );
   return (
-    <Dialog title={TITLE} onClose={props.onClose} actions={actions}>
-      {reading && <RefusalBanner refusal={reading.fault} />}
+    <Dialog title={TITLE} onClose={onClose} actions={actions}>
+      {read?.sheets.ok === false && <RefusalBanner refusal={read.sheets.fault} />}
       <Text>
-        Choose a CSV or TSV file, or paste rows. Each needs a label (or a road and a number) and a
-        length, and may have a clearance.
+        Choose an Excel or CSV file, or paste rows. Each needs a label, or a road and a number, and
+        may have a length and a clearance.
       </Text>
       <Field
         label="Pasted rows"
-        placeholder={'SP 4522, 14, 0.5\nATSF 6857, 16.1'}
+        placeholder={'Label, Length (cm)\nSP 4522, 14\nATSF 6857, 16.1'}
         multiline
         autoCapitalize="none"
         value={pasted}
-        onChangeText={setPasted}
+        onChangeText={type}
       />
+      {pasted ? (
+        <Button label="Discard the rows" icon="delete" kind="quiet" onPress={() => type('')} />
+      ) : null}
+      {discarded ? (
+        <Button
+          label="Bring the rows back"
+          icon="undo"
+          kind="quiet"
+          onPress={() => type(discarded)}
+        />
+      ) : null}
     </Dialog>
   );
 }

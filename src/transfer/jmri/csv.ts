@@ -1,10 +1,16 @@
 import { nameKey } from '@/yard/names';
 import { readHeading } from '../roster/headings';
 import type { Row } from '../roster/table';
-import { carLabel, type JmriCar, type JmriLocation, type JmriTrack } from './railway';
+import {
+  carLabel,
+  isCloneNumber,
+  type JmriCar,
+  type JmriLocation,
+  type JmriTrack,
+} from './railway';
 
 /** Headings are translated, so columns go by position. A track is two after its location. */
-export const JMRI_COLUMNS = {
+const JMRI_COLUMNS = {
   number: 0,
   road: 1,
   type: 2,
@@ -13,11 +19,13 @@ export const JMRI_COLUMNS = {
   destination: 31,
 } as const;
 
+export const JMRI_HEADINGS = ['Number', 'Road', 'Type', 'Length'];
+
 const { number, road, type, length, location, destination } = JMRI_COLUMNS;
 
 const isCar = ({ cells }: Row): boolean => /^\d+([.,]0+)?$/.test(cells[length] ?? '');
 
-/** Number, road and type, then a whole length: nothing else that people keep looks like it. */
+/** Number, road and type, then a whole length. */
 export function isJmriTable(rows: readonly Row[]): boolean {
   const cars = rows.filter(isCar);
   const isWord = (cell = ''): boolean => /[a-z]/i.test(cell);
@@ -29,12 +37,17 @@ export function isJmriTable(rows: readonly Row[]): boolean {
   const isOwnSheet = above.some(({ cells }) =>
     cells.some((cell, index) => {
       const heading = readHeading(cell);
-      const isLength = heading?.role === 'length' && cells.length > 1;
-      return heading?.role === 'clearance' || (isLength && (index !== length || heading.unit));
+      const isLength = heading.topic === 'length' && cells.length > 1;
+      if (index === length && (heading.topic || heading.unit) && !isLength) return true;
+      return heading.topic === 'clearance' || (isLength && (index !== length || heading.unit));
     }),
   );
   return !isOwnSheet && typical.length * 2 >= Math.max(rows.length - above.length, 1);
 }
+
+/** Only JMRI sets a dash between a location and its track. */
+export const isJmriExport = (rows: readonly Row[]): boolean =>
+  rows.some(({ cells }) => cells[location + 1] === '-');
 
 /** The cars, and the locations and tracks that they name. `known` come from the XML, if chosen. */
 export function readJmriTable(
@@ -59,8 +72,11 @@ export function readJmriTable(
   // A heading has no digit where the number and the length go.
   const cars = rows
     .filter(({ cells }) => /\d/.test(`${cells[number]}${cells[length] ?? ''}`) && cells.length > 1)
+    .filter(({ cells }) => !isCloneNumber(cells[number]!))
     .map((row) => ({
       label: carLabel(row.cells[road]!, row.cells[number]!),
+      type: row.cells[type] ?? '',
+      arrival: 0,
       length: row.cells[length] ?? '',
       ...placeAt(row, location),
       destinationTrackId: placeAt(row, destination).trackId,

@@ -18,7 +18,10 @@ export interface JmriLocation {
 
 export interface JmriCar {
   label: string;
+  type: string;
   length: string;
+  /** When it came to its track. Later times are greater, and 0 is not known. */
+  arrival: number;
   locationId?: string;
   trackId?: string;
   destinationTrackId?: string;
@@ -34,6 +37,9 @@ export interface Railway {
 
 export const carLabel = (road: string, number: string): string =>
   `${road} ${number}`.replace(/\s+/g, ' ').trim();
+
+/** JMRI's stand-in for a car in a train, and no car of its own. */
+export const isCloneNumber = (number: string): boolean => number.includes('-(Clone)');
 
 /** What JMRI adds to each car's body. */
 export const COUPLERS: Record<JmriUnit, number> = { ft: 4, m: 1 };

@@ -1,119 +1,119 @@
-import { EntityDecoder } from '@nodable/entities';
-import { XMLParser, XMLValidator } from 'fast-xml-parser';
-import * as v from 'valibot';
-import type { Scale } from '@/yard/convert';
+import { Parser } from 'saxen';
+import { isPrototype, type Scale } from '@/yard/convert';
 import { fail, succeed } from '@/yard/result';
-import type { Reading } from '../refusal';
+import { MOST_JMRI_RECORDS, type Reading, type Refusal } from '../refusal';
 import { findRepeat } from '../repeats';
-import { carLabel, type JmriUnit, type Railway } from './railway';
+import { unitCalled } from '../words';
+import { carLabel, isCloneNumber, type JmriCar, type JmriTrack, type Railway } from './railway';
 
 /** JMRI numbers them from 1. Narrow gauges have the ratio of their scale. */
-const SCALES: Scale[] = ['Z', 'N', 'TT', 'HO', 'OO', 'HO', 'S', 'S', 'O', 'O', 'G'];
-const UNITS = new Map<string, JmriUnit>([
-  ['feet', 'ft'],
-  ['meters', 'm'],
+const SCALES = 'Z,N,TT,HO,OO,HO,S,S,O,O,Gauge 1,Half-inch'.split(',') as Scale[];
+/** The elements that matter, by their path, and the attributes that each must have. */
+const ELEMENTS = new Map([
+  ['operations/settings', []],
+  ['cars', []],
+  ['cars/car', ['roadName', 'roadNumber']],
+  ['locations', []],
+  ['locations/location', ['id', 'name']],
+  ['locations/location/track', ['id', 'name']],
 ]);
-const LISTS = new Set(['car', 'location', 'track']);
-const WANTED = new Set(['operations-config', 'operations', 'settings', 'cars', 'locations']);
+const DEEPEST = 4;
+const DATE = /^(\d+)\/(\d+)\/(\d+) (\d+):(\d+)(?::(\d+))? ?([ap]m)?/i;
 
-const parser = new XMLParser({
-  ignoreAttributes: false,
-  attributeNamePrefix: '',
-  attributesGroupName: '$',
-  // XML's five entities and numbered characters.
-  entityDecoder: new EntityDecoder(),
-  isArray: (name, _path, _isLeaf, isAttribute) => !isAttribute && LISTS.has(name),
-  updateTag: (name) => LISTS.has(name) || WANTED.has(name),
-});
+type Attributes = Record<string, string | undefined>;
+interface Element {
+  path: string;
+  attributes: Attributes;
+}
 
-const Text = v.optional(v.string(), '');
-const Reference = v.optional(v.string());
+function elementsOf(text: string): Reading<Element[]> {
+  const elements: Element[] = [];
+  const names: string[] = [];
+  let refusal: Refusal | undefined;
+  const parser = new Parser();
+  function stop(cause: Refusal): void {
+    refusal ??= cause;
+    parser.stop();
+  }
+  parser.on('openTag', (name, attributesOf, decode) => {
+    if (names.push(name) > DEEPEST || !/^(settings|cars?|locations?|track)$/.test(name)) return;
+    const path = names.slice(1).join('/');
+    if (!ELEMENTS.has(path)) return;
+    const attributes = attributesOf();
+    for (const key in attributes) attributes[key] = decode(attributes[key]!).trim();
+    if (elements.push({ path, attributes }) > MOST_JMRI_RECORDS + 1) {
+      stop({ kind: 'too-large-a-railway' });
+    }
+  });
+  parser.on('closeTag', () => void names.pop());
+  for (const event of ['error', 'warn'] as const) {
+    parser.on(event, () => stop({ kind: 'cut-short' }));
+  }
+  parser.parse(text);
+  return refusal ? fail(refusal) : succeed(elements);
+}
 
-/** The parser gives an element with nothing in it as empty text. */
-const element = <Entries extends v.ObjectEntries>(entries: Entries) =>
-  v.optional(
-    v.pipe(
-      v.unknown(),
-      v.transform((node) => node || {}),
-      v.object(entries),
-    ),
+/** JMRI writes the month first, or the year. Old versions have a twelve-hour clock. */
+function timeOf(date = ''): number {
+  const [, a, b, c, hour, minute, second = 0, half] = DATE.exec(date) ?? [];
+  const [year, month, day] = a?.length === 4 ? [a, b, c] : [c, a, b];
+  const hours = half ? (Number(hour) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour);
+  return (
+    Date.UTC(Number(year), Number(month) - 1, Number(day), hours, Number(minute), Number(second)) ||
+    0
   );
-const list = <Entries extends v.ObjectEntries>(entries: Entries) =>
-  v.optional(v.array(v.object(entries)), []);
+}
 
-const Config = v.object({
-  operations: element({ settings: element({ $: element({ lengthUnit: Text, scale: Text }) }) }),
-  cars: element({
-    car: list({
-      $: v.object({
-        roadName: v.string(),
-        roadNumber: v.string(),
-        length: Text,
-        locationId: Reference,
-        secLocationId: Reference,
-        secDestinationId: Reference,
-      }),
-    }),
-  }),
-  locations: element({
-    location: list({
-      $: v.object({ id: v.string(), name: v.string() }),
-      track: list({ $: v.object({ id: v.string(), name: v.string(), length: Text }) }),
-    }),
-  }),
+const carOf = (car: Attributes): JmriCar => ({
+  label: carLabel(car.roadName!, car.roadNumber!),
+  type: car.type ?? '',
+  length: car.length ?? '',
+  arrival: timeOf(car.date),
+  locationId: car.locationId,
+  trackId: car.secLocationId || undefined,
+  destinationTrackId: car.secDestinationId,
 });
 
-function partsOf(config: v.InferOutput<typeof Config>): Partial<Railway> {
+function partsOf(elements: readonly Element[]): Partial<Railway> {
   const parts: Partial<Railway> = {};
-  const settings = config.operations?.settings?.$;
-  if (settings) {
-    parts.unit = UNITS.get(settings.lengthUnit.toLowerCase()) ?? null;
-    parts.scale = SCALES[Number(settings.scale) - 1] ?? null;
-  }
-  if (config.cars) {
-    parts.cars = config.cars.car.map(({ $: car }) => ({
-      label: carLabel(car.roadName, car.roadNumber),
-      length: car.length,
-      locationId: car.locationId,
-      trackId: car.secLocationId || undefined,
-      destinationTrackId: car.secDestinationId,
-    }));
-  }
-  if (config.locations) {
-    parts.locations = config.locations.location.map(({ $: location, track }) => ({
-      ...location,
-      tracks: track.map(({ $ }) => $),
-    }));
+  const cars: JmriCar[] = [];
+  const locations: { id: string; name: string; tracks: JmriTrack[] }[] = [];
+  for (const { path, attributes } of elements) {
+    const { id = '', name = '', length = '', clone, roadNumber = '' } = attributes;
+    if (path === 'operations/settings') {
+      const unit = unitCalled(attributes.lengthUnit ?? '') ?? null;
+      parts.unit = isPrototype(unit) ? unit : null;
+      parts.scale = SCALES[Number(attributes.scale) - 1] ?? null;
+    } else if (path === 'cars') parts.cars = cars;
+    else if (path === 'locations') parts.locations = locations;
+    else if (path === 'locations/location') locations.push({ id, name, tracks: [] });
+    else if (path !== 'cars/car')
+      locations[locations.length - 1]!.tracks.push({ id, name, length });
+    else if (clone !== 'true' && !isCloneNumber(roadNumber)) cars.push(carOf(attributes));
   }
   return parts;
 }
 
-function parseXml(text: string): Reading<Record<string, unknown>> {
-  if (text.includes('<!ENTITY')) return fail({ kind: 'own-entities' });
-  const validity = XMLValidator.validate(text);
-  if (validity !== true) {
-    const { line } = validity.err;
-    return fail({ kind: 'cut-short', detail: line > 1 ? `see line ${line}` : undefined });
-  }
-  try {
-    return succeed(parser.parse(text));
-  } catch {
-    return fail({ kind: 'cut-short' });
+function findLack(elements: readonly Element[]): Refusal | undefined {
+  const counts = new Map<string, number>();
+  for (const { path, attributes } of elements) {
+    counts.set(path, (counts.get(path) ?? 0) + 1);
+    const lacking = ELEMENTS.get(path)!.find((key) => attributes[key] === undefined);
+    if (!lacking) continue;
+    const where = `At ${path.split('/').pop()} ${counts.get(path)}`;
+    return { kind: 'invalid', where, cause: `It has no ${lacking}, which JMRI always writes` };
   }
 }
 
 /** The parts of a railway that one file holds. JMRI's files of trains and routes hold none. */
 export function readJmriXml(text: string): Reading<Partial<Railway>> {
   if (!text.includes('<operations-config')) return fail({ kind: 'other-kind' });
-  const xml = parseXml(text);
-  if (!xml.ok) return xml;
-  const config = v.safeParse(Config, xml.value['operations-config'] || {}, { abortEarly: true });
-  if (!config.success) {
-    const path = (config.issues[0].path ?? []).filter(({ key }) => key !== '$');
-    const place = path.map(({ key }) => (typeof key === 'number' ? key + 1 : key)).join(' ');
-    return fail({ kind: 'invalid', where: `At ${place}`, cause: 'This is not as JMRI writes it' });
-  }
-  const parts = partsOf(config.output);
+  if (text.includes('<!ENTITY')) return fail({ kind: 'own-entities' });
+  const elements = elementsOf(text);
+  if (!elements.ok) return elements;
+  const lack = findLack(elements.value);
+  if (lack) return fail(lack);
+  const parts = partsOf(elements.value);
   const places = (parts.locations ?? []).flatMap((location) => [location, ...location.tracks]);
   const repeat = findRepeat(places, ({ id }) => id);
   if (!repeat) return succeed(parts);

@@ -4,13 +4,13 @@ import { parseAmount, SCALES, toMillimetres, type Scale } from '@/yard/convert';
 import type { Car, Track } from '@/yard/layout';
 import { LENGTH_RANGE, withinRange, type Millimetres } from '@/yard/length';
 import { LIMITS } from '@/yard/limits';
-import { nameKey, unusedName } from '@/yard/names';
+import { nameKey, unusedTrackName } from '@/yard/names';
 import { fail, succeed } from '@/yard/result';
 import type { YardState } from '@/yard/state';
 import type { Target } from '@/yard/target';
 import type { Reading, Refusal } from '../refusal';
 import { findRepeat } from '../repeats';
-import { labelProposer, trackNameProposer } from '../short-names';
+import { shortLabels } from '../short-names';
 import {
   carsAt,
   couplerAllowance,
@@ -25,9 +25,11 @@ import {
 /** One JMRI location at the model's size. A track's length is null where no file gives it. */
 export interface JmriYard {
   tracks: (Omit<Track, 'length'> & { length: Millimetres | null })[];
-  cars: (Car & { longLabel?: string })[];
+  cars: Car[];
   start: YardState;
   targets: Target[];
+  /** Whether the cars stand in the order of their arrival. */
+  isDated: boolean;
   /** Whatever differs from the files, in words. */
   notes: string[];
 }
@@ -88,29 +90,39 @@ export function jmriYard(
     return allowed(scaled(length) + extra, titleOfTrack(name));
   }
 
-  const shortName = trackNameProposer(location.tracks.map(({ name }) => name));
   const names: string[] = [];
   const tracks = location.tracks.map((track, index) => {
-    const name = unusedName(shortName(track.name) || 'Track', names, LIMITS.trackName);
+    const name = unusedTrackName(track.name.trim() || 'Track', names);
     names.push(name);
     if (name !== track.name) notes.push(`“${track.name}” is named “${name}” here.`);
     return { id: `track-${index + 1}`, name, length: lengthOf(track), connected: true };
   });
 
   const trackIds = new Map(location.tracks.map(({ id }, index) => [id, tracks[index]!.id]));
-  const shortLabel = labelProposer(standing.map(({ label }) => label));
+  const labels = shortLabels(standing.map(({ label }) => label));
   const start: Record<string, string[]> = {};
+  const arrivals = new Map<string, number>();
   const targets: Target[] = [];
   const cars = standing.map((car, index) => {
     const id = `car-${index + 1}`;
     const trackId = trackIds.get(car.trackId ?? '');
     const targetId = trackIds.get(car.destinationTrackId ?? '');
+    arrivals.set(id, car.arrival);
     if (trackId) (start[trackId] ??= []).push(id);
     else notes.push(`Car ${car.label} is on no track, so it starts outside the yard.`);
     if (trackId && targetId) targets.push({ carId: id, trackId: targetId, order: null });
-    const label = shortLabel(car.label);
+    const label = labels.get(car.label);
     const length = allowed(scaled(car.length), `Car ${car.label}`);
-    return { id, label, length, clearance, longLabel: label === car.label ? undefined : car.label };
+    return {
+      id,
+      label: label ?? car.label,
+      length,
+      clearance,
+      ...(label && { fullName: car.label }),
+    };
   });
-  return succeed({ tracks, cars, start, targets, notes });
+  // On a dead end, the car that came last is nearest the lead.
+  for (const ids of Object.values(start)) ids.sort((a, b) => arrivals.get(b)! - arrivals.get(a)!);
+  const isDated = standing.some(({ arrival }) => arrival > 0);
+  return succeed({ tracks, cars, start, targets, isDated, notes });
 }

@@ -1,43 +1,113 @@
-import { unitNamed, type Unit } from '@/yard/convert';
+import type { Scale, Unit } from '@/yard/convert';
+import { plainText, SCALE_NAME, scaleCalled, unitCalled } from '../words';
 
-export type Role = 'label' | 'road' | 'number' | 'length' | 'clearance';
-
-/** Tried in order, on a heading's words in lower case and without accents. */
-const HEADINGS: [Role, RegExp][] = [
-  [
-    'clearance',
-    /\b(clearance|clear|gap|slack|allowance|spiel|abstand|zuschlag|jeu|marge|speling)\b/,
-  ],
-  ['length', /\b(length|len|long|lange|laenge|lup|longueur|lengte|longitud|lunghezza|langd)\b/],
-  ['length', /^(size|cm|mm|inches|feet)$/],
-  [
-    'label',
-    /^(road|marks?) (and )?(number|no)s? ?(combined|full)$|^(road|marks?) and (number|no)$/,
-  ],
-  ['number', /^((car|road|wagon|wagen|running) ?)?(number|no|nr|num|nummer|numero|#)$/],
-  ['road', /^(road( ?name)?|railroad|railway|rr|(reporting )?marks?|initials|bahn|gesellschaft)$/],
-  ['label', /^((car|wagon|wagen) )?(label|name|id|bezeichnung|nom|naam)$/],
-  ['label', /^(cars?|wagons?|wagen|waggon|vehicle)$/],
-];
+/** What a column is about. `other` is known to be of no use, such as a weight or a price. */
+export type Topic =
+  | 'label'
+  | 'fullLabel'
+  | 'name'
+  | 'marks'
+  | 'road'
+  | 'carNumber'
+  | 'number'
+  | 'anyNumber'
+  | 'track'
+  | 'length'
+  | 'clearance'
+  | 'type'
+  | 'scale'
+  | 'other';
 
 export interface Heading {
-  role: Role;
+  /** None for a heading that the app does not know. */
+  topic?: Topic;
+  /** It has words that may change its meaning, as in "Inside length". */
+  isQualified?: boolean;
   unit?: Unit;
+  scale?: Scale;
+  isPrototype?: boolean;
+  isOfTrack?: boolean;
 }
 
-/** Understands "LENGTH", "Length (mm)", "length_mm" and "lengthMm" alike. */
-export function readHeading(cell: string): Heading | undefined {
-  const words: string[] =
-    cell
-      .slice(0, 60)
-      .normalize('NFD')
-      .replace(/[\u0300-\u036f]/g, '')
-      .replace(/([a-z])([A-Z])/g, '$1 $2')
-      .toLowerCase()
-      .replace('&', ' and ')
-      .match(/[a-z]+|\d+|[#"']/g) ?? [];
-  const [role] = HEADINGS.find(([, pattern]) => pattern.test(words.join(' '))) ?? [];
-  // The last, because "Length in mm" names two.
-  const unit = words.flatMap((word) => unitNamed(word) ?? []).pop();
-  return role && { role, unit };
+const anyOf = (words: string): RegExp => new RegExp(`^(${words.trim().split(/\s+/).join('|')})$`);
+
+const LENGTH = anyOf(`lengths? len lgth loa lange laenge lup luep luk longueur lengte longitud
+  largo lunghezza langd laengde lengde comprimento`);
+const CLEARANCE = anyOf(
+  'clearance clear gap slack allowance spiel abstand zuschlag jeu marge speling',
+);
+const CAR = anyOf('cars? wagons? wagen waggons? vehicle fahrzeug vogn vagn vagon carro voiture');
+const TRACK = anyOf('tracks? sidings? spur gleise? voies? spoor binario via');
+const PROTOTYPE = anyOf('prototype proto vorbild original reelle');
+/** Words that leave a length the car's own. */
+const HARMLESS = anyOf(`in of the per over overall total actual measured model modell modele scale
+  scaled couplers? couplings? buffers? coupled usable nutz gesamt uber puffern? kupplung im des
+  du de en hors tampons? totale?`);
+const OTHER = anyOf(`weight mass gewicht masse poids peso g gr grams? kg oz ounces lbs? tons?
+  price cost value paid preis wert prix prezzo prijs eur usd gbp chf [$€£%]
+  year built date era jahr baujahr epoche annee qty quantity count anzahl menge stuck
+  width height breite hohe largeur hauteur wheelbase achsstand radstand axles achsen capacity
+  colou?r livery farbe couleur notes? comments? remarks? bemerkung(en)? notiz description
+  manufacturer maker brand hersteller marque catalog(ue)? sku artikel(nummer)? art load`);
+/** "Wagenlänge" is two words. */
+const COMPOUND =
+  /\b(wagen|waggon|wagon|vogn|vagn|fahrzeug|modell|model|vorbild|gesamt|gleis|nutz|betriebs|lade)s?(?=lae?ng|leng|num|nr|typ|name)/g;
+
+const NUMBER = '(number|no|nr|num|nummer|numero|#)';
+/** Tried in order, on all of a heading's words. */
+const NAMES: [Topic, RegExp][] = [
+  ['fullLabel', /^full label$/],
+  ['label', /^(car )?label$/],
+  ['label', new RegExp(`^(road|(reporting )?marks?) (and ${NUMBER}|${NUMBER} (combined|full))$`)],
+  ['carNumber', new RegExp(`^(car|road|running|betriebs) ?${NUMBER}$|^${NUMBER} (de |du )?car$`)],
+  ['number', /^(number|nummer|numero)$/],
+  ['anyNumber', /^(no|nr|num|#|id|pos|lfd nr|item|row|index)$/],
+  ['marks', /^((reporting|rep|rpt|car) ?)?(marks?|initials?)$/],
+  [
+    'road',
+    /^(road ?(name)?|railroad|railway|rr|company|bahn(gesellschaft)?|gesellschaft|compagnie)$/,
+  ],
+  ['name', /^((car )?(name|bezeichnung|nom|naam|nome|nombre)|car( id)?)$/],
+  ['track', new RegExp(`^track( (name|id|${NUMBER}))?$`)],
+  ['type', /^(car |aar )?(type?|kind|class|category|gattung|bauart|tipo|soort)$|^aar( code)?$/],
+  ['scale', /^(scale|gauge|massstab|spurweite|echelle|scala|schaal)$/],
+];
+
+/** "in" is inches only where it is no preposition: "Length (in)", but not "Length in HO". */
+function unitIn(plain: string, words: readonly string[]): Unit | undefined {
+  const units = new Set(words.flatMap((word) => (word === 'in' ? [] : (unitCalled(word) ?? []))));
+  if (/\bin\.? *([)\],]|$)/.test(plain)) units.add('in');
+  return units.size === 1 ? [...units][0] : undefined;
+}
+
+const wordsOf = (plain: string): string[] =>
+  plain
+    .replace(/['’]s\b/g, '')
+    .replace(COMPOUND, '$1 ')
+    .match(/[a-z\u00c0-\u1fff\u3040-\uffff]+|\d+|[#"'’”′$€£%]/g) ?? [];
+
+/** Says no more than the words do: what it does not know is left for the user to say. */
+export function readHeading(cell: string): Heading {
+  const plain = plainText(cell);
+  const all = wordsOf(plain);
+  const unit = unitIn(plain, all);
+  const words = wordsOf(plain.replace(new RegExp(SCALE_NAME, 'g'), ' ')).filter(
+    (word) => !unitCalled(word),
+  );
+  const has = (kind: RegExp): boolean => words.some((word) => kind.test(word));
+  const measure = has(CLEARANCE) ? CLEARANCE : has(LENGTH) ? LENGTH : null;
+  if (measure) {
+    const known = [measure, CAR, TRACK, PROTOTYPE, HARMLESS];
+    return {
+      topic: measure === LENGTH ? 'length' : 'clearance',
+      isQualified: !words.every((word) => known.some((kind) => kind.test(word))),
+      unit,
+      scale: scaleCalled(cell),
+      isPrototype: has(PROTOTYPE),
+      isOfTrack: has(TRACK),
+    };
+  }
+  const phrase = all.map((w) => (CAR.test(w) ? 'car' : TRACK.test(w) ? 'track' : w)).join(' ');
+  const [topic] = NAMES.find(([, pattern]) => pattern.test(phrase)) ?? [];
+  return topic ? { topic } : all.some((word) => OTHER.test(word)) ? { topic: 'other' } : { unit };
 }

@@ -1,105 +1,168 @@
 import { describeLengthFault, describeNameFault } from '@/wording/faults';
-import { convertLength, isPrototype, SCALES, type Measure } from '@/yard/convert';
-import type { Car } from '@/yard/layout';
-import { CLEARANCE_RANGE } from '@/yard/length';
+import { cm } from '@/wording/numbers';
+import { isPrototype, SCALES } from '@/yard/convert';
+import type { Car, Track } from '@/yard/layout';
+import { CLEARANCE_RANGE, parseLength } from '@/yard/length';
 import { LIMITS } from '@/yard/limits';
-import { nameKey, parseName } from '@/yard/names';
+import { nameKey, parseName, parseTrackName, trackNameKey } from '@/yard/names';
+import { succeed } from '@/yard/result';
 import { couplerAllowance } from '../jmri/railway';
-import { labelProposer } from '../short-names';
-import type { Columns } from './columns';
+import { shortLabels } from '../short-names';
+import { lengthKey, ROLES, type Answers, type Mend } from './answers';
+import type { Column } from './columns';
+import { isLikely, readLength } from './lengths';
 import type { Roster } from './roster';
+import { cellOf, type Settled } from './settle';
 import type { Row } from './table';
 
-export type CarText = Record<'label' | 'length' | 'clearance', string>;
+export type NewCar = Omit<Car, 'id'>;
+export type CarText = Record<Exclude<keyof Mend, 'isLeftOut'>, string>;
+type Faults = Partial<Record<keyof CarText | 'row', string>>;
 
-/** What the user has said about a roster. Rows go by their numbers. */
-export interface Choices extends Measure {
-  columns: Columns;
-  leftOut: ReadonlySet<number>;
-  mended: ReadonlyMap<number, CarText>;
+/** What the layout has already. */
+export interface Existing {
+  cars: readonly NewCar[];
+  tracks: readonly Pick<Track, 'name' | 'length'>[];
 }
 
-export interface PreviewRow {
-  row: Row;
-  text: CarText;
-  isLeftOut: boolean;
-  /** The label in the file, where it had to be shortened. */
-  longLabel?: string;
-  faults: Partial<Record<keyof CarText | 'row', string>>;
-  /** As it will be stored; null when it is left out or has a fault. */
-  car: Omit<Car, 'id'> | null;
-}
+export type PreviewRow = { row: Row; text: CarText } & (
+  | { fate: 'heading' | 'left-out' }
+  /** A track has its name as the label, and no clearance. */
+  | { fate: 'added' | 'known'; car: NewCar }
+  | { fate: 'bad'; faults: Faults; mayRound: boolean; isRepeat: boolean }
+);
 
-export const firstChoices = ({ shape, notCars }: Roster): Choices => ({
-  columns: shape.columns,
-  unit: shape.unit,
-  scale: null,
-  leftOut: notCars,
-  mended: new Map(),
-});
-
-function textOf({ cells }: Row, columns: Columns): CarText {
-  const cell = (index: number | null): string => cells[index ?? -1] ?? '';
-  return {
-    label: `${cell(columns.label)} ${cell(columns.number)}`.trim(),
-    length: cell(columns.length),
-    clearance: cell(columns.clearance),
-  };
+export function labelOf(row: Row, columns: Record<'label' | 'number', Column | null>): string {
+  const [label, number] = [cellOf(row, columns.label), cellOf(row, columns.number)];
+  return number.startsWith(`${label} `) ? number : `${label} ${number}`.trim();
 }
 
 /** A row wider than this has probably been split at a decimal comma. */
-function usualWidth({ rows, shape }: Roster, columns: Columns): number {
-  if (shape.isJmri) return Infinity;
-  const widths = rows.map(({ cells }) => cells.length).sort((a, b) => a - b);
-  const used = Object.values(columns).map((index) => (index ?? 0) + 1);
-  return Math.max(shape.header?.cells.length ?? widths[widths.length >> 1]!, ...used);
+function usualWidth({ body, header, jmriColumns }: Roster, { columns }: Settled): number {
+  if (jmriColumns) return Infinity;
+  const widths = body.map(({ cells }) => cells.length).sort((a, b) => a - b);
+  const used = Object.values(columns).map((column) => (column?.index ?? 0) + 1);
+  return Math.max(header?.cells.length ?? widths[widths.length >> 1]!, ...used);
 }
 
-/** Every row as it will be stored. `taken` are the labels that the layout already has. */
+function rowFault(row: Row, width: number): string | undefined {
+  if (row.swallowsRows) return 'A stray quotation mark may have joined the next rows to it';
+  if (!/^\d/.test(row.cells[width] ?? '')) return undefined;
+  return 'It has more cells than the others, so a comma may have split a number';
+}
+
+/** Makes the function that reads a row's length and clearance. */
+function measurer({ jmriColumns }: Roster, settled: Settled, answers: Answers) {
+  const { units, columns } = settled;
+  const isJmri =
+    jmriColumns &&
+    ROLES.every((role) => (jmriColumns[role] ?? columns[role]?.index) === columns[role]?.index);
+  return (row: Row, text: CarText, rounds = answers.rounds) => {
+    const scale = settled.scaleOf(row);
+    const typed = [cellOf(row, columns.type), ''].map((type) => answers.lengths?.[lengthKey(type)]);
+    const unit = units.length === 'prototype mm' ? null : units.length;
+    const hasCouplers = isJmri && isPrototype(unit) && scale && scale !== 'model';
+    const gapUnit = columns.clearance ? units.clearance : 'cm';
+    return {
+      length: text.length
+        ? readLength(text.length, { unit: units.length, scale, rounds })
+        : parseLength(typed.find((each) => each?.trim()) ?? ''),
+      clearance: text.clearance
+        ? readLength(text.clearance, { unit: gapUnit, scale, rounds }, CLEARANCE_RANGE)
+        : succeed(hasCouplers ? couplerAllowance(unit, SCALES[scale]) : 0),
+    };
+  };
+}
+
+/** Makes the function that finds what the layout has under a name. */
+function finder(present: readonly NewCar[], keyOf: (name: string) => string) {
+  const byLabel = new Map(present.map((car) => [keyOf(car.label), car]));
+  const byFullName = new Map(present.map((car) => [keyOf(car.fullName ?? car.label), car]));
+  return (label: string, fullName?: string): NewCar | undefined =>
+    byFullName.get(keyOf(fullName ?? label)) ?? byLabel.get(keyOf(label));
+}
+
+/** Every row as it will be stored. */
 export function previewRoster(
   roster: Roster,
-  choices: Choices,
-  taken: readonly string[],
+  settled: Settled,
+  answers: Answers,
+  existing: Existing,
 ): PreviewRow[] {
-  const { columns, leftOut, mended, unit, scale } = choices;
-  const { isJmri, clearanceUnit = unit } = roster.shape;
-  const noClearance =
-    isJmri && isPrototype(unit) && scale ? couplerAllowance(unit, SCALES[scale]) : 0;
-  const width = usualWidth(roster, columns);
-  const texts = roster.rows.map((row) => mended.get(row.number) ?? textOf(row, columns));
-  const propose = labelProposer([...taken, ...texts.map(({ label }) => label.trim())]);
-  const seen = new Set(taken.map(nameKey));
+  const { subject, columns } = settled;
+  const isOfCars = subject === 'car';
+  const keyOf = isOfCars ? nameKey : trackNameKey;
+  const present: readonly NewCar[] = isOfCars
+    ? existing.cars
+    : existing.tracks.map(({ name, length }) => ({ label: name, length, clearance: 0 }));
+  const find = finder(present, keyOf);
+  const measure = measurer(roster, settled, answers);
+  const width = usualWidth(roster, settled);
+  const body = new Set(roster.body);
+  const isLeftOut = (row: Row): boolean => answers.mends?.[row.number]?.isLeftOut ?? !body.has(row);
+  const names = roster.rows.map((row) => labelOf(row, columns));
+  const mendedLabels = Object.values(answers.mends ?? {}).flatMap(({ label }) => label ?? []);
+  // A car stored with no full name may be one of these, so its label is not avoided.
+  const short = shortLabels(
+    names.filter((_, at) => isOfCars && !isLeftOut(roster.rows[at]!)),
+    [...present.flatMap((car) => (car.fullName ? car.label : [])), ...mendedLabels],
+  );
+  const seen = new Set<string>();
 
-  return roster.rows.map((row, index): PreviewRow => {
-    const text = texts[index]!;
-    if (leftOut.has(row.number)) return { row, text, isLeftOut: true, faults: {}, car: null };
-    const isMended = mended.has(row.number);
-    const isRepeat = seen.size === seen.add(nameKey(text.label)).size;
-    const short = isMended ? text.label : propose(text.label);
-    const label = parseName(short, LIMITS.carLabel, () => isRepeat);
-    const length = convertLength(text.length, choices);
-    const clearance = text.clearance.trim()
-      ? convertLength(text.clearance, { unit: clearanceUnit, scale }, CLEARANCE_RANGE)
-      : ({ ok: true, value: noClearance } as const);
+  return roster.rows.map((row, at): PreviewRow => {
+    const name = names[at]!;
+    const mend = answers.mends?.[row.number];
+    const text = {
+      label: mend?.label ?? short.get(name) ?? name,
+      length: mend?.length ?? cellOf(row, columns.length),
+      clearance: mend?.clearance ?? cellOf(row, columns.clearance),
+    };
+    if (isLeftOut(row))
+      return { row, text, fate: roster.headings.has(row) ? 'heading' : 'left-out' };
 
-    const faults: PreviewRow['faults'] = {};
-    if (!label.ok) faults.label = describeNameFault(label.fault, 'label');
-    if (text.label.includes('\n')) faults.label = 'Take out the line break';
+    const fullName = short.has(name) ? name : cellOf(row, columns.fullLabel) || undefined;
+    const isRepeat = (key: string): boolean => seen.size === seen.add(key).size;
+    const label = isOfCars
+      ? parseName(text.label, LIMITS.carLabel, isRepeat)
+      : parseTrackName(text.label, isRepeat);
+    const { length, clearance } = measure(row, text);
+    const faults: Faults = {};
+    if (!label.ok) faults.label = describeNameFault(label.fault, isOfCars ? 'label' : 'name');
+    if (`${text.label}${fullName ?? ''}`.includes('\n') && !mend?.label)
+      faults.label = 'Take out the line break';
     if (!length.ok) faults.length = describeLengthFault(length.fault);
     if (!clearance.ok) faults.clearance = describeLengthFault(clearance.fault);
-    if (!isMended && /^\d/.test(row.cells[width] ?? '')) {
-      faults.row = 'It has more cells than the others, so a comma may have split a number';
+    const doubt = mend ? undefined : rowFault(row, width);
+    if (doubt) faults.row = doubt;
+
+    // A row with no length of its own has nothing to differ in.
+    const twin = label.ok && (mend?.label ? find(label.value) : find(label.value, fullName));
+    if (twin && (!text.length || (length.ok && length.value === twin.length))) {
+      return { row, text, fate: 'known', car: twin };
     }
-    const isSound = label.ok && length.ok && clearance.ok && Object.keys(faults).length === 0;
+    if (twin && length.ok) faults.label = `The layout has it already, but ${cm(twin.length)} long`;
+    if (label.ok && length.ok && clearance.ok && Object.keys(faults).length === 0) {
+      const sizes = { length: length.value, clearance: clearance.value };
+      return {
+        row,
+        text,
+        fate: 'added',
+        car: { label: label.value, ...sizes, ...(fullName && { fullName }) },
+      };
+    }
+    const rounded = measure(row, text, true);
+    const mayRound =
+      !(length.ok && clearance.ok) &&
+      rounded.clearance.ok &&
+      rounded.length.ok &&
+      isLikely(rounded.length.value, subject);
     return {
       row,
-      text: { ...text, label: short },
-      isLeftOut: false,
-      longLabel: short === text.label ? undefined : text.label,
+      text,
+      fate: 'bad',
       faults,
-      car: isSound
-        ? { label: label.value, length: length.value, clearance: clearance.value }
-        : null,
+      mayRound,
+      isRepeat: !label.ok && label.fault.kind === 'taken',
     };
   });
 }

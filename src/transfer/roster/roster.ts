@@ -1,54 +1,55 @@
-import { parseAmount } from '@/yard/convert';
 import { LIMITS } from '@/yard/limits';
 import { fail, succeed } from '@/yard/result';
+import { isJmriExport, isJmriTable, JMRI_HEADINGS } from '../jmri/csv';
+import { isCloneNumber } from '../jmri/railway';
 import type { Reading } from '../refusal';
-import { guessShape, type Shape } from './columns';
-import { readTable, type Row } from './table';
+import type { Role } from './answers';
+import { columnsOf, type Column } from './columns';
+import { frameOf, type Frame } from './frame';
+import { readHeading } from './headings';
+import type { Row } from './table';
 
-/** A spreadsheet of cars, and our guess at how to read it. */
-export interface Roster {
+/** A table of cars, and all that it says about itself. */
+export interface Roster extends Frame {
   rows: readonly Row[];
-  shape: Shape;
-  /** The numbers of the rows that seem to be titles, headings or a total. */
-  notCars: ReadonlySet<number>;
+  columns: readonly Column[];
+  /** Where the table may be JMRI's: the columns with which it is, and so leaves out the couplers. */
+  jmriColumns?: Partial<Record<Role, number>>;
 }
 
 /** Room for titles and headings. */
-const MAX_ROWS = LIMITS.cars + 100;
+export const MAX_ROWS = LIMITS.cars + 200;
 
-const isAmount = (cell = ''): boolean => parseAmount(cell) !== null;
+/** A number or a label, as against a sentence that mentions one. */
+const isFigure = (cell: string): boolean =>
+  /\d/.test(cell) && cell.length <= 40 && (cell.match(/\b[a-z]{2,}/g) ?? []).length <= 2;
 
-/** Above the first car. "SP 12, abc" is a car with a bad length, and not a heading. */
-function leadingRows(rows: readonly Row[], { header, unitsRow, columns }: Shape): readonly Row[] {
-  if (header) return rows.slice(0, rows.indexOf(unitsRow ?? header) + 1);
-  const isCar = ({ cells }: Row): boolean =>
-    cells.length > 1 && (isAmount(cells[columns.length ?? -1]) || /\d/.test(cells.join()));
-  return rows.slice(0, Math.max(rows.findIndex(isCar), 0));
-}
+/** JMRI's own export is known by its form, whatever language its headings are in. */
+const byPosition = (column: Column): Column => ({
+  ...column,
+  isQualified: false,
+  topic: readHeading(JMRI_HEADINGS[column.index] ?? '').topic ?? 'other',
+});
 
-function isTotal(row: Row, above: readonly Row[], column: number): boolean {
-  const valueOf = ({ cells }: Row): number => parseAmount(cells[column] ?? '')?.value ?? 0;
-  if (above.length < 2 || !row.cells.some((cell) => /^(total|sum|gesamt)/i.test(cell)))
-    return false;
-  const sum = above.reduce((total, each) => total + valueOf(each), 0);
-  return !isAmount(row.cells[column]) || Math.abs(sum - valueOf(row)) < 0.05;
-}
-
-export function readRoster(text: string): Reading<Roster> {
-  const table = readTable(text, MAX_ROWS + 1);
-  if (!table.ok) return table;
-  const rows = table.value;
-  const shape = guessShape(rows);
-  const leading = leadingRows(rows, shape);
-  const heading = shape.header?.cells.join();
-  const body = rows.slice(leading.length).filter(({ cells }) => cells.join() !== heading);
-  const last = body[body.length - 1];
-  if (last && isTotal(last, body.slice(0, -1), shape.columns.length ?? -1)) body.pop();
+export function readRoster(rows: readonly Row[]): Reading<Roster> {
+  const isJmri = isJmriTable(rows);
+  const frame = frameOf(rows.slice(0, MAX_ROWS));
+  if (isJmri) frame.body = frame.body.filter(({ cells }) => !isCloneNumber(cells[0]!));
+  const { header, body } = frame;
   if (body.length === 0) return fail({ kind: 'no-cars' });
+  const columns = columnsOf(frame);
+  const isHeaded = header && columns.some(({ topic }) => topic && topic !== 'other');
+  const withFigures = body.filter(({ cells }) => cells.some(isFigure));
+  if (!isHeaded && withFigures.length * 2 <= body.length) return fail({ kind: 'prose' });
   if (body.length > LIMITS.cars || rows.length > MAX_ROWS) {
     return fail({ kind: 'too-many', what: 'cars' });
   }
-  const cars = new Set(body);
-  const notCars = new Set(rows.filter((row) => !cars.has(row)).map(({ number }) => number));
-  return succeed({ rows, shape, notCars });
+  const isExport = isJmri && isJmriExport(rows);
+  const jmriColumns = isJmri ? { number: 0, label: 1, length: 3 } : undefined;
+  return succeed({
+    ...frame,
+    rows,
+    jmriColumns,
+    columns: isExport ? columns.map(byPosition) : columns,
+  });
 }

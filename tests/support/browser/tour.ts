@@ -5,7 +5,7 @@ import { tap } from './touch';
 
 const ROSTER = {
   name: 'cars.csv',
-  text: 'My cars\nRoad,Number,Length\nSP,4522,14\nSTL&SFX,126873,16.1\nUP,7,long',
+  text: 'My cars\nRoad,Number,Length (cm)\nSP,4522,14\nSTL&SFX,126873,16.1\nUP,7,long',
 };
 
 /** `item` is a layout with two plans; the first has steps, and targets still to meet. */

@@ -1,68 +1,143 @@
 import type { ReactElement } from 'react';
-import type { Columns } from '@/transfer/roster/columns';
-import type { Roster } from '@/transfer/roster/roster';
-import { Card, Grid } from '@/ui/card';
+import { scaleName, UNIT_NAMES } from '@/transfer/measure-names';
+import { COLUMN_UNITS, type Answers, type Role } from '@/transfer/roster/answers';
+import type { Table } from '@/transfer/roster/outcome';
+import { firstCells } from '@/transfer/roster/questions';
+import { Button } from '@/ui/button';
+import { Card, Fill, Grid, Row } from '@/ui/card';
 import { Select } from '@/ui/select';
-import { Heading, Text } from '@/ui/text';
-import { MeasureChoice } from '../measure-choice';
+import { Text } from '@/ui/text';
+import { listOf } from '@/wording/names';
+import { scaleOptions, unitOptions } from '../measure-choice';
 import type { Preview } from './use-preview';
 
-const ROLES: { role: keyof Columns; label: string; isOptional?: boolean }[] = [
-  { role: 'label', label: 'Label or road' },
-  { role: 'number', label: 'Number', isOptional: true },
-  { role: 'length', label: 'Length' },
-  { role: 'clearance', label: 'Clearance', isOptional: true },
-];
+/** The type has its place beside the lengths that are typed for it. */
+const ROLE_NAMES = {
+  label: 'Label or road',
+  number: 'Number',
+  length: 'Length',
+  clearance: 'Clearance',
+} satisfies Partial<Record<Role, string>>;
+const UNIT_LABELS = { length: 'Unit', clearance: 'Clearance unit' };
+const SUBJECTS = [
+  { value: 'car', label: 'Cars' },
+  { value: 'track', label: 'Tracks' },
+] as const;
 
-function columnOptions({ rows, shape, notCars }: Roster) {
-  const samples = rows.filter(({ number }) => !notCars.has(number)).slice(0, 3);
-  const width = Math.max(...rows.map(({ cells }) => cells.length));
-  return Array.from({ length: width }, (_, index) => ({
+export const columnOptions = ({ roster }: Table) =>
+  roster.columns.map(({ index, title, cells }) => ({
     value: index as number | null,
-    label: shape.header?.cells[index]?.slice(0, 30) || `Column ${index + 1}`,
-    detail: samples.flatMap(({ cells }) => cells[index]?.slice(0, 20) || []).join(' · '),
+    label: title,
+    detail: firstCells(cells),
   }));
+
+/** A line for each thing that is read, such as "Length: Size, inches". */
+function summaryOf({ roster, settled }: Table): string {
+  const { columns, units, isScaled, scaleOf } = settled;
+  const measured = (['length', 'clearance'] as const).flatMap((role) => {
+    const [column, unit] = [columns[role], units[role]];
+    const unstated = unit && unit !== column?.unit ? `, ${UNIT_NAMES[unit].toLowerCase()}` : '';
+    return column ? `${ROLE_NAMES[role]}: ${column.title}${unstated}` : [];
+  });
+  const scales = new Set(isScaled ? roster.body.flatMap((row) => scaleOf(row) ?? []) : []);
+  return [
+    `Label: ${[columns.label?.title, columns.number?.title].filter(Boolean).join(' + ')}`,
+    ...measured,
+    ...(scales.size > 0 ? [`Scale: ${listOf([...scales].map(scaleName))}`] : []),
+  ].join('\n');
 }
 
-function adviceFor({ shape }: Roster): string {
-  if (shape.isJmri) {
-    return 'This looks like JMRI’s roster, which names no unit or scale. In feet or metres, each car gets JMRI’s coupler allowance as clearance.';
-  }
-  return shape.header
-    ? 'Read from the headings. Change any that is wrong.'
-    : 'No headings were recognised, so these are a guess. Check them, and the unit.';
-}
-
-export function ColumnChoices({ preview }: { preview: Preview }): ReactElement {
-  const { roster, choices, choose, rows } = preview;
-  const options = columnOptions(roster);
-  // A cell such as "40 ft" needs a scale whatever the unit of its column.
-  const hasPrototype = rows.some(({ text }) =>
-    /\d\s*(ft|feet|m|['’′])(?![a-z'])/i.test(text.length),
+function Choices({ preview, table }: { preview: Preview; table: Table }): ReactElement {
+  const { sheets, answers, answer } = preview;
+  const { subject, columns, units, isScaled, scaleOf } = table.settled;
+  const options = columnOptions(table);
+  const roles = (Object.keys(ROLE_NAMES) as (keyof typeof ROLE_NAMES)[]).filter(
+    (role) => subject === 'car' || role !== 'clearance',
+  );
+  // What is on show stays as it is, but for the one that is changed.
+  const shown: Answers = Object.fromEntries(
+    roles.flatMap((role) => (columns[role] ? [[role, columns[role].index]] : [])),
   );
   return (
-    <Card>
-      <Heading>Columns</Heading>
-      <Text variant="small" tone="muted">
-        {adviceFor(roster)}
-      </Text>
-      <Grid>
-        {ROLES.map(({ role, label, isOptional }) => (
-          <Select
-            key={role}
-            label={label}
-            options={isOptional ? [{ value: null, label: 'None' }, ...options] : options}
-            value={choices.columns[role]}
-            onChange={(index) => choose({ columns: { ...choices.columns, [role]: index } })}
-          />
-        ))}
-      </Grid>
-      <MeasureChoice
-        units={['cm', 'mm', 'in', 'ft', 'm']}
-        value={choices}
-        needsScale={hasPrototype || roster.shape.isJmri}
-        onChange={choose}
+    <Grid>
+      {sheets.length > 1 && (
+        <Select
+          label="Sheet"
+          options={sheets.map(({ name }) => ({ value: name, label: name }))}
+          value={answers.sheet}
+          onChange={(sheet) => answer({ sheet })}
+        />
+      )}
+      {roles.map((role) => (
+        <Select
+          key={role}
+          label={ROLE_NAMES[role]}
+          options={role === 'label' ? options : [{ value: null, label: 'None' }, ...options]}
+          value={columns[role]?.index ?? null}
+          onChange={(index) => answer({ ...shown, [role]: index })}
+        />
+      ))}
+      {(['length', 'clearance'] as const).map((role) => {
+        const column = columns[role];
+        return (
+          column && (
+            <Select
+              key={role}
+              label={UNIT_LABELS[role]}
+              options={unitOptions(COLUMN_UNITS)}
+              value={units[role] ?? undefined}
+              onChange={(unit) => answer({ units: { ...answers.units, [column.index]: unit } })}
+            />
+          )
+        );
+      })}
+      {isScaled && (
+        <Select
+          label="Scale"
+          options={[...scaleOptions(), { value: 'model' as const, label: scaleName('model') }]}
+          value={scaleOf(table.roster.body[0]!)}
+          onChange={(scale) => answer({ scale })}
+        />
+      )}
+      <Select
+        label="The rows are"
+        options={SUBJECTS}
+        value={subject}
+        onChange={(chosen) => answer({ subject: chosen })}
       />
+    </Grid>
+  );
+}
+
+interface ColumnChoicesProps {
+  preview: Preview;
+  table: Table;
+  isOpen: boolean;
+  setOpen: (isOpen: boolean) => void;
+}
+
+/** Says which columns are read, and opens to change them. */
+export function ColumnChoices({ isOpen, setOpen, ...props }: ColumnChoicesProps): ReactElement {
+  const isAsking = props.preview.question !== null;
+  if (isAsking && !isOpen) {
+    return <Button label="Choose the columns myself" kind="quiet" onPress={() => setOpen(true)} />;
+  }
+  return (
+    <Card>
+      <Row>
+        <Fill>
+          <Text variant="smallStrong" tone="muted">
+            Columns
+          </Text>
+          {!isAsking && <Text variant="small">{summaryOf(props.table)}</Text>}
+        </Fill>
+        <Button
+          label={isOpen ? 'Done' : 'Change'}
+          name={isOpen ? 'Done' : 'Change columns'}
+          onPress={() => setOpen(!isOpen)}
+        />
+      </Row>
+      {isOpen && <Choices {...props} />}
     </Card>
   );
 }

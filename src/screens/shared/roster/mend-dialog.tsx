@@ -1,40 +1,47 @@
 import { useState, type ReactElement } from 'react';
+import type { Mend } from '@/transfer/roster/answers';
 import type { CarText, PreviewRow } from '@/transfer/roster/preview';
+import type { Settled } from '@/transfer/roster/settle';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 import { Field } from '@/ui/field';
 import { Text } from '@/ui/text';
+import { parseAmount } from '@/yard/convert';
 import type { Preview } from './use-preview';
 
-const FIELDS: { name: keyof CarText; label: string }[] = [
-  { name: 'label', label: 'Car label' },
-  { name: 'length', label: 'Car length' },
-  { name: 'clearance', label: 'Car clearance' },
-];
+const FIELDS: Record<Settled['subject'], Partial<CarText>> = {
+  car: { label: 'Car label', length: 'Car length', clearance: 'Car clearance' },
+  track: { label: 'Track name', length: 'Track length' },
+};
 
 interface MendProps {
   preview: Preview;
+  settled: Settled;
   item: PreviewRow;
   onClose: () => void;
 }
 
-export function MendDialog({ preview, item, onClose }: MendProps): ReactElement {
-  const { choices, choose } = preview;
+export function MendDialog({ preview, settled, item, onClose }: MendProps): ReactElement {
+  const { answers, answer } = preview;
   const { number, cells } = item.row;
-  const [text, setText] = useState(item.text);
-  function keep(): void {
-    const leftOut = new Set(choices.leftOut);
-    leftOut.delete(number);
-    choose({ leftOut, mended: new Map(choices.mended).set(number, text) });
+  const [typed, setTyped] = useState<Partial<CarText>>({});
+  const unitOf = (name: keyof CarText): string | undefined =>
+    name === 'label' ? undefined : (settled.units[name] ?? 'cm').replace('prototype ', '');
+  function mend(change: Mend): void {
+    answer({ mends: { ...answers.mends, [number]: { ...answers.mends?.[number], ...change } } });
     onClose();
   }
-  function leaveOut(): void {
-    choose({ leftOut: new Set(choices.leftOut).add(number) });
-    onClose();
+  /** A number keeps the unit that it was typed in, whatever becomes of the columns. */
+  function keep(): void {
+    const changes = (Object.entries(typed) as [keyof CarText, string][]).map(([name, text]) => {
+      const isBare = name !== 'label' && parseAmount(text) && !parseAmount(text)?.unit;
+      return [name, isBare ? `${text.trim()} ${unitOf(name)}` : text.trim()];
+    });
+    mend({ ...Object.fromEntries(changes), isLeftOut: false });
   }
   const actions = (
     <>
-      <Button label="Leave out" grow={1} onPress={leaveOut} />
+      <Button label="Leave out" grow={1} onPress={() => mend({ isLeftOut: true })} />
       <Button label="Use this row" kind="primary" grow={1} onPress={keep} />
     </>
   );
@@ -43,17 +50,22 @@ export function MendDialog({ preview, item, onClose }: MendProps): ReactElement 
       <Text variant="small" tone="muted" numberOfLines={4}>
         In the file: {cells.join(' | ').slice(0, 300)}
       </Text>
-      {FIELDS.map(({ name, label }) => (
-        <Field
-          key={name}
-          label={label}
-          unit={name === 'length' ? (choices.unit ?? undefined) : undefined}
-          value={text[name]}
-          error={text[name] === item.text[name] ? item.faults[name] : null}
-          onChangeText={(typed) => setText({ ...text, [name]: typed })}
-          onSubmitEditing={keep}
-        />
-      ))}
+      {(Object.entries(FIELDS[settled.subject]) as [keyof CarText, string][]).map(
+        ([name, label]) => {
+          const value = typed[name] ?? item.text[name];
+          return (
+            <Field
+              key={name}
+              label={label}
+              unit={parseAmount(value)?.unit ? undefined : unitOf(name)}
+              value={value}
+              error={item.fate === 'bad' && !(name in typed) ? item.faults[name] : null}
+              onChangeText={(text) => setTyped({ ...typed, [name]: text })}
+              onSubmitEditing={keep}
+            />
+          );
+        },
+      )}
     </Dialog>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { Subject } from '@/transfer/roster/answers';
 import type { PreviewRow } from '@/transfer/roster/preview';
 import { Fill } from '@/ui/card';
 import { Icon } from '@/ui/icon';
@@ -7,30 +8,49 @@ import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE, TOUCH } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { carMeasurements } from '@/wording/names';
+import { cm } from '@/wording/numbers';
 
 const FIELD_NAMES = { label: 'Label: ', length: 'Length: ', clearance: 'Clearance: ', row: '' };
 
-function wordsFor({ row, car, faults, isLeftOut, longLabel }: PreviewRow): [string, string] {
-  if (car) {
-    const shortened = longLabel ? ` · shortened from ${longLabel.slice(0, 60)}` : '';
-    return [car.label, `${carMeasurements(car)}${shortened}`];
+function wordsFor(item: PreviewRow, subject: Subject): [title: string, detail: string] {
+  const cells = item.row.cells.join(' | ').slice(0, 80);
+  switch (item.fate) {
+    case 'heading':
+      return [cells, 'Headings'];
+    case 'left-out':
+      return [cells, 'Left out'];
+    case 'known':
+      return [item.car.label, 'Already in the layout'];
+    case 'added': {
+      const { label, length, fullName } = item.car;
+      const size = subject === 'car' ? carMeasurements(item.car) : cm(length);
+      return [label, fullName ? `${size} · shortened from ${fullName.slice(0, 60)}` : size];
+    }
+    case 'bad': {
+      const causes = Object.entries(item.faults).map(
+        ([field, cause]) => `${FIELD_NAMES[field as keyof typeof FIELD_NAMES]}${cause}`,
+      );
+      return [cells, causes.join('. ')];
+    }
   }
-  const causes = Object.entries(faults).map(
-    ([field, cause]) => `${FIELD_NAMES[field as keyof typeof faults]}${cause}`,
-  );
-  return [row.cells.join(' | ').slice(0, 80), isLeftOut ? 'Left out' : causes.join('. ')];
 }
 
-export function RowItem(props: { item: PreviewRow; onPress: () => void }): ReactElement {
-  const { item, onPress } = props;
+interface RowItemProps {
+  item: PreviewRow;
+  subject: Subject;
+  onPress: () => void;
+}
+
+export function RowItem({ item, subject, onPress }: RowItemProps): ReactElement {
   const styles = useStyles();
-  const [title, detail] = wordsFor(item);
-  const isBad = !item.car && !item.isLeftOut;
+  const [title, detail] = wordsFor(item, subject);
+  const isBad = item.fate === 'bad';
+  const isLeftOut = !isBad && item.fate !== 'added';
   return (
     <Column>
       <Touchable
         label={`Row ${item.row.number}: ${title}, ${detail}`}
-        style={[styles.row, isBad && styles.bad, item.isLeftOut && styles.leftOut]}
+        style={[styles.row, isBad && styles.bad, isLeftOut && styles.leftOut]}
         onPress={onPress}
       >
         <Text variant="small" tone="muted" style={styles.number}>
@@ -38,13 +58,13 @@ export function RowItem(props: { item: PreviewRow; onPress: () => void }): React
         </Text>
         <Fill>
           <Text
-            variant={item.car ? 'strong' : 'body'}
-            tone={item.isLeftOut ? 'muted' : 'ink'}
+            variant={item.fate === 'added' ? 'strong' : 'body'}
+            tone={isLeftOut ? 'muted' : 'ink'}
             numberOfLines={2}
           >
             {title}
           </Text>
-          <Text variant="small" tone={isBad ? 'bad' : item.longLabel ? 'caution' : 'muted'}>
+          <Text variant="small" tone={isBad ? 'bad' : 'muted'}>
             {detail}
           </Text>
         </Fill>

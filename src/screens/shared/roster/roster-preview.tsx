@@ -2,88 +2,104 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import type { PreviewRow } from '@/transfer/roster/preview';
 import { Button } from '@/ui/button';
-import { Banner } from '@/ui/notice';
 import { Column } from '@/ui/screen';
 import { SPACE } from '@/ui/theme';
-import { countOf } from '@/wording/numbers';
-import { isPrototype } from '@/yard/convert';
-import { LIMITS } from '@/yard/limits';
+import { ScaleContext } from '../layout-form/convert';
+import { RefusalBanner } from '../refusal-banner';
 import { ColumnChoices } from './column-choices';
 import { MendDialog } from './mend-dialog';
 import { RowItem } from './preview-row';
+import { QuestionCard } from './question-card';
+import { TypedLengths } from './typed-lengths';
 import type { Preview } from './use-preview';
+import { Verdict } from './verdict';
 
-/** No model car is this long, in millimetres. */
-const IMPLAUSIBLE = 1200;
+const FORM = 'form';
 
-function Verdict({ preview }: { preview: Preview }): ReactElement {
-  const { choices, choose, rows, badRows, cars, excess } = preview;
-  if (badRows.length > 0 && (!choices.unit || (isPrototype(choices.unit) && !choices.scale))) {
-    return (
-      <Banner
-        mood="caution"
-        title={`Choose the ${choices.unit ? 'scale' : 'unit'} of the lengths`}
-      />
-    );
-  }
-  if (badRows.length > 0) {
-    const leftOut = new Set([...choices.leftOut, ...badRows.map(({ row }) => row.number)]);
-    return (
-      <Banner
-        mood="bad"
-        title={`${countOf(badRows.length, 'row')} cannot be read`}
-        detail="Bad rows come first in the list below. Tap one to mend it."
-      >
-        <Button label="Leave bad rows out" onPress={() => choose({ leftOut })} />
-      </Banner>
-    );
-  }
-  if (excess > 0) {
-    const detail = `A layout holds ${LIMITS.cars} cars at most. Leave some out.`;
-    return <Banner mood="bad" title={`${countOf(excess, 'car')} too many`} detail={detail} />;
-  }
-  const leftOut = rows.length - cars.length;
-  const shortened = rows.filter(({ longLabel }) => longLabel).length;
-  const isLong = cars.some(({ length }) => length > IMPLAUSIBLE);
-  const details = [
-    isLong && 'Some are very long: check the unit.',
-    shortened > 0 && `${countOf(shortened, 'label')} shortened to ${LIMITS.carLabel} characters.`,
-    leftOut > 0 && `${countOf(leftOut, 'row')} left out, as marked below.`,
-    'Tap a row to change it.',
-  ];
-  return (
-    <Banner
-      mood={isLong || shortened > 0 ? 'caution' : 'good'}
-      title={`${countOf(cars.length, 'car')} found`}
-      detail={details.filter(Boolean).join(' ')}
-    />
-  );
+/** Bad rows come right under the banner about them, and the headings last. */
+function itemsOf(rows: readonly PreviewRow[]): (PreviewRow | typeof FORM)[] {
+  const having = (...fates: PreviewRow['fate'][]) =>
+    rows.filter(({ fate }) => fates.includes(fate));
+  return [...having('bad'), FORM, ...having('added', 'known', 'left-out'), ...having('heading')];
 }
 
-/** Every row of a spreadsheet as it will be stored. `children` go above it. */
-export function RosterPreview(props: { preview: Preview; children?: ReactNode }): ReactElement {
-  const { preview, children } = props;
+interface RosterPreviewProps {
+  preview: Preview;
+  /** Shown above all else. */
+  notice?: ReactNode;
+  /** Shown above the rows, once nothing is open. */
+  children?: ReactNode;
+}
+
+/** One question at a time, and then every row as it will be stored. */
+export function RosterPreview({ preview, notice, children }: RosterPreviewProps): ReactElement {
+  const { question, table, refusal, back } = preview;
   const [mending, setMending] = useState<PreviewRow>();
+  const [showsColumns, setShowsColumns] = useState(false);
+  const subject = table?.settled.subject ?? 'car';
+  const answered = question ? undefined : table;
+  const isListed = answered && !answered.lacksLengths;
+  const hasLengths = Boolean(table?.settled.columns.length);
+  const typedLengths = answered && answered.unmeasured.length > 0 && (
+    <TypedLengths preview={preview} table={answered} />
+  );
   const header = (
     <Column style={{ gap: SPACE.m, paddingBottom: SPACE.m }}>
-      <Verdict preview={preview} />
-      {children}
-      <ColumnChoices preview={preview} />
+      {notice}
+      {refusal && <RefusalBanner refusal={refusal} />}
+      {question && (
+        <QuestionCard key={question.title} question={question} onReply={preview.reply} />
+      )}
+      {!hasLengths && typedLengths}
+      {isListed && <Verdict preview={preview} table={answered} />}
+      {hasLengths && typedLengths}
+      {question && back && (
+        <Button label="Previous question" icon="back" kind="quiet" onPress={back} />
+      )}
+      {table && (
+        <ColumnChoices
+          preview={preview}
+          table={table}
+          isOpen={showsColumns}
+          setOpen={setShowsColumns}
+        />
+      )}
     </Column>
   );
   return (
-    <>
+    <ScaleContext
+      value={{
+        scale: preview.scale ?? preview.destination.scale,
+        onScale: (scale) => preview.answer({ scale }),
+      }}
+    >
       <FlatList
-        data={[...preview.badRows, ...preview.rows.filter((row) => row.car || row.isLeftOut)]}
-        keyExtractor={({ row }) => String(row.number)}
-        renderItem={({ item }) => <RowItem item={item} onPress={() => setMending(item)} />}
+        // Each question is read from its top.
+        key={question?.title}
+        data={isListed ? itemsOf(answered.rows) : []}
+        keyExtractor={(item) => (item === FORM ? FORM : String(item.row.number))}
+        renderItem={({ item }) =>
+          item === FORM ? (
+            <Column style={children ? { paddingBottom: SPACE.m } : null}>{children}</Column>
+          ) : (
+            <RowItem item={item} subject={subject} onPress={() => setMending(item)} />
+          )
+        }
+        // Android would take the focus from a field that scrolls out of sight.
+        removeClippedSubviews={false}
         ListHeaderComponent={header}
         keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
         windowSize={7}
       />
-      {mending && (
-        <MendDialog preview={preview} item={mending} onClose={() => setMending(undefined)} />
+      {mending && table && (
+        <MendDialog
+          preview={preview}
+          settled={table.settled}
+          item={mending}
+          onClose={() => setMending(undefined)}
+        />
       )}
-    </>
+    </ScaleContext>
   );
 }

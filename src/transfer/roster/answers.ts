@@ -1,0 +1,44 @@
+import * as v from 'valibot';
+import { SCALES, type Scale } from '@/yard/convert';
+
+/** What a column can be used as. A number is written after the label, as in "SP 4522". */
+export const ROLES = ['label', 'number', 'length', 'clearance', 'type'] as const;
+export type Role = (typeof ROLES)[number];
+
+/** European data sheets give the real wagon in millimetres. */
+export const COLUMN_UNITS = ['cm', 'mm', 'in', 'ft', 'm', 'prototype mm'] as const;
+export type ColumnUnit = (typeof COLUMN_UNITS)[number];
+
+const Text = v.optional(v.string());
+const Mend = v.object({
+  isLeftOut: v.optional(v.boolean()),
+  label: Text,
+  length: Text,
+  clearance: Text,
+});
+/** What the user has changed in one row. All else in it still follows the columns. */
+export type Mend = v.InferOutput<typeof Mend>;
+
+/** All that the user has said about a roster. Whatever is missing is up to the file. */
+export const Answers = v.partial(
+  v.object({
+    sheet: v.string(),
+    subject: v.picklist(['car', 'track']),
+    /** A column's index, or null for none. */
+    ...v.entriesFromList(ROLES, v.nullable(v.number())),
+    /** By the column's index, so that a unit stays with its column. */
+    units: v.record(v.string(), v.picklist(COLUMN_UNITS)),
+    /** `model` is for feet or metres that were measured on the model. */
+    scale: v.picklist([...(Object.keys(SCALES) as Scale[]), 'model']),
+    rounds: v.boolean(),
+    /** Centimetres as typed, for rows with no length, by `lengthKey`. */
+    lengths: v.record(v.string(), v.string()),
+    /** By the row's number. */
+    mends: v.record(v.string(), Mend),
+  }),
+);
+export type Answers = v.InferOutput<typeof Answers>;
+export type Subject = NonNullable<Answers['subject']>;
+
+/** Names the length typed for a type of car, or with no type, the one for all others. */
+export const lengthKey = (type = ''): string => `length ${type.toLowerCase()}`;

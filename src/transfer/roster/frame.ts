@@ -1,0 +1,119 @@
+import { parseAmount } from '@/yard/convert';
+import { plainText, SCALE_NAME, unitCalled } from '../words';
+import { readHeading } from './headings';
+import type { Row } from './table';
+
+/** A table's rows, sorted into the cars and what surrounds them. */
+export interface Frame {
+  header?: Row;
+  /** A row under the header that holds the units. */
+  unitsRow?: Row;
+  body: readonly Row[];
+  /** The header, its units and its repeats. Titles and totals are neither this nor body. */
+  headings: ReadonlySet<Row>;
+}
+
+const HEADER_WITHIN = 20;
+const TOTAL =
+  /^((grand |sub-?)?totals?|totale|totaal|sum|summa|(zwischen|gesamt)?summe|gesamt(länge)?)( [a-z]+)?:?$/i;
+
+const isAmount = (cell: string): boolean => parseAmount(cell) !== null;
+const hasDigit = (cell: string): boolean => /\d/.test(cell);
+const filledCells = ({ cells }: Row): string[] => cells.filter(Boolean);
+const isWide = (row: Row): boolean => filledCells(row).length > 1;
+/** "SP 12, abc" is a car with a bad length. The digits of "H0" and "1:87" may be a heading's. */
+const hasFigures = ({ cells }: Row): boolean =>
+  cells.some((cell) => hasDigit(cell) && hasDigit(plainText(cell).replace(SCALE_NAME, '')));
+
+export const unitUnder = (cell = ''): ReturnType<typeof unitCalled> =>
+  unitCalled(cell.replace(/[()[\]]/g, ''));
+
+const isUnitsRow = (row: Row): boolean =>
+  !hasFigures(row) &&
+  row.cells.some(unitUnder) &&
+  filledCells(row).every((cell) => unitUnder(cell) || cell.length <= 5);
+
+/** How many kinds of column the row names. A car may well hold one such word, such as "Wagon". */
+function headingCount(row: Row): number {
+  const headings = row.cells.filter((cell) => !isAmount(cell)).map(readHeading);
+  const count = new Set(headings.flatMap(({ topic }) => (topic === 'other' ? [] : (topic ?? []))))
+    .size;
+  const amounts = row.cells.length - headings.length;
+  return hasFigures(row) && count < 2 + amounts ? 0 : count;
+}
+
+/** Over a single column: a known heading, or the one word above labels that all have numbers. */
+function headingOfList(top: readonly Row[]): Row | undefined {
+  const wordy = top.filter((row) => !hasFigures(row));
+  const isAtTop = (row: Row): boolean => top.indexOf(row) < Math.min(2, top.length - 1);
+  return wordy.find(headingCount) ?? (wordy.every(isAtTop) ? wordy.pop() : undefined);
+}
+
+function findHeader(rows: readonly Row[]): Row | undefined {
+  const top = rows.slice(0, HEADER_WITHIN);
+  if (!top.some(isWide)) return headingOfList(top);
+  const firstCar = top.findIndex((row) => isWide(row) && hasFigures(row));
+  const counts = top.map((row, at) => {
+    const count = isWide(row) ? headingCount(row) : 0;
+    return count > 1 || firstCar < 0 || at < firstCar ? count : 0;
+  });
+  const best = Math.max(...counts);
+  if (best > 0) return top[counts.indexOf(best)];
+  // Headings in another language are the widest row of words above the cars.
+  const above = top.slice(0, Math.max(firstCar, 0)).filter((row) => !isUnitsRow(row));
+  const widest = Math.max(2, ...above.map((row) => filledCells(row).length));
+  return above.find((row) => filledCells(row).length === widest);
+}
+
+function isTotal(row: Row, above: readonly Row[], isLast: boolean): boolean {
+  const [first = ''] = filledCells(row);
+  const isCalledSo = TOTAL.test(first);
+  if (above.length < 2 || !(isCalledSo || isLast)) return false;
+  const isNamed = ({ cells }: Row): boolean => cells.some((c) => hasDigit(c) && !isAmount(c));
+  const isBare = filledCells(row).length < Math.min(...above.map((r) => filledCells(r).length));
+  if (!isCalledSo && (isNamed(row) || !(isBare || above.every(isNamed)))) return false;
+  const valueAt = ({ cells }: Row, at: number): number => parseAmount(cells[at] ?? '')?.value ?? 0;
+  const sumsUp = (at: number): boolean =>
+    valueAt(row, at) > 0 &&
+    Math.abs(above.reduce((sum, each) => sum + valueAt(each, at), 0) - valueAt(row, at)) < 0.05;
+  const figures = row.cells.flatMap((cell, at) => (isAmount(cell) ? at : []));
+  if (figures.length > 0 && (isCalledSo ? figures.some(sumsUp) : figures.every(sumsUp)))
+    return true;
+  return isCalledSo && !isNamed(row) && (isBare || !row.cells.some(isAmount));
+}
+
+/** Without totals. A subtotal sums the rows since the last one. */
+function withoutTotals(rows: readonly Row[]): Row[] {
+  const cars: Row[] = [];
+  let group: Row[] = [];
+  rows.forEach((row, at) => {
+    const isLast = at === rows.length - 1;
+    if (isTotal(row, group, isLast) || (group.length < cars.length && isTotal(row, cars, isLast))) {
+      group = [];
+    } else {
+      cars.push(row);
+      group.push(row);
+    }
+  });
+  return cars;
+}
+
+export function frameOf(rows: readonly Row[]): Frame {
+  const header = findHeader(rows);
+  const below = rows.slice(header ? rows.indexOf(header) + 1 : 0);
+  const unitsRow = header && below[0] && isUnitsRow(below[0]) ? below[0] : undefined;
+  const heading = header?.cells.join();
+  const headings = new Set(rows.filter((row) => row === unitsRow || row.cells.join() === heading));
+  const rest = below.filter((row) => !headings.has(row));
+  const firstWide = header ? 0 : rest.findIndex(isWide);
+  const isTable = rest.filter(isWide).length * 2 >= rest.length;
+  const standsApart = ({ number, cells }: Row): boolean =>
+    /[a-z]{2} /.test(cells.join()) && number + 1 < (rest[1]?.number ?? 0) && !header;
+  // A title, a ruled line, or a word such as "Boxcars" between the groups.
+  const isCaption = (row: Row, at: number): boolean =>
+    row.cells.every((cell) => /^[-=_*:\\ ]*$/.test(cell)) ||
+    (at === 0 && !isWide(row) && standsApart(row)) ||
+    (isTable && !isWide(row) && (at < firstWide || !hasFigures(row)));
+  const body = withoutTotals(rest.filter((row, at) => !isCaption(row, at)));
+  return { header, unitsRow, body, headings };
+}
