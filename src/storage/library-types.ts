@@ -54,8 +54,8 @@ export interface Library {
   addAll(items: readonly LayoutWithPlans[]): Promise<void>;
   /** Looks for damage in the plans not yet loaded, one at a time, and adds it to `damaged`. */
   checkPlans(): Promise<void>;
-  /** Deletes for good all that is in `damaged`, and clears `wasEmptied`. */
-  discardDamaged(): Promise<void>;
+  /** Deletes for good these items of `damaged`, and clears `wasEmptied`. */
+  discardDamaged(items: readonly Damage[]): Promise<void>;
   /** Tries the failed writes again now. Resolves once the queue is idle. */
   flush(): Promise<void>;
   onNotice(listener: (notice: StorageNotice) => void): () => void;

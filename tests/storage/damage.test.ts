@@ -102,7 +102,7 @@ test.each([
   ['cars', CUT_SHORT],
 ])('damage in %s (%s) goes when discarded, and frees its ids', async (where, change) => {
   const library = await openSpoilt(where, change);
-  await library.discardDamaged();
+  await library.discardDamaged(damagedIn(library));
   expect(damagedIn(library)).toEqual([]);
   const next = await relaunch();
   expect([damagedIn(next), countRows()]).toEqual([[], 7]);
@@ -120,7 +120,7 @@ test.each([
   expect((await relaunch()).state().wasEmptied).toBe(true);
   const library = await relaunch();
   expect(library.state().wasEmptied).toBe(true);
-  await library.discardDamaged();
+  await library.discardDamaged(damagedIn(library));
   const next = await relaunch();
   expect(next.state().wasEmptied).toBe(false);
   await next.addAll([yard]);

@@ -14,7 +14,7 @@ export function DamageBanner(): ReactElement | null {
   const damaged = useDamaged();
   const wasEmptied = useWasEmptied();
   const discard = (): Promise<void> =>
-    library.discardDamaged().catch(() => showProblem('Could not save that. Try again.'));
+    library.discardDamaged(damaged).catch(() => showProblem('Could not save that. Try again.'));
 
   if (wasEmptied) {
     return (

@@ -1,6 +1,6 @@
+import type { Platform } from '../platform/platform-types';
 import { openDatabase, type ChangeListener, type Database } from './database';
 import { takeTurns } from './in-turn';
-import type { Platform } from '../platform/platform-types';
 
 export interface Connection {
   /** Runs the task with the database to itself: no other task here, and no other tab. */

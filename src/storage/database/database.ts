@@ -6,11 +6,11 @@ import {
 } from 'rxdb/plugins/core';
 import { getRxStorageMemory } from 'rxdb/plugins/storage-memory';
 import { checksumOf } from '../documents/checksum';
-import { Collection } from './collection';
 import type { CarsDocument, LayoutDocument, TracksDocument } from '../documents/layout-documents';
 import type { PlanDocument, TargetsDocument } from '../documents/plan-documents';
-import type { Platform } from '../platform/platform-types';
 import { collections } from '../documents/schemas';
+import type { Platform } from '../platform/platform-types';
+import { Collection } from './collection';
 
 export interface Database {
   layouts: Collection<LayoutDocument>;
@@ -46,7 +46,8 @@ export async function openDatabase(
   platform: Platform,
   onChange: ChangeListener,
 ): Promise<Database> {
-  const backend = await platform.openBackend();
+  // The schemas are worked out while the backend opens.
+  const [backend, schemas] = await Promise.all([platform.openBackend(), collections()]);
   let rxdb: RxDatabase | undefined;
   const close = async (): Promise<void> => {
     try {
@@ -63,7 +64,7 @@ export async function openDatabase(
       hashFunction,
     });
     const { token } = rxdb;
-    const { layouts, tracks, cars, plans, targets } = await rxdb.addCollections(collections());
+    const { layouts, tracks, cars, plans, targets } = await rxdb.addCollections(schemas);
     // RxDB keeps the last 100 versions written for its query cache, which is not used.
     for (const collection of [layouts, tracks, cars, plans, targets]) {
       collection._changeEventBuffer.limit = 1;

@@ -1,15 +1,18 @@
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
-import { versionOf, type Stored } from './collection';
-import type { Database } from './database';
+import { isOld } from '../documents/checksum';
 import { childrenKey } from '../documents/generation';
 import { parseLayout } from '../documents/layout-documents';
 import { parsePlan, type PlanDocument } from '../documents/plan-documents';
+import { versionOf, type Stored } from './collection';
+import type { Database } from './database';
 
 /** `value` is null when the documents are damaged, or are a plan's that has not been loaded. */
 export interface Version<Value> {
   version: string;
   value: Value | null;
+  /** An older format wrote it. */
+  isOld?: boolean;
 }
 
 /** What this tab last read or wrote, which is what its next write must find still stored. */
@@ -33,7 +36,8 @@ export async function readLayout(
   if (isSameVersion(layout, seen)) return seen;
   const key = childrenKey(layout);
   const [tracks, cars] = await Promise.all([database.tracks.one(key), database.cars.one(key)]);
-  return { version: versionOf(layout), value: parseLayout(layout, tracks, cars) };
+  const value = parseLayout(layout, tracks, cars);
+  return { version: versionOf(layout), value, isOld: isOld(layout) };
 }
 
 /** The plans that these documents hold, by id, reusing those that are loaded and unchanged. */

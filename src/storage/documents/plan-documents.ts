@@ -3,9 +3,9 @@ import { PlanRecord, TargetRecord } from '@/records/plan';
 import { upgrade } from '@/records/upgrades';
 import type { Plan } from '@/yard/plan';
 import type { PlanEntry } from '../library-types';
-import { PackedSteps, packSteps } from './packed-steps';
 import { formatOf, isIntact, type Seal } from './checksum';
 import { childrenKey } from './generation';
+import { PackedSteps, packSteps } from './packed-steps';
 import { readRecord } from './read-record';
 
 export function makePlanDocument(plan: Plan, generation: string) {

@@ -81,9 +81,11 @@ export function createDamageChecks({ view, known, connection, platform, loadPlan
   }
 
   /** A tombstone for each makes leftovers of all that belonged to it. */
-  async function discard(db: Database): Promise<void> {
+  async function discard(db: Database, items: readonly Damage[]): Promise<void> {
+    const damaged = new Map(view.state.damaged);
+    const going = items.filter(({ id }) => damaged.delete(id));
     const idsOf = (kind: Damage['what']): string[] =>
-      [...view.state.damaged.values()].filter(({ what }) => what === kind).map(({ id }) => id);
+      going.filter(({ what }) => what === kind).map(({ id }) => id);
     if (view.state.layouts.size === 0) await db.noteLayoutsHeld(false);
     for (const layoutId of idsOf('layout'))
       await db.plans.remove(await db.plans.find({ layoutId }));
@@ -91,7 +93,7 @@ export function createDamageChecks({ view, known, connection, platform, loadPlan
     await db.layouts.bury(idsOf('layout'));
     for (const id of idsOf('plan')) known.plans.delete(id);
     for (const id of idsOf('layout')) known.layouts.delete(id);
-    view.store.setState({ damaged: new Map(), wasEmptied: false });
+    view.store.setState({ damaged, wasEmptied: false });
   }
 
   return { checkForLosses, checkPlans, discard };

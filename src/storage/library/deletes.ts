@@ -1,11 +1,11 @@
 import { findInconsistency } from '@/yard/consistency';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
-import type { Edits } from './edits';
 import type { Undo } from '../library-types';
-import type { Conflicts } from './conflicts';
-import type { LibraryView } from './view';
 import type { Removed, Write, WriteQueue } from '../writing/write-queue';
+import type { Conflicts } from './conflicts';
+import type { Edits } from './edits';
+import type { LibraryView } from './view';
 
 interface Parts {
   view: LibraryView;

@@ -5,11 +5,11 @@ import { LIMITS } from '@/yard/limits';
 import { withSuffix } from '@/yard/names';
 import type { Plan } from '@/yard/plan';
 import type { StorageNotice } from '../library-types';
+import { usesRemovedParts } from '../writing/removed-parts';
+import type { WriteQueue } from '../writing/write-queue';
 import type { Conflicts } from './conflicts';
 import { isStillConsistent } from './recheck';
-import { usesRemovedParts } from '../writing/removed-parts';
 import type { LibraryView } from './view';
-import type { WriteQueue } from '../writing/write-queue';
 
 interface Parts {
   view: LibraryView;

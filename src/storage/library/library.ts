@@ -1,21 +1,22 @@
 import { findInconsistency } from '@/yard/consistency';
 import type { LayoutWithPlans } from '@/yard/plan';
+import { connect } from '../database/connection';
+import type { Database } from '../database/database';
+import type { KnownVersions } from '../database/known-versions';
+import type { Library, StorageNotice } from '../library-types';
+import type { Platform } from '../platform/platform-types';
 import { writeAll } from '../writing/by-generation';
 import { commit } from '../writing/commit';
-import { rewriteOldFormats } from '../writing/upgrade';
+import { createSweeper } from '../writing/sweeper';
+import { rewriteOldFormat } from '../writing/upgrade';
+import { WriteQueue, type Write } from '../writing/write-queue';
+import { Conflicts } from './conflicts';
 import { createDamageChecks } from './damage';
-import { connect } from '../database/connection';
 import { createDeletes } from './deletes';
 import { createEdits } from './edits';
 import { inBatches } from './in-batches';
-import type { Library, StorageNotice } from '../library-types';
-import { Conflicts } from './conflicts';
-import type { Platform } from '../platform/platform-types';
 import { createReader } from './reader';
-import type { KnownVersions } from '../database/known-versions';
 import { LibraryView } from './view';
-import { createSweeper } from '../writing/sweeper';
-import { WriteQueue, type Write } from '../writing/write-queue';
 
 /** Each row of a list asks for its own plan. A few at a time, they show soon and block nothing. */
 const LOADED_TOGETHER = 3;
@@ -102,6 +103,18 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
     await catchUp();
   }
 
+  async function launch(db: Database): Promise<void> {
+    await reader.refreshStale(db);
+    for (const { value: layout, isOld } of known.layouts.values()) {
+      if (!layout || !isOld) continue;
+      // An older format can be read as it is, so a full disk only puts this off.
+      await rewriteOldFormat(db, known, layout).catch(() => undefined);
+      reader.markStale(layout.id);
+    }
+    await reader.refreshStale(db);
+    await damage.checkForLosses(db);
+  }
+
   const stopWaitingForData = view.store.subscribe(({ layouts }) => {
     if (layouts.size === 0) return;
     stopWaitingForData();
@@ -110,12 +123,7 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
   });
 
   try {
-    await connection.use(async (db) => {
-      // Older formats can be read as they are, so a full disk only puts this off.
-      await rewriteOldFormats(db, known).catch(() => undefined);
-      await reader.refreshStale(db);
-      await damage.checkForLosses(db);
-    });
+    await connection.use(launch);
   } catch (error) {
     await connection.close().catch(() => undefined);
     throw error;
@@ -130,7 +138,8 @@ export async function openLibraryOn(platform: Platform): Promise<Library> {
     addAll,
     flush,
     checkPlans: damage.checkPlans,
-    discardDamaged: () => connection.use(damage.discard).finally(sweeper.schedule),
+    discardDamaged: (items) =>
+      connection.use((db) => damage.discard(db, items)).finally(sweeper.schedule),
     async loadPlans(ids) {
       const isLoaded = ids.every((id) => view.state.plans.has(id));
       if (!isLoaded) await load(ids);

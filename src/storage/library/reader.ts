@@ -3,17 +3,17 @@ import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { versionOf, type Stored } from '../database/collection';
 import type { Database } from '../database/database';
-import type { Conflicts } from './conflicts';
-import { parseEntry, type PlanDocument } from '../documents/plan-documents';
 import {
   isSameVersion,
   readLayout,
   readPlans,
   type KnownVersions,
 } from '../database/known-versions';
+import { parseEntry, type PlanDocument } from '../documents/plan-documents';
+import type { WriteQueue } from '../writing/write-queue';
+import type { Conflicts } from './conflicts';
 import { damageTo } from './damage';
 import type { LibraryView } from './view';
-import type { WriteQueue } from '../writing/write-queue';
 
 interface Parts {
   view: LibraryView;

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
-import type { Damage, LibraryState, PlanEntry } from '../library-types';
 import { entryOf } from '../documents/plan-documents';
+import type { Damage, LibraryState, PlanEntry } from '../library-types';
 
 /** Things to show, and the ids of things to take away. A layout takes its plans with it. */
 export interface Change {

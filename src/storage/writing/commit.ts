@@ -3,14 +3,14 @@ import type { Layout } from '@/yard/layout';
 import type { LayoutWithPlans, Plan } from '@/yard/plan';
 import { versionOf } from '../database/collection';
 import type { Database } from '../database/database';
-import { isOld } from '../documents/checksum';
-import { makePlanDocument } from '../documents/plan-documents';
 import {
   isSameVersion,
   readLayout,
   readPlans,
   type KnownVersions,
 } from '../database/known-versions';
+import { isOld } from '../documents/checksum';
+import { makePlanDocument } from '../documents/plan-documents';
 import { clearUp, writeAll, writeLayout, writePlan } from './by-generation';
 import { usesRemovedParts } from './removed-parts';
 import { dropLayoutChildren, dropPlanChildren, dropWholePlans } from './sweep';
