@@ -2,7 +2,7 @@ import { describeBlocked } from '@/wording/faults';
 import { titleOfTrack } from '@/wording/names';
 import { cm, formatLength } from '@/wording/numbers';
 import { describeLeadUse, describeStep, describeTightFit, instructionsFor } from '@/wording/steps';
-import { describeTarget, targetStatus } from '@/wording/targets';
+import { describeTarget, finalStatus } from '@/wording/targets';
 import { LEAD, type Layout, type TrackId } from '@/yard/layout';
 import type { Step } from '@/yard/move';
 import type { Plan } from '@/yard/plan';
@@ -54,10 +54,14 @@ function stepWithDiagram(layout: Layout, plan: Plan, step: Step, number: number)
 }
 
 export function fullSheet(layout: Layout, plan: Plan): Html {
-  const { steps, end, fault } = replayPlan(layout, plan);
+  const replay = replayPlan(layout, plan);
+  const { steps, end, fault } = replay;
   // A plan that needs review cannot be run, so it reaches no position and meets no target.
   const targets = inYardOrder(layout, plan.targets).map((target) =>
-    entry(describeTarget(layout, target), fault ? '' : isMet(end, target) ? 'Met' : 'Remaining'),
+    entry(
+      describeTarget(layout, target),
+      fault ? 'Not checked' : isMet(end, target) ? 'Met' : 'Remaining',
+    ),
   );
   return markup`${masthead(layout, plan)}${measurements(layout, plan)}
 <h2>Starting positions <small>The lead is on the left. Not to scale.</small></h2>
@@ -65,6 +69,6 @@ ${diagram(layout, plan.start, allTracks(layout, plan))}
 <h2>Steps <small>${steps.length ? 'Heavy outlines mark the cars just moved.' : 'None yet.'}</small></h2>
 ${steps.map((step, index) => stepWithDiagram(layout, plan, step, index + 1))}
 <section><h2>Final positions ${fault && markup`<small>Not reached until the plan is mended.</small>`}</h2>${diagram(layout, end, allTracks(layout, plan))}</section>
-<section><h2>Targets <small>${fault ? 'Needs review' : targetStatus(end, plan.targets)}</small></h2>
+<section><h2>Targets <small>${finalStatus(replay, plan.targets)}</small></h2>
 <div class="list targets">${targets}</div>${REMINDER}</section>`;
 }

@@ -59,7 +59,7 @@ export const expoSharing = { shareAsync: jest.fn() };
 
 export const expoDocumentPicker = { getDocumentAsync: jest.fn() };
 
-/** What the user will choose in the next file picker, each as `{ name, text }`. */
+/** What the user will choose in the next file picker, each as `{ name, text }`. The text may be bytes. */
 export function willChoose(files) {
   expoDocumentPicker.getDocumentAsync.mockImplementationOnce(
     async ({ copyToCacheDirectory = true }) => ({
