@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_FLAGS, chromiumPath } from './tools/chromium';
 
@@ -9,7 +10,8 @@ export default defineConfig({
   outputDir: process.env.RESULTS_DIR,
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  // Each browser keeps more than one core busy, but spends much of a test waiting.
+  workers: Math.min(4, Math.max(2, availableParallelism() - 1)),
   // A shared machine can stall for seconds. A test that needed its retry is listed as flaky.
   retries: process.env.CI ? 1 : 0,
   timeout: 90_000,
