@@ -1,5 +1,4 @@
 import {
-  appendFileSync,
   existsSync,
   mkdirSync,
   mkdtempSync,
@@ -10,7 +9,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { basename, dirname, extname, join } from 'node:path';
+import { dirname, extname, join } from 'node:path';
 import { unzipSync } from 'fflate';
 import sirv from 'sirv';
 import { listen } from '../../tools/static-server';
@@ -70,16 +69,28 @@ async function install(page, site) {
     .toBe('activated');
 }
 
-/** The same app under a new script name, which says that it is the new one. */
+/** The same app under new script names, which say that they are the new ones. */
 async function publishUpdate(folder) {
-  const script = scriptsIn(folder).find((path) => basename(path).startsWith('index-'));
-  const next = script.replace(/-\w+\.js$/, `-${'0'.repeat(32)}.js`);
-  renameSync(script, next);
-  appendFileSync(next, '\nwindow.isUpdated = true;');
+  const renamed = (text) => text.replace(/-[0-9a-f]{32}\.js/g, `-${'0'.repeat(32)}.js`);
+  for (const script of scriptsIn(folder)) {
+    rewrite(script, (text) => `${renamed(text)}\nwindow.isUpdated = true;`);
+    renameSync(script, renamed(script));
+  }
   for (const page of filesIn(folder).filter((file) => file.endsWith('.html'))) {
-    rewrite(join(folder, page), (html) => html.replace(basename(script), basename(next)));
+    rewrite(join(folder, page), renamed);
   }
   await writeServiceWorker(folder);
+}
+
+/** From the Planner. The readers of files are scripts of their own. */
+async function readsRoster(user) {
+  await user.tap('Back');
+  await user.hears('New plan');
+  await user.tap('Back');
+  await user.choosesFiles('Import', [
+    { name: 'cars.csv', text: 'Label,Length (cm)\nATSF 142857,14' },
+  ]);
+  await user.sees(/ATSF 142857/);
 }
 
 test('the archive has its licence, and no file that a host would drop', ({ release }) => {
@@ -183,6 +194,7 @@ test('with its server gone, it starts, works and opens a deep link', async ({
   expect(new Set(fonts)).toEqual(new Set(['loaded']));
   await user.tap('Export PDF');
   await user.readsSheet([/Mill Yard/]);
+  await readsRoster(user);
 });
 
 test.describe('at the root of a site', () => {
@@ -215,8 +227,11 @@ test.describe('at the root of a site', () => {
     await move(user, 'Y', 'B');
     expect(await state()).toEqual([true, 'activated', undefined]);
 
+    const planner = page.url();
     await site.close();
-    await user.relaunch(page.url());
+    await readsRoster(user);
+
+    await user.relaunch(planner);
     await seeCars(user, { A: 'Z', B: 'YX' });
     expect(await page.evaluate(() => window.isUpdated)).toBe(true);
   });

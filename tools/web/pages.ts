@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join, parse } from 'node:path';
-import { filesIn } from './files';
+import { BUNDLE, filesIn } from './files';
 
 // Hosts serve a page as /planner, /planner/ or /planner.html, so no relative link would do. The
 // page takes its own route off its address, and what is left is the app's folder.
@@ -42,13 +42,16 @@ const routes = (): string[] =>
 
 export function writePages(folder: string): void {
   const exported = readFileSync(join(folder, 'index.html'), 'utf8');
+  const late = filesIn(folder).filter(
+    (file) => file.startsWith(BUNDLE) && file.endsWith('.js') && !exported.includes(file),
+  );
   const tags = [
     ...Array.from(exported.matchAll(FILE_TAGS), ([, tag]) => tag),
     // The first screen waits for its fonts, so they load beside the script and not after it.
     ...filesIn(folder)
       .filter((file) => file.endsWith('.ttf'))
       .map((file) => `<link rel="preload" href="/${file}" as="font" crossorigin />`),
-    '<script src="/install.js"></script>',
+    `<script src="/install.js" data-late="${late.join(' ')}"></script>`,
   ];
   const policy = `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}" />`;
   const bare = exported.replace(FILE_TAGS, '').replace('</title>', `</title>\n    ${policy}`);

@@ -10,8 +10,8 @@ export async function writeServiceWorker(folder: string): Promise<void> {
     globIgnores: ['404.html'],
     maximumFileSizeToCacheInBytes: 10_000_000,
     ignoreURLParametersMatching: [/./],
-    // An update replaces the stored copy and reloads nothing. An open page is one script that it
-    // has already loaded, so it carries on, and the next launch runs the new version.
+    // An update replaces the stored copy and reloads nothing. An open page has all its scripts
+    // already, so it carries on, and the next launch runs the new version.
     skipWaiting: true,
     clientsClaim: true,
     inlineWorkboxRuntime: true,
