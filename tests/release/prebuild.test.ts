@@ -9,7 +9,7 @@ let project;
 
 beforeAll(() => {
   project = mkdtempSync(join(tmpdir(), 'shunting-prebuild-'));
-  for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
+  for (const name of ['app.json', 'app.config.ts', 'package.json', 'assets', 'plugins']) {
     cpSync(name, join(project, name), { recursive: true });
   }
   symlinkSync(resolve('node_modules'), join(project, 'node_modules'), 'junction');
