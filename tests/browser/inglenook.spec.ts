@@ -14,7 +14,7 @@ test('an Inglenook is played to the end by taps and drags, through a reload', as
   while (!(await page.getByText('5/5 met').isVisible())) {
     await user.tap('Hint');
     const [, verb, cars, name] = (await hint.textContent()).match(
-      /(pull|push) cars? (\S+) \w+ Track (\w+)/,
+      /(pull|push) cars? (\S+) \w+ (\w+)/,
     );
     await user.tap('Cancel');
     const [from, to] =
