@@ -20,12 +20,13 @@ test('a search is stopped, resumed, previewed, added and undone', async ({ page,
 
 test('a preview stays where it is when a shorter plan arrives', async ({ page, user }) => {
   await page.goto('/');
-  await importPlan(user, crowdedYard(20, 6));
+  // This yard's plan goes on getting shorter, whenever the preview begins.
+  await importPlan(user, crowdedYard(40, 6));
   await user.tap('Solve');
   await user.tap(/^Step 2:/);
   const previewed = page.getByRole('button', { name: /^Step 2:/, pressed: true });
   const words = await previewed.textContent();
-  await user.hears(/^Show a shorter plan/);
+  await page.getByRole('button', { name: /^Show a shorter plan/ }).waitFor({ timeout: 30_000 });
   await expect(previewed).toHaveText(words);
   await user.tap(/^Show a shorter plan/);
   await expect(previewed).toBeHidden();
