@@ -26,6 +26,8 @@ export interface BoardProps {
   rules: Rules;
   state: YardState;
   targets: readonly Target[];
+  /** The cars got here by a step that no longer fits, so no target counts as met. */
+  needsReview?: boolean;
   /** Ringed in yellow, and shown behind the locomotive. */
   chosen?: readonly CarId[];
   lastMove?: Move;
@@ -51,6 +53,7 @@ export function Board(props: BoardProps): ReactElement {
     rules,
     state,
     targets,
+    needsReview = false,
     chosen = NONE,
     lastMove,
     verdictFor,
@@ -63,8 +66,8 @@ export function Board(props: BoardProps): ReactElement {
   const { width, height, roughScrollY, scrollView, scrollY, scrollTo, onLayout, onScroll } =
     useViewport();
   const scene = useMemo(
-    () => makeScene(layout, targets, width, theme),
-    [layout, targets, width, theme],
+    () => ({ ...makeScene(layout, targets, width, theme), needsReview }),
+    [layout, targets, width, theme, needsReview],
   );
   const { geometry } = scene;
   const { rowHeight, topHeight } = geometry;

@@ -51,7 +51,7 @@ export const CarBlock = memo(function CarBlock(props: CarBlockProps): ReactEleme
   const { layout } = scene;
   const car = carOf(layout, carId);
   const target = scene.targets.get(carId);
-  const isMet = target !== undefined && isMetAt(target, { trackId, index });
+  const isMet = target !== undefined && !scene.needsReview && isMetAt(target, { trackId, index });
   const name = [
     `Car ${car.label}`,
     trackId === TRAY ? 'not in the yard' : `${trackTitle(layout, trackId)} position ${index + 1}`,

@@ -13,6 +13,7 @@ import type { Hand } from './use-hand';
 export interface Scene {
   layout: Layout;
   targets: ReadonlyMap<CarId, Target>;
+  needsReview?: boolean;
   geometry: Geometry;
   colors: Palette;
   type: Record<'label' | 'target' | 'name' | 'figures', TextStyle>;

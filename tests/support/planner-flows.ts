@@ -45,6 +45,7 @@ export const PLANNER_FLOWS = {
     const plan = { targets: [target('Y', 'B')], moves: [step('A', 'B', 'X', 'Y')] };
     await open(user, { tracks: { A: 100, B: 20 } }, plan);
     await user.hears('Y to Track B, not checked');
+    await user.hears(/^Car Y, Track B .*target Track B$/);
     await move(user, 'Y', 'A');
     await offers(user, ['Run']);
     await user.tap('Edit layout');

@@ -88,6 +88,7 @@ function History({ layout, plan }: PlanProps): ReactElement {
         rules: plan,
         state,
         targets: plan.targets,
+        needsReview,
         lastMove,
         follow: lastMove,
         peak,

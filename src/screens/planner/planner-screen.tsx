@@ -83,6 +83,7 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
     rules,
     targets,
     state,
+    needsReview: fault !== null,
     lastMove: steps[steps.length - 1]?.move,
     peak: peakLeadUse(layout, rules, plan.start, steps),
   };
