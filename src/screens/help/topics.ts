@@ -14,7 +14,7 @@ export const TOPICS: readonly Topic[] = [
         'The lead',
         'The length that the locomotive and its cut can use, clear of the first turnout.',
       ],
-      'Lengths are centimetres with one decimal place. The ruler beside a field converts inches, millimetres and prototype lengths.',
+      'Lengths are centimetres with one decimal place. The ruler beside a field converts inches, millimetres and prototype lengths. A unit that you type wins over the chosen one.',
     ],
   },
   {
@@ -40,6 +40,19 @@ export const TOPICS: readonly Topic[] = [
     ],
   },
   {
+    title: 'When a plan will not work',
+    points: [
+      [
+        'Impossible',
+        'Solve lists changes that it has tried, each of which gives a plan: a longer track or lead, connecting a track, letting cars wait, dropping a target, or two together.',
+      ],
+      [
+        'Needs review',
+        'A step no longer fits the layout. The plan keeps its steps, and its targets are not checked until “Edit layout” mends it.',
+      ],
+    ],
+  },
+  {
     title: 'What Compare shows',
     points: [
       ['Moves', 'The steps in the plan.'],
@@ -47,7 +60,7 @@ export const TOPICS: readonly Topic[] = [
         'Locomotive trips',
         'Pulls and pushes, shown when the plans differ in lead rule. A move from track to track is two.',
       ],
-      ['Cars moved', 'The cars in each step, added up.'],
+      ['Cars moved', 'The cars pulled, summed over the steps. Pushing them does not count again.'],
       [
         'Peak lead use',
         'The most that ever stands on the lead, with the locomotive when it counts.',
@@ -69,6 +82,7 @@ export const TOPICS: readonly Topic[] = [
     title: 'Your data',
     points: [
       'No data is collected. The app has no account and makes no network request.',
+      'What you type into a layout or a plan’s setup survives a restart, and changes nothing until you save it. After a delete, Undo is on offer for ten seconds.',
       'Your work is on this device alone. Use “Back up” now and then, and keep the file somewhere else. “Import” brings it back, and never overwrites.',
     ],
   },
