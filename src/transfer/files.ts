@@ -1,13 +1,14 @@
 import { LIMITS } from '@/yard/limits';
 import type { LayoutWithPlans } from '@/yard/plan';
 import { fail, succeed, type Result } from '@/yard/result';
+import { isJmriTable } from './jmri/csv';
 import { gatherRailway, type OpenFile } from './jmri/folder';
 import type { Railway } from './jmri/railway';
 import { rosterOfRailway } from './jmri/roster';
-import { kindOfText, openFile, type Contents } from './open';
+import { kindOfText, openFile } from './open';
 import type { FileRefusal, Reading, Refusal } from './refusal';
 import { MAX_ROWS, readRoster, type Roster } from './roster/roster';
-import { readTable, rowsOf } from './roster/table';
+import { readTable, rowsOf, type Row } from './roster/table';
 
 /** It is read only if its size allows. */
 export interface SourceFile {
@@ -41,16 +42,11 @@ function withCars(all: readonly Sheet[]): Reading<Sheet[]> {
   return roster?.ok === false ? roster : fail({ kind: 'no-cars' });
 }
 
-function sheetsIn(contents: Contents): Reading<Sheet[]> {
-  if (contents.kind === 'workbook') {
-    return withCars(
-      contents.sheets.map(({ name, cells }) => ({ name, roster: readRoster(rowsOf(cells)) })),
-    );
-  }
-  if (contents.kind !== 'table') return fail({ kind: 'not-a-spreadsheet' });
-  const rows = readTable(contents.text, MAX_ROWS + 1);
-  return rows.ok ? withCars([{ name: '', roster: readRoster(rows.value) }]) : rows;
-}
+const sheetsOf = (tables: readonly { name: string; rows: readonly Row[] }[]): Reading<Sheet[]> =>
+  withCars(tables.map(({ name, rows }) => ({ name, roster: readRoster(rows) })));
+
+const asRoster = (sheets: Reading<Sheet[]>, isFromJmri?: boolean): Reading<Found> =>
+  sheets.ok ? succeed({ kind: 'roster', sheets: sheets.value, isFromJmri }) : sheets;
 
 function readJmri(files: readonly OpenFile[]): Result<Found, FileRefusal> {
   const gathered = gatherRailway(files);
@@ -58,8 +54,7 @@ function readJmri(files: readonly OpenFile[]): Result<Found, FileRefusal> {
   const { railway } = gathered.value;
   if (railway.locations.length > 0) return succeed({ kind: 'jmri', ...gathered.value });
   if (!railway.cars) return fail({ kind: 'no-locations' });
-  const sheets = withCars([{ name: '', roster: rosterOfRailway(railway) }]);
-  return sheets.ok ? succeed({ kind: 'roster', sheets: sheets.value, isFromJmri: true }) : sheets;
+  return asRoster(withCars([{ name: '', roster: rosterOfRailway(railway) }]), true);
 }
 
 function readAlone(file: OpenFile, isForRoster: boolean): Result<Found, FileRefusal> {
@@ -67,12 +62,17 @@ function readAlone(file: OpenFile, isForRoster: boolean): Result<Found, FileRefu
   const contents = file.contents.value;
   if (contents.kind === 'backup') return succeed(contents);
   if (contents.kind === 'xml') return readJmri([file]);
-  if (contents.kind === 'table' && !isForRoster) {
-    const jmri = readJmri([file]);
-    if (jmri.ok && jmri.value.kind === 'jmri') return jmri;
+  if (contents.kind === 'workbook') {
+    return asRoster(
+      sheetsOf(contents.sheets.map(({ name, cells }) => ({ name, rows: rowsOf(cells) }))),
+    );
   }
-  const sheets = sheetsIn(contents);
-  return sheets.ok ? succeed({ kind: 'roster', sheets: sheets.value }) : sheets;
+  const rows = readTable(contents.text, MAX_ROWS + 1);
+  if (!rows.ok) return rows;
+  // JMRI's cars are a spreadsheet like any other, unless they stand on tracks.
+  const jmri = !isForRoster && isJmriTable(rows.value) ? readJmri([file]) : null;
+  if (jmri?.ok && jmri.value.kind === 'jmri') return jmri;
+  return asRoster(sheetsOf([{ name: '', rows: rows.value }]));
 }
 
 async function open({ name, size, bytes }: SourceFile): Promise<OpenFile> {
@@ -105,5 +105,7 @@ export function readPasted(text: string): Reading<Sheet[]> {
   const refusal = checkSize('', text.length);
   const kind = refusal ? fail(refusal) : kindOfText(text);
   if (!kind.ok) return kind;
-  return sheetsIn({ kind: kind.value === 'table' ? 'table' : 'xml', text });
+  if (kind.value !== 'table') return fail({ kind: 'not-a-spreadsheet' });
+  const rows = readTable(text, MAX_ROWS + 1);
+  return rows.ok ? sheetsOf([{ name: '', rows: rows.value }]) : rows;
 }
