@@ -5,7 +5,7 @@ import { isJmriTable } from './jmri/csv';
 import { gatherRailway, type OpenFile } from './jmri/folder';
 import type { Railway } from './jmri/railway';
 import { rosterOfRailway } from './jmri/roster';
-import { kindOfText, openFile } from './open';
+import { kindOfText, openFile, type Contents } from './open';
 import type { FileRefusal, Reading, Refusal } from './refusal';
 import { MAX_ROWS, readRoster, type Roster } from './roster/roster';
 import { readTable, rowsOf, type Row } from './roster/table';
@@ -75,14 +75,19 @@ function readAlone(file: OpenFile, isForRoster: boolean): Result<Found, FileRefu
   return asRoster(sheetsOf([{ name: '', rows: rows.value }]));
 }
 
-async function open({ name, size, bytes }: SourceFile): Promise<OpenFile> {
-  const refusal = checkSize(name, size);
-  if (refusal) return { name, contents: fail(refusal) };
-  const contents = bytes()
-    .then(openFile)
-    .catch(() => fail({ kind: 'unreadable' } as const));
-  return { name, contents: await contents };
+async function contentsOf({ name, size, bytes }: SourceFile): Promise<Reading<Contents>> {
+  const tooLarge = checkSize(name, size);
+  if (tooLarge) return fail(tooLarge);
+  const read = await bytes();
+  // Some of Android's providers give no size beforehand.
+  const refusal = checkSize(name, read.length);
+  return refusal ? fail(refusal) : openFile(read);
 }
+
+const open = async (file: SourceFile): Promise<OpenFile> => ({
+  name: file.name,
+  contents: await contentsOf(file).catch(() => fail({ kind: 'unreadable' } as const)),
+});
 
 /** Works out what the chosen files are, and reads them. */
 export async function readFiles(files: readonly SourceFile[]): Promise<Result<Found, FileRefusal>> {

@@ -159,6 +159,8 @@ const MORE = {
     answers: { lengths: { 'length boxcar': '14,5', 'length ': '16' } },
     cars: TWO,
   },
+  'a list of numbers': { text: '145\n310', asks: /How long/ },
+  'a list of lengths': { text: 'Length (cm)\n14\n16', refused: /No cars/ },
   'a list of labels': { text: 'SP 4522\nUP 310', asks: /How long/ },
   'three sidings': {
     text: 'Track,Length (cm)\nMill,120\nCoal,85.5\nTeam,60',

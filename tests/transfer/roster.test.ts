@@ -191,6 +191,11 @@ test.each([
   expect(await causeAt(limit + 1)).toMatch(cause);
 });
 
+test('a file that came with no size is held to the limit too', async () => {
+  const bytes = async () => new Uint8Array(LIMITS.rosterBytes + 1);
+  expect((await readFiles([{ name: 'a.csv', size: 0, bytes }])).fault.kind).toBe('too-large');
+});
+
 test.each(['.', ','])(
   'an export with “%s” imports unchanged, and holds no formula',
   (separator) => {

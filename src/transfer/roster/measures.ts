@@ -39,6 +39,7 @@ function mayBeLength(column: Column, subject: Subject): boolean {
 }
 
 export function findLength(all: readonly Column[], subject: Subject, isHeaded: boolean): Finding {
+  if (all.length === 1) return succeed(null);
   const columns = all.filter(({ isOfTrack }) => !isOfTrack || subject === 'track');
   const named = about(columns, 'length');
   const unnamed = about(columns, undefined).filter((column) => mayBeLength(column, subject));

@@ -18,12 +18,15 @@ const mayIdentify = ({ hasFigures, isDistinct, isNumeric, cells }: Column): bool
   isDistinct &&
   (!isNumeric || (cells.every((cell) => !/[.,/]/.test(cell)) && cells.some((c) => c.length > 1)));
 
+const isWhole = ({ cells }: Column): boolean => cells.every((cell) => /^\d+$/.test(cell));
+
 const mayBeRoad = ({ hasFigures }: Column): boolean => !hasFigures;
 
 /** The columns of the first of these topics that has any. */
 const bestOf = (columns: readonly Column[], ...topics: Column['topic'][]): Column[] =>
   topics.map((topic) => about(columns, topic)).find(({ length }) => length > 0) ?? [];
 
+/** Only where the headings leave one way to name the cars. */
 function byHeadings(columns: readonly Column[]): Naming | undefined {
   const labels = about(columns, 'label');
   if (labels.length > 0) return labels.length === 1 ? alone(labels[0]!) : undefined;
@@ -37,6 +40,7 @@ function byHeadings(columns: readonly Column[]): Naming | undefined {
   const names = about(columns, 'name').filter(({ isCounter }) => !isCounter);
   const unknown = about(columns, undefined);
   const [number, road, name] = [onlyOne(numbers), onlyOne(roads), onlyOne(names)];
+  // "No." may count the rows, or be a catalogue's number.
   const isWeak = number?.topic === 'anyNumber' || (number?.isCounter && number.topic === 'number');
   const isRivalled = [...names, ...unknown].some(mayIdentify);
 
@@ -46,10 +50,11 @@ function byHeadings(columns: readonly Column[]): Naming | undefined {
   if (road && number) return isWeak && isRivalled ? undefined : { label: road, number };
   if (roads.length > 0) return undefined;
   if (name && telling.length === 0) {
-    const rivals = unknown.filter(
-      name.isNumeric ? mayBeRoad : name.hasFigures ? () => false : mayIdentify,
-    );
-    return rivals.length === 0 ? alone(name) : undefined;
+    // "4522" may lack its road, and "Boxcar" its number. "SP 4522" is whole.
+    const mayLack = name.isNumeric
+      ? unknown.some(mayBeRoad)
+      : !name.hasFigures && unknown.some(mayIdentify);
+    return mayLack ? undefined : alone(name);
   }
   const isAlone = names.length === 0 && !unknown.some(mayBeRoad) && !(isWeak && isRivalled);
   return number && isAlone ? alone(number) : undefined;
@@ -84,8 +89,6 @@ function candidatesIn(columns: readonly Column[]): Naming[] {
       : 2 * worth(label) + (label.hasFigures && !label.isNumeric ? 2.5 : 0);
   return namings.sort((a, b) => score(b) - score(a)).slice(0, MOST_OFFERED);
 }
-
-const isWhole = ({ cells }: Column): boolean => cells.every((cell) => /^\d+$/.test(cell));
 
 /** A failure lists the ways to ask about. `columns` are those that no other role has. */
 export function findNaming(columns: readonly Column[], subject: Subject): Result<Naming, Naming[]> {

@@ -38,6 +38,7 @@ export function readRoster(rows: readonly Row[]): Reading<Roster> {
   const { header, body } = frame;
   if (body.length === 0) return fail({ kind: 'no-cars' });
   const columns = columnsOf(frame);
+  if (columns.every(({ topic }) => topic === 'length')) return fail({ kind: 'no-cars' });
   const isHeaded = header && columns.some(({ topic }) => topic && topic !== 'other');
   const withFigures = body.filter(({ cells }) => cells.some(isFigure));
   if (!isHeaded && withFigures.length * 2 <= body.length) return fail({ kind: 'prose' });
