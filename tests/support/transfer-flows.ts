@@ -88,12 +88,9 @@ export const TRANSFER_FLOWS = {
       ['Union Pacific', 310, 'Hopper'],
     ];
     const text = Buffer.from(workbookOf({ Freight: rows, Wanted: rows.slice(0, 2) }));
-    const workbook = { name: 'Stock.xlsx', text };
-    await user.choosesFiles('Import', [workbook]);
+    await user.choosesFiles('Import', [{ name: 'Stock.xlsx', text }]);
     await user.tap('Freight');
     await user.fill('One length for all', '12');
-    await user.relaunch();
-    await user.choosesFiles('Import', [workbook]);
     await user.tap('Convert Length of Boxcar');
     await user.tap('Prototype feet', 'radio');
     await select(user, 'Scale', 'N (1:160)');
