@@ -161,6 +161,18 @@ const MORE = {
   },
   'a list of numbers': { text: '145\n310', asks: /How long/ },
   'a list of lengths': { text: 'Length (cm)\n14\n16', refused: /No cars/ },
+  'numbers that hold their marks': {
+    text: 'Road name,Road number,Length (cm)\nSouthern Pacific,SP 1,14.5',
+    cars: [TWO[0]],
+  },
+  'an average under the cars': {
+    text: 'Car,Length (cm)\nSP 1,14.5\nSP 2,16\nAverage,15.25',
+    cars: TWO,
+  },
+  'the length of several cars': {
+    text: 'Car,Qty,Total length (cm)\nA,2,28',
+    asks: /is the length/,
+  },
   'a list of labels': { text: 'SP 4522\nUP 310', asks: /How long/ },
   'three sidings': {
     text: 'Track,Length (cm)\nMill,120\nCoal,85.5\nTeam,60',

@@ -16,6 +16,7 @@ export interface Frame {
 const HEADER_WITHIN = 20;
 const TOTAL =
   /^((grand |sub-?)?totals?|totale|totaal|sum|summa|(zwischen|gesamt)?summe|gesamt(länge)?)( [a-z]+)?:?$/i;
+const AVERAGE = /^(average|mean|durchschnitt|moyenne):?$/i;
 
 const isAmount = (cell: string): boolean => parseAmount(cell) !== null;
 const hasDigit = (cell: string): boolean => /\d/.test(cell);
@@ -67,15 +68,17 @@ function findHeader(rows: readonly Row[]): Row | undefined {
 
 function isTotal(row: Row, above: readonly Row[], isLast: boolean): boolean {
   const [first = ''] = filledCells(row);
-  const isCalledSo = TOTAL.test(first);
+  const isAverage = AVERAGE.test(first);
+  const isCalledSo = isAverage || TOTAL.test(first);
   if (above.length < 2 || !(isCalledSo || isLast)) return false;
   const isNamed = ({ cells }: Row): boolean => cells.some((c) => hasDigit(c) && !isAmount(c));
   const isBare = filledCells(row).length < Math.min(...above.map((r) => filledCells(r).length));
   if (!isCalledSo && (isNamed(row) || !(isBare || above.every(isNamed)))) return false;
   const valueAt = ({ cells }: Row, at: number): number => parseAmount(cells[at] ?? '')?.value ?? 0;
-  const sumsUp = (at: number): boolean =>
-    valueAt(row, at) > 0 &&
-    Math.abs(above.reduce((sum, each) => sum + valueAt(each, at), 0) - valueAt(row, at)) < 0.05;
+  function sumsUp(at: number): boolean {
+    const sum = above.reduce((total, each) => total + valueAt(each, at), 0);
+    return sum > 0 && Math.abs(sum / (isAverage ? above.length : 1) - valueAt(row, at)) < 0.06;
+  }
   const figures = row.cells.flatMap((cell, at) => (isAmount(cell) ? at : []));
   if (figures.length > 0 && (isCalledSo ? figures.some(sumsUp) : figures.every(sumsUp)))
     return true;

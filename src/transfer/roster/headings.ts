@@ -40,9 +40,9 @@ const CAR = anyOf('cars? wagons? wagen waggons? vehicle fahrzeug vogn vagn vagon
 const TRACK = anyOf('tracks? sidings? spur gleise? voies? spoor binario via');
 const PROTOTYPE = anyOf('prototype proto vorbild original reelle');
 /** Words that leave a length the car's own. */
-const HARMLESS = anyOf(`in of the per over overall total actual measured model modell modele scale
-  scaled couplers? couplings? buffers? coupled usable nutz gesamt uber puffern? kupplung im des
-  du de en hors tampons? totale?`);
+const HARMLESS = anyOf(`in of the per over overall actual measured model modell modele scale
+  scaled couplers? couplings? buffers? coupled usable nutz uber puffern? kupplung im des
+  du de en hors tampons?`);
 const OTHER = anyOf(`weight mass gewicht masse poids peso g gr grams? kg oz ounces lbs? tons?
   price cost value paid preis wert prix prezzo prijs eur usd gbp chf [$€£%]
   year built date era jahr baujahr epoche annee qty quantity count anzahl menge stuck

@@ -20,6 +20,8 @@ const mayIdentify = ({ hasFigures, isDistinct, isNumeric, cells }: Column): bool
 
 const isWhole = ({ cells }: Column): boolean => cells.every((cell) => /^\d+$/.test(cell));
 
+const hasMarks = (cell: string): boolean => /^[A-Z&]{2,6} \d/.test(cell);
+
 const mayBeRoad = ({ hasFigures }: Column): boolean => !hasFigures;
 
 /** The columns of the first of these topics that has any. */
@@ -47,6 +49,8 @@ function byHeadings(columns: readonly Column[]): Naming | undefined {
   if (road && !mayBeRoad(road)) {
     return road.isDistinct && telling.length + names.length === 0 ? alone(road) : undefined;
   }
+  if (number && !isWeak && isMost(number.cells.filter(hasMarks), number.cells))
+    return alone(number);
   if (road && number) return isWeak && isRivalled ? undefined : { label: road, number };
   if (roads.length > 0) return undefined;
   if (name && telling.length === 0) {
