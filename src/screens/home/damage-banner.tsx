@@ -3,10 +3,32 @@ import { useDamaged, useLibrary, useWasEmptied } from '@/storage/hooks';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
-import { Banner } from '@/ui/notice';
+import { Banner, type Mood } from '@/ui/notice';
+import { Column } from '@/ui/screen';
+import { SPACE } from '@/ui/theme';
 import { showProblem } from '@/ui/toast';
 import { countOf } from '@/wording/numbers';
 import { listDamage } from './damage-wording';
+
+interface ReportProps {
+  mood: Mood;
+  title: string;
+  detail: string;
+  action: string;
+  onAction(): Promise<void>;
+}
+
+function Report({ action, onAction, ...words }: ReportProps): ReactElement {
+  return (
+    <Column style={{ paddingBottom: SPACE.s }}>
+      <Banner {...words}>
+        <Row style={{ paddingTop: SPACE.s }}>
+          <Button label={action} onPress={() => void onAction()} />
+        </Row>
+      </Banner>
+    </Column>
+  );
+}
 
 /** Names the stored work that cannot be read, until the user deletes it. */
 export function DamageBanner(): ReactElement | null {
@@ -18,15 +40,13 @@ export function DamageBanner(): ReactElement | null {
 
   if (wasEmptied) {
     return (
-      <Banner
+      <Report
         mood="bad"
         title="Your saved layouts are gone"
         detail="Their database was found empty. If you have a backup, bring it in with Import."
-      >
-        <Row>
-          <Button label="Dismiss" onPress={() => void discard()} />
-        </Row>
-      </Banner>
+        action="Dismiss"
+        onAction={discard}
+      />
     );
   }
   if (damaged.length === 0) return null;
@@ -43,14 +63,12 @@ export function DamageBanner(): ReactElement | null {
     if (isAgreed) await discard();
   }
   return (
-    <Banner
+    <Report
       mood="caution"
       title={`${countOf(damaged.length, 'saved item')} could not be read`}
       detail={`Damaged, and left untouched: ${names}. Import can bring back what a backup holds.`}
-    >
-      <Row>
-        <Button label="Delete what is damaged" onPress={() => void askToDiscard()} />
-      </Row>
-    </Banner>
+      action="Delete what is damaged"
+      onAction={askToDiscard}
+    />
   );
 }
