@@ -129,6 +129,24 @@ export const FLOWS = Object.entries({
     await user.sees('No layouts yet');
   },
 
+  async 'no two plans get one name, and Help defines what Compare counts'(user) {
+    await user.tap('Help');
+    await user.sees(/^The cars pulled, summed over the steps/);
+    await user.tap('Back');
+    await user.tap('Try an example');
+    await user.tap('More');
+    await user.tap('All plans');
+    for (const name of ['Morning local (copy)', 'Morning local (copy) 2']) {
+      await user.tap('More for Morning local');
+      await user.tap('Duplicate');
+      await user.hears(`More for ${name}`);
+    }
+    await user.tap('More for Morning local');
+    await user.tap('Rename');
+    await user.fill('Plan name', 'morning LOCAL (copy)');
+    await user.sees('This name is already in use');
+  },
+
   async 'a link to a missing plan leads home'(user) {
     await user.relaunch('/planner?plan=gone');
     await user.tap('Go to layouts');
