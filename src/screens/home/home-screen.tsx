@@ -58,12 +58,12 @@ export function HomeScreen(): ReactElement {
       actions={<IconButton icon="help" label="Help" onPress={() => router.push(routes.help())} />}
       footer={footer}
     >
-      <DamageBanner />
       <FlashList
         data={layouts}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <LayoutRow key={item.id} layout={item} />}
         maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={DamageBanner}
         ListEmptyComponent={NoLayouts}
         ListFooterComponent={
           <>
