@@ -86,8 +86,12 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Reading<Worksheet
     const workbook = repack(parts.value);
     if (!workbook) return fail({ kind: 'too-many-cells' });
     const sheets = await readXlsxFile(workbook);
+    // A sheet that is all chart comes with no data.
     return succeed(
-      sheets.map(({ sheet, data }) => ({ name: sheet, cells: data.map((row) => row.map(textOf)) })),
+      sheets.map(({ sheet, data = [] }) => ({
+        name: sheet,
+        cells: data.map((row) => row.map(textOf)),
+      })),
     );
   } catch {
     return fail({ kind: 'cut-short' });

@@ -33,7 +33,10 @@ const letters = (at) =>
 const MAIN = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"';
 const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
-/** An `.xlsx` of `{ Freight: [['SP 1', 14.5]] }`. `more` is XML for the end of each sheet's rows. */
+/**
+ * An `.xlsx` of `{ Freight: [['SP 1', 14.5]] }`. A null sheet is a chart. `more` is XML for the end
+ * of each sheet's rows.
+ */
 export function workbookOf(sheets, more = '') {
   const strings = new Map();
   function cell(value, address) {
@@ -47,11 +50,11 @@ export function workbookOf(sheets, more = '') {
   const each = (write) => Object.keys(sheets).map((name, at) => write(name, at + 1));
   const worksheets = each((name, n) => [
     `xl/worksheets/sheet${n}.xml`,
-    `<worksheet ${MAIN}><sheetData>${sheets[name].map(row).join('')}${more}</sheetData></worksheet>`,
+    `<worksheet ${MAIN}><sheetData>${(sheets[name] ?? []).map(row).join('')}${more}</sheetData></worksheet>`,
   ]);
   return zipOf({
     'xl/workbook.xml': `<workbook ${MAIN} xmlns:r="${RELATIONS}"><sheets>${each((name, n) => `<sheet name="${name}" sheetId="${n}" r:id="rId${n}"/>`).join('')}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships>${each((_, n) => `<Relationship Id="rId${n}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${n}.xml"/>`).join('')}</Relationships>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${each((name, n) => `<Relationship Id="rId${n}" Type="${RELATIONS}/${sheets[name] ? 'work' : 'chart'}sheet" Target="worksheets/sheet${n}.xml"/>`).join('')}</Relationships>`,
     'xl/sharedStrings.xml': `<sst ${MAIN}>${[...strings.keys()].map((text) => `<si><t>${escape(text)}</t></si>`).join('')}</sst>`,
     ...Object.fromEntries(worksheets),
   });

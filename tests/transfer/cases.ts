@@ -48,7 +48,10 @@ const MORE = {
     text: `Label,Length (cm),Notes\nSP 1,14.5,${'x'.repeat(70_000)}\nKühl,16`,
     cars: [TWO[0], ['Kühl', 16]],
   },
-  'a workbook': { text: workbookOf({ Notes: [['Bought in May']], Cars: TWO_ROWS }), cars: TWO },
+  'a workbook': {
+    text: workbookOf({ Notes: [['Bought in May']], Chart: null, Cars: TWO_ROWS }),
+    cars: TWO,
+  },
   'a workbook with a formula’s noise': {
     text: workbookOf({ Cars: [TWO_ROWS[0], ['SP 1', 14.499999999999998]] }),
     cars: [TWO[0]],
