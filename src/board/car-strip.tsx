@@ -1,10 +1,10 @@
 import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TOUCH } from '@/ui/theme';
 import { Cars, type CarsProps } from './cars';
-import { ALWAYS_DRAWN_CARS, carsBefore, END_MARGIN, RING, roughly, widthOfCars } from './geometry';
+import { ALWAYS_DRAWN_CARS, END_MARGIN, RING, roughly, widthOfCars } from './geometry';
 import { RowArrow } from './row-arrow';
 import { HandContext, useScene } from './scene';
+import { turnsFrom } from './turns';
 import { Sideways, type Scroller } from './sideways';
 
 interface CarStripProps extends CarsProps {
@@ -55,11 +55,8 @@ export function CarStrip(props: CarStripProps): ReactElement {
     setScrollX(x);
   }
 
-  const hasArrows = hand !== null && scrolls;
-  const toLeft = hasArrows ? carsBefore(geometry, carIds, scrollX, 0.5) : 0;
-  const toRight = hasArrows ? carIds.length - carsBefore(geometry, carIds, scrollX + room, 0.5) : 0;
-  const turn = (way: number): void =>
-    scroller.current?.scrollTo(offset.current + way * (room - 2 * TOUCH), !isLong);
+  const [back, onward] = hand && scrolls ? turnsFrom(geometry, carIds, scrollX, room) : [];
+  const turn = (x: number): void => scroller.current?.scrollTo(x, false);
 
   return (
     <>
@@ -75,10 +72,10 @@ export function CarStrip(props: CarStripProps): ReactElement {
         <Cars {...cars} roughScrollX={isLong ? roughly(scrollX) : 0} />
         {children}
       </Sideways>
-      {toLeft > 0 && (
-        <RowArrow trackId={trackId} count={toLeft} left={left} onPress={() => turn(-1)} />
+      {back && (
+        <RowArrow trackId={trackId} count={back.count} left={left} onPress={() => turn(back.x)} />
       )}
-      {toRight > 0 && <RowArrow trackId={trackId} count={toRight} onPress={() => turn(1)} />}
+      {onward && <RowArrow trackId={trackId} count={onward.count} onPress={() => turn(onward.x)} />}
     </>
   );
 }

@@ -46,13 +46,12 @@ test('a drag near the edge scrolls along a long row, which draws only the cars i
   await user.tap('New plan');
   await expect(control(page, 'Not in the yard, 1000 cars')).toBeVisible();
   expect(await control(page, /^Car C/).count()).toBeLessThan(40);
-  // It starts downwards, since a sideways swipe would scroll the row by itself.
   const { x, y, width } = await boardOf(page);
   const carried = page.getByRole('button', { pressed: true });
   const farCars = control(page, /^Car C([3-9]\d|\d{3}),/);
   await drag(
     page,
-    { x: x + width - 20, y: y + 35 },
+    { x: x + width - 70, y: y + 35 },
     { x: x + width - 20, y: y + 65 },
     {
       async whileHeld() {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { TRAY, type BoardInput } from '@/board/board-types';
+import { showUndo } from '@/ui/undo';
 import { carLabel, listOf, trackTitle } from '@/wording/names';
 import type { CarId, Layout } from '@/yard/layout';
 import {
@@ -23,23 +24,26 @@ interface Placing {
 export function usePlacing(
   layout: Layout,
   start: YardState,
-  onChange: (start: YardState, words: string) => void,
+  /** Returns what undoes the change. */
+  onChange: (start: YardState, words: string) => () => void,
 ): Placing {
   const [chosen, choose] = useState<readonly CarId[]>([]);
 
-  function place(carIds: readonly CarId[], position: Position): void {
+  function place(carIds: readonly CarId[], position: Position, offersUndo = false): void {
     const isOut = position.trackId === TRAY;
     const next = placeCars(start, carIds, isOut ? null : position);
     choose([]);
     if (sameState(next, start)) return;
-    const where = isOut ? 'left out' : `placed on ${trackTitle(layout, position.trackId)}`;
-    onChange(
-      next,
-      `${listOf(
-        carIds.map((id) => carLabel(layout, id)),
-        MOST_NAMED,
-      )} ${where}`,
+    const cars = listOf(
+      carIds.map((id) => carLabel(layout, id)),
+      MOST_NAMED,
     );
+    const stands = positionOf(next, carIds[0]!);
+    const words = stands
+      ? `${cars} placed on ${trackTitle(layout, stands.trackId)}, position ${stands.index + 1}`
+      : `${cars} left out`;
+    const undo = onChange(next, words);
+    if (offersUndo) showUndo(words, undo);
   }
 
   const input: BoardInput = {
@@ -53,7 +57,11 @@ export function usePlacing(
       if (chosen.length > 0) place(chosen, { trackId, index: carsOn(start, trackId).length });
     },
     onPickUp: (carId) => choose(chosen.includes(carId) ? chosen : [carId]),
-    onDrop: (position, carId) => place(chosen.includes(carId) ? chosen : [carId], position),
+    onDrop(position, carId) {
+      // A drag along one row may have been meant to scroll it, so what it did is said.
+      const isAlongRow = positionOf(start, carId)?.trackId === position.trackId;
+      place(chosen.includes(carId) ? chosen : [carId], position, isAlongRow);
+    },
   };
   return { chosen, choose, input };
 }
