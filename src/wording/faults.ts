@@ -1,14 +1,16 @@
 import type { ConversionFault } from '@/yard/convert';
-import { LEAD, trackOf, type Layout, type TrackId } from '@/yard/layout';
+import { LEAD, type Layout, type TrackId } from '@/yard/layout';
 import type { Blocked } from '@/yard/move';
 import type { NameFault } from '@/yard/names';
 import type { Overfull, PlanFault } from '@/yard/replay';
-import { formalTitle, trackTitle } from './names';
+import { trackTitle } from './names';
 import { cm, formatLength } from './numbers';
 
 export function describeBlocked(layout: Layout, blocked: Blocked | Overfull): string {
-  const subject = (trackId: TrackId): string =>
-    trackId === LEAD ? 'Lead' : formalTitle(trackOf(layout, trackId).name);
+  function subject(trackId: TrackId): string {
+    const title = trackTitle(layout, trackId);
+    return trackId === LEAD || /\btrack\b/i.test(title) ? title : `Track ${title}`;
+  }
   switch (blocked.kind) {
     case 'same-track':
       return blocked.trackId === LEAD

@@ -13,10 +13,13 @@ test.each([
   expect(titleOfTrack(name)).toBe(title);
 });
 
-test('the specification’s refusals always begin with the word', () => {
-  const layout = makeLayout({ tracks: { Caboose: 20 } });
+test('the specification’s refusals have the word, and only once', () => {
+  const layout = makeLayout({ tracks: { Caboose: 20, 'Team Track': 20 } });
   const blocked = { kind: 'track-lacks', trackId: 'Caboose', lacks: 60 };
   expect(describeBlocked(layout, blocked)).toBe('Track Caboose lacks 6 cm');
+  expect(describeBlocked(layout, { ...blocked, trackId: 'Team Track' })).toBe(
+    'Team Track lacks 6 cm',
+  );
 });
 
 test('right-to-left names are isolated from the sentence round them', () => {

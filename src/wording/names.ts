@@ -18,7 +18,7 @@ export const isolated = (name: string): string =>
 
 export const quoted = (name: string): string => `“${isolated(name)}”`;
 
-/** "Track Caboose", for the specification's own sentences and the name of a track's button. */
+/** "Track Caboose", for the name of a track's button. */
 export const formalTitle = (name: string): string =>
   beginsWithTrack(name) ? isolated(name) : `Track ${isolated(name)}`;
 

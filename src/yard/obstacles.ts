@@ -161,7 +161,9 @@ function findStuckCars(yard: Survey): Obstacle[] {
     if (lengthOfCars(layout, carIds) > elsewhere)
       obstacles.push({ kind: 'no-room', trackId: siding.track.id, carIds, free: elsewhere });
   });
-  return obstacles;
+  // Few are shown, and the car that needs most is the one that decides the lead's length.
+  const need = (obstacle: Obstacle): Millimetres => ('needs' in obstacle ? obstacle.needs : 0);
+  return obstacles.sort((a, b) => need(b) - need(a));
 }
 
 /** Takes time in step with the number of cars. Finding none does not make a job possible. */

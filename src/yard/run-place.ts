@@ -11,10 +11,11 @@ export type RunPlace =
 
 export function runPlaceOf(plan: Plan, fault: PlanFault | null): RunPlace {
   const done = plan.stepsRun ?? -1;
-  if (fault && done >= fault.step - 1) return { kind: 'stopped', done: fault.step - 1, fault };
+  const isFinished = done >= plan.moves.length;
+  if (fault && done >= fault.step - 1 && !isFinished) return { kind: 'stopped', done, fault };
   if (done < 0) return { kind: 'check-start', done };
   if (plan.hasRunFurther) return { kind: 'check-again', done };
-  return { kind: done < plan.moves.length ? 'step' : 'finished', done };
+  return { kind: isFinished ? 'finished' : 'step', done };
 }
 
 /** Moves the bookmark alone: the plan does not count as changed. */

@@ -55,6 +55,16 @@ export const PLANNER_FLOWS = {
     await offers(user, ['Hint', 'Solve']);
   },
 
+  async 'a run that needs review says so at once, and keeps the place that it had reached'(user) {
+    const moves = [step('A', 'B', 'X', 'Y'), step('B', 'A', 'X'), step('B', 'A', 'Y')];
+    await open(user, { tracks: { A: 100, B: 20 } }, { moves, stepsRun: 2 });
+    await user.tap('Run');
+    await user.sees('Stopped before step 3 of 3');
+    await user.tap('More');
+    await user.tap('Run from the start');
+    await user.sees('Needs review. Step 1: Track B lacks 6 cm');
+  },
+
   async 'redo keeps a finished run finished'(user) {
     await open(user, {}, { moves: [step('A', 'B', 'X')], stepsRun: 1 });
     await user.tap('Undo');

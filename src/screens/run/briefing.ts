@@ -5,7 +5,7 @@ import {
   instructionsFor,
   REAL_LAYOUT_REMINDER,
 } from '@/wording/steps';
-import { targetStatus } from '@/wording/targets';
+import { finalStatus } from '@/wording/targets';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
@@ -24,8 +24,8 @@ const plainly = (action: string, detail: string): Briefing => ({
   orders: [[action, detail]],
 });
 
-export function briefingAt(layout: Layout, plan: Plan, place: RunPlace): Briefing {
-  const { steps, end } = replayPlan(layout, plan);
+function ordersAt(layout: Layout, plan: Plan, place: RunPlace): Briefing {
+  const replay = replayPlan(layout, plan);
   switch (place.kind) {
     case 'check-start':
       return plainly('Check the starting positions', REAL_LAYOUT_REMINDER);
@@ -35,11 +35,11 @@ export function briefingAt(layout: Layout, plan: Plan, place: RunPlace): Briefin
         'Steps that you had already run have been taken out of this plan.',
       );
     case 'finished':
-      return plainly('All steps done', targetStatus(end, plan.targets));
+      return plainly('All steps done', finalStatus(replay, plan.targets));
     case 'stopped':
       return plainly('Needs review', describePlanFault(layout, place.fault));
     case 'step': {
-      const step = steps[place.done]!;
+      const step = replay.steps[place.done]!;
       return {
         cautions: tightFits(layout, step).map((fit) => describeTightFit(layout, fit)),
         orders: instructionsFor(layout, step).map(({ action, uncouple }) => [action, uncouple]),
@@ -47,4 +47,13 @@ export function briefingAt(layout: Layout, plan: Plan, place: RunPlace): Briefin
       };
     }
   }
+}
+
+/** A plan that will stop short says so from the first, before any car has been moved for it. */
+export function briefingAt(layout: Layout, plan: Plan, place: RunPlace): Briefing {
+  const { fault } = replayPlan(layout, plan);
+  const briefing = ordersAt(layout, plan, place);
+  if (!fault || place.kind === 'stopped') return briefing;
+  const review = `Needs review. ${describePlanFault(layout, fault)}`;
+  return { ...briefing, cautions: [review, ...briefing.cautions] };
 }

@@ -58,7 +58,7 @@ function Run({ layout, plan }: PlanProps): ReactElement {
     },
     finished: { label: 'Next plan', onPress: planOnwards },
   }[kind];
-  const showsTargets = kind === 'finished' && plan.targets.length > 0;
+  const showsTargets = kind === 'finished' && !replay.fault && plan.targets.length > 0;
 
   return (
     <BoardScreen
@@ -87,6 +87,7 @@ function Run({ layout, plan }: PlanProps): ReactElement {
         rules: plan,
         state,
         targets: plan.targets,
+        needsReview: replay.fault !== null && done >= replay.fault.step,
         chosen: step?.move.carIds,
         follow: step?.move,
         verdictFor: (id) => (id === step?.move.to ? { fits: true, text: 'To here' } : undefined),
