@@ -5,6 +5,9 @@ html, body { height: auto; overflow: visible; background: none; color-scheme: li
 body > :not(#sheet) { display: none !important }
 #sheet { display: block }`;
 
+/** A touch before this is the second of a double tap, and the dialog has yet to open. */
+const SOONEST_RETURN_MS = 500;
+
 let restorePage: (() => void) | undefined;
 
 /** Makes the page print as the sheet, and returns a function that undoes that. */
@@ -31,10 +34,20 @@ function dressAsSheet({ html, fileName, page }: PrintJob): () => void {
  */
 export async function prepareSheet(job: PrintJob): Promise<() => Promise<void>> {
   restorePage?.();
-  const restore = (restorePage = dressAsSheet(job));
+  const undress = dressAsSheet(job);
+  const listening = new AbortController();
+  const restore = (restorePage = () => {
+    listening.abort();
+    restorePage = undefined;
+    undress();
+  });
   // A phone goes on drawing the page after `afterprint`, so the sheet stays until the user is back.
-  for (const event of ['pointerdown', 'keydown']) {
-    addEventListener(event, restore, { capture: true, once: true });
+  const backAt = performance.now() + SOONEST_RETURN_MS;
+  for (const type of ['pointerdown', 'keydown']) {
+    addEventListener(type, ({ timeStamp }) => timeStamp > backAt && restore(), {
+      capture: true,
+      signal: listening.signal,
+    });
   }
   return async () => print();
 }

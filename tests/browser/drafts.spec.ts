@@ -22,7 +22,7 @@ test('a half-typed layout survives a restart, until it is discarded', async ({ p
   await user.fill('Car 1 label', 'MILW 624500W');
   await restart(page);
   await user.sees('No layouts yet');
-  await user.tap('New layout');
+  await user.tap('Continue');
   await user.sees(RESTORED);
   await user.readsField('Car 1 label', 'MILW 624500W');
   const label = page.getByRole('textbox', { name: 'Car 1 label' });

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browser/test';
-import { doubleTap, drag, slip } from '../support/browser/touch';
+import { doubleTap, drag, slip, tap } from '../support/browser/touch';
+import { printedSheet } from '../support/browser/sheet';
 import { backupOf, car, importPlan, move, seeCars, track } from '../support/drivers';
 import { crowdedYard, makeLayout, makePlan, move as step, target } from '../support/yards';
 
@@ -9,10 +10,24 @@ const MILL = {
   plans: [makePlan({ targets: [target('Z', 'B', 1), target('X', 'B', 2)] })],
 };
 
+/** The toast before may still be on its way out. */
+const undoByToast = (page, message) =>
+  tap(page.getByText(message).locator('..').getByRole('button', { name: 'Undo' }).last());
+
 async function editSetup(user) {
   await user.tap('More');
   await user.tap('Edit setup and targets');
 }
+
+/** The cars that a finger could touch at both ends. */
+const wholeCars = (page) =>
+  button(page, /^Car /).evaluateAll((cars) =>
+    cars.flatMap((each) => {
+      const { left, right, top } = each.getBoundingClientRect();
+      const ends = [left + 2, right - 2].map((x) => document.elementFromPoint(x, top + 20));
+      return ends.every((end) => each.contains(end)) ? each.ariaLabel : [];
+    }),
+  );
 
 test.beforeEach(({ page }) => page.goto('/'));
 
@@ -41,13 +56,19 @@ test('a double tap deletes nothing unasked, and Undo brings back what was delete
   await doubleTap(page, button(page, 'Delete car 4'));
   await user.sees('Deleted car “V”');
   await user.readsField('Car 4 label', 'W');
-  await user.tap('Undo');
+  await user.tap('Delete car 4');
+  await user.sees('Deleted car “W”');
+  await undoByToast(page, 'Deleted car “W”');
+  await undoByToast(page, 'Deleted car “V”');
   await user.readsField('Car 4 label', 'V');
+  await user.readsField('Car 5 label', 'W');
 });
 
 test('a double tap is one action, except on Undo', async ({ page, user }) => {
   const twice = (name) => doubleTap(page, button(page, name));
   await importPlan(user, MILL);
+  await twice('Export PDF');
+  expect((await printedSheet(page)).text).toMatch(/Starting positions/i);
   await twice('Hint');
   await user.sees(/^Hint: /);
   await user.tap('Cancel');
@@ -117,6 +138,8 @@ test('a dragged target keeps or gets its order, is said, and can be undone', asy
   await user.dragCar(car('Y'), track('B'));
   await user.hears(/^Car Y, .*target Track B, position 3$/);
   await user.tap('Cars', 'radio');
+  await user.dragCar(car('X'), car('Z'));
+  await undoByToast(page, 'X placed on Track A, position');
   await move(user, 'Y', 'B');
   await user.tap('Undo last change');
   await seeCars(user, { A: 'XYZ' });
@@ -134,10 +157,15 @@ test('arrows reach every car of a full tray, and one is dragged out aslant', asy
   await user.tap('New plan');
   const onward = button(page, /more to the right in the tray/);
   await expect(button(page, car('C12'))).not.toBeInViewport();
-  await expect(async () => {
-    if (await onward.isVisible()) await onward.tap({ timeout: 500 });
-    await expect(button(page, car('C12'))).toBeInViewport({ ratio: 1, timeout: 500 });
-  }).toPass();
+  const seen = new Set();
+  do {
+    if (seen.size > 0) await tap(onward);
+    await expect
+      .poll(async () => (await wholeCars(page)).some((name) => !seen.has(name)))
+      .toBe(true);
+    for (const name of await wholeCars(page)) seen.add(name);
+  } while (await onward.isVisible());
+  expect(seen.size).toBe(12);
   const { y } = await button(page, track('T1')).boundingBox();
   await drag(page, button(page, car('C12')), { x: 80, y: y + 20 });
   await user.hears(/^Car C12, Track T1 position 1,/);
@@ -164,6 +192,6 @@ test('History shows the cars that moved, and its return can be undone', async ({
   await user.sees('This removes step 2. To keep it, branch instead.');
   await user.tap('Remove steps');
   await user.sees('Returned to step 1');
-  await page.getByRole('button', { name: 'Undo', exact: true }).last().tap();
+  await undoByToast(page, 'Returned to step 1');
   await user.sees(/^Step 2 · /);
 });

@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EXAMPLE_YARD } from '@/puzzles/ready-made';
 import { chooseToImport } from '@/screens/shared/chosen-files';
+import { DraftNotice } from '@/screens/shared/draft-notice';
+import { draftKeys } from '@/screens/shared/drafts';
 import { routes } from '@/screens/shared/routes';
 import { useIsSharing } from '@/screens/shared/sharing';
 import { useLayouts, useLibrary } from '@/storage/hooks';
@@ -63,7 +65,16 @@ export function HomeScreen(): ReactElement {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <LayoutRow key={item.id} layout={item} />}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={DamageBanner}
+        ListHeaderComponent={
+          <>
+            <DamageBanner />
+            <DraftNotice
+              draftKey={draftKeys.layout()}
+              text="A new layout is not saved yet."
+              onContinue={createLayout}
+            />
+          </>
+        }
         ListEmptyComponent={NoLayouts}
         ListFooterComponent={
           <>

@@ -56,7 +56,7 @@ export async function deleteRow(editing: Editing, list: List, id: string): Promi
   if (!row) return;
   edit((old) => ({ ...old, [list]: old[list].filter((other) => other !== row) }));
   const what = nameOf(row) ? `${NOUNS[list]} ${quoted(nameOf(row))}` : `a ${NOUNS[list]}`;
-  showUndo(`Deleted ${what}`, () => putBack(store, list, row, index));
+  showUndo(`Deleted ${what}`, () => putBack(store, list, row, index), store);
 }
 
 /** A draft from an earlier visit may delete a track or a car that a plan has since come to use. */

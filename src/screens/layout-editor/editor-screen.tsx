@@ -3,13 +3,14 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { newStamp, now } from '@/device/stamp';
+import { RestoredBanner } from '@/screens/shared/draft-banner';
+import { draftKeys } from '@/screens/shared/drafts';
 import { BasicFields, NO_ROOM_ON_LEAD } from '@/screens/shared/layout-form/basics';
 import { ScaleContext } from '@/screens/shared/layout-form/convert';
 import { draftOf, fieldKey, type Draft } from '@/screens/shared/layout-form/draft';
 import { FormScroll } from '@/screens/shared/layout-form/form-scroll';
 import { useForm } from '@/screens/shared/layout-form/use-form';
 import { Missing } from '@/screens/shared/missing';
-import { RestoredBanner } from '@/screens/shared/restored-banner';
 import { routes } from '@/screens/shared/routes';
 import { useLibrary } from '@/storage/hooks';
 import { Button, ButtonRow } from '@/ui/button';
@@ -67,7 +68,7 @@ function Editor({ id }: { id: string }): ReactElement {
     const layout = layouts.get(id);
     const saved = draftOf(layout);
     const names = [...layouts.values()].map(({ name }) => name);
-    const key = `layout/${layout ? id : 'new'}`;
+    const key = draftKeys.layout(layout?.id);
     return { layout, saved, store: makeDraftStore(key, saved, isAmong(names, layout?.name)) };
   });
   const { edit, forget, hasChanges, isRestored, scale } = useStore(

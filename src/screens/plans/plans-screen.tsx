@@ -1,6 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
+import { DraftNotice } from '@/screens/shared/draft-notice';
+import { draftKeys } from '@/screens/shared/drafts';
 import { Missing } from '@/screens/shared/missing';
 import { routes } from '@/screens/shared/routes';
 import { useLayout, usePlanEntries } from '@/storage/hooks';
@@ -27,6 +29,7 @@ function Plans({ layout }: { layout: Layout }): ReactElement {
     [],
   );
   const selected = entries.map(({ id }) => id).filter((id) => ticked.includes(id));
+  const setUpPlan = (): void => router.push(routes.newPlan(layout.id));
   const compare = (): void =>
     selected.length < 2
       ? showProblem('Tick two or more plans to compare them')
@@ -56,13 +59,7 @@ function Plans({ layout }: { layout: Layout }): ReactElement {
             icon="deal"
             onPress={() => router.push(routes.dealOnLayout(layout.id))}
           />
-          <Button
-            label="New plan"
-            icon="add"
-            kind="primary"
-            grow={2}
-            onPress={() => router.push(routes.newPlan(layout.id))}
-          />
+          <Button label="New plan" icon="add" kind="primary" grow={2} onPress={setUpPlan} />
         </ButtonRow>
       }
     >
@@ -79,6 +76,13 @@ function Plans({ layout }: { layout: Layout }): ReactElement {
             onTick={toggle}
           />
         )}
+        ListHeaderComponent={
+          <DraftNotice
+            draftKey={draftKeys.setup(layout.id)}
+            text="A new plan is not started yet."
+            onContinue={setUpPlan}
+          />
+        }
         ListEmptyComponent={NoPlans}
       />
     </Screen>

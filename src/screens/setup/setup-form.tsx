@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { BoardScreen } from '@/screens/shared/board-screen';
-import { RestoredBanner } from '@/screens/shared/restored-banner';
+import { RestoredBanner } from '@/screens/shared/draft-banner';
+import { draftKeys } from '@/screens/shared/drafts';
 import { routes, showInPlanner } from '@/screens/shared/routes';
 import { usePlanNames } from '@/screens/shared/use-plan-names';
 import { useLibrary } from '@/storage/hooks';
@@ -37,14 +38,14 @@ interface SetupFormProps {
   layout: Layout;
   begin: () => Plan;
   /** Tells this setup's draft from those of the layout's other plans. */
-  draftName: string;
+  draftName?: string;
 }
 
 export function SetupForm({ layout, begin, draftName }: SetupFormProps): ReactElement {
   const library = useLibrary();
   const names = usePlanNames(layout.id);
   const [initial] = useState(begin);
-  const setup = useSetupDraft(`setup/${layout.id}/${draftName}`, layout, initial);
+  const setup = useSetupDraft(draftKeys.setup(layout.id, draftName), layout, initial);
   const { draft, change } = setup;
   const { start, targets } = draft;
   const asked = useLocalSearchParams<{ tab?: string }>().tab;

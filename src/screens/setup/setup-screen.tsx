@@ -14,7 +14,7 @@ import { SetupForm } from './setup-form';
 
 interface NewPlanProps {
   layout: Layout;
-  draftName: string;
+  draftName?: string;
   fields?: Partial<Plan>;
 }
 
@@ -50,5 +50,5 @@ export function SetupScreen(): ReactElement {
   const params = useLocalSearchParams<{ layout?: string; plan?: string }>();
   const layout = useLayout(params.layout);
   if (params.plan) return <PlanGate screen={FromPlan} />;
-  return layout ? <NewPlan layout={layout} draftName="new" /> : <Missing what="layout" />;
+  return layout ? <NewPlan layout={layout} /> : <Missing what="layout" />;
 }

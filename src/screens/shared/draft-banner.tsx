@@ -6,22 +6,32 @@ import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE } from '@/ui/theme';
 
-/** Says that a screen shows a draft from an earlier visit, and not what is saved. */
-export function RestoredBanner({ onDiscard }: { onDiscard: () => void }): ReactElement {
+interface DraftBannerProps {
+  text: string;
+  action: string;
+  onPress: () => void;
+}
+
+export function DraftBanner({ text, action, onPress }: DraftBannerProps): ReactElement {
   return (
     <Row style={useStyles().banner}>
       <Icon name="history" tone="muted" size={18} />
       <Fill>
-        <Text variant="smallStrong">Your unsaved changes are back.</Text>
+        <Text variant="smallStrong">{text}</Text>
       </Fill>
-      <Button
-        label="Discard them"
-        kind="quiet"
-        onPress={() => void confirmDiscard().then((isAgreed) => isAgreed && onDiscard())}
-      />
+      <Button label={action} kind="quiet" onPress={onPress} />
     </Row>
   );
 }
+
+/** Says that a screen shows a draft from an earlier visit, and not what is saved. */
+export const RestoredBanner = ({ onDiscard }: { onDiscard: () => void }): ReactElement => (
+  <DraftBanner
+    text="Your unsaved changes are back."
+    action="Discard them"
+    onPress={() => void confirmDiscard().then((isAgreed) => isAgreed && onDiscard())}
+  />
+);
 
 const useStyles = makeStyles(({ colors }) => ({
   banner: { paddingLeft: SPACE.m, borderRadius: RADIUS.control, backgroundColor: colors.well },

@@ -8,6 +8,12 @@ const PREFIX = 'shunting-planner/draft/';
 /** A run of key presses shares one write. */
 const WRITE_AFTER_MS = 250;
 
+/** With no id, the draft is of a new one. */
+export const draftKeys = {
+  layout: (id = 'new'): string => `layout/${id}`,
+  setup: (layoutId: string, planId = 'new'): string => `setup/${layoutId}/${planId}`,
+};
+
 const unwritten = new Map<string, unknown>();
 let hasFailed = false;
 
@@ -47,6 +53,8 @@ export function loadDraft<Draft>(
   );
   return stored.success ? stored.output : undefined;
 }
+
+export const hasDraft = (key: string): boolean => loadDraft(key, v.unknown()) !== undefined;
 
 /** Removes the drafts whose keys name a layout or a plan. Returns what brings them back. */
 export function dropDraftsOf(id: string): () => void {

@@ -3,8 +3,10 @@ import { showUndo } from '@/ui/undo';
 import { quoted } from '@/wording/names';
 import { dropDraftsOf } from './drafts';
 
+const DELETES = {};
+
 /** Follows the deleting of a layout or a plan. Its drafts go with it, and come back with it. */
 export function offerUndelete({ id, name }: { id: string; name: string }, undelete: Undo): void {
   const restoreDrafts = dropDraftsOf(id);
-  showUndo(`Deleted ${quoted(name)}`, () => undelete().then(restoreDrafts));
+  showUndo(`Deleted ${quoted(name)}`, () => undelete().then(restoreDrafts), DELETES);
 }

@@ -35,6 +35,7 @@ function ConvertDialog({ of, fills, onClose }: ConvertProps & { onClose(): void 
   const { unit = layout.scale ? 'ft' : 'in' } = useUnit();
   const [scale, setScale] = useState(layout.scale ?? null);
   const [text, setText] = useState('');
+  const typedUnit = parseAmount(text)?.unit;
   const results = fills.map((each) => ({
     ...each,
     length: convertTyped(text, { unit, scale }, each.range),
@@ -70,7 +71,7 @@ function ConvertDialog({ of, fills, onClose }: ConvertProps & { onClose(): void 
       <Field
         label="Amount"
         placeholder={`Such as ${EXAMPLES[unit]}`}
-        unit={parseAmount(text)?.unit ? undefined : unit}
+        unit={typedUnit ? undefined : unit}
         keyboardType={unit === 'in' ? FRACTION_KEYS : 'decimal-pad'}
         autoFocus
         value={text}
@@ -81,6 +82,11 @@ function ConvertDialog({ of, fills, onClose }: ConvertProps & { onClose(): void 
       <Text variant="title" aria-live="polite" tone={length.ok ? 'ink' : 'muted'}>
         {length.ok ? `= ${cm(length.value)}` : '= … cm'}
       </Text>
+      {scale && isPrototype(unit) && (
+        <Text variant="small" tone={typedUnit ? 'caution' : 'muted'}>
+          {`Scaled down to ${scale}. For a length measured on the model, choose Inches or Millimetres.`}
+        </Text>
+      )}
     </Dialog>
   );
 }
