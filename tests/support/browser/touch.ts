@@ -31,13 +31,13 @@ export async function tap(control) {
   last = { ...point, at: Date.now() };
 }
 
-/** Gives `use` a function that sends the browser one real touch event. */
-async function withFinger(page, place, use) {
+/** Gives `gesture` a function that sends the browser one real touch event. */
+async function withFinger(page, place, gesture) {
   await place.scrollIntoViewIfNeeded?.();
   const start = await pointOf(place);
   await outwaitBounce(start);
   const session = await page.context().newCDPSession(page);
-  await use(start, (type, point, timestamp) =>
+  await gesture(start, (type, point, timestamp) =>
     session.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: point ? [point] : [],
