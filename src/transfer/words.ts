@@ -25,16 +25,25 @@ export function unitCalled(word: string): Unit | undefined {
   return unitNamed(plain) ?? UNITS_ABROAD.find(([, words]) => words.test(plain))?.[0];
 }
 
-/** In plain text. A single letter is a scale only beside a word that says so. */
+/**
+ * In plain text. A single letter is a scale only beside a word that says so. A narrow gauge, as in
+ * "HOn3" or "H0e", leaves the scale as it is.
+ */
 export const SCALE_NAME =
-  /\b(ho|h0|oo|tt)\b|^([nzsog])$|\b([nzsog])[ -](?:scale|gauge)\b|\b(?:in|spur) ([nzsog])\b|\b1 ?[:/] ?(\d{2,3}(?:[.,]\d)?)/;
+  /\b(ho|h0|oo|tt)(?:n\d+|[em9])?\b|^([nzsog]|00)$|\b([nzso])n\d+\b|\b([nzsog])[ -](?:scale|gauge)\b|\b(?:in|spur) ([nzsog])\b|(?:^|\b(?=\d ?mm scale))([47]) ?mm(?: scale|$)|\b1 ?[:/] ?(\d{2,3}(?:[.,]\d)?)/;
+
+/** In Britain a scale also goes by its millimetres to the foot. */
+const OTHER_NAMES: Record<string, Scale> = { H0: 'HO', '00': 'OO', 4: 'OO', 7: 'British O' };
 
 /** The scale in "HO", "Length in N scale" or "1:87". */
 export function scaleCalled(text: string): Scale | undefined {
   const plain = plainText(text);
   const [, ...groups] = SCALE_NAME.exec(/1 ?[:/] ?\d.*/.exec(plain)?.[0] ?? plain) ?? [];
-  const name = groups.find(Boolean)?.replace('h0', 'ho').replace(',', '.').toUpperCase();
-  return (Object.keys(SCALES) as Scale[]).find(
-    (scale) => scale === name || Math.abs(SCALES[scale] - Number(name)) < 0.3,
+  const name = groups.find(Boolean)?.replace(',', '.').toUpperCase() ?? '';
+  return (
+    OTHER_NAMES[name] ??
+    (Object.keys(SCALES) as Scale[]).find(
+      (scale) => scale === name || Math.abs(SCALES[scale] - Number(name)) < 0.3,
+    )
   );
 }

@@ -33,7 +33,7 @@ test('40 ft in every scale', () => {
   const lengths = Object.keys(SCALES).map(
     (scale) => convertLength('40', { unit: 'ft', scale }).value,
   );
-  expect(lengths).toEqual([55, 76, 82, 102, 140, 160, 191, 254, 381, 508, 542]);
+  expect(lengths).toEqual([55, 76, 82, 102, 140, 160, 191, 254, 271, 280, 381, 508, 542]);
 });
 
 test.each([

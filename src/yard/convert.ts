@@ -23,6 +23,8 @@ export const SCALES = {
   OO: 76.2,
   S: 64,
   O: 48,
+  'European O': 45,
+  'British O': 43.5,
   'Gauge 1': 32,
   'Half-inch': 24,
   G: 22.5,

@@ -37,6 +37,7 @@ const oneCar = (unit, scale) => [
   settingsFile(unit, scale),
 ];
 const copyOf = (file) => ({ name: `${file.name}.bak`, text: file.text.replace(/40/g, '60') });
+const MERGED = 'Road,Number,Length (mm)\nSP,1,145\n,2,160';
 const COMPUTED = 'Label,Length (cm)\nA 1,14.605\nA 2,16.51';
 
 const MORE = {
@@ -171,6 +172,53 @@ const MORE = {
   'an average under the cars': {
     text: 'Car,Length (cm)\nSP 1,14.5\nSP 2,16\nAverage,15.25',
     cars: TWO,
+  },
+  'a count and a sum under the cars': {
+    text: 'Road,Number,Length (mm)\nSP,1,145\nSP,2,160\n2 cars,,305',
+    cars: TWO,
+    bad: 1,
+  },
+  'a total that is out of date': {
+    text: 'Car,Length (mm)\nSP 1,145\nSP 2,160\nTotal,290',
+    cars: TWO,
+    bad: 1,
+  },
+  'another figure under the total': {
+    text: 'Car,Length (mm)\nSP 1,145\nSP 2,160\nTotal,305\nLongest,160',
+    cars: TWO,
+    bad: 1,
+  },
+  'scales by their other names, and one that is not known': {
+    text: 'Car,Scale,Length (ft)\nA,HOn3,30\nB,On30,28\nC,00,20\nD,7mm,20\nE,H0e,20\nF,Fn3,20',
+    answers: { scale: 'N' },
+    cars: [
+      ['A', 10.5],
+      ['B', 17.8],
+      ['C', 8],
+      ['D', 14],
+      ['E', 7],
+    ],
+    bad: 1,
+  },
+  'feet at 4 mm to the foot': { text: 'Wagon,Length (ft) 4mm scale\nToad,20', cars: [['Toad', 8]] },
+  'the real wagon in thousands of millimetres': {
+    text: 'Wagen;LüP Vorbild (mm)\nEs 1;10.000',
+    answers: { scale: 'HO' },
+    cars: [['Es 1', 11.5]],
+  },
+  'a road written once': { text: MERGED, asks: /the one above/ },
+  'a road written once, and carried down': {
+    text: MERGED,
+    answers: { fillsDown: true },
+    cars: TWO,
+  },
+  'a counter beside descriptions': {
+    text: 'No.,Description,Length (mm)\n1,GWR Toad,96\n2,LMS Van,80\n3,SR Open,76',
+    asks: /cars called/,
+  },
+  'headings in two rows': {
+    text: 'Wagen;Vorbild;;Modell;\n;Länge (mm);Gewicht (t);Länge (mm);Gewicht (g)\nGs 210;10580;12,5;122;60',
+    cars: [['Gs 210', 12.2, 0]],
   },
   'the length of several cars': {
     text: 'Car,Qty,Total length (cm)\nA,2,28',

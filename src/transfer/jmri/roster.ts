@@ -10,5 +10,7 @@ export function rosterOfRailway({ cars, unit, scale }: Railway): Reading<Roster>
   const length = ['Length', unit && `(${unit})`, scale && `1:${SCALES[scale]}`].filter(Boolean);
   const rows = (cars ?? []).map((car) => [car.label, car.type, car.length]);
   const roster = readRoster(rowsOf([['Label', 'Type', length.join(' ')], ...rows]));
-  return roster.ok ? succeed({ ...roster.value, jmriColumns: { length: 2 } }) : roster;
+  return roster.ok
+    ? succeed({ ...roster.value, jmriColumns: { length: 2 }, possibleUnits: ['ft', 'm'] })
+    : roster;
 }

@@ -31,6 +31,8 @@ export const Answers = v.partial(
     /** `model` is for feet or metres that were measured on the model. */
     scale: v.picklist([...(Object.keys(SCALES) as Scale[]), 'model']),
     rounds: v.boolean(),
+    /** A blank road is the one above it, as under a merged cell. */
+    fillsDown: v.boolean(),
     /** Centimetres as typed, for rows with no length, by `lengthKey`. */
     lengths: v.record(v.string(), v.string()),
     /** By the row's number. */

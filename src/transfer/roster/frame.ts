@@ -9,6 +9,7 @@ export interface Frame {
   /** A row under the header that holds the units. */
   unitsRow?: Row;
   body: readonly Row[];
+  totals: readonly Row[];
   /** The header, its units and its repeats. Titles and totals are neither this nor body. */
   headings: ReadonlySet<Row>;
 }
@@ -66,10 +67,12 @@ function findHeader(rows: readonly Row[]): Row | undefined {
   return above.find((row) => filledCells(row).length === widest);
 }
 
+export const isCalledTotal = (row: Row): boolean =>
+  [TOTAL, AVERAGE].some((words) => words.test(filledCells(row)[0] ?? ''));
+
 function isTotal(row: Row, above: readonly Row[], isLast: boolean): boolean {
-  const [first = ''] = filledCells(row);
-  const isAverage = AVERAGE.test(first);
-  const isCalledSo = isAverage || TOTAL.test(first);
+  const isAverage = AVERAGE.test(filledCells(row)[0] ?? '');
+  const isCalledSo = isCalledTotal(row);
   if (above.length < 2 || !(isCalledSo || isLast)) return false;
   const isNamed = ({ cells }: Row): boolean => cells.some((c) => hasDigit(c) && !isAmount(c));
   const isBare = filledCells(row).length < Math.min(...above.map((r) => filledCells(r).length));
@@ -85,28 +88,47 @@ function isTotal(row: Row, above: readonly Row[], isLast: boolean): boolean {
   return isCalledSo && !isNamed(row) && (isBare || !row.cells.some(isAmount));
 }
 
-/** Without totals. A subtotal sums the rows since the last one. */
-function withoutTotals(rows: readonly Row[]): Row[] {
+/** A subtotal sums the rows since the last one. */
+function partTotals(rows: readonly Row[]): Pick<Frame, 'body' | 'totals'> {
+  const totals: Row[] = [];
   const cars: Row[] = [];
   let group: Row[] = [];
   rows.forEach((row, at) => {
     const isLast = at === rows.length - 1;
     if (isTotal(row, group, isLast) || (group.length < cars.length && isTotal(row, cars, isLast))) {
+      totals.push(row);
       group = [];
     } else {
       cars.push(row);
       group.push(row);
     }
   });
-  return cars;
+  return { body: cars, totals };
+}
+
+const isSubheading = (row: Row): boolean =>
+  !hasFigures(row) && row.cells.some((cell) => readHeading(cell).topic === 'length');
+
+/** "Model" over "Length" and "Weight" is written once, and heads them both. */
+function joinHeadings(upper: Row, lower: Row): Row {
+  let above = '';
+  const width = Math.max(upper.cells.length, lower.cells.length);
+  const cells = Array.from({ length: width }, (_, at) => {
+    above = upper.cells[at] || (lower.cells[at] ? above : '');
+    return `${above} ${lower.cells[at] ?? ''}`.trim();
+  });
+  return { ...upper, cells };
 }
 
 export function frameOf(rows: readonly Row[]): Frame {
   const header = findHeader(rows);
   const below = rows.slice(header ? rows.indexOf(header) + 1 : 0);
   const unitsRow = header && below[0] && isUnitsRow(below[0]) ? below[0] : undefined;
-  const heading = header?.cells.join();
-  const headings = new Set(rows.filter((row) => row === unitsRow || row.cells.join() === heading));
+  const subheading = header && below[0] && isSubheading(below[0]) ? below[0] : undefined;
+  const texts = [header, subheading].map((row) => row?.cells.join());
+  const headings = new Set(
+    rows.filter((row) => row === unitsRow || texts.includes(row.cells.join())),
+  );
   const rest = below.filter((row) => !headings.has(row));
   const firstWide = header ? 0 : rest.findIndex(isWide);
   const isTable = rest.filter(isWide).length * 2 >= rest.length;
@@ -117,6 +139,11 @@ export function frameOf(rows: readonly Row[]): Frame {
     row.cells.every((cell) => /^[-=_*:\\ ]*$/.test(cell)) ||
     (at === 0 && !isWide(row) && standsApart(row)) ||
     (isTable && !isWide(row) && (at < firstWide || !hasFigures(row)));
-  const body = withoutTotals(rest.filter((row, at) => !isCaption(row, at)));
-  return { header, unitsRow, body, headings };
+  const parts = partTotals(rest.filter((row, at) => !isCaption(row, at)));
+  return {
+    header: header && subheading ? joinHeadings(header, subheading) : header,
+    unitsRow,
+    headings,
+    ...parts,
+  };
 }

@@ -90,10 +90,9 @@ const wordsOf = (plain: string): string[] =>
 export function readHeading(cell: string): Heading {
   const plain = plainText(cell);
   const all = wordsOf(plain);
-  const unit = unitIn(plain, all);
-  const words = wordsOf(plain.replace(new RegExp(SCALE_NAME, 'g'), ' ')).filter(
-    (word) => !unitCalled(word),
-  );
+  const unscaled = wordsOf(plain.replace(new RegExp(SCALE_NAME, 'g'), ' '));
+  const unit = unitIn(plain, unscaled);
+  const words = unscaled.filter((word) => !unitCalled(word));
   const has = (kind: RegExp): boolean => words.some((word) => kind.test(word));
   const measure = has(CLEARANCE) ? CLEARANCE : has(LENGTH) ? LENGTH : null;
   if (measure) {

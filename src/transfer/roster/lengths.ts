@@ -32,6 +32,10 @@ export const needsScale = (unit: ColumnUnit | null): boolean =>
 export const unitOf = (amount: Amount | null, unit: ColumnUnit | null): ColumnUnit | null =>
   unit === 'prototype mm' && amount?.unit === 'mm' ? unit : (amount?.unit ?? unit);
 
+/** No real wagon is 10.58 mm long, so there "10.580" has a thousands separator. */
+const valueIn = ({ value, digits }: Amount, unit: ColumnUnit): number =>
+  unit === 'prototype mm' && /^\d\d?[.,]\d{3}$/.test(digits) ? value * 1000 : value;
+
 /** Whether most of these would be likely lengths in that unit, at some scale. */
 export function areLikely(amounts: readonly Amount[], unit: ColumnUnit, subject: Subject): boolean {
   const likely = amounts.filter((amount) => {
@@ -39,7 +43,10 @@ export function areLikely(amounts: readonly Amount[], unit: ColumnUnit, subject:
     const isTrackSized = subject === 'track' && own !== 'prototype mm';
     const ratios = needsScale(own) ? [...RATIOS, ...(isTrackSized ? [1] : [])] : [1];
     return ratios.some((ratio) =>
-      isLikely(toMillimetres(amount.value, own === 'prototype mm' ? 'mm' : own, ratio), subject),
+      isLikely(
+        toMillimetres(valueIn(amount, own), own === 'prototype mm' ? 'mm' : own, ratio),
+        subject,
+      ),
     );
   });
   return likely.length * 2 > amounts.length;
@@ -59,7 +66,7 @@ export function readLength(
       range,
     );
   if (!amount || !unit) return convert(text, unit);
-  if (unit === 'prototype mm') return convert(amount.value / 1000, unit);
+  if (unit === 'prototype mm') return convert(valueIn(amount, unit) / 1000, unit);
   const isExact = needsScale(unit) ? scale !== 'model' : !rounds;
   return isExact ? convert(text, unit) : convert(toMillimetres(amount.value, unit, 1), 'mm');
 }

@@ -99,6 +99,11 @@ export function findNaming(columns: readonly Column[], subject: Subject): Result
   const track = subject === 'track' ? onlyOne(about(columns, 'track')) : undefined;
   const candidates = candidatesIn(columns);
   const naming = track ? alone(track) : (byHeadings(columns) ?? onlyOne(candidates));
+  // 1, 2, 3 may only count the rows, whatever the heading over the words beside them.
+  const mayCount = naming?.label.isCounter && !naming.number && naming.label.topic !== 'label';
+  const words = columns.filter(({ isNumeric, isDistinct }) => !isNumeric && isDistinct);
+  if (mayCount && !track && words.length > 0)
+    return fail([...words.slice(0, MOST_OFFERED).map(alone), naming]);
   if (naming) return succeed(naming);
   return fail(candidates.length > 0 ? candidates : columns.slice(0, MOST_OFFERED).map(alone));
 }

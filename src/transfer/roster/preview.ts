@@ -12,7 +12,8 @@ import { lengthKey, ROLES, type Answers, type Mend } from './answers';
 import type { Column } from './columns';
 import { isLikely, readLength } from './lengths';
 import type { Roster } from './roster';
-import { cellOf, type Settled } from './settle';
+import { rowDoubts } from './row-doubts';
+import { cellOf, lacksRoad, type Settled } from './settle';
 import type { Row } from './table';
 
 export type NewCar = Omit<Car, 'id'>;
@@ -37,18 +38,17 @@ export function labelOf(row: Row, columns: Record<'label' | 'number', Column | n
   return number.startsWith(`${label} `) ? number : `${label} ${number}`.trim();
 }
 
-/** A row wider than this has probably been split at a decimal comma. */
-function usualWidth({ body, header, jmriColumns }: Roster, { columns }: Settled): number {
-  if (jmriColumns) return Infinity;
-  const widths = body.map(({ cells }) => cells.length).sort((a, b) => a - b);
-  const used = Object.values(columns).map((column) => (column?.index ?? 0) + 1);
-  return Math.max(header?.cells.length ?? widths[widths.length >> 1]!, ...used);
-}
-
-function rowFault(row: Row, width: number): string | undefined {
-  if (row.swallowsRows) return 'A stray quotation mark may have joined the next rows to it';
-  if (!/^\d/.test(row.cells[width] ?? '')) return undefined;
-  return 'It has more cells than the others, so a comma may have split a number';
+/** Every row's name. A road that is written once, over several rows, may be carried down. */
+function namesOf({ rows, body }: Roster, { columns }: Settled, fillsDown = false): string[] {
+  const cars = new Set(body);
+  let above = '';
+  return rows.map((row) => {
+    if (!fillsDown || !cars.has(row)) return labelOf(row, columns);
+    above = cellOf(row, columns.label) || above;
+    return lacksRoad(row, columns)
+      ? `${above} ${labelOf(row, columns)}`.trim()
+      : labelOf(row, columns);
+  });
 }
 
 /** Makes the function that reads a row's length and clearance. */
@@ -97,10 +97,10 @@ export function previewRoster(
     : existing.tracks.map(({ name, length }) => ({ label: name, length, clearance: 0 }));
   const find = finder(present, keyOf);
   const measure = measurer(roster, settled, answers);
-  const width = usualWidth(roster, settled);
+  const doubtAbout = rowDoubts(roster, settled);
   const body = new Set(roster.body);
   const isLeftOut = (row: Row): boolean => answers.mends?.[row.number]?.isLeftOut ?? !body.has(row);
-  const names = roster.rows.map((row) => labelOf(row, columns));
+  const names = namesOf(roster, settled, answers.fillsDown);
   const mendedLabels = Object.values(answers.mends ?? {}).flatMap(({ label }) => label ?? []);
   // A car stored with no full name may be one of these, so its label is not avoided.
   const short = shortLabels(
@@ -132,7 +132,7 @@ export function previewRoster(
       faults.label = 'Take out the line break';
     if (!length.ok) faults.length = describeLengthFault(length.fault);
     if (!clearance.ok) faults.clearance = describeLengthFault(clearance.fault);
-    const doubt = mend ? undefined : rowFault(row, width);
+    const doubt = mend ? undefined : doubtAbout(row);
     if (doubt) faults.row = doubt;
 
     // A row with no length of its own has nothing to differ in.

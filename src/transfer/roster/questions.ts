@@ -53,15 +53,16 @@ const likelyFirst = (replies: readonly Reply[]): Reply[] => [
 function askUnit(
   { role, column, mayBeNone }: Doubt & { kind: 'unit' },
   { subject }: Settled,
-  { jmriColumns }: Roster,
+  { jmriColumns, possibleUnits }: Roster,
   answers: Answers,
   example: Scale,
 ): Question {
   const isLength = role === 'length';
   const units =
-    column.index === jmriColumns?.length
+    possibleUnits ??
+    (column.index === jmriColumns?.length
       ? [...new Set(['ft', 'm', ...COLUMN_UNITS] as const)]
-      : COLUMN_UNITS;
+      : COLUMN_UNITS);
   const range = isLength ? LENGTH_RANGE : CLEARANCE_RANGE;
   const replies = units.map((unit) => ({
     label: UNIT_NAMES[unit],
@@ -152,6 +153,15 @@ export function questionFor(
           ),
           answers: { label: naming.label.index, number: naming.number?.index ?? null },
         })),
+      };
+    case 'blank-roads':
+      return {
+        title: `Is a blank “${settled.columns.label?.title}” the one above it?`,
+        detail: `It is blank for ${firstCells(doubt.rows.map((row) => labelOf(row, settled.columns)))}`,
+        replies: [
+          { label: 'Yes, use the one above', answers: { fillsDown: true } },
+          { label: 'No, leave it blank', answers: { fillsDown: false } },
+        ],
       };
     case 'unit':
       return askUnit(

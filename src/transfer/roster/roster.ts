@@ -3,7 +3,7 @@ import { fail, succeed } from '@/yard/result';
 import { isJmriExport, isJmriTable, JMRI_HEADINGS } from '../jmri/csv';
 import { isCloneNumber } from '../jmri/railway';
 import type { Reading } from '../refusal';
-import type { Role } from './answers';
+import type { ColumnUnit, Role } from './answers';
 import { columnsOf, type Column } from './columns';
 import { frameOf, type Frame } from './frame';
 import { readHeading } from './headings';
@@ -15,6 +15,8 @@ export interface Roster extends Frame {
   columns: readonly Column[];
   /** Where the table may be JMRI's: the columns with which it is, and so leaves out the couplers. */
   jmriColumns?: Partial<Record<Role, number>>;
+  /** Where the kind of file allows only some. */
+  possibleUnits?: readonly ColumnUnit[];
 }
 
 /** Room for titles and headings. */

@@ -16,13 +16,14 @@ export type Doubt =
   | { kind: 'subject' }
   | { kind: 'column'; role: Measured; candidates: readonly Column[] }
   | { kind: 'naming'; candidates: readonly Naming[] }
+  | { kind: 'blank-roads'; rows: readonly Row[] }
   | { kind: 'unit'; role: Measured; column: Column; mayBeNone?: boolean }
   | { kind: 'scale' };
 
 /** How a roster is read: by the user's answers, and else by what the file says beyond doubt. */
 export interface Settled {
   subject: Subject;
-  columns: Record<Role | 'fullLabel', Column | null>;
+  columns: Record<Role | 'fullLabel' | 'mixedScales', Column | null>;
   units: Record<Measured, ColumnUnit | null>;
   /** Whether any length is the prototype's. */
   isScaled: boolean;
@@ -33,6 +34,9 @@ export interface Settled {
 
 export const cellOf = ({ cells }: Row, column: Column | null): string =>
   cells[column?.index ?? -1] ?? '';
+
+export const lacksRoad = (row: Row, columns: Record<'label' | 'number', Column | null>): boolean =>
+  !cellOf(row, columns.label) && /^\d/.test(cellOf(row, columns.number));
 
 /** `layoutScale` is that of the layout that the rows will join. */
 export function settle(roster: Roster, answers: Answers, layoutScale?: Scale): Settled {
@@ -72,11 +76,17 @@ export function settle(roster: Roster, answers: Answers, layoutScale?: Scale): S
   const unit = length && (answers.units?.[length.index] ?? lengthUnit(length));
 
   const scaleColumn = onlyOne(about(free, 'scale')) ?? null;
+  const namedScale = (row: Row): Scale | undefined =>
+    scaleColumn ? scaleCalled(cellOf(row, scaleColumn)) : length?.scale;
+  // One answer cannot stand for cars that the file puts in different scales.
+  const kinds = new Set(roster.body.map((row) => namedScale(row) ?? cellOf(row, scaleColumn)));
+  kinds.delete('');
+  const mixedScales = kinds.size > 1 ? scaleColumn : null;
   const scaleOf = (row: Row): Answers['scale'] =>
-    answers.scale ?? (scaleColumn ? scaleCalled(cellOf(row, scaleColumn)) : length?.scale);
+    mixedScales ? (namedScale(row) ?? answers.scale) : (answers.scale ?? namedScale(row));
   const scaled = roster.body.filter((_, n) => lengths[n] && needsScale(unitOf(lengths[n], unit)));
   const isOpen = (row: Row): boolean =>
-    !scaleOf(row) || scaleOf(row) !== (layoutScale ?? scaleOf(row));
+    !scaleOf(row) || (!mixedScales && scaleOf(row) !== (layoutScale ?? scaleOf(row)));
   if (!answers.scale && scaled.some(isOpen)) doubt({ kind: 'scale' });
 
   const found = findNaming(
@@ -89,6 +99,10 @@ export function settle(roster: Roster, answers: Answers, layoutScale?: Scale): S
   const number = take('number', () =>
     found.ok && found.value.label === label ? found.value.number : null,
   );
+
+  const roadless = roster.body.slice(1).filter((row) => lacksRoad(row, { label, number }));
+  if (label && roadless.length > 0 && answers.fillsDown === undefined)
+    doubt({ kind: 'blank-roads', rows: roadless });
 
   const clearance =
     subject === 'car'
@@ -108,7 +122,7 @@ export function settle(roster: Roster, answers: Answers, layoutScale?: Scale): S
   const fullLabel = label?.topic === 'label' ? (about(free, 'fullLabel')[0] ?? null) : null;
   return {
     subject,
-    columns: { label, number, length, clearance, type, fullLabel },
+    columns: { label, number, length, clearance, type, fullLabel, mixedScales },
     units: { length: unit, clearance: gapUnit },
     isScaled: scaled.length > 0 || isGapScaled,
     scaleOf,

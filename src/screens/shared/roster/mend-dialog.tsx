@@ -3,6 +3,7 @@ import type { Mend } from '@/transfer/roster/answers';
 import type { CarText, PreviewRow } from '@/transfer/roster/preview';
 import type { Settled } from '@/transfer/roster/settle';
 import { Button } from '@/ui/button';
+import { confirmDiscard } from '@/ui/confirm';
 import { Dialog } from '@/ui/dialog';
 import { Field } from '@/ui/field';
 import { Text } from '@/ui/text';
@@ -39,6 +40,9 @@ export function MendDialog({ preview, settled, item, onClose }: MendProps): Reac
     });
     mend({ ...Object.fromEntries(changes), isLeftOut: false });
   }
+  async function close(): Promise<void> {
+    if (Object.keys(typed).length === 0 || (await confirmDiscard())) onClose();
+  }
   const actions = (
     <>
       <Button label="Leave out" grow={1} onPress={() => mend({ isLeftOut: true })} />
@@ -46,7 +50,7 @@ export function MendDialog({ preview, settled, item, onClose }: MendProps): Reac
     </>
   );
   return (
-    <Dialog title={`Row ${number}`} onClose={onClose} actions={actions}>
+    <Dialog title={`Row ${number}`} onClose={() => void close()} actions={actions}>
       <Text variant="small" tone="muted" numberOfLines={4}>
         In the file: {cells.join(' | ').slice(0, 300)}
       </Text>
