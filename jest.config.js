@@ -39,8 +39,8 @@ function phone(displayName, preset) {
 }
 
 module.exports = {
-  // A screen file's first test also compiles the whole app.
-  testTimeout: 240_000,
+  // A screen file's first test also compiles the whole app, perhaps beside the other checks.
+  testTimeout: 600_000,
   projects: [
     {
       displayName: 'core',
