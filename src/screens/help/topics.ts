@@ -72,6 +72,12 @@ export const TOPICS: readonly Topic[] = [
     ],
   },
   {
+    title: 'Cars from a file',
+    points: [
+      'Import takes an Excel, CSV or TSV roster, or everything in JMRI’s operations folder. It asks about whatever the file leaves open, such as a unit or missing lengths.',
+    ],
+  },
+  {
     title: 'What is not simulated',
     points: [
       'Couplers, turnouts and the way cars roll. The diagram is not to scale, and every track is a dead end off one lead.',
@@ -84,6 +90,7 @@ export const TOPICS: readonly Topic[] = [
       'No data is collected. The app has no account and makes no network request.',
       'What you type into a layout or a plan’s setup survives a restart, and changes nothing until you save it. After a delete, Undo is on offer for ten seconds.',
       'Your work is on this device alone. Use “Back up” now and then, and keep the file somewhere else. “Import” brings it back, and never overwrites.',
+      'A browser may erase a site’s data. While it might, the home screen says so and shows how to install the app.',
     ],
   },
 ];
