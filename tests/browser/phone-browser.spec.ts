@@ -11,7 +11,14 @@ async function edgesOf(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { left: x, top: y, right: x + width, bottom: y + height };
 }
-const edge = (locator, side) => expect.poll(async () => (await edgesOf(locator))[side]);
+/** Turning the phone draws a button afresh, so for a moment it has no edges. */
+const edge = (locator, side) =>
+  expect.poll(() =>
+    edgesOf(locator).then(
+      (edges) => edges[side],
+      () => NaN,
+    ),
+  );
 
 const raiseIosKeyboard = (page, top) =>
   page.evaluate((value) => {
@@ -90,6 +97,8 @@ test('the page prints as the sheet alone, until it is touched again', async ({ p
   expect(text).toContain('Morning local Mill Yard · 0 steps Measurements');
   expect(text).not.toContain('Export PDF');
   await expect(page.getByText('Measurements')).toBeHidden();
+  // A touch that comes sooner is the second of a double tap.
+  await page.waitForTimeout(500);
   await move(user, 'X', 'B');
   await expect(page).toHaveTitle('Shunting Planner');
   await expect(page.getByText('Measurements')).toHaveCount(0);
