@@ -42,7 +42,7 @@ export function rowDoubts(roster: Roster, settled: Settled): (row: Row) => strin
     if (row.swallowsRows) return 'A stray quotation mark may have joined the next rows to it';
     if (/^\d/.test(row.cells[width] ?? ''))
       return 'It has more cells than the others, so a comma may have split a number';
-    if (totals.has(row)) return `It may sum up the other rows, and be no ${settled.subject}`;
+    if (totals.has(row)) return `It may be a total, not a ${settled.subject}`;
     const scale = cellOf(row, columns.mixedScales);
     const isScaled = needsScale(unitOf(parseAmount(cellOf(row, columns.length)), units.length));
     return isScaled && scale && !scaleCalled(scale)
