@@ -101,8 +101,14 @@ test(`${ACTIONS} random actions from seed ${SEED}`, async ({ page, user, faults 
       hasCrashed: false,
     });
     visits[sight.screen] = (visits[sight.screen] ?? 0) + 1;
-    if (action % HOME_EVERY === 0) await goHome(page);
-    else await pick(GESTURES)(choose(sight), sight);
+    if (action % HOME_EVERY !== 0) {
+      await pick(GESTURES)(choose(sight), sight);
+      continue;
+    }
+    await goHome(page);
+    // One button among dozens leads to the importers, so chance alone seldom gets there.
+    await user.tap('Import');
+    await page.waitForURL(/import/);
   }
   console.log('Actions on each screen:', visits, `Kinds of control pressed: ${counts.size}`);
 
