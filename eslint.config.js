@@ -10,21 +10,23 @@ const CORE = {
   solver: ['yard'],
   puzzles: ['solver', 'wording', 'yard'],
   transfer: ['records', 'wording', 'yard'],
-  sheet: ['wording', 'yard'],
+  drawing: ['wording', 'yard'],
+  sheet: ['drawing', 'wording', 'yard'],
 };
 const BELOW_SCREENS = {
   ...CORE,
   storage: ['records', 'wording', 'yard'],
   device: ['wording', 'yard'],
   ui: [],
-  board: ['device', 'ui', 'wording', 'yard'],
+  board: ['device', 'drawing', 'ui', 'wording', 'yard'],
 };
 const SCREENS = readdirSync(`${__dirname}/src/screens`).map((name) => [
   `screens/${name}`,
-  ['screens/shared', ...Object.keys(BELOW_SCREENS)],
+  ['parts', ...Object.keys(BELOW_SCREENS)],
 ]);
 const MAY_IMPORT = {
   ...BELOW_SCREENS,
+  parts: Object.keys(BELOW_SCREENS),
   ...Object.fromEntries(SCREENS),
   app: ['screens', 'storage', 'ui', 'device', 'wording'],
 };
@@ -36,7 +38,6 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   message: `src/${folder} may import only from: ${[folder, ...allowed].join(', ')}.`,
 }));
 
-const TESTS = ['tests/**', '**/*.test.{ts,tsx}'];
 const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 
 module.exports = defineConfig([
@@ -63,7 +64,6 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**/*.{ts,tsx}'],
-    ignores: TESTS,
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
       'no-restricted-globals': [
@@ -78,7 +78,6 @@ module.exports = defineConfig([
   },
   {
     files: Object.keys(CORE).map((folder) => `src/${folder}/**`),
-    ignores: TESTS,
     rules: {
       'no-restricted-imports': [
         'error',
@@ -94,7 +93,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: TESTS,
+    files: ['tests/**'],
     // A Jest mock's factory cannot use imports, and Playwright reads `({}, provide)` for fixtures.
     rules: { '@typescript-eslint/no-require-imports': 'off', 'no-empty-pattern': 'off' },
   },

@@ -45,7 +45,7 @@ module.exports = {
     {
       displayName: 'core',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{src,tests,tools}/**/*.test.ts'],
+      testMatch: ['<rootDir>/tests/**/*.test.ts'],
       transform: {
         '\\.[jt]s$': ['babel-jest', { presets: ['expo/internal/babel-preset'], plugins }],
       },

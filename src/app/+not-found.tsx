@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Missing } from '@/screens/shared/missing';
+import { Missing } from '@/parts/navigation/missing';
 
 export default function NotFound(): ReactElement {
   return <Missing what="page" />;

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useMemo, type ReactElement, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import { View } from '@/ui/lean';
+import { ScrollView, View } from 'react-native';
 import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE, useTheme } from '@/ui/theme';
 import { LEAD, type CarId, type Layout, type Track, type TrackId } from '@/yard/layout';

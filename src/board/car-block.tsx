@@ -1,6 +1,5 @@
 import { memo, use, type ReactElement } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
-import { Text, View } from '@/ui/lean';
+import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import { RADIUS } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { trackTitle } from '@/wording/names';

@@ -1,6 +1,5 @@
 import { memo, use, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { View } from '@/ui/lean';
+import { StyleSheet, View } from 'react-native';
 import type { CarId, TrackId } from '@/yard/layout';
 import { CarBlock, GhostCar } from './car-block';
 import { Draggable } from './draggable';

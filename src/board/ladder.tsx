@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Text, View } from '@/ui/lean';
+import { StyleSheet, Text, View } from 'react-native';
 import { GUTTER, RING } from './geometry';
 import { useScene } from './scene';
 

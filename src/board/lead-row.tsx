@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type DimensionValue } from 'react-native';
-import { Text, View } from '@/ui/lean';
+import { StyleSheet, Text, View, type DimensionValue } from 'react-native';
 import { RADIUS } from '@/ui/theme';
 import { cm, countOf, formatLength, percent } from '@/wording/numbers';
 import { LEAD, lengthOfCars, type CarId } from '@/yard/layout';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { View } from '@/ui/lean';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/ui/theme';
 import type { CarId } from '@/yard/layout';
 import { CAR_GAP, type Geometry } from './geometry';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '@/ui/icon';
-import { Text, View } from '@/ui/lean';
 import { RADIUS, TOUCH } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { trackTitle } from '@/wording/names';

@@ -1,6 +1,5 @@
 import { use, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Text, View } from '@/ui/lean';
+import { StyleSheet, Text, View } from 'react-native';
 import { TOUCH } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import type { TrackId } from '@/yard/layout';

@@ -1,6 +1,5 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { View } from '@/ui/lean';
+import { StyleSheet, View } from 'react-native';
 import { formalTitle } from '@/wording/names';
 import { cm, countOf, formatLength } from '@/wording/numbers';
 import { LEAD, lengthOfCars, type CarId, type Track } from '@/yard/layout';

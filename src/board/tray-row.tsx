@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Text, View } from '@/ui/lean';
+import { StyleSheet, Text, View } from 'react-native';
 import { countOf } from '@/wording/numbers';
 import type { CarId } from '@/yard/layout';
 import { NONE, TRAY } from './board-types';

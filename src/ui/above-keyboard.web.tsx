@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import type { AboveKeyboardProps } from './above-keyboard';
-import { View } from './lean';
 
 // Android shrinks the page for its keyboard. iOS covers the page, and shrinks only the view of it.
 const useCover = create(() => ({ page: 0, covered: 0 }));

@@ -1,12 +1,11 @@
 import { router, useIsFocused, type Href } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, type ScrollViewProps, type ViewProps } from 'react-native';
+import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from './above-keyboard';
 import { IconButton } from './button';
 import { useIsDialogOpen } from './dialog';
-import { View } from './lean';
 import { Text } from './text';
 import { COLUMN, makeStyles, SPACE, useTheme } from './theme';
 import { ToastRoom } from './toast-room';

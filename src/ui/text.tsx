@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { Text as NativeText } from 'react-native';
 import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
 import { FONT } from './fonts';
-import { Text as NativeText } from './lean';
 import { makeStyles } from './theme';
 
 /** `maxScale` keeps text that is already large, or sits in a fixed bar, from crowding out the rest. */

@@ -1,10 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
-import { Missing } from '@/screens/shared/missing';
-import { routes } from '@/screens/shared/routes';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Missing } from '@/parts/navigation/missing';
+import { routes } from '@/parts/navigation/routes';
 import { useLayout, usePlans } from '@/storage/hooks';
-import { View } from '@/ui/lean';
 import { Badge, Banner } from '@/ui/notice';
 import { Screen, Scroll } from '@/ui/screen';
 import { Text } from '@/ui/text';

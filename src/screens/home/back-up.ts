@@ -1,7 +1,7 @@
 import { shareFile } from '@/device/files';
 import { today } from '@/device/stamp';
-import { loadContents } from '@/screens/shared/contents';
-import { share } from '@/screens/shared/sharing';
+import { loadContents } from '@/parts/files/contents';
+import { share } from '@/parts/files/sharing';
 import type { Damage, Library } from '@/storage/library-types';
 import { writeBackup } from '@/transfer/backup/backup';
 import { describeRefusal } from '@/transfer/refusal';

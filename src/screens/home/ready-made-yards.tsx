@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { YardPicture } from '@/board/yard-picture';
 import { newStamp } from '@/device/stamp';
 import { READY_MADE_YARDS, type ReadyMadeYard } from '@/puzzles/ready-made';
-import { routes } from '@/screens/shared/routes';
+import { routes } from '@/parts/navigation/routes';
 import { useLibrary } from '@/storage/hooks';
 import { Fill } from '@/ui/card';
 import { Column } from '@/ui/screen';

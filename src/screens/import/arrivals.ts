@@ -1,5 +1,5 @@
 import { newId } from '@/device/stamp';
-import { loadContents } from '@/screens/shared/contents';
+import { loadContents } from '@/parts/files/contents';
 import type { Library } from '@/storage/library-types';
 import { planArrivals, type Arrival } from '@/transfer/arrivals';
 import type { LayoutWithPlans } from '@/yard/plan';

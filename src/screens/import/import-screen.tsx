@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { chooseToImport, NONE_CHOSEN, useChosenFiles } from '@/screens/shared/chosen-files';
-import { fingerprintOf } from '@/screens/shared/pick-files';
-import { RefusalBanner } from '@/screens/shared/refusal-banner';
+import { chooseToImport, NONE_CHOSEN, useChosenFiles } from '@/parts/files/chosen-files';
+import { fingerprintOf } from '@/parts/files/pick-files';
+import { RefusalBanner } from '@/parts/files/refusal-banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Banner, EmptyState } from '@/ui/notice';

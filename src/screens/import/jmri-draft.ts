@@ -1,4 +1,4 @@
-import { carDraftOf, fieldKey, type Draft } from '@/screens/shared/layout-form/draft';
+import { carDraftOf, fieldKey, type Draft } from '@/parts/layout-form/draft';
 import type { JmriYard } from '@/transfer/jmri/yard';
 import { formatLength } from '@/wording/numbers';
 import type { Typed } from './use-typed';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ScaleSelect, unitOptions } from '@/screens/shared/measure-choice';
+import { ScaleSelect, unitOptions } from '@/parts/roster-preview/measure-choice';
 import type { Railway } from '@/transfer/jmri/railway';
 import { scaleName, UNIT_NAMES } from '@/transfer/measure-names';
 import { Grid } from '@/ui/card';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { fieldKey, type Draft } from '@/screens/shared/layout-form/draft';
-import { FormField, LengthField } from '@/screens/shared/layout-form/form-field';
-import { Section } from '@/screens/shared/layout-form/form-scroll';
-import { Pages } from '@/screens/shared/layout-form/pages';
-import type { Wanted } from '@/screens/shared/layout-form/use-form';
+import { fieldKey, type Draft } from '@/parts/layout-form/draft';
+import { FormField, LengthField } from '@/parts/layout-form/form-field';
+import { Section } from '@/parts/layout-form/form-scroll';
+import { Pages } from '@/parts/layout-form/pages';
+import type { Wanted } from '@/parts/layout-form/use-form';
 import type { JmriYard } from '@/transfer/jmri/yard';
 import { Card, Fill, Row } from '@/ui/card';
 import { Banner } from '@/ui/notice';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { useDraft } from '@/screens/shared/use-draft';
+import { useDraft } from '@/parts/drafts/use-draft';
 
 const Typed = v.record(v.string(), v.string());
 /** What the user has typed or picked, by field key. */

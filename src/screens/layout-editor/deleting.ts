@@ -1,4 +1,4 @@
-import type { Draft } from '@/screens/shared/layout-form/draft';
+import type { Draft } from '@/parts/layout-form/draft';
 import type { Library } from '@/storage/library-types';
 import { confirm } from '@/ui/confirm';
 import { showProblem } from '@/ui/toast';

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { keepDraft, loadDraft } from '@/screens/shared/drafts';
-import { Draft, readDraft, sameDraft, type Reading } from '@/screens/shared/layout-form/draft';
+import { keepDraft, loadDraft } from '@/parts/drafts/drafts';
+import { Draft, readDraft, sameDraft, type Reading } from '@/parts/layout-form/draft';
 import { dismissToast } from '@/ui/toast';
 import { rebaseDraft } from './rebase';
 

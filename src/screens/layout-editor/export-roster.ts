@@ -1,5 +1,5 @@
 import { shareFile } from '@/device/files';
-import { share } from '@/screens/shared/sharing';
+import { share } from '@/parts/files/sharing';
 import { rosterCsv } from '@/transfer/roster/export';
 import { fileName } from '@/wording/file-name';
 import type { Car } from '@/yard/layout';

@@ -1,4 +1,4 @@
-import type { Draft } from '@/screens/shared/layout-form/draft';
+import type { Draft } from '@/parts/layout-form/draft';
 
 function rebaseFields<Fields extends object>(base: Fields, mine: Fields, saved: Fields): Fields {
   const typed = Object.entries(mine).filter(

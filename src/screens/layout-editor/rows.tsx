@@ -6,9 +6,9 @@ import { DRAWN_IN_VIEW } from '@/ui/containment';
 import { Field, FieldNote } from '@/ui/field';
 import { makeStyles, SPACE, TOUCH, useTheme } from '@/ui/theme';
 import { Toggle } from '@/ui/toggle';
-import { fieldKey, type CarDraft, type TrackDraft } from '@/screens/shared/layout-form/draft';
-import { ConvertButton } from '@/screens/shared/layout-form/convert';
-import { FormField, LengthField, useFormField } from '@/screens/shared/layout-form/form-field';
+import { fieldKey, type CarDraft, type TrackDraft } from '@/parts/layout-form/draft';
+import { ConvertButton } from '@/parts/layout-form/convert';
+import { FormField, LengthField, useFormField } from '@/parts/layout-form/form-field';
 import { CLEARANCE_RANGE } from '@/yard/length';
 
 /** The narrowest window in which a car's fields and buttons fit on one line. */

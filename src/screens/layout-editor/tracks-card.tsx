@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { newId } from '@/device/stamp';
-import { fieldKey } from '@/screens/shared/layout-form/draft';
-import { Section } from '@/screens/shared/layout-form/form-scroll';
-import { Pages } from '@/screens/shared/layout-form/pages';
+import { fieldKey } from '@/parts/layout-form/draft';
+import { Section } from '@/parts/layout-form/form-scroll';
+import { Pages } from '@/parts/layout-form/pages';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { dismissToast, showProblem } from '@/ui/toast';

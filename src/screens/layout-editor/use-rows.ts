@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
-import type { Draft } from '@/screens/shared/layout-form/draft';
-import type { Wanted } from '@/screens/shared/layout-form/use-form';
+import type { Draft } from '@/parts/layout-form/draft';
+import type { Wanted } from '@/parts/layout-form/use-form';
 import { useLibrary } from '@/storage/hooks';
 import { deleteRow, type List } from './deleting';
 import type { DraftStore, Edit } from './draft-store';

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
-import { routes } from '@/screens/shared/routes';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { routes } from '@/parts/navigation/routes';
 import { findRemedies } from '@/solver/remedies/find-remedies';
 import { Button } from '@/ui/button';
-import { View } from '@/ui/lean';
 import { Heading, Text } from '@/ui/text';
 import { makeStyles, SPACE, useIsWide } from '@/ui/theme';
 import { describeObstacle } from '@/wording/obstacles';

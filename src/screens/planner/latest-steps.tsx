@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { PlanProps } from '@/screens/shared/plan-gate';
+import type { PlanProps } from '@/parts/plan-views/plan-gate';
 import { Card } from '@/ui/card';
 import { Heading, Text } from '@/ui/text';
 import { describeStep } from '@/wording/steps';

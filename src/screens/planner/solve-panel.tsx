@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { newStamp, now } from '@/device/stamp';
-import type { PlanProps } from '@/screens/shared/plan-gate';
-import { showInPlanner } from '@/screens/shared/routes';
-import { StepList } from '@/screens/shared/step-list';
-import { usePlanNames } from '@/screens/shared/use-plan-names';
+import type { PlanProps } from '@/parts/plan-views/plan-gate';
+import { showInPlanner } from '@/parts/navigation/routes';
+import { StepList } from '@/parts/plan-views/step-list';
+import { usePlanNames } from '@/parts/plan-views/use-plan-names';
 import { hasPlan } from '@/solver/answer';
 import { useLibrary } from '@/storage/hooks';
 import { Button, ButtonRow } from '@/ui/button';

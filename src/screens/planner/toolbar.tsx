@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import type { PlanProps } from '@/screens/shared/plan-gate';
-import { EditLayoutButton } from '@/screens/shared/review-banner';
-import { routes } from '@/screens/shared/routes';
-import { useExportPdf } from '@/screens/shared/use-export-pdf';
+import { StyleSheet, View } from 'react-native';
+import type { PlanProps } from '@/parts/plan-views/plan-gate';
+import { EditLayoutButton } from '@/parts/plan-views/review-banner';
+import { routes } from '@/parts/navigation/routes';
+import { useExportPdf } from '@/parts/plan-views/use-export-pdf';
 import { Button, ToolButton } from '@/ui/button';
-import { View } from '@/ui/lean';
 import { Text } from '@/ui/text';
 import { SPACE, TOUCH } from '@/ui/theme';
 import { REAL_LAYOUT_REMINDER } from '@/wording/steps';

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { runSliced } from '@/screens/shared/run-sliced';
+import { runSliced } from '@/device/run-sliced';
 import { hasPlan } from '@/solver/answer';
 import { solve } from '@/solver/solve';
 import { applyMoves, type Move, type Step } from '@/yard/move';

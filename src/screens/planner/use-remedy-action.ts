@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { newStamp, now } from '@/device/stamp';
-import { routes, showInPlanner } from '@/screens/shared/routes';
-import { saveWithUndo } from '@/screens/shared/save-with-undo';
-import { usePlanNames } from '@/screens/shared/use-plan-names';
-import { lengthField } from '@/screens/shared/length-field';
+import { routes, showInPlanner } from '@/parts/navigation/routes';
+import { saveWithUndo } from '@/parts/undo/save-with-undo';
+import { usePlanNames } from '@/parts/plan-views/use-plan-names';
+import { lengthField } from '@/parts/layout-form/length-field';
 import { useLibrary } from '@/storage/hooks';
 import { describeApplied, describeRemedy } from '@/wording/remedies';
 import { applyChanges, isLayoutChange, type Remedy } from '@/yard/change';

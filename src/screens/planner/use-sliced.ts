@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { runSliced } from '@/screens/shared/run-sliced';
+import { runSliced } from '@/device/run-sliced';
 
 /** Unasked, the work rests after this long, to spare the battery. */
 const PATIENCE_MS = 30_000;

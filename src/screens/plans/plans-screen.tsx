@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { DraftNotice } from '@/screens/shared/draft-notice';
-import { draftKeys } from '@/screens/shared/drafts';
-import { Missing } from '@/screens/shared/missing';
-import { routes } from '@/screens/shared/routes';
+import { DraftNotice } from '@/parts/drafts/draft-notice';
+import { draftKeys } from '@/parts/drafts/drafts';
+import { Missing } from '@/parts/navigation/missing';
+import { routes } from '@/parts/navigation/routes';
 import { useLayout, usePlanEntries } from '@/storage/hooks';
 import { Button, ButtonRow, IconButton, ToolButton } from '@/ui/button';
 import { EmptyState } from '@/ui/notice';

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { BoardScreen } from '@/screens/shared/board-screen';
-import { RestoredBanner } from '@/screens/shared/draft-banner';
-import { draftKeys } from '@/screens/shared/drafts';
-import { routes, showInPlanner } from '@/screens/shared/routes';
-import { usePlanNames } from '@/screens/shared/use-plan-names';
+import { BoardScreen } from '@/parts/plan-views/board-screen';
+import { RestoredBanner } from '@/parts/drafts/draft-banner';
+import { draftKeys } from '@/parts/drafts/drafts';
+import { routes, showInPlanner } from '@/parts/navigation/routes';
+import { usePlanNames } from '@/parts/plan-views/use-plan-names';
 import { useLibrary } from '@/storage/hooks';
 import { Button, ButtonRow } from '@/ui/button';
 import { Choice } from '@/ui/choice';

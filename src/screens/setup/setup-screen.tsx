@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { newStamp } from '@/device/stamp';
-import { Missing } from '@/screens/shared/missing';
-import { PlanGate, type PlanProps } from '@/screens/shared/plan-gate';
-import { usePlanNames } from '@/screens/shared/use-plan-names';
+import { Missing } from '@/parts/navigation/missing';
+import { PlanGate, type PlanProps } from '@/parts/plan-views/plan-gate';
+import { usePlanNames } from '@/parts/plan-views/use-plan-names';
 import { useLayout } from '@/storage/hooks';
 import type { Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { devicePaper } from '@/device/locale';
-import { PlanGate, type PlanProps } from '@/screens/shared/plan-gate';
-import { routes } from '@/screens/shared/routes';
-import { useExportPdf } from '@/screens/shared/use-export-pdf';
+import { PlanGate, type PlanProps } from '@/parts/plan-views/plan-gate';
+import { routes } from '@/parts/navigation/routes';
+import { useExportPdf } from '@/parts/plan-views/use-export-pdf';
 import { sheetHtml, type SheetKind } from '@/sheet/sheet';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';

@@ -10,6 +10,6 @@ export const Storage = {
 
 export function forgetDrafts() {
   // This first writes whatever was waiting for a timer.
-  require('@/screens/shared/drafts').keepDraft('', undefined);
+  require('@/parts/drafts/drafts').keepDraft('', undefined);
   items.clear();
 }

@@ -1,0 +1,33 @@
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/ui/button';
+import { Banner } from '@/ui/notice';
+import { describePlanFault } from '@/wording/faults';
+import { LEAD, type Layout } from '@/yard/layout';
+import type { PlanFault } from '@/yard/replay';
+import { lengthField } from '@/parts/layout-form/length-field';
+import { routes } from '@/parts/navigation/routes';
+
+/** The editor, at the track or the lead that a plan no longer fits. */
+export function editorAtFault(layout: Layout, fault: PlanFault): Href {
+  const trackId = 'trackId' in fault.cause ? fault.cause.trackId : LEAD;
+  return routes.layout(layout.id, lengthField(trackId), describePlanFault(layout, fault));
+}
+
+interface FaultProps {
+  layout: Layout;
+  fault: PlanFault;
+}
+
+export const ReviewBanner = ({ layout, fault }: FaultProps): ReactElement => (
+  <Banner mood="caution" title="Needs review" detail={describePlanFault(layout, fault)} />
+);
+
+export const EditLayoutButton = ({ layout, fault }: FaultProps): ReactElement => (
+  <Button
+    label="Edit layout"
+    icon="edit"
+    kind="primary"
+    onPress={() => router.push(editorAtFault(layout, fault))}
+  />
+);

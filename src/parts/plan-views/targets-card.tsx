@@ -1,0 +1,103 @@
+import {
+  memo,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+import { Button } from '@/ui/button';
+import { Card, Row } from '@/ui/card';
+import { Badge } from '@/ui/notice';
+import { Heading, Text } from '@/ui/text';
+import { makeStyles, SPACE } from '@/ui/theme';
+import { describeTarget, targetStatus } from '@/wording/targets';
+import type { Layout } from '@/yard/layout';
+import type { YardState } from '@/yard/state';
+import { allMet, inYardOrder, isMet, type Target } from '@/yard/target';
+
+const SHOWN_AT_FIRST = 30;
+
+interface TargetsProps {
+  state: YardState;
+  targets: readonly Target[];
+  /** `state` lies beyond a blocked step, so no target counts as met in it. */
+  needsReview?: boolean;
+}
+
+export function TargetsBadge({ state, targets, needsReview }: TargetsProps): ReactElement {
+  if (needsReview) return <Badge label="Needs review" mood="caution" />;
+  return (
+    <Badge label={targetStatus(state, targets)} mood={allMet(state, targets) ? 'good' : 'muted'} />
+  );
+}
+
+type Standing = 'met' | 'remaining' | 'not checked';
+
+const TargetLine = memo(function TargetLine(props: { text: string; standing: Standing }) {
+  const { text, standing } = props;
+  const isDone = standing === 'met';
+  return (
+    <View accessible role="listitem" aria-label={`${text}, ${standing}`}>
+      <Text tone={isDone ? 'good' : 'ink'}>{`${isDone ? '✓' : '○'}  ${text}`}</Text>
+    </View>
+  );
+});
+
+type TargetsCardProps = TargetsProps & { layout: Layout; children?: ReactNode };
+
+/**
+ * Lists the remaining targets and then those met. Its children show when there are none. It is
+ * drawn just after the board, so that it holds up neither a tap nor the opening of a screen.
+ */
+export function TargetsCard(props: TargetsCardProps): ReactElement | null {
+  const deferred = useDeferredValue<TargetsCardProps | null>(props, null);
+  return deferred && <TargetList {...deferred} />;
+}
+
+function TargetList(props: TargetsCardProps): ReactElement {
+  const { layout, state, targets, needsReview, children } = props;
+  const styles = useStyles();
+  const [showsAll, setShowsAll] = useState(false);
+  const ordered = useMemo(() => inYardOrder(layout, targets), [layout, targets]);
+  const isDone = (target: Target): boolean => !needsReview && isMet(state, target);
+  const met = ordered.filter(isDone);
+  const remaining = ordered.filter((target) => !isDone(target));
+  const shown = [...remaining, ...met].slice(0, showsAll ? undefined : SHOWN_AT_FIRST);
+  return (
+    <Card>
+      <Row style={styles.header}>
+        <Heading>Targets</Heading>
+        {targets.length > 0 && (
+          <Text variant="small" tone="muted">
+            {needsReview ? 'Not checked' : `${remaining.length} remaining · ${met.length} met`}
+          </Text>
+        )}
+      </Row>
+      {targets.length === 0 ? (
+        children
+      ) : (
+        <View role="list" aria-label="Targets" style={styles.list}>
+          {shown.map((target, index) => (
+            <TargetLine
+              key={target.carId}
+              text={describeTarget(layout, target)}
+              standing={
+                needsReview ? 'not checked' : index < remaining.length ? 'remaining' : 'met'
+              }
+            />
+          ))}
+        </View>
+      )}
+      {shown.length < targets.length && (
+        <Button label={`Show all ${targets.length}`} onPress={() => setShowsAll(true)} />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  header: { justifyContent: 'space-between', flexWrap: 'wrap' },
+  list: { gap: SPACE.xs + 2 },
+}));

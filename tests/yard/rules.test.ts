@@ -1,0 +1,177 @@
+import fc from 'fast-check';
+import { describeBlocked } from '@/wording/faults';
+import { titleOfTrack } from '@/wording/names';
+import { cm, setDecimalSeparator } from '@/wording/numbers';
+import { describeHint } from '@/wording/progress';
+import { comparePlans } from '@/yard/comparison';
+import { cutAt, sendCut } from '@/yard/cut';
+import { measurePlan } from '@/yard/metrics';
+import { applyMove, leadUseOf } from '@/yard/move';
+import { addMoves, branchPlan, truncatePlan } from '@/yard/plan';
+import { findOverfull, replayPlan } from '@/yard/replay';
+import { freeLength, placedCars, usedLength } from '@/yard/state';
+import { isMet } from '@/yard/target';
+import { smallJobs, stepsFrom } from '../support/search';
+import { makeLayout, makePlan, move, NOW, target } from '../support/yards';
+
+const plan = makePlan();
+const layout = makeLayout();
+
+function toastFor(fields, carId, to, rules = plan) {
+  const yard = makeLayout(fields);
+  const sent = sendCut(yard, rules, plan.start, cutAt(plan.start, carId), to);
+  return sent.ok ? null : describeBlocked(yard, sent.fault);
+}
+
+test('occupied length counts clearance', () => {
+  expect([usedLength(layout, plan.start, 'A'), freeLength(layout, plan.start, 'A')]).toEqual([
+    390, 610,
+  ]);
+});
+
+test('a cut keeps its order at the lead end of its destination', () => {
+  const step = applyMove(layout, plan, { A: ['X', 'Y'], B: ['Z'] }, move('A', 'B', 'X', 'Y'));
+  expect(step).toMatchObject({
+    after: { A: [], B: ['X', 'Y', 'Z'] },
+    cutLength: 260,
+    leadUse: 410,
+  });
+});
+
+const exact = { cars: { X: [12.3, 1], Y: [12.3, 1], Z: [12.3, 1] }, lead: 54.9 };
+describe.each([false, true])('with holdOnLead %s', (holdOnLead) => {
+  test.each([
+    [{}, 'A', 'Those cars are already on Track A'],
+    [{ disconnected: ['A'] }, 'B', 'Track A is not connected to the lead'],
+    [{ disconnected: ['B'], lead: 30 }, 'B', 'Track B is not connected to the lead'],
+    [{ lead: 30 }, 'B', 'Lead too short: needs 54 cm, has 30 cm'],
+    [{ ...exact, tracks: { A: 100, B: 39.9 } }, 'B', null],
+    [{ ...exact, tracks: { A: 100, B: 39.8 } }, 'B', 'Track B lacks 0.1 cm'],
+  ])('%j to %s gives %s', (fields, to, toast) => {
+    expect(toastFor(fields, 'Z', to, { ...plan, holdOnLead })).toBe(toast);
+  });
+});
+
+test('the locomotive need not count, and cars wait on the lead only by choice', () => {
+  expect(toastFor({ lead: 39 }, 'Z', 'B', { ...plan, countLocoOnLead: false })).toBeNull();
+  expect(toastFor({}, 'X', 'lead')).toBe('Cars may not wait on the lead in this plan');
+});
+
+test('a target is met on its track and in its order', () => {
+  const targets = [target('Y', 'A'), target('Y', 'A', 2), target('Y', 'A', 1), target('Y', 'B')];
+  expect(targets.map((each) => isMet(plan.start, each))).toEqual([true, true, false, false]);
+});
+
+test('metrics follow their formulas', () => {
+  const metrics = measurePlan(makeLayout({ lead: 82, tracks: { A: 100, B: 56 } }), {
+    ...plan,
+    moves: [move('A', 'B', 'X', 'Y')],
+  });
+  expect(metrics).toMatchObject({
+    carsMoved: 2,
+    peakLead: 410,
+    peakLeadPct: 50,
+    minFree: 300,
+    crowdingPct: 25,
+  });
+});
+
+test('plans under different lead rules are ranked by trips', () => {
+  const emptied = { ...plan, moves: [move('A', 'B', 'X'), move('A', 'B', 'Y')] };
+  const held = {
+    ...plan,
+    holdOnLead: true,
+    moves: [move('A', 'lead', 'X', 'Y'), move('lead', 'B', 'Y'), move('lead', 'B', 'X')],
+  };
+  const [moves, trips] = comparePlans(layout, [emptied, held]).rows.map(({ cells }) =>
+    cells.map(({ isBest }) => isBest),
+  );
+  expect([moves, trips]).toEqual([
+    [false, false],
+    [false, true],
+  ]);
+});
+
+describe('the stars of Compare', () => {
+  const meeting = (met, total) => ({
+    ...plan,
+    targets: [...'WXYZ'].slice(0, total).map((id, at) => target(id, at < met ? 'A' : 'B')),
+    start: { A: [...'WXYZ'] },
+  });
+  const yard = makeLayout({
+    tracks: { A: 100, B: 20 },
+    cars: { W: [12, 1], X: [12, 1], Y: [12, 1], Z: [12, 1] },
+  });
+  const stars = (...plans) =>
+    Object.fromEntries(
+      comparePlans(yard, plans).rows.map(({ measure, cells }) => [
+        measure,
+        cells.map(({ isBest }) => isBest),
+      ]),
+    );
+
+  test('go to the greatest share of targets met, and never to none', () => {
+    expect(stars(meeting(0, 4), meeting(0, 4)).targetsMet).toEqual([false, false]);
+    expect(stars(meeting(0, 0), meeting(1, 4)).targetsMet).toEqual([false, true]);
+    expect(stars(meeting(3, 4), meeting(3, 3)).targetsMet).toEqual([false, true]);
+  });
+
+  test('never go to a plan that needs review', () => {
+    const blocked = { ...meeting(0, 2), moves: [move('A', 'B', 'W', 'X')] };
+    const sound = {
+      ...meeting(0, 2),
+      moves: [move('A', 'B', 'W'), move('B', 'A', 'W'), move('A', 'B', 'W')],
+    };
+    for (const row of Object.values(stars(blocked, sound))) expect(row).toEqual([false, true]);
+  });
+});
+
+test('a hint counts a long cut, so that it soon names its tracks', () => {
+  const labels = ['ATSF 142857', 'SP 690210', 'UP 498001'];
+  const yard = makeLayout({ cars: Object.fromEntries(labels.map((label) => [label, [12, 1]])) });
+  expect([
+    describeHint(yard, move('A', 'B', ...labels.slice(0, 2))),
+    describeHint(yard, move('A', 'B', ...labels)),
+    describeHint(yard, move('lead', 'B', ...labels)),
+  ]).toEqual([
+    'Hint: cars ATSF 142857, SP 690210 from Track A to Track B',
+    'Hint: 3 cars from Track A to Track B',
+    'Hint: push 3 cars to Track B',
+  ]);
+});
+
+test('words follow the locale and the name', () => {
+  setDecimalSeparator(',');
+  expect([cm(265), cm(260), titleOfTrack('Track 2')]).toEqual(['26,5 cm', '26 cm', 'Track 2']);
+  setDecimalSeparator('.');
+});
+
+test('random play conserves cars, overfills nothing, and is undone and branched exactly', () => {
+  fc.assert(
+    fc.property(smallJobs, fc.array(fc.nat(), { maxLength: 10 }), (job, picks) => {
+      let played = makePlan({ ...job.rules, start: job.state });
+      const states = [job.state];
+      for (const pick of picks) {
+        const steps = stepsFrom(job.layout, played, states.at(-1));
+        if (steps.length === 0) break;
+        const { move: made, after, leadUse } = steps[pick % steps.length];
+        expect(placedCars(after).sort()).toEqual(placedCars(job.state).sort());
+        expect(findOverfull(job.layout, played, after)).toEqual([]);
+        expect(leadUse).toBeLessThanOrEqual(job.layout.leadLength);
+        expect(leadUse).toBeGreaterThanOrEqual(leadUseOf(job.layout, played, after));
+        const exactLead = { ...job.layout, leadLength: leadUse };
+        expect(applyMove(exactLead, played, states.at(-1), made).blocked).toBeNull();
+        played = addMoves(played, [made], NOW);
+        states.push(after);
+      }
+      states.forEach((state, step) => {
+        const branch = branchPlan(played, step, { id: 'branch', now: NOW });
+        expect(branch.name).toBe(`Morning local (branch ${step})`);
+        expect(replayPlan(job.layout, branch).end).toEqual(state);
+        expect(replayPlan(job.layout, truncatePlan(played, step, NOW)).end).toEqual(state);
+        expect(replayPlan(job.layout, played).end).toEqual(states.at(-1));
+      });
+    }),
+    { seed: 2, numRuns: 200 },
+  );
+});
