@@ -8,7 +8,7 @@ const to = (path: string, params: Record<string, string | number> = {}): Href =>
 });
 
 export const routes = {
-  help: () => to('/help'),
+  help: (topic: string) => to('/help', { topic }),
   importFiles: () => to('/import'),
   newLayout: () => to('/layout'),
   /** `field` is the key of the field to begin at, and `note` says what to change there. */

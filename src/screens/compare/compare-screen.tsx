@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { HelpButton } from '@/parts/navigation/help';
 import { Missing } from '@/parts/navigation/missing';
 import { routes } from '@/parts/navigation/routes';
 import { useLayout, usePlans } from '@/storage/hooks';
@@ -45,7 +46,12 @@ function Compare({ layout, plans }: { layout: Layout; plans: readonly Plan[] }):
   // A column of titles would scroll out of sight, so then each cell carries its own.
   const hasTitleColumn = (plans.length + 1) * CELL * useTheme().textScale <= room;
   return (
-    <Screen title="Compare" subtitle={layout.name} parent={routes.plans(layout.id)}>
+    <Screen
+      title="Compare"
+      subtitle={layout.name}
+      parent={routes.plans(layout.id)}
+      actions={<HelpButton topic="compare" />}
+    >
       <Scroll>
         <ScrollView horizontal style={styles.card} contentContainerStyle={styles.table}>
           <View role="table" aria-label="Plans compared" style={styles.table}>

@@ -4,6 +4,7 @@ import { newStamp } from '@/device/stamp';
 import { dealJob, type Deal, type DealRefusal, type JobKind, type Level } from '@/puzzles/deal';
 import { spreadCars } from '@/puzzles/spread';
 import { BoardScreen } from '@/parts/plan-views/board-screen';
+import { HelpButton } from '@/parts/navigation/help';
 import { Missing } from '@/parts/navigation/missing';
 import { PlanGate } from '@/parts/plan-views/plan-gate';
 import { EditLayoutButton, ReviewBanner } from '@/parts/plan-views/review-banner';
@@ -87,6 +88,7 @@ function Dealer({ layout, plan }: { layout: Layout; plan?: Plan }): ReactElement
       title="Deal a job"
       subtitle={plan ? `From the end of ${plan.name}` : describeSpread(layout, yard.state)}
       parent={routes.plans(layout.id)}
+      actions={<HelpButton topic="deal" />}
       notice={fault && <ReviewBanner layout={layout} fault={fault} />}
       board={{ ...yard, targets: NO_TARGETS }}
       controls={

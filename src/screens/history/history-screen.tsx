@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { newStamp, now } from '@/device/stamp';
 import { BoardScreen } from '@/parts/plan-views/board-screen';
 import { PlanGate, type PlanProps } from '@/parts/plan-views/plan-gate';
+import { helpItem } from '@/parts/navigation/help';
 import { routes, showInPlanner } from '@/parts/navigation/routes';
 import { saveWithUndo } from '@/parts/undo/save-with-undo';
 import { StepList } from '@/parts/plan-views/step-list';
@@ -79,6 +80,7 @@ function History({ layout, plan }: PlanProps): ReactElement {
                 icon: 'next',
                 onPress: () => router.push(routes.nextPlan(plan.id, step)),
               },
+              helpItem('history'),
             ]}
           />
         </>

@@ -5,10 +5,11 @@ import { EXAMPLE_YARD } from '@/puzzles/ready-made';
 import { chooseToImport } from '@/parts/files/chosen-files';
 import { DraftNotice } from '@/parts/drafts/draft-notice';
 import { draftKeys } from '@/parts/drafts/drafts';
+import { HelpButton } from '@/parts/navigation/help';
 import { routes } from '@/parts/navigation/routes';
 import { useIsSharing } from '@/parts/files/sharing';
 import { useLayouts, useLibrary } from '@/storage/hooks';
-import { Button, ButtonRow, IconButton, ToolButton } from '@/ui/button';
+import { Button, ButtonRow, ToolButton } from '@/ui/button';
 import { EmptyState } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { backUp } from './back-up';
@@ -57,7 +58,7 @@ export function HomeScreen(): ReactElement {
       title="Layouts"
       subtitle="Shunting Planner"
       parent={null}
-      actions={<IconButton icon="help" label="Help" onPress={() => router.push(routes.help())} />}
+      actions={<HelpButton topic="start" />}
       footer={footer}
     >
       <FlashList

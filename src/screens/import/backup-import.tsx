@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { YardPicture } from '@/board/yard-picture';
+import { HelpButton } from '@/parts/navigation/help';
 import { useLibrary } from '@/storage/hooks';
 import type { Arrival } from '@/transfer/arrivals';
 import { Button } from '@/ui/button';
@@ -73,7 +74,12 @@ export function BackupImport(props: { title: string; items: LayoutWithPlans[] })
     />
   );
   return (
-    <Screen title="Import a backup" subtitle={title} footer={footer}>
+    <Screen
+      title="Import a backup"
+      subtitle={title}
+      actions={<HelpButton topic="backups" />}
+      footer={footer}
+    >
       {arrivals === 'failed' && (
         <Banner mood="bad" title="Your own plans could not be read, to compare. Try again." />
       )}

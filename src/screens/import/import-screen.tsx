@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { chooseToImport, NONE_CHOSEN, useChosenFiles } from '@/parts/files/chosen-files';
 import { fingerprintOf } from '@/parts/files/pick-files';
 import { RefusalBanner } from '@/parts/files/refusal-banner';
+import { HelpButton } from '@/parts/navigation/help';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Banner, EmptyState } from '@/ui/notice';
@@ -66,7 +67,7 @@ export function ImportScreen(): ReactElement {
     </>
   );
   return (
-    <Screen title="Import" footer={footer}>
+    <Screen title="Import" actions={<HelpButton topic="import" />} footer={footer}>
       <Scroll>
         {refused}
         {Object.entries(KINDS).map(([kind, detail]) => (

@@ -8,6 +8,7 @@ import { FormScroll, Section } from '@/parts/layout-form/form-scroll';
 import { useForm } from '@/parts/layout-form/use-form';
 import { RefusalBanner } from '@/parts/files/refusal-banner';
 import { FirstLengths } from '@/parts/roster-preview/first-lengths';
+import { HelpButton } from '@/parts/navigation/help';
 import { routes } from '@/parts/navigation/routes';
 import { useLayouts } from '@/storage/hooks';
 import { carCounts, type Railway } from '@/transfer/jmri/railway';
@@ -100,7 +101,12 @@ export function JmriImport(props: JmriImportProps): ReactElement {
     </>
   );
   return (
-    <Screen title="Import from JMRI" subtitle={title} footer={footer}>
+    <Screen
+      title="Import from JMRI"
+      subtitle={title}
+      actions={<HelpButton topic="jmri" />}
+      footer={footer}
+    >
       <FormScroll form={form}>
         {notice}
         {lack && <Banner title={lack}>{moreFiles}</Banner>}

@@ -9,6 +9,7 @@ import { additionsOf } from '@/parts/roster-preview/additions';
 import { FirstLengths } from '@/parts/roster-preview/first-lengths';
 import { RosterPreview } from '@/parts/roster-preview/roster-preview';
 import { usePreview, type Source } from '@/parts/roster-preview/use-preview';
+import { HelpButton } from '@/parts/navigation/help';
 import { routes } from '@/parts/navigation/routes';
 import { useLayouts, useLibrary } from '@/storage/hooks';
 import { NEW_LAYOUT } from '@/transfer/roster/outcome';
@@ -94,7 +95,12 @@ export function RosterImport({ title, source, notice }: RosterImportProps): Reac
     </>
   );
   return (
-    <Screen title={`Import ${subject}s`} subtitle={title} footer={footer}>
+    <Screen
+      title={`Import ${subject}s`}
+      subtitle={title}
+      actions={<HelpButton topic="import" />}
+      footer={footer}
+    >
       <FormContext value={form}>
         <RosterPreview preview={preview} notice={notice}>
           <Card>

@@ -10,6 +10,7 @@ import { ScaleContext } from '@/parts/layout-form/convert';
 import { draftOf, fieldKey, type Draft } from '@/parts/layout-form/draft';
 import { FormScroll } from '@/parts/layout-form/form-scroll';
 import { useForm } from '@/parts/layout-form/use-form';
+import { HelpButton } from '@/parts/navigation/help';
 import { Missing } from '@/parts/navigation/missing';
 import { routes } from '@/parts/navigation/routes';
 import { useLibrary } from '@/storage/hooks';
@@ -138,7 +139,12 @@ function Editor({ id }: { id: string }): ReactElement {
   const list = { layoutId: id, store, wanted, goTo };
   const onScale = (chosen: Scale): void => edit((draft) => ({ ...draft, scale: chosen }));
   return (
-    <Screen title={basedOn ? 'Edit layout' : 'New layout'} subtitle={basedOn?.name} footer={footer}>
+    <Screen
+      title={basedOn ? 'Edit layout' : 'New layout'}
+      subtitle={basedOn?.name}
+      actions={<HelpButton topic="layout" />}
+      footer={footer}
+    >
       <ScaleContext value={{ scale, onScale }}>
         <FormScroll form={form}>
           {isRestored && <RestoredBanner onDiscard={() => edit(() => saved)} />}

@@ -6,6 +6,7 @@ import { BoardScreen } from '@/parts/plan-views/board-screen';
 import { PlanGate, type PlanProps } from '@/parts/plan-views/plan-gate';
 import { PlanMenu } from '@/parts/plan-views/plan-menu';
 import { ReviewBanner } from '@/parts/plan-views/review-banner';
+import { helpItem } from '@/parts/navigation/help';
 import { routes } from '@/parts/navigation/routes';
 import { TargetsBadge, TargetsCard } from '@/parts/plan-views/targets-card';
 import { announce } from '@/ui/announce';
@@ -133,6 +134,7 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
                 icon: 'plans',
                 onPress: () => router.dismissTo(routes.plans(layout.id)),
               },
+              helpItem(isSolving ? 'solve' : 'planner'),
             ]}
           />
         </>

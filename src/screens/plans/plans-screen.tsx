@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { DraftNotice } from '@/parts/drafts/draft-notice';
 import { draftKeys } from '@/parts/drafts/drafts';
+import { HelpButton } from '@/parts/navigation/help';
 import { Missing } from '@/parts/navigation/missing';
 import { routes } from '@/parts/navigation/routes';
 import { useLayout, usePlanEntries } from '@/storage/hooks';
@@ -40,11 +41,14 @@ function Plans({ layout }: { layout: Layout }): ReactElement {
       title="Plans"
       subtitle={layout.name}
       actions={
-        <IconButton
-          icon="edit"
-          label="Edit layout"
-          onPress={() => router.navigate(routes.layout(layout.id))}
-        />
+        <>
+          <IconButton
+            icon="edit"
+            label="Edit layout"
+            onPress={() => router.navigate(routes.layout(layout.id))}
+          />
+          <HelpButton topic="plans" />
+        </>
       }
       footer={
         <ButtonRow>

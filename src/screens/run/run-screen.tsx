@@ -6,6 +6,7 @@ import { feelMove } from '@/device/haptics';
 import { BoardScreen } from '@/parts/plan-views/board-screen';
 import { PlanGate, type PlanProps } from '@/parts/plan-views/plan-gate';
 import { editorAtFault } from '@/parts/plan-views/review-banner';
+import { helpItem } from '@/parts/navigation/help';
 import { routes } from '@/parts/navigation/routes';
 import { saveWithUndo } from '@/parts/undo/save-with-undo';
 import { TargetsCard } from '@/parts/plan-views/targets-card';
@@ -78,6 +79,7 @@ function Run({ layout, plan }: PlanProps): ReactElement {
               icon: 'next',
               onPress: planOnwards,
             },
+            helpItem('run'),
           ]}
         />
       }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { BoardScreen } from '@/parts/plan-views/board-screen';
 import { RestoredBanner } from '@/parts/drafts/draft-banner';
 import { draftKeys } from '@/parts/drafts/drafts';
+import { HelpButton } from '@/parts/navigation/help';
 import { routes, showInPlanner } from '@/parts/navigation/routes';
 import { usePlanNames } from '@/parts/plan-views/use-plan-names';
 import { useLibrary } from '@/storage/hooks';
@@ -109,6 +110,7 @@ export function SetupForm({ layout, begin, draftName }: SetupFormProps): ReactEl
     title: 'Plan setup',
     subtitle: [draft.name, layout.name].map(isolated).join(' · '),
     parent: routes.plans(layout.id),
+    actions: <HelpButton topic="setup" />,
   };
   const controls = (
     <>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { devicePaper } from '@/device/locale';
 import { PlanGate, type PlanProps } from '@/parts/plan-views/plan-gate';
+import { HelpButton } from '@/parts/navigation/help';
 import { routes } from '@/parts/navigation/routes';
 import { useExportPdf } from '@/parts/plan-views/use-export-pdf';
 import { sheetHtml, type SheetKind } from '@/sheet/sheet';
@@ -34,6 +35,7 @@ function Sheets({ layout, plan }: PlanProps): ReactElement {
       title="Preview sheets"
       subtitle={plan.name}
       parent={routes.planner(plan.id)}
+      actions={<HelpButton topic="sheets" />}
       footer={footer}
     >
       <SheetView html={sheetHtml(layout, plan, kind, devicePaper())} />
