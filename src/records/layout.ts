@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { CAR_COLOURS, CAR_KINDS } from '@/yard/car-looks';
 import { SCALES, type Scale } from '@/yard/convert';
 import { LEAD, type Car, type Layout, type Track } from '@/yard/layout';
 import { CLEARANCE_RANGE } from '@/yard/length';
@@ -19,6 +20,9 @@ export const CarRecord = recordOf<Car>()({
   length: writtenAs('lengthCm', centimetres()),
   clearance: writtenAs('clearanceCm', centimetres(CLEARANCE_RANGE)),
   fullName: optional(Text),
+  kind: optional(plain(v.picklist(CAR_KINDS, 'Not a kind of car'))),
+  colour: optional(plain(v.picklist(CAR_COLOURS, 'Not one of the colours'))),
+  note: optional(name(LIMITS.carNote)),
 });
 
 export const LayoutRecord = recordOf<Layout>()({

@@ -1,3 +1,4 @@
+import type { CarLooks } from './car-looks';
 import type { Scale } from './convert';
 import type { Millimetres } from './length';
 
@@ -15,13 +16,14 @@ export interface Track {
   connected: boolean;
 }
 
-export interface Car {
+export interface Car extends CarLooks {
   id: CarId;
   label: string;
   length: Millimetres;
   clearance: Millimetres;
   /** What an imported roster called the car, where that was too long for a label. */
   fullName?: string;
+  note?: string;
 }
 
 /** Never changed in place: look-ups and replays are cached by identity. */

@@ -8,6 +8,7 @@ export const LIMITS = {
   planName: 60,
   trackName: 30,
   carLabel: 12,
+  carNote: 200,
   rosterBytes: 20 * MEGABYTE,
   /** Written and read within a heap of 512 MB: see bench/backup-size.ts. */
   backupBytes: 64 * MEGABYTE,
