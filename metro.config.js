@@ -7,12 +7,4 @@ config.transformer.getTransformOptions = async (_entries, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
 });
 
-// Icons and thumbnails need none of the touch handling that react-native-svg adds on the web.
-config.resolver.resolveRequest = (context, name, platform) =>
-  platform === 'web' &&
-  name === 'react-native-svg' &&
-  /lucide-react-native|yard-picture/.test(context.originModulePath)
-    ? { type: 'sourceFile', filePath: require.resolve('./src/ui/svg-tags.ts') }
-    : context.resolveRequest(context, name, platform);
-
 module.exports = config;

@@ -34,15 +34,8 @@
       #root {
         display: flex;
       }
-      button:active {
-        opacity: 0.65;
-      }
-      .touched button:focus-visible {
+      .touched :not(input, textarea):focus-visible {
         outline: none;
-      }
-      button:disabled {
-        opacity: 0.38;
-        cursor: default;
       }
       @media (prefers-color-scheme: dark) {
         html {

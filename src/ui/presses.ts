@@ -8,8 +8,11 @@ export interface Touch {
   downAt: number;
 }
 
-interface Press extends Touch {
+export interface Tap extends Touch {
   upAt: number;
+}
+
+interface Press extends Tap {
   /** The control, when it is one that is meant to be pressed again and again. */
   repeating?: unknown;
 }

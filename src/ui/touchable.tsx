@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import type { GestureResponderEvent, StyleProp, ViewStyle } from 'react-native';
-import { acceptPress, type Touch } from './presses';
+import { acceptPress } from './presses';
+import { notePressIn, tapBehind } from './taps';
 
 export interface TouchableProps {
   /** The accessible name. It should contain whatever words are on show. */
@@ -12,7 +13,7 @@ export interface TouchableProps {
   /** It is meant to be pressed in quick succession, as Undo is. */
   repeats?: boolean;
   disabled?: boolean;
-  role?: 'checkbox' | 'link' | 'radio' | 'switch' | 'tab';
+  role?: 'checkbox' | 'radio' | 'switch';
   'aria-checked'?: boolean;
   'aria-expanded'?: boolean;
   'aria-hidden'?: boolean;
@@ -22,18 +23,10 @@ export interface TouchableProps {
   children?: ReactNode;
 }
 
-let touch: Touch | undefined;
-
-function noteTouch({ nativeEvent: { pageX, pageY, timestamp } }: GestureResponderEvent): void {
-  touch = { x: pageX, y: pageY, downAt: timestamp };
-}
-
-/** A press by a screen reader or a key has no touch, and always counts. */
-function counts(event: GestureResponderEvent, repeats = false): boolean {
-  const began = touch;
-  touch = undefined;
-  const repeating = repeats ? event.currentTarget : undefined;
-  return !began || acceptPress({ ...began, upAt: event.nativeEvent.timestamp, repeating });
+/** A press by a screen reader or a key is no tap, and always counts. */
+function counts(press: GestureResponderEvent, repeats = false): boolean {
+  const tap = tapBehind(press);
+  return !tap || acceptPress({ ...tap, repeating: repeats ? press.currentTarget : undefined });
 }
 
 /** Anything that can be tapped: named, and dimmed while pressed or disabled. */
@@ -46,7 +39,7 @@ export function Touchable(props: TouchableProps): ReactElement {
       aria-pressed={selected}
       accessibilityState={{ selected }}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
-      onPressIn={noteTouch}
+      onPressIn={notePressIn}
       onPress={(event) => counts(event, repeats) && onPress()}
       {...attributes}
     />
