@@ -1,3 +1,4 @@
+import type { CarColour, CarKind } from '@/yard/car-looks';
 import type { Layout, Stamp } from '@/yard/layout';
 import { fromCentimetres } from '@/yard/length';
 import { newPlan, type Plan } from '@/yard/plan';
@@ -19,6 +20,8 @@ interface Sketch {
   lead: number;
   loco: number;
   holdOnLead?: boolean;
+  /** By label. No two cars of a yard have both the same colour and the same kind. */
+  looks: Record<string, [CarColour, CarKind]>;
   tracks: Record<string, [centimetres: number, ...cars: CarSketch[]]>;
 }
 
@@ -32,6 +35,7 @@ function readyMade({
   lead,
   loco,
   holdOnLead = false,
+  looks,
   ...sketch
 }: Sketch): ReadyMadeYard {
   const tracks = Object.entries(sketch.tracks).map(([trackName, [length, ...cars]]) => ({
@@ -59,6 +63,8 @@ function readyMade({
         label,
         length: fromCentimetres(length),
         clearance: CLEARANCE,
+        colour: looks[label]![0],
+        kind: looks[label]![1],
       })),
       createdAt: now,
       updatedAt: now,
@@ -77,12 +83,32 @@ function readyMade({
   return { key: idOf(name), name, blurb, build };
 }
 
+const INGLENOOK_WAGONS: Sketch['looks'] = {
+  A: ['oxide-red', 'boxcar'],
+  B: ['black', 'tank'],
+  C: ['green', 'gondola'],
+  D: ['white', 'refrigerator'],
+  E: ['blue', 'open-hopper'],
+  F: ['yellow', 'stock'],
+  G: ['red', 'flat'],
+  H: ['grey', 'caboose'],
+};
+
 export const EXAMPLE_YARD = readyMade({
   name: 'Mill Yard',
   blurb: 'A shelf yard. Make up a four-car train and spot two more.',
   planName: 'Morning local',
   lead: 60,
   loco: 15,
+  looks: {
+    'SP 1204': ['oxide-red', 'boxcar'],
+    'UP 77': ['yellow', 'stock'],
+    'GN 310': ['silver', 'covered-hopper'],
+    'CN 88': ['black', 'tank'],
+    'B&O 3': ['blue', 'open-hopper'],
+    'NP 5': ['red', 'caboose'],
+    'MW 9': ['orange', 'flat'],
+  },
   tracks: {
     A: [70, ['SP 1204', 15, 'B', 2], ['UP 77', 17.5, 'B', 3], ['GN 310', 17.5, 'C']],
     B: [70, ['CN 88', 14, 'D']],
@@ -100,6 +126,7 @@ export const READY_MADE_YARDS: readonly ReadyMadeYard[] = [
     lead: 38,
     loco: 11,
     holdOnLead: true,
+    looks: INGLENOOK_WAGONS,
     tracks: {
       Main: [44, ['A', 8, 'Main', 4], ['B', 8], ['C', 8, 'Main', 1], ['D', 8], ['E', 8, 'Main', 3]],
       Middle: [27, ['F', 8], ['G', 8, 'Main', 5], ['H', 8, 'Main', 2]],
@@ -113,6 +140,7 @@ export const READY_MADE_YARDS: readonly ReadyMadeYard[] = [
     lead: 29.5,
     loco: 11,
     holdOnLead: true,
+    looks: INGLENOOK_WAGONS,
     tracks: {
       Main: [27, ['A', 8, 'Main', 3], ['B', 8], ['C', 8, 'Main', 1]],
       Middle: [18.5, ['D', 8], ['E', 8, 'Main', 2]],
@@ -125,6 +153,22 @@ export const READY_MADE_YARDS: readonly ReadyMadeYard[] = [
     planName: 'Sort the arrivals',
     lead: 90,
     loco: 20,
+    looks: {
+      'SP 61': ['oxide-red', 'boxcar'],
+      'UP 204': ['yellow', 'stock'],
+      'RI 18': ['blue', 'covered-hopper'],
+      'WP 7': ['orange', 'refrigerator'],
+      'GN 52': ['green', 'boxcar'],
+      'NP 33': ['black', 'tank'],
+      'CN 410': ['red', 'container'],
+      'IC 96': ['brown', 'gondola'],
+      'MP 25': ['grey', 'flat'],
+      'CP 140': ['maroon', 'coach'],
+      'NH 8': ['silver', 'tank'],
+      'PRR 71': ['black', 'open-hopper'],
+      'SOO 2': ['white', 'boxcar'],
+      'LV 39': ['red', 'caboose'],
+    },
     tracks: {
       Arrival: [
         110,

@@ -17,6 +17,11 @@ test.each(READY_MADE_YARDS)('$name fits and can be solved', (yard) => {
   expect([fault, countMet(end, plan.targets)]).toEqual([null, plan.targets.length]);
 });
 
+test.each(READY_MADE_YARDS)('no two cars of $name look alike', (yard) => {
+  const { cars } = build(yard).layout;
+  expect(new Set(cars.map(({ colour, kind }) => `${colour} ${kind}`)).size).toBe(cars.length);
+});
+
 test('the example has six targets, none yet met', () => {
   const { plan } = build(EXAMPLE_YARD);
   expect([plan.targets.length, countMet(plan.start, plan.targets)]).toEqual([6, 0]);
