@@ -19,14 +19,14 @@ export const CAR_COLOURS = [
   'grey',
   'silver',
   'white',
-  'brown',
-  'oxide-red',
-  'red',
-  'orange',
   'yellow',
+  'orange',
+  'red',
+  'oxide-red',
+  'maroon',
+  'brown',
   'green',
   'blue',
-  'maroon',
 ] as const;
 
 export type CarColour = (typeof CAR_COLOURS)[number];
