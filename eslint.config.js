@@ -8,6 +8,7 @@ const CORE = {
   wording: ['yard'],
   records: ['wording', 'yard'],
   solver: ['yard'],
+  'solver/searches': [],
   puzzles: ['solver', 'wording', 'yard'],
   transfer: ['records', 'wording', 'yard'],
   drawing: ['wording', 'yard'],

@@ -5,7 +5,6 @@ import { finish, shortestLength, smallJobs, stepsFrom } from '../support/search'
 import { crowdedYard, makeLayout, target } from '../support/yards';
 import { toJob } from '../../tools/solve-problem';
 import { makeModel } from '@/solver/one-lead/model';
-import { findBoxedIn } from '@/solver/one-lead/packing';
 import { solve } from '@/solver/solve';
 
 function answerAfter(job, slices) {
@@ -22,7 +21,7 @@ function expectAgreement(job) {
   for (; !latest.done; latest = search.next()) {
     expect(latest.value.lowerBound).toBeLessThanOrEqual(length);
   }
-  if (length < Infinity) expect(finish(findBoxedIn(finish(makeModel(job)), job.state))).toEqual([]);
+  if (length < Infinity) expect(finish(finish(makeModel(job)).findHiddenObstacles())).toEqual([]);
   const { status, moves } = latest.value;
   expect([status, moves.length]).toEqual(
     length < Infinity ? ['shortest', length] : ['impossible', 0],

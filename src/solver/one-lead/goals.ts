@@ -1,5 +1,5 @@
-import { WORK_A_SLICE } from '../work-counter';
-import type { Kind, Model } from './model';
+import { endsSlice } from '../searches/work-counter';
+import type { CarClass, Yard } from './yard';
 import type { Pile } from './pile';
 import type { PileStore } from './pile-store';
 
@@ -9,15 +9,15 @@ const MOST_TRIES = 20_000;
 /** A finished yard in the making: the last of its piles may still grow. */
 interface Draft {
   piles: Pile[];
-  unplaced: Kind[];
+  unplaced: CarClass[];
 }
 
 /** Every position that meets all the targets, or null when they are too many to list. */
-export function* findGoals(model: Model, store: PileStore): Generator<void, Pile[][] | null> {
+export function* findGoals(yard: Yard, store: PileStore): Generator<void, Pile[][] | null> {
   const { empties, counter, stack } = store;
   const goals: Pile[][] = [];
   const drafts: Draft[] = [
-    { piles: [empties[0]!], unplaced: model.places.flatMap(({ start }) => start) },
+    { piles: [empties[0]!], unplaced: yard.places.flatMap(({ start }) => start) },
   ];
   for (let tries = 0; drafts.length > 0; tries++) {
     if (goals.length > MOST_GOALS || tries > MOST_TRIES) return null;
@@ -28,17 +28,15 @@ export function* findGoals(model: Model, store: PileStore): Generator<void, Pile
       if (empty) drafts.push({ piles: piles.concat(empty), unplaced });
       else if (unplaced.length === 0) goals.push(piles);
     }
-    unplaced.forEach((kind, index) => {
-      const grown = stack(last, kind);
-      if (grown.parts > 0 || unplaced.indexOf(kind) < index) return;
+    unplaced.forEach((car, index) => {
+      const grown = stack(last, car);
+      if (grown.runs > 0 || unplaced.indexOf(car) < index) return;
       drafts.push({
         piles: piles.slice(0, -1).concat(grown),
         unplaced: unplaced.filter((_, other) => other !== index),
       });
     });
-    if ((counter.work += 20 + 4 * unplaced.length) < WORK_A_SLICE) continue;
-    counter.work = 0;
-    yield;
+    if (endsSlice(counter, 20 + 4 * unplaced.length)) yield;
   }
   return goals;
 }

@@ -1,157 +1,43 @@
-import { carOf, LEAD, spaceFor, type CarId, type TrackId } from '@/yard/layout';
-import type { Millimetres } from '@/yard/length';
-import { leadUseOf } from '@/yard/move';
-import { carsOn, usedLength } from '@/yard/state';
-import type { Job, Target } from '@/yard/target';
-import { scramble } from '../scramble';
+import { LEAD } from '@/yard/layout';
+import { carsOn } from '@/yard/state';
+import type { Job } from '@/yard/target';
+import type { JobModel } from '../layout-solver';
+import type { Proof } from '../searches/model';
+import { boundOf } from './bound';
+import { makeGuide } from './guide';
+import { countOf, fromOf, toOf } from './move';
+import { findBoxedIn } from './packing';
+import { makePileStore } from './pile-store';
+import { positionAfter } from './position';
+import { makeProofSpace } from './proof-space';
+import { finishTrackByTrack } from './track-by-track';
+import { reduceJob } from './yard';
 
-export const NO_TARGET = -1;
+/** The more cars, the less likely a proof. Only small yards have few enough finished positions to list. */
+const EFFORTS: { mostCars: number; proofs: Proof[]; proofShare: number }[] = [
+  { mostCars: 10, proofs: ['both-ends', 'best-first'], proofShare: 0.85 },
+  { mostCars: 16, proofs: ['best-first', 'both-ends'], proofShare: 0.4 },
+  { mostCars: 40, proofs: ['best-first'], proofShare: 0.15 },
+  { mostCars: Infinity, proofs: ['best-first'], proofShare: 0.04 },
+];
 
-/** Cars of one kind are interchangeable. */
-export interface Kind {
-  length: Millimetres;
-  /** The index of a place, or `NO_TARGET` for a free car. */
-  target: number;
-  /** 0 is no order. */
-  order: number;
-  hash: number;
-}
-
-/** A track or the lead, with what must end on it. */
-export interface Place {
-  id: TrackId;
-  index: number;
-  capacity: Millimetres;
-  /** Its cars at the start, from the buffer or the locomotive outwards. */
-  start: Kind[];
-  wanted: number;
-  wantedLength: Millimetres;
-  /** Whether an order claims the position with this index. */
-  isClaimed: boolean[];
-  lastOrder: number;
-  /** The most free cars that could end here, by count and by length. */
-  spareCars: number;
-  spareLength: Millimetres;
-}
-
-export interface Model {
-  /** The connected tracks, then the lead. */
-  places: Place[];
-  lead: Place;
-  holdOnLead: boolean;
-  carCount: number;
-  freeCars: number;
-  /** The length that no car takes up, on all the places where cars may stand. */
-  room: Millimetres;
-  shortestCar: Millimetres;
-  meanCar: Millimetres;
-  longestPush: Millimetres;
-  /** What stays empty, at best, of as much room as the index. Longer stretches are taken to fill. */
-  wastes: Millimetres[];
-  /** The least length of as many free cars as the index. */
-  fillerLengths: Millimetres[];
-}
-
-/** Waste only steers the beams, so it is worked out for no more than this. */
-const MOST_SIZES = 8;
-const LONGEST_STRETCH = 1000;
-
-export const sum = (numbers: readonly number[]): number => numbers.reduce((a, b) => a + b, 0);
-export const gapsOf = ({ lastOrder, wanted }: Place): number => Math.max(0, lastOrder - wanted);
-
-function findWastes(lengths: readonly Millimetres[]): Millimetres[] {
-  const sizes = [...new Set(lengths)].sort((a, b) => a - b).slice(0, MOST_SIZES);
-  const longest = Math.min(LONGEST_STRETCH, 4 * (sizes[sizes.length - 1] ?? 0));
-  const wastes = [0];
-  for (let room = 1; room <= longest; room++) {
-    let waste = room;
-    for (const size of sizes) if (size <= room) waste = Math.min(waste, wastes[room - size]!);
-    wastes.push(waste);
-  }
-  return wastes;
-}
-
-function makePlace(id: TrackId, index: number, capacity: number, used: number): Place {
+export function* makeModel(job: Job): Generator<void, JobModel> {
+  const yard = yield* reduceJob(job);
+  const { runs, pulls, pushes } = yield* positionAfter(yard, makePileStore(yard), []);
+  const { proofs, proofShare } = EFFORTS.find(({ mostCars }) => yard.carCount <= mostCars)!;
   return {
-    id,
-    index,
-    capacity,
-    start: [],
-    wanted: 0,
-    wantedLength: 0,
-    isClaimed: [],
-    lastOrder: 0,
-    spareCars: 0,
-    // A track that was shortened under its cars may stay overfull.
-    spareLength: Math.max(capacity, used),
-  };
-}
-
-function addTarget(place: Place, length: Millimetres, { order }: Target): void {
-  place.wanted++;
-  place.wantedLength += length;
-  place.spareLength -= length;
-  if (!order) return;
-  place.isClaimed[order] = true;
-  place.lastOrder = Math.max(place.lastOrder, order);
-}
-
-/** Leaves out disconnected tracks, where nothing can change. Pauses after each track. */
-export function* makeModel({ layout, rules, state, targets }: Job): Generator<void, Model> {
-  const { holdOnLead } = rules;
-  const leadRoom = layout.leadLength - leadUseOf(layout, rules, holdOnLead ? {} : state);
-  const places = [
-    ...layout.tracks.filter(({ connected }) => connected),
-    { id: LEAD, length: leadRoom },
-  ].map(({ id, length }, index) => makePlace(id, index, length, usedLength(layout, state, id)));
-  const lead = places[places.length - 1]!;
-  const standings = holdOnLead ? places : places.slice(0, -1);
-  yield;
-
-  const placeOf = new Map<TrackId | undefined, Place>(places.map((place) => [place.id, place]));
-  const targetOf = new Map<CarId, Target>();
-  for (const target of targets) {
-    const home = placeOf.get(target.trackId);
-    if (home) addTarget(home, spaceFor(carOf(layout, target.carId)), target);
-    targetOf.set(target.carId, target);
-  }
-
-  const kinds = new Map<string, Kind>();
-  function kindOf(carId: CarId): Kind {
-    const length = spaceFor(carOf(layout, carId));
-    const target = placeOf.get(targetOf.get(carId)?.trackId)?.index ?? NO_TARGET;
-    const order = targetOf.get(carId)?.order ?? 0;
-    const key = `${length} ${target} ${order}`;
-    if (!kinds.has(key)) kinds.set(key, { length, target, order, hash: scramble(kinds.size + 1) });
-    return kinds.get(key)!;
-  }
-  for (const place of standings) {
-    place.start = carsOn(state, place.id).map(kindOf);
-    if (place !== lead) place.start.reverse();
-    if (place.start.length > 0) yield;
-  }
-
-  const cars = places.flatMap(({ start }) => start);
-  const lengths = cars.map(({ length }) => length);
-  const free = cars.filter(({ target }) => target === NO_TARGET).map(({ length }) => length);
-  const fillerLengths = [0];
-  free
-    .sort((a, b) => a - b)
-    .forEach((length, at) => fillerLengths.push(fillerLengths[at]! + length));
-  yield;
-  const allGaps = sum(places.map(gapsOf));
-  for (const place of standings) place.spareCars = free.length - allGaps + gapsOf(place);
-  return {
-    places,
-    lead,
-    holdOnLead,
-    carCount: cars.length,
-    freeCars: free.length,
-    room: sum(standings.map(({ capacity }) => capacity)) - sum(lengths),
-    shortestCar: Math.min(...lengths),
-    meanCar: sum(lengths) / cars.length,
-    longestPush: Math.max(1, lead.spareLength),
-    fillerLengths,
-    wastes: findWastes(lengths),
+    bound: boundOf(yard, runs, pulls, pushes),
+    proofs,
+    proofShare,
+    makeProofSpace: (visitor) => makeProofSpace(yard, visitor),
+    makeGuide: (random) => makeGuide(yard, random),
+    finishByRecipe: (opening, toBeat) => finishTrackByTrack(yard, opening, toBeat),
+    findHiddenObstacles: () => findBoxedIn(yard, job.state),
+    readMove(move, state) {
+      const [from, to] = [yard.places[fromOf(move)]!.id, yard.places[toOf(move)]!.id];
+      const cars = carsOn(state, from);
+      const count = countOf(move);
+      return { from, to, carIds: from === LEAD ? cars.slice(-count) : cars.slice(0, count) };
+    },
   };
 }

@@ -1,8 +1,8 @@
 import type { Millimetres } from '@/yard/length';
 import type { Obstacle } from '@/yard/obstacles';
 import { carsOn, type YardState } from '@/yard/state';
-import { WORK_A_SLICE, type WorkCounter } from '../work-counter';
-import { sum, type Model } from './model';
+import { endsSlice, type WorkCounter } from '../searches/work-counter';
+import { sum, type Yard } from './yard';
 import { makePileStore } from './pile-store';
 import { positionAfter } from './position';
 
@@ -39,9 +39,7 @@ function* mayHold(
       seen.add(key);
       counter.work += 10 * rooms.length;
     });
-    if (counter.work < WORK_A_SLICE) continue;
-    counter.work = 0;
-    yield;
+    if (endsSlice(counter)) yield;
   }
   return false;
 }
@@ -50,14 +48,14 @@ function* mayHold(
  * Finds cars that can never be dug out, though the yard may have enough room in total. When the
  * deepest car that must leave a track has just left it, all but those behind it stand elsewhere.
  */
-export function* findBoxedIn(model: Model, state: YardState): Generator<void, Obstacle[]> {
-  const { places, lead, holdOnLead } = model;
+export function* findBoxedIn(yard: Yard, state: YardState): Generator<void, Obstacle[]> {
+  const { places, lead, holdOnLead } = yard;
   if (places.length > MOST_PLACES) return [];
-  const store = makePileStore(model);
-  const { piles } = yield* positionAfter(model, store, []);
+  const store = makePileStore(yard);
+  const { piles } = yield* positionAfter(yard, store, []);
   for (const track of places.slice(0, -1)) {
     let leaving = 0;
-    for (let pile = piles[track.index]!; pile.parts > 0; pile = pile.below!) leaving++;
+    for (let pile = piles[track.index]!; pile.runs > 0; pile = pile.below!) leaving++;
     if (leaving === 0) continue;
     const others = places.filter((place) => place !== track && (holdOnLead || place !== lead));
     const rooms = others.map(({ capacity, index }) => Math.max(capacity, piles[index]!.length));

@@ -1,7 +1,7 @@
-import { scramble } from '../scramble';
-import type { WorkCounter } from '../work-counter';
+import { scramble } from '../searches/random';
+import type { WorkCounter } from '../searches/work-counter';
 import { emptyPile, pileWith } from './bound';
-import type { Kind, Model } from './model';
+import type { CarClass, Yard } from './yard';
 import type { Pile } from './pile';
 
 /** Makes each pile once, so equal piles are one object and their terms are worked out once. */
@@ -12,7 +12,7 @@ export interface PileStore {
   empties: Pile[];
   /** The work of the search that owns the store. */
   counter: WorkCounter;
-  stack(below: Pile, kind: Kind): Pile;
+  stack(below: Pile, car: CarClass): Pile;
 }
 
 const BUCKETS = 1 << 14;
@@ -20,7 +20,7 @@ const WORK_A_PILE = 12;
 
 /** Past `mostPiles` the store starts afresh, and equal piles then share only their hash. */
 export function makePileStore(
-  model: Model,
+  yard: Yard,
   costOf: (pile: Pile) => number = () => 0,
   mostPiles = Infinity,
 ): PileStore {
@@ -43,18 +43,18 @@ export function makePileStore(
     buckets.fill(undefined);
   }
 
-  function stack(below: Pile, kind: Kind): Pile {
-    const seed = below.hash ^ kind.hash;
+  function stack(below: Pile, car: CarClass): Pile {
+    const seed = below.hash ^ car.hash;
     const bucket = seed & mask;
     for (let pile = buckets[bucket]; pile; pile = pile.next) {
-      if (pile.below === below && pile.kind === kind) return pile;
+      if (pile.below === below && pile.car === car) return pile;
     }
     if (piles.length >= mostPiles) forget();
-    const made = keep(pileWith(model, below, kind), seed);
+    const made = keep(pileWith(yard, below, car), seed);
     made.next = buckets[bucket];
     return (buckets[bucket] = made);
   }
 
-  const empties = model.places.map((place) => keep(emptyPile(model, place), ~place.index));
+  const empties = yard.places.map((place) => keep(emptyPile(yard, place), ~place.index));
   return { piles, empties, counter, stack };
 }

@@ -1,5 +1,5 @@
 import type { Millimetres } from '@/yard/length';
-import type { Kind, Place } from './model';
+import type { CarClass, Place } from './yard';
 
 /** The cars against a buffer that could stay there for good, and what must still join them. */
 export interface SettledCars {
@@ -15,7 +15,7 @@ export interface SettledCars {
   missing: number;
   pushes: number;
   /** Free cars that it takes out of play: those that it will bury, and those for its gaps. */
-  tiedCars: number;
+  freeCarsUsed: number;
 }
 
 /**
@@ -26,14 +26,14 @@ export interface Pile {
   length: Millimetres;
   /** The beam's guess at the moves that these cars will take. */
   cost: number;
-  /** Couplings that must be parted: one under each run of the cars that must leave. */
-  parts: number;
+  /** The runs of cars that must leave. The coupling under each must be parted. */
+  runs: number;
   /** Where the outermost run, or else the settled cars, must end. */
   target: number;
   hash: number;
   /** Both are null for an empty place. */
   below: Pile | null;
-  kind: Kind | null;
+  car: CarClass | null;
   settled: SettledCars;
   /** Trips that the leaving cars take, and the length of the last. */
   pulls: number;

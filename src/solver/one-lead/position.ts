@@ -1,71 +1,83 @@
-import type { Hop } from '../searches/progress';
-import { WORK_A_SLICE, type WorkCounter } from '../work-counter';
-import type { Kind, Model } from './model';
+import type { Move } from '../searches/model';
+import { endsSlice, type WorkCounter } from '../searches/work-counter';
+import type { CarClass, Yard } from './yard';
+import { countOf, fromOf, toOf } from './move';
 import type { Pile } from './pile';
 import type { PileStore } from './pile-store';
 
 /** Where every car stands, with the sums of its piles' terms. */
 export interface Position {
   piles: Pile[];
-  parts: number;
+  runs: number;
   pulls: number;
   pushes: number;
-  tiedCars: number;
+  freeCarsUsed: number;
   cost: number;
   hash: number;
 }
 
 export function positionOf(piles: Pile[]): Position {
-  let parts = 0;
+  let runs = 0;
   let pulls = 0;
   let pushes = 0;
-  let tiedCars = 0;
+  let freeCarsUsed = 0;
   let cost = 0;
   let hash = 0;
   for (let index = piles.length - 1; index >= 0; index--) {
     const pile = piles[index]!;
     const { settled } = pile;
-    parts += pile.parts;
+    runs += pile.runs;
     pulls += pile.pulls;
     pushes += settled.pushes;
-    tiedCars += settled.tiedCars;
+    freeCarsUsed += settled.freeCarsUsed;
     cost += pile.cost;
     hash ^= pile.hash;
   }
-  return { piles, parts, pulls, pushes, tiedCars, cost, hash };
+  return { piles, runs, pulls, pushes, freeCarsUsed, cost, hash };
 }
 
-/** The cars on each place after `hops`, from the buffer or the locomotive outwards. */
-export function* standingsAfter(
-  { places, holdOnLead }: Model,
+export function play(yard: Yard, { stack }: PileStore, position: Position, move: Move): Position {
+  const piles = position.piles.slice();
+  function transfer(from: number, to: number): void {
+    for (let count = countOf(move); count > 0; count--) {
+      const { car, below } = piles[from]!;
+      piles[from] = below!;
+      piles[to] = stack(piles[to]!, car!);
+    }
+  }
+  const lead = yard.lead.index;
+  if (fromOf(move) !== lead) transfer(fromOf(move), lead);
+  if (toOf(move) !== lead) transfer(lead, toOf(move));
+  return positionOf(piles);
+}
+
+/** The cars on each place after `moves`, from the buffer or the locomotive outwards. */
+export function* carsAfter(
+  { places, holdOnLead }: Yard,
   counter: WorkCounter,
-  hops: readonly Hop[],
-): Generator<void, Kind[][]> {
-  const standings: Kind[][] = places.map(({ start }) => start.slice());
-  for (const { from, to, count } of hops) {
-    const cut = standings[from]!.splice(-count);
-    standings[to]!.push(...(holdOnLead ? cut.reverse() : cut));
-    if ((counter.work += 10) < WORK_A_SLICE) continue;
-    counter.work = 0;
-    yield;
+  moves: readonly Move[],
+): Generator<void, CarClass[][]> {
+  const standings: CarClass[][] = places.map(({ start }) => start.slice());
+  for (const move of moves) {
+    const cut = standings[fromOf(move)]!.splice(-countOf(move));
+    standings[toOf(move)]!.push(...(holdOnLead ? cut.reverse() : cut));
+    if (endsSlice(counter, 10)) yield;
   }
   return standings;
 }
 
-/** The position that `hops` reach from the start. */
+/** The position that `moves` reach from the start. */
 export function* positionAfter(
-  model: Model,
+  yard: Yard,
   { empties, counter, stack }: PileStore,
-  hops: readonly Hop[],
+  moves: readonly Move[],
 ): Generator<void, Position> {
-  const standings = yield* standingsAfter(model, counter, hops);
+  const standings = yield* carsAfter(yard, counter, moves);
   const piles = empties.slice();
-  for (const { index } of model.places) {
-    for (const kind of standings[index]!) {
-      piles[index] = stack(piles[index]!, kind);
-      if (counter.work < WORK_A_SLICE) continue;
-      counter.work = 0;
-      yield;
+  for (const { index } of yard.places) {
+    for (const car of standings[index]!) {
+      piles[index] = stack(piles[index]!, car);
+      if (endsSlice(counter)) yield;
     }
   }
   return positionOf(piles);

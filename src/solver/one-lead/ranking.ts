@@ -1,4 +1,4 @@
-import { NO_TARGET, type Kind, type Model } from './model';
+import { NO_TARGET, type CarClass, type Yard } from './yard';
 import type { SettledCars, Pile } from './pile';
 import type { Weights } from './weights';
 
@@ -14,14 +14,14 @@ const LOOK_DOWN = 8;
 /** Breaks ties, so that equal costs do not all go the same way. */
 const NOISE = 0.01;
 
-/** `stress` scales the cost of each place, to turn a beam towards the places that defeated the last. */
-export function makeRanking(model: Model, w: Weights, stress: readonly number[] = []): Ranking {
-  const { lead, places, meanCar } = model;
-  const mostStress = Math.max(1, ...stress);
+/** `emphasis` scales the cost of each place, to turn a beam towards the places that defeated the last. */
+export function makeRanking(yard: Yard, w: Weights, emphasis: readonly number[] = []): Ranking {
+  const { lead, places, meanCar } = yard;
+  const mostEmphasis = Math.max(1, ...emphasis);
 
   /** Nears 1 when clearing the track down to its settled cars takes all the room in the yard. */
   function hardnessOf({ wantedLength, spareLength }: SettledCars): number {
-    const share = Math.min(1.2, (wantedLength + spareLength) / Math.max(1, model.room));
+    const share = Math.min(1.2, (wantedLength + spareLength) / Math.max(1, yard.room));
     return share * share * share;
   }
 
@@ -32,84 +32,84 @@ export function makeRanking(model: Model, w: Weights, stress: readonly number[] 
   function costOfRoom({ settled: { place }, length }: Pile): number {
     const room = place.capacity - length;
     if (place === lead || room <= 0) return 0;
-    const waste = model.wastes[room] ?? 0;
-    return mostStress * (w.room * Math.sqrt(room / meanCar) + (w.waste * waste) / meanCar);
+    const waste = yard.wastes[room] ?? 0;
+    return mostEmphasis * (w.room * Math.sqrt(room / meanCar) + (w.waste * waste) / meanCar);
   }
 
-  function costOfSettling({ settled }: Pile, below: Pile, kind: Kind): number {
-    const isBuried = kind.target === NO_TARGET && !settled.position && settled.missing > 0;
+  function costOfSettling({ settled }: Pile, below: Pile, car: CarClass): number {
+    const isBuried = car.target === NO_TARGET && !settled.position && settled.missing > 0;
     return (
       costOfSettledCars(settled) - costOfSettledCars(below.settled) + (isBuried ? w.buriedFree : 0)
     );
   }
 
   /** The gaps in an order that this car fills, or shows to be filled, within its run. */
-  function gapsFilled(pile: Pile, below: Pile, kind: Kind): number {
+  function gapsFilled(pile: Pile, below: Pile, car: CarClass): number {
     if (!pile.position || pile.runCars === 1) return 0;
     const isAheadOfLast = pile.position < places[pile.target]!.lastOrder;
-    if (!kind.order) return isAheadOfLast ? 1 : 0;
+    if (!car.order) return isAheadOfLast ? 1 : 0;
     return !below.position && (isAheadOfLast || pile.settled.place === lead) ? below.runCars : 0;
   }
 
   /** Trains are made up from the buffer, so a car is in the way of those that go in before it. */
-  function costOfCovering(pile: Pile, below: Pile, kind: Kind): number {
-    const fixesRun = kind.order > 0 && (pile.runCars === 1 || !below.position);
-    const turn = fixesRun ? places[kind.target]!.lastOrder - kind.order : 0;
+  function costOfCovering(pile: Pile, below: Pile, car: CarClass): number {
+    const fixesRun = car.order > 0 && (pile.runCars === 1 || !below.position);
+    const turn = fixesRun ? places[car.target]!.lastOrder - car.order : 0;
     let inversion = 0;
     let late = 0;
     let urgency = 0;
-    for (let under = below, cars = 0; under.parts > 0 && cars < LOOK_DOWN; cars++) {
-      const { order, target } = under.kind!;
+    for (let under = below, cars = 0; under.runs > 0 && cars < LOOK_DOWN; cars++) {
+      const { order, target } = under.car!;
       under = under.below!;
       if (!order) continue;
       const { lastOrder } = places[target]!;
       if (lastOrder - order < turn) late = 1;
-      if (target !== kind.target)
+      if (target !== car.target)
         urgency = order / lastOrder > urgency ? order / lastOrder : urgency;
-      else if (fixesRun && order > kind.order) inversion = 1;
+      else if (fixesRun && order > car.order) inversion = 1;
     }
     if (pile.settled.place === lead) return w.leadInversion * inversion;
     return w.inversion * inversion + w.late * late + w.urgent * urgency * urgency;
   }
 
-  function costOnLead(pile: Pile, below: Pile, kind: Kind): number {
+  function costOnLead(pile: Pile, below: Pile, car: CarClass): number {
     const runCost = pile.runCars === 1 ? 1 + w.leadRun : 0;
-    return runCost + (w.leadCar * kind.length) / meanCar + (below.parts ? 0 : w.leadUsed);
+    return runCost + (w.leadCar * car.length) / meanCar + (below.runs ? 0 : w.leadUsed);
   }
 
-  function costOnTrack(pile: Pile, below: Pile, kind: Kind): number {
+  function costOnTrack(pile: Pile, below: Pile, car: CarClass): number {
     const { settled } = pile;
     const isBlocking = settled.missing > 0;
-    let cost = (w.leaver * kind.length) / meanCar + w.trip * (pile.pulls - below.pulls);
-    cost += w.depth * below.parts + w.blocking * settled.missing;
+    let cost = (w.leaver * car.length) / meanCar + w.trip * (pile.pulls - below.pulls);
+    cost += w.depth * below.runs + w.blocking * settled.missing;
     if (pile.runCars === 1) {
       const hardness = hardnessOf(settled);
       cost += 1 + w.hardRun * hardness + (isBlocking ? w.blockingRun : 0);
-      if (below.parts === 0) cost += w.hardTrack * hardness + (isBlocking ? w.blockedTrack : 0);
+      if (below.runs === 0) cost += w.hardTrack * hardness + (isBlocking ? w.blockedTrack : 0);
     }
     const isFirstOfRun = pile.runCars === 1 || below.target === NO_TARGET;
-    return cost + (isFirstOfRun && kind.target === settled.place.index ? w.homecoming : 0);
+    return cost + (isFirstOfRun && car.target === settled.place.index ? w.homecoming : 0);
   }
 
-  function costOfCar(pile: Pile, below: Pile, kind: Kind): number {
-    if (pile.parts === 0) return costOfSettling(pile, below, kind);
+  function costOfCar(pile: Pile, below: Pile, car: CarClass): number {
+    if (pile.runs === 0) return costOfSettling(pile, below, car);
     const isOnLead = pile.settled.place === lead;
-    const cost = isOnLead ? costOnLead(pile, below, kind) : costOnTrack(pile, below, kind);
-    return cost + costOfCovering(pile, below, kind) - w.filled * gapsFilled(pile, below, kind);
+    const cost = isOnLead ? costOnLead(pile, below, car) : costOnTrack(pile, below, car);
+    return cost + costOfCovering(pile, below, car) - w.filled * gapsFilled(pile, below, car);
   }
 
   // A cut on its way costs the least that it will add to a track, so that bad ones can be skipped.
-  const leastOfCut = stress.length > 0 ? -Infinity : -w.room / 2;
+  const leastOfCut = emphasis.length > 0 ? -Infinity : -w.room / 2;
 
   function costOf(pile: Pile): number {
-    const { below, kind, settled } = pile;
-    if (settled.place === lead && !model.holdOnLead) return kind ? pile.parts + leastOfCut : 0;
-    const scale = stress[settled.place.index] ?? 1;
-    if (!below || !kind) return scale * costOfSettledCars(settled) + costOfRoom(pile);
+    const { below, car, settled } = pile;
+    if (settled.place === lead && !yard.holdOnLead) return car ? pile.runs + leastOfCut : 0;
+    const scale = emphasis[settled.place.index] ?? 1;
+    if (!below || !car) return scale * costOfSettledCars(settled) + costOfRoom(pile);
     const noise = (NOISE * (pile.hash & 255)) / 256;
-    const added = scale * costOfCar(pile, below, kind) + costOfRoom(pile) - costOfRoom(below);
+    const added = scale * costOfCar(pile, below, car) + costOfRoom(pile) - costOfRoom(below);
     return below.cost + added + noise;
   }
 
-  return { costOf, shortage: w.shortage * mostStress };
+  return { costOf, shortage: w.shortage * mostEmphasis };
 }

@@ -1,5 +1,5 @@
-import type { Chance } from '../scramble';
-import type { Model } from './model';
+import type { Random } from '../searches/random';
+import type { Yard } from './yard';
 
 /**
  * What each feature of a position adds to a beam's guess, in moves: in a roomy yard, in a crowded
@@ -53,19 +53,19 @@ const TABLE = {
 export type Weights = Record<keyof typeof TABLE, number>;
 
 /** From 0 to 1, by how much of the yard's room it takes to clear the longest track. */
-function crowdingOf({ places, room }: Model): number {
+function crowdingOf({ places, room }: Yard): number {
   const longest = Math.max(...places.map(({ capacity }) => capacity));
   return Math.min(1, Math.max(0, (longest / Math.max(1, room) - 0.35) / 0.8));
 }
 
 /** Weights that suit the yard, shaken so that no two beams make the same mistakes. */
-export function drawWeights(model: Model, chance: Chance): Weights {
-  const shake = (value: number, share: number): number => value * (1 + share * (2 * chance() - 1));
-  const crowding = shake(crowdingOf(model), 0.8);
+export function drawWeights(yard: Yard, random: Random): Weights {
+  const shake = (value: number, share: number): number => value * (1 + share * (2 * random() - 1));
+  const crowding = shake(crowdingOf(yard), 0.8);
   const weights = {} as Weights;
   for (const name of Object.keys(TABLE) as (keyof Weights)[]) {
     const [roomy, crowded, waiting] = TABLE[name];
-    weights[name] = shake((model.holdOnLead ? waiting : roomy) + crowding * (crowded - roomy), 0.3);
+    weights[name] = shake((yard.holdOnLead ? waiting : roomy) + crowding * (crowded - roomy), 0.3);
   }
   return weights;
 }

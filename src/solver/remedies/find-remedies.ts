@@ -1,7 +1,8 @@
 import type { Remedy } from '@/yard/change';
 import type { Job } from '@/yard/target';
 import { during } from '../during';
-import { listCandidates, type Candidate, type Candidates } from './candidates';
+import type { Candidate } from './candidate';
+import { listCandidates, type Candidates } from './candidates';
 import { inOrderOfOffer, MOST_OF_A_KIND } from './order';
 import { findMildest, inFull, makeTrials, type Trial } from './trials';
 

@@ -3,7 +3,7 @@ import { placedCars } from '@/yard/state';
 import type { Job } from '@/yard/target';
 import type { Answer } from '../answer';
 import { solve } from '../solve';
-import type { Candidate } from './candidates';
+import type { Candidate } from './candidate';
 
 /** Solves the job with these changes. Null when the work allowed gave neither a plan nor a proof. */
 export type Trial = (changes: readonly Change[]) => Generator<void, boolean | null>;

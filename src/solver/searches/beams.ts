@@ -1,50 +1,45 @@
-import type { Model } from '../one-lead/model';
-import { makeRanking } from '../one-lead/ranking';
-import { finishTrackByTrack } from '../one-lead/track-by-track';
-import { drawWeights } from '../one-lead/weights';
-import { makeChance } from '../scramble';
-import { searchByBeam, type Closest } from './beam';
-import type { Progress } from './progress';
+import { searchByBeam } from './beam';
+import type { Model, Move } from './model';
+import { offerPlan, type Progress } from './progress';
+import { makeRandom } from './random';
 
 const WIDEST = 2000;
 const GROWTH = 1.7;
 const PATIENCE = 10;
 const RESCUES = 4;
-const ADDED_STRESS = 3;
 /** Narrower beams are too weak to better the end of a plan. */
 const FIRST_ROUND_OF_ENDINGS = 3;
 
-/** Runs ever wider beams, each with weights of its own, for as long as it is asked to. */
+/** Runs ever wider beams, each with a guide of its own, for as long as it is asked to. */
 export function* searchByBeams(model: Model, progress: Progress): Generator<void, void> {
-  const chance = makeChance(0);
-  yield* finishTrackByTrack(model, progress, []);
-  let plainLength = progress.upperBound;
+  const random = makeRandom(0);
 
+  /** Returns the length of the best plan afterwards. */
+  function* tryRecipe(opening: readonly Move[]): Generator<void, number> {
+    const plan =
+      model.finishByRecipe && (yield* model.finishByRecipe(opening, progress.upperBound));
+    if (plan) offerPlan(progress, plan);
+    return progress.upperBound;
+  }
+
+  let lengthByRecipe = yield* tryRecipe([]);
   for (let round = 0; ; round++) {
-    const width = Math.min(WIDEST, Math.round(GROWTH ** round));
-    const stress = model.places.map(() => 1);
-    const beam = (opening: Closest['hops'], stress?: number[]): Generator<void, Closest> =>
-      searchByBeam(model, progress, {
-        opening,
-        width,
-        patience: PATIENCE + round,
-        ranking: makeRanking(model, drawWeights(model, chance), stress),
-      });
-
-    let closest = yield* beam([]);
-    // A beam that stalls is carried on from where it came closest, urged at an unfinished place.
-    for (let tries = 0; tries < RESCUES && progress.upperBound === plainLength; tries++) {
-      yield* finishTrackByTrack(model, progress, closest.hops);
-      plainLength = progress.upperBound;
-      const unfinished = closest.position.piles.filter(
-        ({ parts, settled }) => parts + settled.missing > 0,
-      );
-      const { place } = unfinished[Math.floor(chance() * unfinished.length)]!.settled;
-      stress[place.index]! += ADDED_STRESS;
-      closest = yield* beam(closest.hops, stress);
+    const size = {
+      width: Math.min(WIDEST, Math.round(GROWTH ** round)),
+      patience: PATIENCE + round,
+    };
+    const guide = model.makeGuide(random);
+    let closest = yield* searchByBeam(guide, progress, { ...size, opening: [] });
+    // Until a beam beats the recipe, one that stalls is carried on from where it came closest.
+    for (let tries = 0; tries < RESCUES && progress.upperBound === lengthByRecipe; tries++) {
+      lengthByRecipe = yield* tryRecipe(closest.moves);
+      guide.learnFrom(closest.position);
+      closest = yield* searchByBeam(guide, progress, { ...size, opening: closest.moves });
     }
-    const kept = Math.floor(progress.plan.length * (0.3 + 0.5 * chance()));
-    if (round >= FIRST_ROUND_OF_ENDINGS && kept > 0) yield* beam(progress.plan.slice(0, kept));
+    const opening = progress.plan.slice(0, progress.plan.length * (0.3 + 0.5 * random()));
+    if (round >= FIRST_ROUND_OF_ENDINGS && opening.length > 0) {
+      yield* searchByBeam(model.makeGuide(random), progress, { ...size, opening });
+    }
     yield;
   }
 }

@@ -1,28 +1,24 @@
-import type { Pile } from '../one-lead/pile';
-import type { PileStore } from '../one-lead/pile-store';
-import { positionOf, type Position } from '../one-lead/position';
-import type { Hop } from './progress';
+import { NO_MOVE, type Key, type Move, type ProofSpace } from './model';
 
 /** No entry has this number. */
 export const NONE = 0;
 
 /**
  * The positions that a proof has reached, each with a mark and the move that led to it. They are told
- * apart by their piles' ids, so equal hashes cannot spoil a proof.
+ * apart by their keys, so equal hashes cannot spoil a proof.
  */
 export interface PositionTable {
-  /** The memory that the table and its piles take, roughly. */
-  bytes(): number;
-  addRoot(piles: Pile[], mark: number): number;
-  /** Makes the entry's position the one that `find` and `add` move from. */
-  open(entry: number): Position;
-  /** The latest entry for the position after a move, or `NONE`. */
-  find(from: number, to: number, left: Pile, made: Pile): number;
-  add(from: number, to: number, count: number, left: Pile, made: Pile, mark: number): number;
+  /** Whether the table and its space have used up a proof's memory. */
+  isFull(): boolean;
+  addRoot(key: Key, mark: number): number;
+  /** Visits the moves from an entry. `find` and `add` are for those visits. */
+  expand(entry: number): Generator<void, void>;
+  /** The latest entry for the position being visited, or `NONE`. */
+  find(hash: number): number;
+  add(move: Move, hash: number, mark: number): number;
   markOf(entry: number): number;
   setMark(entry: number, mark: number): void;
-  lastHop(entry: number): Hop | null;
-  hopsTo(entry: number): Hop[];
+  movesTo(entry: number): Move[];
 }
 
 // An entry's fields. Entries fill typed pages, so growing never copies and the collector skips them.
@@ -30,24 +26,23 @@ const HASH = 0;
 const NEXT = 1;
 const MARK = 2;
 const PARENT = 3;
-const HOP = 4;
-const PILES = 5;
+const MOVE = 4;
+const KEY = 5;
 const PAGE_BITS = 10;
 const IN_PAGE = 1023;
 const LAST_BUCKET = 0x3ffff;
 /** An entry also has a slot in its search's queue. */
 const BYTES_IN_QUEUE = 12;
-const BYTES_A_PILE = 500;
+const MOST_BYTES = 30e6;
 
-export function makePositionTable(store: PileStore): PositionTable {
-  const { counter } = store;
-  const stride = PILES + store.empties.length;
+export function makePositionTable(space: ProofSpace, keyLength: number): PositionTable {
+  const { counter } = space;
+  const stride = KEY + keyLength;
   const buckets = new Int32Array(LAST_BUCKET + 1);
   const pages: Int32Array[] = [];
-  const piles = store.empties.slice();
+  const key: Key = Array.from({ length: keyLength }, () => 0);
   let size = 0;
-  let opened = NONE;
-  let openedHash = 0;
+  let parent = NONE;
 
   const get = (entry: number, field: number): number =>
     pages[entry >> PAGE_BITS]![(entry & IN_PAGE) * stride + field]!;
@@ -56,88 +51,66 @@ export function makePositionTable(store: PileStore): PositionTable {
     pages[entry >> PAGE_BITS]![(entry & IN_PAGE) * stride + MARK] = mark;
   }
 
-  function open(entry: number): Position {
+  function expand(entry: number): Generator<void, void> {
     const page = pages[entry >> PAGE_BITS]!;
-    const at = (entry & IN_PAGE) * stride + PILES;
-    const byId = store.piles;
-    for (let place = piles.length - 1; place >= 0; place--) piles[place] = byId[page[at + place]!]!;
-    const position = positionOf(piles);
-    opened = entry;
-    openedHash = position.hash;
+    const at = (entry & IN_PAGE) * stride;
+    for (let index = keyLength - 1; index >= 0; index--) key[index] = page[at + KEY + index]!;
+    parent = entry;
     counter.work += 2 * stride;
-    return position;
+    return space.expand(key, page[at + MOVE]!);
   }
 
-  function find(from: number, to: number, left: Pile, made: Pile): number {
-    const hash = openedHash ^ piles[from]!.hash ^ piles[to]!.hash ^ left.hash ^ made.hash;
+  function find(hash: number): number {
     counter.work += 4;
     for (let entry = buckets[hash & LAST_BUCKET]!; entry !== NONE;) {
       const page = pages[entry >> PAGE_BITS]!;
       const at = (entry & IN_PAGE) * stride;
       if (page[at + HASH] === hash) {
-        let place = piles.length - 1;
-        for (; place >= 0; place--) {
-          const pile = place === from ? left : place === to ? made : piles[place]!;
-          if (page[at + PILES + place] !== pile.id) break;
-        }
-        if (place < 0) return entry;
+        let index = keyLength - 1;
+        while (index >= 0 && page[at + KEY + index] === key[index]) index--;
+        if (index < 0) return entry;
       }
       entry = page[at + NEXT]!;
     }
     return NONE;
   }
 
-  function append(cars: Pile[], mark: number, parent: number, hop: number): number {
+  function add(move: Move, hash: number, mark: number): number {
     const entry = ++size;
     const page = (pages[entry >> PAGE_BITS] ??= new Int32Array(stride << PAGE_BITS));
     const at = (entry & IN_PAGE) * stride;
-    let hash = 0;
-    for (let place = cars.length - 1; place >= 0; place--) {
-      const pile = cars[place]!;
-      page[at + PILES + place] = pile.id;
-      hash ^= pile.hash;
-    }
+    for (let index = keyLength - 1; index >= 0; index--) page[at + KEY + index] = key[index]!;
     page[at + HASH] = hash;
     page[at + NEXT] = buckets[hash & LAST_BUCKET]!;
     page[at + MARK] = mark;
     page[at + PARENT] = parent;
-    page[at + HOP] = hop;
+    page[at + MOVE] = move;
     buckets[hash & LAST_BUCKET] = entry;
     counter.work += stride >> 1;
     return entry;
   }
 
-  function add(from: number, to: number, count: number, left: Pile, made: Pile, mark: number) {
-    const source = piles[from]!;
-    const there = piles[to]!;
-    piles[from] = left;
-    piles[to] = made;
-    const entry = append(piles, mark, opened, (count << 20) | (to << 10) | from);
-    piles[from] = source;
-    piles[to] = there;
-    return entry;
+  function addRoot(root: Key, mark: number): number {
+    key.splice(0, keyLength, ...root);
+    return add(NO_MOVE, space.hashOf(root), mark);
   }
 
-  function lastHop(entry: number): Hop | null {
-    const hop = get(entry, HOP);
-    return hop ? { from: hop & 1023, to: (hop >> 10) & 1023, count: hop >>> 20 } : null;
-  }
-
-  function hopsTo(last: number): Hop[] {
-    const hops: Hop[] = [];
-    for (let entry = last; get(entry, HOP); entry = get(entry, PARENT)) hops.push(lastHop(entry)!);
-    return hops.reverse();
+  function movesTo(last: number): Move[] {
+    const moves: Move[] = [];
+    for (let entry = last; get(entry, MOVE) !== NO_MOVE; entry = get(entry, PARENT)) {
+      moves.push(get(entry, MOVE));
+    }
+    return moves.reverse();
   }
 
   return {
-    bytes: () => size * (4 * stride + BYTES_IN_QUEUE) + store.piles.length * BYTES_A_PILE,
-    addRoot: (root, mark) => append(root, mark, NONE, 0),
-    open,
+    isFull: () => size * (4 * stride + BYTES_IN_QUEUE) + space.bytes() >= MOST_BYTES,
+    addRoot,
+    expand,
     find,
     add,
     markOf: (entry) => get(entry, MARK),
     setMark,
-    lastHop,
-    hopsTo,
+    movesTo,
   };
 }

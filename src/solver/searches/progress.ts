@@ -1,20 +1,15 @@
-/** A move, between places by index. */
-export interface Hop {
-  from: number;
-  to: number;
-  count: number;
-}
+import type { Move } from './model';
 
 /** Shared by the searches: each shortens the plan or raises the lower bound. */
 export interface Progress {
-  plan: readonly Hop[];
+  plan: readonly Move[];
   /** The plan's length, or Infinity while there is none. */
   upperBound: number;
   /** Infinity when no plan can exist. */
   lowerBound: number;
 }
 
-export function offerPlan(progress: Progress, plan: readonly Hop[]): void {
+export function offerPlan(progress: Progress, plan: readonly Move[]): void {
   if (plan.length >= progress.upperBound) return;
   progress.plan = plan;
   progress.upperBound = plan.length;

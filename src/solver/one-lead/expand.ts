@@ -1,13 +1,15 @@
-import type { Hop } from '../searches/progress';
-import { WORK_A_SLICE } from '../work-counter';
+import { NO_MOVE, type Move, type Visitor } from '../searches/model';
+import { WORK_A_SLICE } from '../searches/work-counter';
 import { boundOf } from './bound';
-import { NO_TARGET, type Model } from './model';
+import { NO_TARGET, type Yard } from './yard';
+import { fromOf, toOf } from './move';
 import type { Pile } from './pile';
 import type { PileStore } from './pile-store';
 import type { Position } from './position';
 
 /** Hears of a move: what it leaves on the two places that it changes, and the bound after it. */
-export type Visit = (
+export type OnMove = (
+  position: Position,
   from: number,
   to: number,
   count: number,
@@ -16,28 +18,22 @@ export type Visit = (
   bound: number,
 ) => void;
 
-/** A move is of interest only when the position after it is under both. A search may lower them. */
-export interface Ceiling {
-  bound: number;
-  cost: number;
-}
-
-/** Visits the moves from a position, pausing after each slice of work. `last` led to it. */
-export type Expand = (position: Position, last: Hop | null) => Generator<void, void>;
+/** Reports the moves that lead under the ceilings, pausing after each slice of work. */
+type Expand = (position: Position, last: Move) => Generator<void, void>;
 
 /** The most that pushing a cut is taken to save: a join, and this for each car that settles. */
 const SAVING_A_CAR = 0.4;
 
 /** With a `stride`, a cut tries the tracks where it may join a run, and one in so many of the others. */
 export function makeExpand(
-  model: Model,
+  yard: Yard,
   store: PileStore,
-  ceiling: Ceiling,
-  visit: Visit,
+  visitor: Visitor,
+  onMove: OnMove,
   stride = 1,
 ): Expand {
   const { stack, counter } = store;
-  const capacities = model.places.map(({ capacity }) => capacity);
+  const capacities = yard.places.map(({ capacity }) => capacity);
 
   function consider(
     position: Position,
@@ -49,16 +45,17 @@ export function makeExpand(
   ): void {
     const source = position.piles[from]!;
     const there = position.piles[to]!;
-    if (position.cost + left.cost + made.cost - source.cost - there.cost >= ceiling.cost) return;
+    if (position.cost + left.cost + made.cost - source.cost - there.cost >= visitor.costCeiling)
+      return;
     const bound = boundOf(
-      model,
-      position.parts + left.parts + made.parts - source.parts - there.parts,
+      yard,
+      position.runs + left.runs + made.runs - source.runs - there.runs,
       position.pulls + left.pulls + made.pulls - source.pulls - there.pulls,
       position.pushes +
         (left.settled.pushes + made.settled.pushes) -
         (source.settled.pushes + there.settled.pushes),
     );
-    if (bound < ceiling.bound) visit(from, to, count, left, made, bound);
+    if (bound < visitor.boundCeiling) onMove(position, from, to, count, left, made, bound);
   }
 
   /** Between a track and the lead, each longer cut is the one before with one more car. */
@@ -67,18 +64,18 @@ export function makeExpand(
     let left = position.piles[from]!;
     let made = position.piles[to]!;
     let count = 0;
-    for (let kind = left.kind; kind && made.length + kind.length <= capacity; kind = left.kind) {
+    for (let car = left.car; car && made.length + car.length <= capacity; car = left.car) {
       left = left.below!;
-      made = stack(made, kind);
+      made = stack(made, car);
       consider(position, from, to, ++count, left, made);
     }
     counter.work += 3 * count + 2;
   }
 
-  function* pullOrPush(position: Position, last: Hop | null): Generator<void, void> {
-    const lead = model.lead.index;
+  function* pullOrPush(position: Position, last: Move): Generator<void, void> {
+    const lead = yard.lead.index;
     // Two steps in a row at one track do no more than a single step does.
-    const justWorked = last ? last.from + last.to - lead : lead;
+    const justWorked = last === NO_MOVE ? lead : fromOf(last) + toOf(last) - lead;
     for (let track = 0; track < lead; track++) {
       if (track === justWorked) continue;
       transfer(position, track, lead);
@@ -116,7 +113,7 @@ export function makeExpand(
       )
         continue;
       if (to === from || made.length + length > capacities[to]!) continue;
-      for (let rest = cut; rest.kind; rest = rest.below!) made = stack(made, rest.kind);
+      for (let rest = cut; rest.car; rest = rest.below!) made = stack(made, rest.car);
       consider(position, from, to, count, left, made);
       if ((counter.work += count + 2) >= WORK_A_SLICE) return to + 1;
     }
@@ -126,21 +123,23 @@ export function makeExpand(
   /** A cut is weighed once, on the lead, which rules out most of its destinations unbuilt. */
   function* pullAndPush(position: Position): Generator<void, void> {
     const { piles } = position;
-    const { index: tracks, capacity } = model.lead;
+    const { index: tracks, capacity } = yard.lead;
     for (let from = 0; from < tracks; from++) {
       let left = piles[from]!;
       let cut = piles[tracks]!;
-      const otherParts = position.parts - left.parts;
+      const otherRuns = position.runs - left.runs;
       const otherCost = position.cost - left.cost;
-      for (let count = 1; left.kind && cut.length + left.kind.length <= capacity; count++) {
-        const { kind } = left;
+      for (let count = 1; left.car && cut.length + left.car.length <= capacity; count++) {
+        const { car } = left;
         left = left.below!;
-        cut = stack(cut, kind);
-        // These hold if the cut joins no run where it is pushed. Joining one saves a part.
-        const parts = otherParts + left.parts + cut.parts;
+        cut = stack(cut, car);
+        // These hold if the cut joins no run where it is pushed. Joining one saves a run.
+        const runs = otherRuns + left.runs + cut.runs;
         const cost = otherCost + left.cost + cut.cost;
-        const isHopeless = parts > ceiling.bound || cost - 1 - count * SAVING_A_CAR >= ceiling.cost;
-        const target = parts >= ceiling.bound || cost >= ceiling.cost ? kind.target : NO_TARGET;
+        const isHopeless =
+          runs > visitor.boundCeiling || cost - 1 - count * SAVING_A_CAR >= visitor.costCeiling;
+        const target =
+          runs >= visitor.boundCeiling || cost >= visitor.costCeiling ? car.target : NO_TARGET;
         counter.work += isHopeless ? 2 : 3 + (tracks >> 2);
         let to = 0;
         do {
@@ -153,5 +152,5 @@ export function makeExpand(
     }
   }
 
-  return model.holdOnLead ? pullOrPush : pullAndPush;
+  return yard.holdOnLead ? pullOrPush : pullAndPush;
 }

@@ -1,18 +1,18 @@
 import type { Millimetres } from '@/yard/length';
-import { gapsOf, NO_TARGET, type Kind, type Model, type Place } from './model';
+import { gapsOf, NO_TARGET, type CarClass, type Yard, type Place } from './yard';
 
-const isFree = ({ target }: Kind): boolean => target === NO_TARGET;
+const isFree = ({ target }: CarClass): boolean => target === NO_TARGET;
 
 /** The cars where they stand, with a target for each free one. Null when no room is found for one. */
-export function giveHomes({ places }: Model, standings: Kind[][]): Kind[][] | null {
+export function targetFreeCars({ places }: Yard, standings: CarClass[][]): CarClass[][] | null {
   const tracks = places.slice(0, -1);
   const spare: Millimetres[] = tracks.map(({ spareLength }) => spareLength);
-  const yard = standings.map((cars) => cars.map((car) => (isFree(car) ? { ...car } : car)));
-  const longestFirst = yard
+  const standing = standings.map((cars) => cars.map((car) => (isFree(car) ? { ...car } : car)));
+  const longestFirst = standing
     .flatMap((cars) => cars.filter(isFree))
     .sort((a, b) => b.length - a.length);
 
-  function house(car: Kind, track: number): boolean {
+  function house(car: CarClass, track: number): boolean {
     if (car.length > spare[track]!) return false;
     car.target = track;
     spare[track]! -= car.length;
@@ -24,7 +24,8 @@ export function giveHomes({ places }: Model, standings: Kind[][]): Kind[][] | nu
     const fillers = longestFirst.splice(-gapsOf(track));
     if (!fillers.every((car) => house(car, track.index))) return null;
   }
-  for (const { index } of tracks) yard[index]!.filter(isFree).forEach((car) => house(car, index));
+  for (const { index } of tracks)
+    standing[index]!.filter(isFree).forEach((car) => house(car, index));
   const homeless = longestFirst.filter(isFree);
-  return homeless.every((car) => house(car, spare.indexOf(Math.max(...spare)))) ? yard : null;
+  return homeless.every((car) => house(car, spare.indexOf(Math.max(...spare)))) ? standing : null;
 }

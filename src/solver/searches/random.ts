@@ -8,9 +8,9 @@ export function scramble(value: number): number {
 }
 
 /** Gives numbers from 0 up to 1, the same ones for the same seed. */
-export type Chance = () => number;
+export type Random = () => number;
 
-export function makeChance(seed: number): Chance {
+export function makeRandom(seed: number): Random {
   let state = scramble(seed);
   return () => (scramble((state = (state + 0x9e3779b9) | 0)) >>> 0) / 2 ** 32;
 }

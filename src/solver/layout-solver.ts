@@ -1,0 +1,24 @@
+import type { TrackId } from '@/yard/layout';
+import type { Move } from '@/yard/move';
+import type { Obstacle } from '@/yard/obstacles';
+import type { YardState } from '@/yard/state';
+import type { Job } from '@/yard/target';
+import type { Candidate } from './remedies/candidate';
+import type { Model, Move as ModelMove } from './searches/model';
+
+/** A job as the searches see it, and the way back from what they find to the yard. */
+export interface JobModel extends Model {
+  /** Names the tracks and cars of a move that is made from this state. */
+  readMove(move: ModelMove, state: YardState): Move;
+  /** Proofs that the job is impossible which are too slow to try before searching. */
+  findHiddenObstacles(): Generator<void, Obstacle[]>;
+}
+
+/** All that solving and advice need from one kind of layout. */
+export interface LayoutSolver {
+  /** Quick proofs that a job is impossible. */
+  findObstacles(job: Job): Obstacle[];
+  makeModel(job: Job): Generator<void, JobModel>;
+  /** What could be changed about the layout or the rules, likeliest first. */
+  listCandidates(job: Job, suspects: ReadonlySet<TrackId>): Generator<void, Candidate[]>;
+}

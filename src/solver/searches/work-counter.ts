@@ -1,0 +1,14 @@
+/** Counts work in place of a clock, so that a search pauses often and is still repeatable. */
+export interface WorkCounter {
+  work: number;
+}
+
+/** About half a millisecond on Hermes. One unit is about one look-up in a hash table. */
+export const WORK_A_SLICE = 3000;
+
+/** Adds work, and says whether it is time to pause. */
+export function endsSlice(counter: WorkCounter, work = 0): boolean {
+  if ((counter.work += work) < WORK_A_SLICE) return false;
+  counter.work = 0;
+  return true;
+}
