@@ -2,9 +2,10 @@ import { useEffect, useEffectEvent, useMemo, type ReactElement, type ReactNode }
 import { ScrollView, View } from 'react-native';
 import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE, useTheme } from '@/ui/theme';
-import { LEAD, type CarId, type Layout, type Track, type TrackId } from '@/yard/layout';
+import type { CarId, Layout, Track, TrackId } from '@/yard/layout';
 import type { Millimetres } from '@/yard/length';
-import { leadUseOf, type Move, type Rules } from '@/yard/move';
+import { LEAD, leadUseOf } from '@/yard/one-lead/places';
+import type { Move, Rules } from '@/yard/rules';
 import { carsOn, type YardState } from '@/yard/state';
 import type { Target } from '@/yard/target';
 import { NONE, TRAY, type BoardInput, type Verdict } from './board-types';

@@ -1,10 +1,10 @@
 import { solve } from '@/solver/solve';
-import { spaceFor } from '@/yard/layout';
 import type { Par } from '@/yard/plan';
 import { fail, succeed, type Result } from '@/yard/result';
-import { carsOn, placedCars, type YardState } from '@/yard/state';
+import { carsOn, placedCars, type Yard, type YardState } from '@/yard/state';
 import { allMet, type Target } from '@/yard/target';
-import { connectedTracks, wander, type Random, type Stop, type Yard } from './wander';
+import { isInglenook } from './ready-made';
+import { tracksInReach, wander, type Random, type Stop } from './wander';
 
 export type JobKind = 'train' | 'sort';
 export type Level = 'easy' | 'medium' | 'hard';
@@ -26,17 +26,8 @@ const TRAIN_SHUFFLES = 120;
 /** The solver's slices take about a millisecond each on a phone. */
 const SLICES_A_DRAW = 180;
 
-/** Eight cars on three tracks, the longest of which holds five. */
-function isInglenook({ layout, rules, state }: Yard): boolean {
-  const longest = Math.max(...layout.tracks.map(({ length }) => length));
-  const holdsFive = layout.cars.every((car) => Math.floor(longest / spaceFor(car)) === 5);
-  return (
-    rules.holdOnLead && layout.tracks.length === 3 && placedCars(state).length === 8 && holdsFive
-  );
-}
-
 function targetsAt(yard: Yard, state: YardState, kind: JobKind, trainSize: number): Target[] {
-  const trains = connectedTracks(yard).map((trackId) =>
+  const trains = tracksInReach(yard).map((trackId) =>
     carsOn(state, trackId).map((carId, index) => ({
       carId,
       trackId,
@@ -96,7 +87,7 @@ export function* dealJob(
   random: Random,
 ): Generator<void, Result<Deal, DealRefusal>, void> {
   if (placedCars(yard.state).length === 0) return fail('no-cars');
-  if (connectedTracks(yard).length < 2) return fail('too-few-tracks');
+  if (tracksInReach(yard).length < 2) return fail('too-few-tracks');
   const deals: Deal[] = [];
   for (let count = 0; count < DRAWS; count++) {
     const deal = yield* draw(yard, kind, level, random);

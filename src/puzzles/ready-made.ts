@@ -1,7 +1,8 @@
 import type { CarColour, CarKind } from '@/yard/car-looks';
-import type { Layout, Stamp } from '@/yard/layout';
+import { spaceFor, type Layout, type Stamp } from '@/yard/layout';
 import { fromCentimetres } from '@/yard/length';
 import { newPlan, type Plan } from '@/yard/plan';
+import { placedCars, type Yard } from '@/yard/state';
 
 export interface ReadyMadeYard {
   key: string;
@@ -93,6 +94,15 @@ const INGLENOOK_WAGONS: Sketch['looks'] = {
   G: ['red', 'flat'],
   H: ['grey', 'caboose'],
 };
+
+/** Eight cars on three tracks, the longest of which holds five. */
+export function isInglenook({ layout, rules, state }: Yard): boolean {
+  const longest = Math.max(...layout.tracks.map(({ length }) => length));
+  const holdsFive = layout.cars.every((car) => Math.floor(longest / spaceFor(car)) === 5);
+  return (
+    rules.holdOnLead && layout.tracks.length === 3 && placedCars(state).length === 8 && holdsFive
+  );
+}
 
 export const EXAMPLE_YARD = readyMade({
   name: 'Mill Yard',

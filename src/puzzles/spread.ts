@@ -1,11 +1,12 @@
 import { spaceFor, type Car, type Layout, type TrackId } from '@/yard/layout';
 import type { Millimetres } from '@/yard/length';
+import { isInReach } from '@/yard/rules';
 import type { YardState } from '@/yard/state';
 
 interface Siding {
   id: TrackId;
   free: Millimetres;
-  /** From the lead end. */
+  /** The outermost first. */
   cars: Car[];
 }
 
@@ -27,12 +28,12 @@ function leavesRoom(sidings: readonly Siding[]): boolean {
 }
 
 /**
- * A start for a layout with no plan. Each car goes to the connected track with the most room, and
+ * A start for a layout with no plan. Each car goes to the roomiest track within reach, and
  * the last are then taken off again until there is room to move.
  */
 export function spreadCars(layout: Layout): YardState {
   const sidings = layout.tracks
-    .filter(({ connected }) => connected)
+    .filter(({ id }) => isInReach(layout, id))
     .map(({ id, length }): Siding => ({ id, free: length, cars: [] }));
   const filled: Siding[] = [];
   for (const car of layout.cars) {

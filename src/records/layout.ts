@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 import { CAR_COLOURS, CAR_KINDS } from '@/yard/car-looks';
 import { SCALES, type Scale } from '@/yard/convert';
-import { LEAD, type Car, type Layout, type Track } from '@/yard/layout';
+import type { Car, Layout, Track } from '@/yard/layout';
 import { CLEARANCE_RANGE } from '@/yard/length';
 import { LIMITS } from '@/yard/limits';
+import { LEAD } from '@/yard/one-lead/places';
 import { list, optional, plain, recordOf, writtenAs } from './field';
 import { centimetres, Flag, Id, name, Text, Time } from './values';
 

@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 import { LIMITS } from '@/yard/limits';
-import type { Move } from '@/yard/move';
 import type { Par, Plan } from '@/yard/plan';
+import type { Move, Rules } from '@/yard/rules';
 import type { YardState } from '@/yard/state';
 import type { Target } from '@/yard/target';
 import { list, nullable, optional, plain, recordOf, writtenAs } from './field';
 import { Flag, Id, isBuiltInKey, name, Text, Time, UNUSABLE_ID, wholeNumber } from './values';
 
-export const State = plain<YardState>(
+const State = plain<YardState>(
   v.pipe(
     // `record` would skip a key such as "constructor", and its cars with it.
     v.custom<YardState>((state) => !Object.keys(Object(state)).some(isBuiltInKey), UNUSABLE_ID),
@@ -43,4 +43,15 @@ export const PlanRecord = recordOf<Omit<Plan, 'layoutId'>>()({
   start: writtenAs('initialState', State),
   targets: list(TargetRecord),
   moves: writtenAs('steps', list(StepRecord)),
+});
+
+/** A draft of a plan's setup: only what the user has changed, so that the rest follows the plan. */
+export type SetupChanges = Partial<Rules & Pick<Plan, 'name' | 'start' | 'targets'>>;
+
+export const SetupChangesRecord = recordOf<SetupChanges>()({
+  name: optional(Text),
+  countLocoOnLead: optional(Flag),
+  holdOnLead: optional(Flag),
+  start: optional(State),
+  targets: optional(list(TargetRecord)),
 });

@@ -1,10 +1,10 @@
 import { carLabels, trackName } from '@/wording/names';
 import { cm } from '@/wording/numbers';
 import type { Layout } from '@/yard/layout';
-import type { Move, Step } from '@/yard/move';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
-import { tightFits } from '@/yard/step-details';
+import { tightFits } from '@/yard/rules';
+import type { Step } from '@/yard/step';
 import { markup, type Html } from './html';
 import { masthead, REMINDER, TICK_BOX } from './parts';
 
@@ -18,7 +18,7 @@ const cell = (text: string, line: number): Html =>
   markup`<td class="${text.length > line ? 'small' : ''}">${text}</td>`;
 
 /** A cut too long to list is named by its two ends. */
-function describeCars(layout: Layout, { carIds }: Move): string {
+function describeCars(layout: Layout, { carIds }: Step): string {
   const all = carLabels(layout, carIds);
   if (all.length <= TWO_SMALL_CARS_LINES) return all;
   const ends = [...carIds.slice(0, 1), ...carIds.slice(-1)];
@@ -32,8 +32,8 @@ function noteOn(layout: Layout, step: Step): string {
 }
 
 const row = (layout: Layout, step: Step, number: number): Html =>
-  markup`<tr><th>${TICK_BOX}${number}</th>${cell(trackName(layout, step.move.from), TRACK_LINE)}
-${cell(describeCars(layout, step.move), CARS_LINE)}${cell(trackName(layout, step.move.to), TRACK_LINE)}
+  markup`<tr><th>${TICK_BOX}${number}</th>${cell(trackName(layout, step.from), TRACK_LINE)}
+${cell(describeCars(layout, step), CARS_LINE)}${cell(trackName(layout, step.to), TRACK_LINE)}
 <td class="small"><b>${noteOn(layout, step)}</b></td></tr>`;
 
 /** Each page stands alone on a clipboard, with its own heading. */

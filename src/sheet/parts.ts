@@ -1,5 +1,6 @@
 import { describePlanFault } from '@/wording/faults';
 import { countOf } from '@/wording/numbers';
+import { describeRules } from '@/wording/rules';
 import { REAL_LAYOUT_REMINDER } from '@/wording/steps';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
@@ -11,7 +12,8 @@ export const REMINDER = markup`<p class="reminder">${REAL_LAYOUT_REMINDER}</p>`;
 
 export function masthead(layout: Layout, plan: Plan): Html {
   const { fault } = replayPlan(layout, plan);
+  const facts = [layout.name, countOf(plan.moves.length, 'step'), ...describeRules(plan)];
   return markup`<h1>${plan.name}</h1>
-<p>${layout.name} · ${countOf(plan.moves.length, 'step')}${plan.holdOnLead && ' · cars may wait on the lead'}</p>
+<p>${facts.join(' · ')}</p>
 ${fault && markup`<p class="warning">Needs review. ${describePlanFault(layout, fault)}</p>`}`;
 }

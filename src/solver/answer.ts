@@ -1,5 +1,4 @@
-import type { Move } from '@/yard/move';
-import type { Obstacle } from '@/yard/obstacles';
+import type { Move, Obstacle } from '@/yard/rules';
 
 export interface Answer {
   /** `shortest` and `impossible` are proven. */

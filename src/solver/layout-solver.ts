@@ -1,6 +1,5 @@
 import type { TrackId } from '@/yard/layout';
-import type { Move } from '@/yard/move';
-import type { Obstacle } from '@/yard/obstacles';
+import type { Move, Obstacle } from '@/yard/rules';
 import type { YardState } from '@/yard/state';
 import type { Job } from '@/yard/target';
 import type { Candidate } from './remedies/candidate';

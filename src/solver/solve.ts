@@ -1,4 +1,4 @@
-import { applyMove, type Move } from '@/yard/move';
+import { applyMove, type Move } from '@/yard/rules';
 import { countMet, type Job } from '@/yard/target';
 import type { Answer } from './answer';
 import { during } from './during';

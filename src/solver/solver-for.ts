@@ -1,4 +1,4 @@
-import { findObstacles } from '@/yard/obstacles';
+import { findObstacles } from '@/yard/rules';
 import type { Layout } from '@/yard/layout';
 import type { LayoutSolver } from './layout-solver';
 import { listCandidates } from './one-lead/candidates';

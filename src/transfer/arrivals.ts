@@ -1,9 +1,10 @@
 import { LayoutRecord } from '@/records/layout';
 import { PlanRecord } from '@/records/plan';
-import { LEAD, type Layout } from '@/yard/layout';
+import type { Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { nameKey, withSuffix } from '@/yard/names';
 import type { LayoutWithPlans } from '@/yard/plan';
+import { placesOf } from '@/yard/rules';
 import { carsOn } from '@/yard/state';
 
 /** What becomes of a layout from a file. Nothing that is stored is ever changed. */
@@ -17,7 +18,7 @@ const INCIDENTAL = new Set(['id', 'parentPlanId', 'createdAt', 'updatedAt']);
 
 /** All that a user can see of a layout but its name, with positions in place of its parts' ids. */
 function likenessOf({ layout, plans }: LayoutWithPlans): string {
-  const trackIds = [LEAD, ...layout.tracks.map(({ id }) => id)];
+  const trackIds = placesOf(layout);
   const tracks = new Map(trackIds.map((id, index) => [id, index]));
   const cars = new Map(layout.cars.map(({ id }, index) => [id, index]));
   const carsAt = (ids: readonly string[]): unknown[] => ids.map((id) => cars.get(id));

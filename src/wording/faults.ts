@@ -1,37 +1,32 @@
 import type { ConversionFault } from '@/yard/convert';
-import { LEAD, type Layout, type TrackId } from '@/yard/layout';
-import type { Blocked } from '@/yard/move';
+import type { Layout } from '@/yard/layout';
 import type { NameFault } from '@/yard/names';
 import type { Overfull, PlanFault } from '@/yard/replay';
+import type { Blocked } from '@/yard/rules';
 import { trackTitle } from './names';
 import { cm, formatLength } from './numbers';
+import { describeLeadBlock, LEAD_HAS_NAME, LEAD_VERDICTS } from './one-lead';
+import { trackAsSubject, trackInSentence } from './rules';
 
 export function describeBlocked(layout: Layout, blocked: Blocked | Overfull): string {
-  function subject(trackId: TrackId): string {
-    const title = trackTitle(layout, trackId);
-    return trackId === LEAD || /\btrack\b/i.test(title) ? title : `Track ${title}`;
-  }
+  const { trackId } = blocked;
   switch (blocked.kind) {
     case 'same-track':
-      return blocked.trackId === LEAD
-        ? 'Those cars are already on the lead'
-        : `Those cars are already on ${trackTitle(layout, blocked.trackId)}`;
-    case 'lead-must-empty':
-      return 'Cars may not wait on the lead in this plan';
-    case 'must-use-lead':
-      return 'Each step of this plan must be a pull or a push';
+      return `Those cars are already on ${trackInSentence(layout, trackId)}`;
     case 'cars-not-there':
-      return `Those cars are not within reach on ${trackTitle(layout, blocked.trackId)}`;
-    case 'not-connected':
-      return `${subject(blocked.trackId)} is not connected to the lead`;
-    case 'lead-too-short':
-      return `Lead too short: needs ${cm(blocked.needs)}, has ${cm(blocked.has)}`;
+      return `Those cars are not within reach on ${trackTitle(layout, trackId)}`;
     case 'track-lacks':
-      return `${subject(blocked.trackId)} lacks ${cm(blocked.lacks)}`;
+      return `${trackAsSubject(layout, trackId)} lacks ${cm(blocked.lacks)}`;
     case 'overfull':
-      return `${subject(blocked.trackId)} overfull by ${cm(blocked.by)}`;
+      return `${trackAsSubject(layout, trackId)} overfull by ${cm(blocked.by)}`;
+    default:
+      return describeLeadBlock(layout, blocked);
   }
 }
+
+/** What a track says of a cut that cannot go there. Nothing, where nobody would try. */
+export const describeVerdict = (blocked: Blocked): string | undefined =>
+  blocked.kind === 'track-lacks' ? `Lacks ${cm(blocked.lacks)}` : LEAD_VERDICTS[blocked.kind];
 
 /** "Step 3: Track B lacks 6 cm" */
 export const describePlanFault = (layout: Layout, { step, cause }: PlanFault): string =>
@@ -63,7 +58,7 @@ export function describeNameFault(fault: NameFault, noun: 'name' | 'label' = 'na
     case 'too-long':
       return `Use ${fault.max} characters at most`;
     case 'is-the-lead':
-      return 'The lead has this name';
+      return LEAD_HAS_NAME;
     case 'taken':
       return `This ${noun} is already in use`;
   }

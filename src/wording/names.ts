@@ -1,13 +1,6 @@
-import {
-  carOf,
-  LEAD,
-  trackOf,
-  type Car,
-  type CarId,
-  type Layout,
-  type TrackId,
-} from '@/yard/layout';
+import { carOf, type Car, type CarId, type Layout, type TrackId } from '@/yard/layout';
 import { beginsWithTrack } from '@/yard/names';
+import { placeOf } from '@/yard/rules';
 import { cm } from './numbers';
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
@@ -28,11 +21,11 @@ export const titleOfTrack = (name: string): string =>
 
 /** "Track A", "Caboose" or "Lead". */
 export const trackTitle = (layout: Layout, trackId: TrackId): string =>
-  trackId === LEAD ? 'Lead' : titleOfTrack(trackOf(layout, trackId).name);
+  titleOfTrack(placeOf(layout, trackId).name);
 
 /** "A", or "Lead", for where a heading or a drawing already says that it is a track. */
 export const trackName = (layout: Layout, trackId: TrackId): string =>
-  trackId === LEAD ? 'Lead' : isolated(trackOf(layout, trackId).name);
+  isolated(placeOf(layout, trackId).name);
 
 export const carLabel = (layout: Layout, carId: CarId): string =>
   isolated(carOf(layout, carId).label);

@@ -1,7 +1,8 @@
 import { lengthOfCars, type CarId, type Layout } from '@/yard/layout';
-import type { Obstacle } from '@/yard/obstacles';
+import type { Obstacle } from '@/yard/rules';
 import { carLabel, listOf, trackTitle } from './names';
 import { cm, countOf } from './numbers';
+import { describeLeadObstacle } from './one-lead';
 
 const MOST_CARS_NAMED = 4;
 
@@ -15,8 +16,6 @@ export function describeObstacle(layout: Layout, obstacle: Obstacle): string {
   switch (obstacle.kind) {
     case 'not-in-yard':
       return `${cars(obstacle.carId)} has a target but is not in the yard`;
-    case 'not-connected':
-      return `${trackTitle(layout, obstacle.trackId)} is not connected to the lead`;
     case 'same-order': {
       const { carIds, order, trackId } = obstacle;
       const each = carIds.length === 2 ? 'both' : 'all';
@@ -32,10 +31,6 @@ export function describeObstacle(layout: Layout, obstacle: Obstacle): string {
     }
     case 'track-too-short':
       return `${trackTitle(layout, obstacle.trackId)} is ${cm(obstacle.lacks)} too short for the cars that must end there`;
-    case 'lead-too-short': {
-      const need = obstacle.withLoco ? 'and the locomotive need' : 'needs';
-      return `${cars(obstacle.carId)} ${need} ${cm(obstacle.needs)} of lead`;
-    }
     case 'no-room': {
       const { carIds, trackId, free } = obstacle;
       const needs = lengthOfCars(layout, carIds);
@@ -49,5 +44,7 @@ export function describeObstacle(layout: Layout, obstacle: Obstacle): string {
         : '';
       return `${cars(carIds[inFront]!)}${others} must come off ${trackTitle(layout, trackId)}: that takes ${cm(needs)}, and ${room}`;
     }
+    default:
+      return describeLeadObstacle(layout, obstacle);
   }
 }

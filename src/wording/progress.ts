@@ -1,10 +1,11 @@
-import { LEAD, type Layout } from '@/yard/layout';
-import type { Move } from '@/yard/move';
+import type { Layout } from '@/yard/layout';
 import type { Par } from '@/yard/plan';
 import type { RunPlace } from '@/yard/run-place';
+import type { Step } from '@/yard/step';
 import { carLabels } from './names';
 import { countOf } from './numbers';
-import { phrasesOfMove } from './steps';
+import { phrasesFor } from './rules';
+import { phrasesOfStep } from './steps';
 
 const LONGEST_LIST = 26;
 
@@ -21,11 +22,12 @@ export function describeFinish(moveCount: number, par: Par | null): string {
 }
 
 /** A long cut is counted and not listed, since the board shows it and the tracks matter more. */
-export function describeHint(layout: Layout, move: Move): string {
-  const [listed, route] = phrasesOfMove(layout, move);
-  const verb = move.to === LEAD ? 'pull ' : move.from === LEAD ? 'push ' : '';
-  const isLong = carLabels(layout, move.carIds).length > LONGEST_LIST;
-  return `Hint: ${isLong ? verb + countOf(move.carIds.length, 'car') : listed} ${route}`;
+export function describeHint(layout: Layout, step: Step): string {
+  const isLong = carLabels(layout, step.carIds).length > LONGEST_LIST;
+  const phrases = isLong
+    ? phrasesFor(layout, step, countOf(step.carIds.length, 'car'))
+    : phrasesOfStep(layout, step);
+  return `Hint: ${phrases.join(' ')}`;
 }
 
 export function describeRunPlace({ kind, done }: RunPlace, stepCount: number): string {

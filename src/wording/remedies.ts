@@ -1,20 +1,20 @@
-import { extraLength, isLayoutChange, type Change, type Remedy } from '@/yard/change';
-import { LEAD, type Layout } from '@/yard/layout';
-import { carLabel, trackTitle } from './names';
+import type { Layout } from '@/yard/layout';
+import { extraLength, isLayoutChange, type Change, type Remedy } from '@/yard/rules';
+import { carLabel } from './names';
 import { cm } from './numbers';
+import { CARS_MAY_WAIT, CARS_MAY_WAIT_NOW, describeLeadChange } from './one-lead';
+import { trackInSentence } from './rules';
 
 function describeChange(layout: Layout, change: Change): string {
   switch (change.kind) {
     case 'lengthen': {
-      const place = change.trackId === LEAD ? 'the lead' : trackTitle(layout, change.trackId);
+      const place = trackInSentence(layout, change.trackId);
       return `make ${place} ${cm(extraLength(layout, change))} longer (${cm(change.length)})`;
     }
-    case 'connect':
-      return `connect ${trackTitle(layout, change.trackId)} to the lead`;
-    case 'let-cars-wait':
-      return 'let cars wait on the lead';
     case 'drop-target':
       return `drop the target of car ${carLabel(layout, change.carId)}`;
+    default:
+      return describeLeadChange(layout, change);
   }
 }
 
@@ -33,6 +33,9 @@ export const describeApplied = (layout: Layout, remedy: Remedy): string =>
     .map((change) =>
       change.kind === 'drop-target'
         ? `Car ${carLabel(layout, change.carId)} has no target now`
-        : 'Cars may wait on the lead now',
+        : CARS_MAY_WAIT_NOW,
     )
     .join('. ');
+
+/** Added to the name of a plan that goes on under a remedy's rules. */
+export const NEW_RULES_NOTE = CARS_MAY_WAIT;

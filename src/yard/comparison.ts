@@ -1,6 +1,7 @@
 import type { Layout } from './layout';
 import { measurePlan, type PlanMetrics } from './metrics';
 import type { Plan } from './plan';
+import { sameStepKind } from './rules';
 import { sameState } from './state';
 import { sameTargets } from './target';
 
@@ -9,7 +10,7 @@ const SCORES = {
   moveCount: ({ moveCount }) => -moveCount,
   locoTrips: ({ locoTrips }) => -locoTrips,
   carsMoved: ({ carsMoved }) => -carsMoved,
-  peakLead: ({ peakLead }) => -peakLead,
+  longestTrain: ({ longestTrain }) => -longestTrain,
   minFree: ({ minFree }) => minFree,
   crowdingPct: ({ crowdingPct }) => -crowdingPct,
   fullestTrackPct: ({ fullestTrackPct }) => -fullestTrackPct,
@@ -28,8 +29,8 @@ export function comparePlans(layout: Layout, plans: readonly Plan[]): Comparison
   const all = plans.map((plan) => measurePlan(layout, plan));
   const differ = (same: (a: Plan, b: Plan) => boolean): boolean =>
     plans.some((plan) => !same(plan, plans[0] ?? plan));
-  // A move is one trip under one lead rule and two under the other, so only trips can be ranked.
-  const mixesRules = differ((a, b) => a.holdOnLead === b.holdOnLead);
+  // Where the plans' rules count moves differently, only trips can be ranked.
+  const mixesRules = differ(sameStepKind);
   const measures = (Object.keys(SCORES) as Measure[]).filter(
     (measure) => mixesRules || measure !== 'locoTrips',
   );

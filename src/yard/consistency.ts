@@ -1,7 +1,7 @@
-import { LEAD, type CarId, type Layout, type TrackId } from './layout';
-import type { Blocked } from './move';
+import { hasTrack, type CarId, type Layout, type TrackId } from './layout';
 import type { Plan } from './plan';
 import { replayPlan } from './replay';
+import { isCuredByEditing, placesOf, tracksOfMove, whyNotAStart, type Blocked } from './rules';
 import { carsOn, placedCars } from './state';
 
 /** What makes a plan meaningless on a layout, as against one that merely no longer fits. */
@@ -9,21 +9,18 @@ export type Inconsistency =
   | { kind: 'unknown-track'; trackId: TrackId }
   | { kind: 'unknown-car' | 'car-placed-twice'; carId: CarId }
   | { kind: 'target-for-absent-car' | 'two-targets'; carId: CarId }
-  | { kind: 'cars-on-lead' }
+  | { kind: 'impossible-start'; blocked: Blocked }
   | { kind: 'impossible-step'; step: number; blocked: Blocked };
 
-const CURED_BY_MEASURING: Blocked['kind'][] = ['not-connected', 'lead-too-short', 'track-lacks'];
-
 function findBadReference(layout: Layout, plan: Plan): Inconsistency | null {
-  const trackIds = new Set(layout.tracks.map(({ id }) => id));
+  const places = new Set(placesOf(layout));
   const stops = [
     ...Object.keys(plan.start).filter((id) => carsOn(plan.start, id).length > 0),
-    ...plan.moves.flatMap(({ from, to }) => [from, to]),
+    ...plan.moves.flatMap(tracksOfMove),
   ];
-  const trackId = [
-    ...stops.filter((id) => id !== LEAD),
-    ...plan.targets.map((t) => t.trackId),
-  ].find((id) => !trackIds.has(id));
+  const trackId =
+    stops.find((id) => !places.has(id)) ??
+    plan.targets.find((target) => !hasTrack(layout, target.trackId))?.trackId;
   if (trackId !== undefined) return { kind: 'unknown-track', trackId };
 
   const carIds = new Set(layout.cars.map(({ id }) => id));
@@ -45,9 +42,10 @@ function findBadReference(layout: Layout, plan: Plan): Inconsistency | null {
 export function findInconsistency(layout: Layout, plan: Plan): Inconsistency | null {
   const badReference = findBadReference(layout, plan);
   if (badReference) return badReference;
-  if (!plan.holdOnLead && carsOn(plan.start, LEAD).length > 0) return { kind: 'cars-on-lead' };
+  const badStart = whyNotAStart({ layout, rules: plan, state: plan.start });
+  if (badStart) return { kind: 'impossible-start', blocked: badStart };
   for (const [index, { blocked }] of replayPlan(layout, plan).steps.entries()) {
-    if (blocked && !CURED_BY_MEASURING.includes(blocked.kind)) {
+    if (blocked && !isCuredByEditing(blocked)) {
       return { kind: 'impossible-step', step: index + 1, blocked };
     }
   }

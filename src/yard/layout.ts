@@ -6,9 +6,6 @@ import type { Millimetres } from './length';
 export type TrackId = string;
 export type CarId = string;
 
-/** The lead's id in every layout. */
-export const LEAD: TrackId = 'lead';
-
 export interface Track {
   id: TrackId;
   name: string;
@@ -49,16 +46,29 @@ export interface Stamp {
 
 const indexes = new WeakMap<readonly object[], Map<string, object>>();
 
-function byId<Item extends { id: string }>(items: readonly Item[], id: string): Item {
+function indexOf(items: readonly { id: string }[]): Map<string, object> {
   let index = indexes.get(items);
   if (!index) indexes.set(items, (index = new Map(items.map((item) => [item.id, item]))));
-  const item = index.get(id);
+  return index;
+}
+
+function byId<Item extends { id: string }>(items: readonly Item[], id: string): Item {
+  const item = indexOf(items).get(id);
   if (!item) throw new Error(`The layout has nothing with the id ${id}`);
   return item as Item;
 }
 
 export const carOf = (layout: Layout, id: CarId): Car => byId(layout.cars, id);
 export const trackOf = (layout: Layout, id: TrackId): Track => byId(layout.tracks, id);
+export const hasTrack = (layout: Layout, id: TrackId): boolean => indexOf(layout.tracks).has(id);
+
+/** A track as it is first added, with its length as a number or still as typed. */
+export const newTrack = <Length>(id: TrackId, name: string, length: Length) => ({
+  id,
+  name,
+  length,
+  connected: true,
+});
 
 /** The track length that a car takes up. */
 export const spaceFor = (car: Car): Millimetres => car.length + car.clearance;

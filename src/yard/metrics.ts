@@ -1,18 +1,19 @@
-import { LEAD, type Layout } from './layout';
+import { hasTrack, type Layout } from './layout';
 import type { Millimetres } from './length';
-import { leadUseOf, type Rules, type Step } from './move';
 import type { Plan } from './plan';
 import { replayPlan } from './replay';
-import { carsOn, usedLength, type YardState } from './state';
+import { trainOf } from './rules';
+import { usedLength } from './state';
 import { countMet } from './target';
 
 export interface PlanMetrics {
   moveCount: number;
-  /** Pulls and pushes: a move that empties the lead is one of each. */
+  /** Runs in one direction, of which a move may have several. */
   locoTrips: number;
   carsMoved: number;
-  peakLead: Millimetres;
-  peakLeadPct: number;
+  longestTrain: Millimetres;
+  /** Of the room that the train has. */
+  longestTrainPct: number;
   minFree: Millimetres;
   crowdingPct: number;
   fullestTrackPct: number;
@@ -27,14 +28,11 @@ const sum = (numbers: readonly number[]): number => numbers.reduce((a, b) => a +
 export const percentOf = (part: number, whole: number): number =>
   whole === 0 ? 0 : (part * 100) / whole;
 
-export function peakLeadUse(
-  layout: Layout,
-  rules: Rules,
-  start: YardState,
-  steps: readonly Step[],
-): Millimetres {
-  const atStart = carsOn(start, LEAD).length > 0 ? leadUseOf(layout, rules, start) : 0;
-  return steps.reduce((peak, step) => Math.max(peak, step.leadUse), atStart);
+/** The gauge's peak over a plan's first `stepCount` steps. */
+export function longestTrain(layout: Layout, plan: Plan, stepCount = Infinity): Millimetres {
+  const { carIds, used } = trainOf({ layout, rules: plan, state: plan.start });
+  const steps = replayPlan(layout, plan).steps.slice(0, stepCount);
+  return steps.reduce((peak, step) => Math.max(peak, step.trainLength), carIds.length ? used : 0);
 }
 
 export function measurePlan(layout: Layout, plan: Plan): PlanMetrics {
@@ -43,15 +41,15 @@ export function measurePlan(layout: Layout, plan: Plan): PlanMetrics {
     length,
     used: usedLength(layout, end, id),
   }));
-  const peakLead = peakLeadUse(layout, plan, plan.start, steps);
-  // Counting pulls alone makes a car's trip between two tracks count once under either rule.
-  const pulls = plan.moves.filter((move) => move.from !== LEAD);
+  const longest = longestTrain(layout, plan);
+  // A car's way from one track to another counts once, however many steps it takes.
+  const pickUps = steps.filter(({ from }) => hasTrack(layout, from));
   return {
     moveCount: steps.length,
-    locoTrips: steps.length * (plan.holdOnLead ? 1 : 2),
-    carsMoved: sum(pulls.map((move) => move.carIds.length)),
-    peakLead,
-    peakLeadPct: percentOf(peakLead, layout.leadLength),
+    locoTrips: sum(steps.map(({ legs }) => legs.length)),
+    carsMoved: sum(pickUps.map(({ carIds }) => carIds.length)),
+    longestTrain: longest,
+    longestTrainPct: percentOf(longest, trainOf({ layout, rules: plan, state: end }).room),
     minFree: loads.length ? Math.min(...loads.map(({ length, used }) => length - used)) : 0,
     crowdingPct: percentOf(
       sum(loads.map(({ used }) => used)),

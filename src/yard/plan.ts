@@ -1,7 +1,7 @@
-import { LEAD, type CarId, type Layout, type Stamp, type TrackId } from './layout';
+import type { CarId, Layout, Stamp, TrackId } from './layout';
 import { LIMITS } from './limits';
-import type { Move, Rules } from './move';
 import { unusedName } from './names';
+import { DEFAULT_RULES, placesOf, tracksOfMove, type Move, type Rules } from './rules';
 import { carsOn, placedCars, positionOf, type YardState } from './state';
 import type { Target } from './target';
 
@@ -44,8 +44,7 @@ export function newPlan(
   return {
     parentPlanId: null,
     branchedAtStep: null,
-    countLocoOnLead: true,
-    holdOnLead: false,
+    ...DEFAULT_RULES,
     start: {},
     moves: [],
     targets: [],
@@ -95,7 +94,7 @@ export const duplicatePlan = (plan: Plan, stamp: Stamp, taken: readonly string[]
 /** Drops from a setup what the layout no longer has, and the targets of cars left out of the yard. */
 export function withinLayout(layout: Layout, plan: Plan): Plan {
   const carIds = new Set(layout.cars.map(({ id }) => id));
-  const trackIds = new Set([LEAD, ...layout.tracks.map(({ id }) => id)]);
+  const trackIds = new Set(placesOf(layout));
   const start = Object.fromEntries(
     Object.entries(plan.start)
       .filter(([trackId]) => trackIds.has(trackId))
@@ -114,4 +113,4 @@ export const usesCar = (plan: Plan, carId: CarId): boolean =>
 export const usesTrack = (plan: Plan, trackId: TrackId): boolean =>
   carsOn(plan.start, trackId).length > 0 ||
   plan.targets.some((target) => target.trackId === trackId) ||
-  plan.moves.some((move) => move.from === trackId || move.to === trackId);
+  plan.moves.some((move) => tracksOfMove(move).includes(trackId));

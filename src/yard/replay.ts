@@ -1,8 +1,9 @@
-import { LEAD, type Layout, type TrackId } from './layout';
+import type { Layout, TrackId } from './layout';
 import type { Millimetres } from './length';
-import { applyMoves, leadUseOf, type Blocked, type Rules, type Step } from './move';
 import type { Plan } from './plan';
-import { carsOn, freeLength, type YardState } from './state';
+import { applyMoves, freeOn, placesOf, sameRules, type Blocked, type Rules } from './rules';
+import { carsOn, type Yard, type YardState } from './state';
+import type { Step } from './step';
 
 export interface Overfull {
   kind: 'overfull';
@@ -26,17 +27,14 @@ export interface Replay {
 
 type Replayable = Rules & Pick<Plan, 'start' | 'moves'>;
 
-export function findOverfull(layout: Layout, rules: Rules, state: YardState): Overfull[] {
-  const isLeadInUse = carsOn(state, LEAD).length > 0;
-  const leadExcess = isLeadInUse ? leadUseOf(layout, rules, state) - layout.leadLength : 0;
-  return [
-    { trackId: LEAD, by: leadExcess },
-    ...layout.tracks.map(({ id }) => ({ trackId: id, by: -freeLength(layout, state, id) })),
-  ].flatMap((excess) => (excess.by > 0 ? [{ kind: 'overfull' as const, ...excess }] : []));
-}
+export const findOverfull = (yard: Yard): Overfull[] =>
+  placesOf(yard.layout)
+    .filter((trackId) => carsOn(yard.state, trackId).length > 0)
+    .map((trackId): Overfull => ({ kind: 'overfull', trackId, by: -freeOn(yard, trackId) }))
+    .filter(({ by }) => by > 0);
 
 function firstFault(layout: Layout, plan: Replayable, steps: readonly Step[]): PlanFault | null {
-  const [overfull] = findOverfull(layout, plan, plan.start);
+  const [overfull] = findOverfull({ layout, rules: plan, state: plan.start });
   if (overfull) return { step: 0, cause: overfull };
   const index = steps.findIndex((step) => step.blocked);
   const cause = steps[index]?.blocked;
@@ -78,10 +76,7 @@ function remember(latest: Remembered): void {
 /** Plays a plan on today's layout. Steps shared with the last replay of its start are reused. */
 export function replayPlan(layout: Layout, plan: Replayable): Replay {
   const last = lastReplays.get(plan.start);
-  const isReusable =
-    last?.layout === layout &&
-    last.plan.countLocoOnLead === plan.countLocoOnLead &&
-    last.plan.holdOnLead === plan.holdOnLead;
+  const isReusable = last?.layout === layout && sameRules(last.plan, plan);
   if (isReusable && last.plan.moves === plan.moves) return last.replay;
 
   const known = isReusable ? last.replay.steps : [];

@@ -1,11 +1,19 @@
 import { lengthOfCars, trackOf, type CarId, type Layout, type TrackId } from './layout';
 import type { Millimetres } from './length';
+import type { Rules } from './rules';
 
 /**
  * Where the cars stand. A track lists its cars from the lead end, and the lead lists its own from
  * the locomotive outwards. An empty track may be left out.
  */
 export type YardState = Readonly<Record<TrackId, readonly CarId[]>>;
+
+/** A layout at one moment of a plan. */
+export interface Yard {
+  layout: Layout;
+  rules: Rules;
+  state: YardState;
+}
 
 export interface Position {
   trackId: TrackId;

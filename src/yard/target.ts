@@ -1,6 +1,5 @@
 import type { CarId, Layout, TrackId } from './layout';
-import type { Rules } from './move';
-import { carsOn, type Position, type YardState } from './state';
+import { carsOn, type Position, type Yard, type YardState } from './state';
 
 export interface Target {
   carId: CarId;
@@ -10,10 +9,7 @@ export interface Target {
 }
 
 /** All that the solver needs: where the cars stand, and where they should. */
-export interface Job {
-  layout: Layout;
-  rules: Rules;
-  state: YardState;
+export interface Job extends Yard {
   targets: readonly Target[];
 }
 

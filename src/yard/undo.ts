@@ -1,4 +1,5 @@
 import { addMoves, truncatePlan, type Plan } from './plan';
+import { sameRules } from './rules';
 
 /** A plan on either side of an Undo. */
 export interface Undone {
@@ -13,10 +14,7 @@ export const undoStep = (plan: Plan, now: string): Undone => ({
 
 /** Whether a step that followed one plan's steps would do the same after the other's. */
 export const leadsOnAlike = (a: Plan, b: Plan): boolean =>
-  a.start === b.start &&
-  a.moves === b.moves &&
-  a.holdOnLead === b.holdOnLead &&
-  a.countLocoOnLead === b.countLocoOnLead;
+  a.start === b.start && a.moves === b.moves && sameRules(a, b);
 
 /** Puts the step back, and the place in a run too, unless the run has been taken up since. */
 export function redoStep(plan: Plan, { before, after }: Undone, now: string): Plan {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { solve } from '@/solver/solve';
-import { applyMoves } from '@/yard/move';
+import { applyMoves } from '@/yard/rules';
 import { placedCars } from '@/yard/state';
 import { allMet } from '@/yard/target';
 import { finish } from '../support/search';

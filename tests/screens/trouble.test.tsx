@@ -180,7 +180,7 @@ test('setup warns of two cars with one order, and makes up a train by taps', asy
 
 test('a screen that throws gives a way home', async () => {
   const complaints = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const replay = jest.spyOn(require('@/yard/metrics'), 'peakLeadUse').mockImplementation(() => {
+  const replay = jest.spyOn(require('@/yard/metrics'), 'longestTrain').mockImplementation(() => {
     throw new Error('derailed');
   });
   await openOn(PLANNER);

@@ -1,8 +1,9 @@
 /** What each stated cause claims, checked against every position and every arrangement of a yard. */
 import fc from 'fast-check';
 import { solve } from '@/solver/solve';
-import { LEAD, lengthOfCars, trackOf } from '@/yard/layout';
-import { applyMove, leadUseOf } from '@/yard/move';
+import { lengthOfCars, trackOf } from '@/yard/layout';
+import { LEAD, leadUseOf } from '@/yard/one-lead/places';
+import { applyMove } from '@/yard/rules';
 import { carsOn, freeLength, placedCars, positionOf, sameCars, usedLength } from '@/yard/state';
 import { isMet } from '@/yard/target';
 import { finish, shortestLength, smallJobs, walk } from '../support/search';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describeRemedy } from '@/wording/remedies';
-import { applyChanges, extraLength } from '@/yard/change';
-import { LEAD } from '@/yard/layout';
+import { LEAD } from '@/yard/one-lead/places';
+import { applyChanges, extraLength } from '@/yard/rules';
 import { finish, shortestLength, smallJobs } from '../support/search';
 import { crowdedYard, makeLayout, target } from '../support/yards';
 import { findRemedies } from '@/solver/remedies/find-remedies';

@@ -1,7 +1,7 @@
 /** Whatever a user could have stored. */
 import fc from 'fast-check';
-import { LEAD } from '@/yard/layout';
-import { applyMove } from '@/yard/move';
+import { LEAD } from '@/yard/one-lead/places';
+import { applyMove } from '@/yard/rules';
 import { nameKey } from '@/yard/names';
 import { carsOn } from '@/yard/state';
 

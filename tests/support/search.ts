@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { LEAD } from '@/yard/layout';
-import { applyMove } from '@/yard/move';
+import { LEAD } from '@/yard/one-lead/places';
+import { applyMove } from '@/yard/rules';
 import { carsOn } from '@/yard/state';
 import { countMet } from '@/yard/target';
 import { makeLayout } from './yards';

@@ -117,7 +117,8 @@ test('a track that JMRI fills exactly, now or with its arrivals, is never overfu
         settingsFile(unit, scale),
       ]);
       const train = yard.start['track-1'];
-      expect(findOverfull(yard, {}, { 'track-1': train, 'track-2': train })).toEqual([]);
+      const state = { 'track-1': train, 'track-2': train };
+      expect(findOverfull({ layout: yard, rules: {}, state })).toEqual([]);
     },
   );
   await fc.assert(property, { seed: 11, numRuns: 150 });

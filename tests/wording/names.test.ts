@@ -2,6 +2,7 @@ import { makeLayout, move } from '../support/yards';
 import { describeBlocked } from '@/wording/faults';
 import { titleOfTrack } from '@/wording/names';
 import { describeMove } from '@/wording/steps';
+import { applyMove, DEFAULT_RULES } from '@/yard/rules';
 
 test.each([
   ['A', 'Track A'],
@@ -24,7 +25,8 @@ test('the specification’s refusals have the word, and only once', () => {
 
 test('right-to-left names are isolated from the sentence round them', () => {
   const layout = makeLayout({ tracks: { מסילה: 50, B: 50 }, cars: { קרון: [12, 1] } });
-  expect(describeMove(layout, move('מסילה', 'B', 'קרון'))).toBe(
+  const step = applyMove(layout, DEFAULT_RULES, { מסילה: ['קרון'] }, move('מסילה', 'B', 'קרון'));
+  expect(describeMove(layout, step)).toBe(
     'car \u200e\u2068קרון\u2069 from \u200e\u2068מסילה\u2069 to Track B',
   );
 });

@@ -1,6 +1,6 @@
 import { describeObstacle } from '@/wording/obstacles';
 import { makeLayout, target } from '../support/yards';
-import { findObstacles } from '@/yard/obstacles';
+import { findObstacles } from '@/yard/rules';
 
 /** X, Y and Z take 13 cm each, and stand in that order on A unless `state` says otherwise. */
 function causes(targets, { state = { A: ['X', 'Y', 'Z'] }, rules = {}, ...yard } = {}) {

@@ -4,9 +4,9 @@ import { titleOfTrack } from '@/wording/names';
 import { cm, setDecimalSeparator } from '@/wording/numbers';
 import { describeHint } from '@/wording/progress';
 import { comparePlans } from '@/yard/comparison';
-import { cutAt, sendCut } from '@/yard/cut';
 import { measurePlan } from '@/yard/metrics';
-import { applyMove, leadUseOf } from '@/yard/move';
+import { leadUseOf } from '@/yard/one-lead/places';
+import { applyMove, cutAt, rulesOf, sendCut, trainOf } from '@/yard/rules';
 import { addMoves, branchPlan, truncatePlan } from '@/yard/plan';
 import { findOverfull, replayPlan } from '@/yard/replay';
 import { freeLength, placedCars, usedLength } from '@/yard/state';
@@ -18,9 +18,9 @@ const plan = makePlan();
 const layout = makeLayout();
 
 function toastFor(fields, carId, to, rules = plan) {
-  const yard = makeLayout(fields);
-  const sent = sendCut(yard, rules, plan.start, cutAt(plan.start, carId), to);
-  return sent.ok ? null : describeBlocked(yard, sent.fault);
+  const yard = { layout: makeLayout(fields), rules, state: plan.start };
+  const sent = sendCut(yard, cutAt(yard, carId), to);
+  return sent.ok ? null : describeBlocked(yard.layout, sent.fault);
 }
 
 test('occupied length counts clearance', () => {
@@ -33,8 +33,62 @@ test('a cut keeps its order at the lead end of its destination', () => {
   const step = applyMove(layout, plan, { A: ['X', 'Y'], B: ['Z'] }, move('A', 'B', 'X', 'Y'));
   expect(step).toMatchObject({
     after: { A: [], B: ['X', 'Y', 'Z'] },
-    cutLength: 260,
-    leadUse: 410,
+    trainLength: 410,
+  });
+});
+
+describe('a step’s legs', () => {
+  const held = { ...plan, holdOnLead: true };
+  const legsOf = (rules, state, ...made) => applyMove(layout, rules, state, move(...made)).legs;
+
+  test('run out to the lead and back, and part behind the cut and then before it', () => {
+    expect(legsOf(plan, plan.start, 'A', 'B', 'X', 'Y')).toEqual([
+      {
+        direction: 'left',
+        tracks: ['A', 'lead'],
+        carIds: ['X', 'Y'],
+        uncouplings: [{ near: 'Y', far: 'Z', trackId: 'A' }],
+      },
+      {
+        direction: 'right',
+        tracks: ['lead', 'B'],
+        carIds: ['X', 'Y'],
+        uncouplings: [{ near: null, far: 'X', trackId: 'B' }],
+      },
+    ]);
+  });
+
+  test('carry the waiting cars too', () => {
+    expect(legsOf(held, { lead: ['X'], A: ['Y'] }, 'A', 'lead', 'Y')).toEqual([
+      { direction: 'left', tracks: ['A', 'lead'], carIds: ['X', 'Y'], uncouplings: [] },
+    ]);
+    expect(legsOf(held, { lead: ['X', 'Y'] }, 'lead', 'B', 'Y')).toEqual([
+      {
+        direction: 'right',
+        tracks: ['lead', 'B'],
+        carIds: ['X', 'Y'],
+        uncouplings: [{ near: 'X', far: 'Y', trackId: 'B' }],
+      },
+    ]);
+  });
+});
+
+test('the train is the locomotive, the waiting cars and the chosen ones, each once', () => {
+  const yard = { layout, rules: plan, state: { lead: ['X'], A: ['Y', 'Z'] } };
+  expect(trainOf(yard, ['Y'])).toEqual({
+    trackId: 'lead',
+    carIds: ['X', 'Y'],
+    used: 410,
+    room: 600,
+  });
+  expect(trainOf(yard, ['X'])).toMatchObject({ carIds: ['X'], used: 280 });
+});
+
+test('plans with the same rules share one object for them', () => {
+  expect(rulesOf({ ...plan, name: 'Another' })).toBe(rulesOf(plan));
+  expect(rulesOf({ ...plan, holdOnLead: true })).toEqual({
+    countLocoOnLead: true,
+    holdOnLead: true,
   });
 });
 
@@ -69,8 +123,8 @@ test('metrics follow their formulas', () => {
   });
   expect(metrics).toMatchObject({
     carsMoved: 2,
-    peakLead: 410,
-    peakLeadPct: 50,
+    longestTrain: 410,
+    longestTrainPct: 50,
     minFree: 300,
     crowdingPct: 25,
   });
@@ -129,11 +183,14 @@ describe('the stars of Compare', () => {
 test('a hint counts a long cut, so that it soon names its tracks', () => {
   const labels = ['ATSF 142857', 'SP 690210', 'UP 498001'];
   const yard = makeLayout({ cars: Object.fromEntries(labels.map((label) => [label, [12, 1]])) });
-  expect([
-    describeHint(yard, move('A', 'B', ...labels.slice(0, 2))),
-    describeHint(yard, move('A', 'B', ...labels)),
-    describeHint(yard, move('lead', 'B', ...labels)),
-  ]).toEqual([
+  const hint = (from, carIds) => {
+    const rules = { ...plan, holdOnLead: from === 'lead' };
+    return describeHint(
+      yard,
+      applyMove(yard, rules, { [from]: labels }, move(from, 'B', ...carIds)),
+    );
+  };
+  expect([hint('A', labels.slice(0, 2)), hint('A', labels), hint('lead', labels)]).toEqual([
     'Hint: cars ATSF 142857, SP 690210 from Track A to Track B',
     'Hint: 3 cars from Track A to Track B',
     'Hint: push 3 cars to Track B',
@@ -154,12 +211,12 @@ test('random play conserves cars, overfills nothing, and is undone and branched 
       for (const pick of picks) {
         const steps = stepsFrom(job.layout, played, states.at(-1));
         if (steps.length === 0) break;
-        const { move: made, after, leadUse } = steps[pick % steps.length];
+        const { move: made, after, trainLength } = steps[pick % steps.length];
         expect(placedCars(after).sort()).toEqual(placedCars(job.state).sort());
-        expect(findOverfull(job.layout, played, after)).toEqual([]);
-        expect(leadUse).toBeLessThanOrEqual(job.layout.leadLength);
-        expect(leadUse).toBeGreaterThanOrEqual(leadUseOf(job.layout, played, after));
-        const exactLead = { ...job.layout, leadLength: leadUse };
+        expect(findOverfull({ ...job, state: after })).toEqual([]);
+        expect(trainLength).toBeLessThanOrEqual(job.layout.leadLength);
+        expect(trainLength).toBeGreaterThanOrEqual(leadUseOf(job.layout, played, after));
+        const exactLead = { ...job.layout, leadLength: trainLength };
         expect(applyMove(exactLead, played, states.at(-1), made).blocked).toBeNull();
         played = addMoves(played, [made], NOW);
         states.push(after);

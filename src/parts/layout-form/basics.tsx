@@ -13,14 +13,18 @@ interface BasicFieldsProps {
   onChange: (change: Partial<Basics>) => void;
 }
 
-export const NO_ROOM_ON_LEAD =
-  'The locomotive leaves no room on the lead. No car can move in a plan that counts it there.';
-
-function LeadWarning({ loco, lead }: Basics): ReactElement | null {
+/** Measurements that can be saved, but are most likely a slip. */
+export function warningOn({ loco, lead }: Basics): string | null {
   const [locoLength, leadLength] = [parseLength(loco), parseLength(lead)];
-  const isShort = locoLength.ok && leadLength.ok && locoLength.value >= leadLength.value;
-  const hasPaused = useHasPaused(`${loco} ${lead}`, isShort);
-  return isShort && hasPaused ? <Banner mood="caution" title={NO_ROOM_ON_LEAD} /> : null;
+  return locoLength.ok && leadLength.ok && locoLength.value >= leadLength.value
+    ? 'The locomotive leaves no room on the lead. No car can move in a plan that counts it there.'
+    : null;
+}
+
+function LeadWarning(basics: Basics): ReactElement | null {
+  const warning = warningOn(basics);
+  const hasPaused = useHasPaused(`${basics.loco} ${basics.lead}`, warning !== null);
+  return warning && hasPaused ? <Banner mood="caution" title={warning} /> : null;
 }
 
 /** What every layout needs, and no roster or JMRI file has. */

@@ -3,10 +3,11 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { describeLengthFault, describeNameFault } from '@/wording/faults';
 import { formatLength } from '@/wording/numbers';
 import { SCALES, type Scale } from '@/yard/convert';
-import type { Car, Layout, Stamp } from '@/yard/layout';
+import type { Car, Layout, Stamp, TrackId } from '@/yard/layout';
 import { CLEARANCE_RANGE, LENGTH_RANGE, parseLength } from '@/yard/length';
 import { LIMITS } from '@/yard/limits';
 import { nameKey, parseName, parseTrackName, trackNameKey, type NameFault } from '@/yard/names';
+import { LEAD } from '@/yard/one-lead/places';
 import type { Result } from '@/yard/result';
 
 const TrackDraft = v.object({
@@ -39,6 +40,10 @@ export type TrackDraft = v.InferOutput<typeof TrackDraft>;
 export type CarDraft = v.InferOutput<typeof CarDraft>;
 
 export const fieldKey = (rowId: string, field: string): string => `${rowId}.${field}`;
+
+/** The key of the field for the length of a track or the lead. */
+export const lengthField = (trackId: TrackId): string =>
+  trackId === LEAD ? 'lead' : fieldKey(trackId, 'length');
 
 export const carDraftOf = (car: Car): CarDraft => ({
   ...car,

@@ -3,15 +3,18 @@ import type { ReactElement } from 'react';
 import { Button } from '@/ui/button';
 import { Banner } from '@/ui/notice';
 import { describePlanFault } from '@/wording/faults';
-import { LEAD, type Layout } from '@/yard/layout';
+import type { Layout } from '@/yard/layout';
 import type { PlanFault } from '@/yard/replay';
-import { lengthField } from '@/parts/layout-form/length-field';
+import { lengthField } from '@/parts/layout-form/draft';
 import { routes } from '@/parts/navigation/routes';
 
-/** The editor, at the track or the lead that a plan no longer fits. */
+/** The editor, at the track that a plan no longer fits. */
 export function editorAtFault(layout: Layout, fault: PlanFault): Href {
-  const trackId = 'trackId' in fault.cause ? fault.cause.trackId : LEAD;
-  return routes.layout(layout.id, lengthField(trackId), describePlanFault(layout, fault));
+  return routes.layout(
+    layout.id,
+    lengthField(fault.cause.trackId),
+    describePlanFault(layout, fault),
+  );
 }
 
 interface FaultProps {

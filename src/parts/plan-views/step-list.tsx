@@ -2,17 +2,17 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COLUMN, SPACE, TOUCH, useIsWide } from '@/ui/theme';
 import { describeBlocked } from '@/wording/faults';
-import { numbered, phrasesOfMove } from '@/wording/steps';
+import { numbered, phrasesOfStep } from '@/wording/steps';
 import type { Layout } from '@/yard/layout';
-import type { Step } from '@/yard/move';
+import type { Step } from '@/yard/step';
 import { panelWidthIn } from './board-screen';
 import { StepRow, useRowHeight, type StepWords } from './step-row';
 
 const FIRST_DRAWN = 12;
 
-function wordsFor(layout: Layout, { move, blocked }: Step, number: number): StepWords {
-  const [what, route] = phrasesOfMove(layout, move);
-  const fault = blocked ? describeBlocked(layout, blocked) : undefined;
+function wordsFor(layout: Layout, step: Step, number: number): StepWords {
+  const [what, route] = phrasesOfStep(layout, step);
+  const fault = step.blocked ? describeBlocked(layout, step.blocked) : undefined;
   return { title: numbered(number, what), route, fault };
 }
 

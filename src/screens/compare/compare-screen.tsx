@@ -12,6 +12,7 @@ import { COLUMN, makeStyles, RADIUS, SPACE, TOUCH, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { listOf } from '@/wording/names';
 import { cm, percent } from '@/wording/numbers';
+import { termsFor } from '@/wording/rules';
 import { comparePlans, type Measure } from '@/yard/comparison';
 import type { Layout } from '@/yard/layout';
 import type { PlanMetrics } from '@/yard/metrics';
@@ -20,13 +21,15 @@ import { replayPlan } from '@/yard/replay';
 
 const CELL = 108;
 
-const ROWS: Record<Measure, [title: string, format: (metrics: PlanMetrics) => string]> = {
+type Row = [title: string, format: (metrics: PlanMetrics) => string];
+
+const rowsFor = (layout: Layout): Record<Measure, Row> => ({
   moveCount: ['Moves', ({ moveCount }) => `${moveCount}`],
   locoTrips: ['Locomotive trips', ({ locoTrips }) => `${locoTrips}`],
   carsMoved: ['Cars moved', ({ carsMoved }) => `${carsMoved}`],
-  peakLead: [
-    'Peak lead use',
-    ({ peakLead, peakLeadPct }) => `${cm(peakLead)} (${percent(peakLeadPct)})`,
+  longestTrain: [
+    termsFor(layout).longestTrain,
+    ({ longestTrain, longestTrainPct }) => `${cm(longestTrain)} (${percent(longestTrainPct)})`,
   ],
   minFree: ['Minimum free length', ({ minFree }) => cm(minFree)],
   crowdingPct: ['Crowding %', ({ crowdingPct }) => percent(crowdingPct)],
@@ -36,7 +39,7 @@ const ROWS: Record<Measure, [title: string, format: (metrics: PlanMetrics) => st
     ({ targetsMet, targetsTotal, needsReview }) =>
       needsReview ? 'Not checked' : `${targetsMet}/${targetsTotal}`,
   ],
-};
+});
 
 function Compare({ layout, plans }: { layout: Layout; plans: readonly Plan[] }): ReactElement {
   const styles = useStyles();
@@ -71,7 +74,7 @@ function Compare({ layout, plans }: { layout: Layout; plans: readonly Plan[] }):
               ))}
             </View>
             {rows.map(({ measure, cells }) => {
-              const [title, format] = ROWS[measure];
+              const [title, format] = rowsFor(layout)[measure];
               return (
                 <View key={measure} role="row" style={[styles.row, styles.ruled]}>
                   {hasTitleColumn && (

@@ -16,22 +16,24 @@ import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Screen } from '@/ui/screen';
 import { showProblem } from '@/ui/toast';
+import { termsFor, type Terms } from '@/wording/rules';
 import type { Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { unusedName } from '@/yard/names';
 import { newPlan, type Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
 import type { Result } from '@/yard/result';
+import { DEFAULT_RULES, rulesOf } from '@/yard/rules';
 import { placedCars, type YardState } from '@/yard/state';
 import type { Target } from '@/yard/target';
 
 const KINDS: Record<JobKind, string> = { train: 'Build a train', sort: 'Sort the yard' };
 const LEVELS: Record<Level, string> = { easy: 'Easy', medium: 'Medium', hard: 'Hard' };
-const REFUSALS: Record<DealRefusal, string> = {
+const refusalsIn = (terms: Terms): Record<DealRefusal, string> => ({
   'no-cars': 'There are no cars in the yard to deal a job with',
-  'too-few-tracks': 'A job needs two tracks that are connected to the lead',
-  'no-room': 'No job was found: the lead is too short or the tracks too full for cars to move',
-};
+  'too-few-tracks': terms.tooFewTracks,
+  'no-room': `No job was found: ${terms.noRoom}`,
+});
 const NO_TARGETS: readonly Target[] = [];
 
 const optionsOf = <Key extends string>(
@@ -54,16 +56,13 @@ function Dealer({ layout, plan }: { layout: Layout; plan?: Plan }): ReactElement
   const [isDealing, setDealing] = useState(false);
   const fault = plan && replayPlan(layout, plan).fault;
   const yard = useMemo(() => {
-    const rules = {
-      countLocoOnLead: plan?.countLocoOnLead ?? true,
-      holdOnLead: plan?.holdOnLead ?? false,
-    };
+    const rules = rulesOf(plan ?? DEFAULT_RULES);
     return { layout, rules, state: plan ? replayPlan(layout, plan).end : spreadCars(layout) };
   }, [layout, plan]);
 
   const finish = useEffectEvent((dealt: Result<Deal, DealRefusal>) => {
     setDealing(false);
-    if (!dealt.ok) return showProblem(REFUSALS[dealt.fault]);
+    if (!dealt.ok) return showProblem(refusalsIn(termsFor(layout))[dealt.fault]);
     const name = unusedName(`${KINDS[kind]} (${level})`, names, LIMITS.planName);
     const job = newPlan(newStamp(), {
       ...yard.rules,

@@ -15,7 +15,7 @@ import { Row } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { MoreButton } from '@/ui/menu';
 import { Scrubber } from '@/ui/scrubber';
-import { peakLeadUse } from '@/yard/metrics';
+import { longestTrain } from '@/yard/metrics';
 import { branchPlan, truncatePlan } from '@/yard/plan';
 import { replayPlan, stateAt } from '@/yard/replay';
 
@@ -61,8 +61,8 @@ function History({ layout, plan }: PlanProps): ReactElement {
 
   const state = stateAt(replay, step);
   const needsReview = replay.fault !== null && step >= replay.fault.step;
-  const lastMove = replay.steps[step - 1]?.move;
-  const peak = peakLeadUse(layout, plan, plan.start, replay.steps.slice(0, step));
+  const lastMove = replay.steps[step - 1];
+  const peak = longestTrain(layout, plan, step);
   return (
     <BoardScreen
       title="History"

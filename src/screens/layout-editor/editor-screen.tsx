@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { newStamp, now } from '@/device/stamp';
 import { RestoredBanner } from '@/parts/drafts/draft-banner';
 import { draftKeys } from '@/parts/drafts/drafts';
-import { BasicFields, NO_ROOM_ON_LEAD } from '@/parts/layout-form/basics';
+import { BasicFields, warningOn } from '@/parts/layout-form/basics';
 import { ScaleContext } from '@/parts/layout-form/convert';
 import { draftOf, fieldKey, type Draft } from '@/parts/layout-form/draft';
 import { FormScroll } from '@/parts/layout-form/form-scroll';
@@ -111,12 +111,13 @@ function Editor({ id }: { id: string }): ReactElement {
   /** False when a field needs mending. */
   function save(): boolean {
     edit((draft) => withoutSpareRow(draft, saved));
-    const { errors, measured, hasChanges: isChanged } = store.getState();
+    const { draft, errors, measured, hasChanges: isChanged } = store.getState();
     if (showMistake(errors.keys())) return false;
     release();
     forget();
     if (!isChanged) return true;
-    if (measured.locoLength >= measured.leadLength) showProblem(NO_ROOM_ON_LEAD);
+    const warning = warningOn(draft);
+    if (warning) showProblem(warning);
     const createdAt = basedOn?.createdAt ?? now();
     library.saveLayout({ ...measured, id, createdAt, updatedAt: now() }, basedOn);
     return true;

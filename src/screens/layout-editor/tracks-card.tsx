@@ -6,6 +6,7 @@ import { Pages } from '@/parts/layout-form/pages';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { dismissToast, showProblem } from '@/ui/toast';
+import { newTrack } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { TrackRow } from './rows';
 import { useRows, type ListCardProps } from './use-rows';
@@ -17,7 +18,7 @@ export function TracksCard(props: ListCardProps): ReactElement {
     if (items.length >= LIMITS.tracks) {
       return showProblem(`A layout holds ${LIMITS.tracks} tracks at most`);
     }
-    const track = { id: newId(), name: '', length: '', connected: true };
+    const track = newTrack(newId(), '', '');
     edit((draft) => ({ ...draft, tracks: [...draft.tracks, track] }));
     dismissToast();
     goTo(fieldKey(track.id, 'name'));

@@ -8,7 +8,7 @@ import { Heading, Text } from '@/ui/text';
 import { makeStyles, SPACE, useIsWide } from '@/ui/theme';
 import { describeObstacle } from '@/wording/obstacles';
 import { describeRemedy } from '@/wording/remedies';
-import type { Obstacle } from '@/yard/obstacles';
+import type { Obstacle } from '@/yard/rules';
 import type { Plan } from '@/yard/plan';
 import type { Job } from '@/yard/target';
 import { PanelHeading } from './panel-heading';

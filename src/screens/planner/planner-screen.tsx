@@ -16,13 +16,14 @@ import { useIsWide } from '@/ui/theme';
 import { dismissToast } from '@/ui/toast';
 import { cm, countOf } from '@/wording/numbers';
 import { describeFinish, describeHint, describePar } from '@/wording/progress';
+import { describeHowToMove } from '@/wording/rules';
 import { describeMove, REAL_LAYOUT_REMINDER } from '@/wording/steps';
-import type { Cut } from '@/yard/cut';
 import { lengthOfCars } from '@/yard/layout';
-import { peakLeadUse } from '@/yard/metrics';
-import type { Move } from '@/yard/move';
+import { longestTrain } from '@/yard/metrics';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
+import { rulesOf } from '@/yard/rules';
+import type { Step } from '@/yard/step';
 import { allMet } from '@/yard/target';
 import { AdvicePanel } from './advice-panel';
 import { LatestSteps } from './latest-steps';
@@ -36,11 +37,11 @@ import { useSolving } from './use-solving';
 const dismissOnLeaving = (): (() => void) => dismissToast;
 
 function Planner({ layout, plan }: PlanProps): ReactElement {
-  const { countLocoOnLead, holdOnLead, targets } = plan;
+  const { targets } = plan;
   const { steps, end: state, fault } = useMemo(() => replayPlan(layout, plan), [layout, plan]);
-  const rules = useMemo(() => ({ countLocoOnLead, holdOnLead }), [countLocoOnLead, holdOnLead]);
+  const rules = rulesOf(plan);
   const job = useMemo(() => ({ layout, rules, state, targets }), [layout, rules, state, targets]);
-  const planner = usePlanner(layout, plan, state);
+  const planner = usePlanner(plan, job);
   const { cut } = planner;
   const { height } = useWindowDimensions();
   // A phone on its side has room for the targets alone.
@@ -59,14 +60,13 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
   const answer = solving.search.latest;
   const previewedStep = solving.steps[solving.previewed - 1];
 
-  const [hinted, setHinted] = useState<{ cut: Cut; move: Move }>();
-  const hint = cut && hinted?.cut === cut ? hinted.move : undefined;
-  const hints = useHint(job, (move) => {
-    if (!move) return setSolvedFor(plan);
-    const hintedCut = { from: move.from, carIds: move.carIds };
-    planner.choose(hintedCut);
-    setHinted({ cut: hintedCut, move });
-    announce(`Try ${describeMove(layout, move)}`);
+  const [hinted, setHinted] = useState<Step>();
+  const hint = hinted === cut ? hinted : undefined;
+  const hints = useHint(job, (step) => {
+    if (!step) return setSolvedFor(plan);
+    planner.choose(step);
+    setHinted(step);
+    announce(`Try ${describeMove(layout, step)}`);
   });
 
   function describeStatus(): string | undefined {
@@ -85,24 +85,22 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
     targets,
     state,
     needsReview: fault !== null,
-    lastMove: steps[steps.length - 1]?.move,
-    peak: peakLeadUse(layout, rules, plan.start, steps),
+    lastMove: steps[steps.length - 1],
+    peak: longestTrain(layout, plan),
   };
   const board: BoardProps = isSolving
     ? {
         ...shown,
         state: previewedStep?.after ?? state,
-        lastMove: previewedStep?.move,
-        follow: previewedStep?.move,
+        lastMove: previewedStep,
+        follow: previewedStep,
       }
     : {
         ...shown,
         chosen: cut?.carIds,
         follow: hint,
         input: planner.input,
-        prompt: holdOnLead
-          ? 'Tap a car, then the lead or a track'
-          : 'Tap a car, then a track. Or drag it.',
+        prompt: describeHowToMove(rules),
         verdictFor: hint
           ? (id) => (id === hint.to ? { fits: true, text: 'Move here' } : undefined)
           : planner.verdictFor,

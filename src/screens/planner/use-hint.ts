@@ -2,8 +2,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { runSliced } from '@/device/run-sliced';
 import { hasPlan } from '@/solver/answer';
 import { solve } from '@/solver/solve';
-import { applyMoves, type Move, type Step } from '@/yard/move';
+import { applyMoves } from '@/yard/rules';
 import { sameState } from '@/yard/state';
+import type { Step } from '@/yard/step';
 import type { Job } from '@/yard/target';
 
 const POLISH_MS = 700;
@@ -15,7 +16,7 @@ interface Hints {
 }
 
 /** Hints follow one plan for as long as the user does, so they cannot lead round in circles. */
-export function useHint(job: Job, onHint: (move: Move | undefined) => void): Hints {
+export function useHint(job: Job, onHint: (step: Step | undefined) => void): Hints {
   const [route, setRoute] = useState<{ job: Job; steps: Step[] }>();
   const [asked, setAsked] = useState<Job>();
   const isThinking = asked === job;
@@ -28,8 +29,9 @@ export function useHint(job: Job, onHint: (move: Move | undefined) => void): Hin
       if (!done && performance.now() - began < (hasPlan(value) ? POLISH_MS : GIVE_UP_MS)) return;
       cancel();
       setAsked(undefined);
-      setRoute({ job, steps: applyMoves(job.layout, job.rules, job.state, value.moves) });
-      report(value.moves[0]);
+      const steps = applyMoves(job.layout, job.rules, job.state, value.moves);
+      setRoute({ job, steps });
+      report(steps[0]);
     });
     return cancel;
   }, [job, isThinking]);
@@ -42,7 +44,7 @@ export function useHint(job: Job, onHint: (move: Move | undefined) => void): Hin
     const next = holds
       ? route.steps.filter((step) => sameState(step.before, job.state)).pop()
       : undefined;
-    if (next) onHint(next.move);
+    if (next) onHint(next);
     else setAsked(job);
   }
   return { isThinking, ask };

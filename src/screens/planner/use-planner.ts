@@ -5,15 +5,14 @@ import { now } from '@/device/stamp';
 import { useLibrary } from '@/storage/hooks';
 import { announce } from '@/ui/announce';
 import { dismissToast, showProblem } from '@/ui/toast';
-import { describeBlocked } from '@/wording/faults';
+import { describeBlocked, describeVerdict } from '@/wording/faults';
 import { carLabels, trackTitle } from '@/wording/names';
-import { cm } from '@/wording/numbers';
-import { cutAt, sendCut, type Cut } from '@/yard/cut';
-import { LEAD, type CarId, type Layout, type TrackId } from '@/yard/layout';
+import type { CarId, TrackId } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
-import type { Blocked, Move } from '@/yard/move';
 import { addMoves, type Plan } from '@/yard/plan';
-import type { YardState } from '@/yard/state';
+import { cutAt, sendCut, type Move } from '@/yard/rules';
+import type { Yard, YardState } from '@/yard/state';
+import type { Cut } from '@/yard/step';
 import { useUndo, type Undoing } from './use-undo';
 
 export interface Planner extends Undoing {
@@ -31,13 +30,8 @@ export function hasRoomFor(plan: Plan, moves: readonly Move[]): boolean {
   return hasRoom;
 }
 
-function verdictOn(blocked: Blocked): Verdict | undefined {
-  if (blocked.kind === 'track-lacks') return { fits: false, text: `Lacks ${cm(blocked.lacks)}` };
-  if (blocked.kind === 'lead-too-short') return { fits: false, text: 'Lead too short' };
-  return blocked.kind === 'not-connected' ? { fits: false, text: 'Not connected' } : undefined;
-}
-
-export function usePlanner(layout: Layout, plan: Plan, state: YardState): Planner {
+export function usePlanner(plan: Plan, yard: Yard): Planner {
+  const { layout, state } = yard;
   const library = useLibrary();
   // A choice holds only for the position that it was made in.
   const [choice, setChoice] = useState<{ cut: Cut | null; state: YardState }>();
@@ -49,7 +43,7 @@ export function usePlanner(layout: Layout, plan: Plan, state: YardState): Planne
   }
 
   function send(sent: Cut, to: TrackId): void {
-    const moves = sendCut(layout, plan, state, sent, to);
+    const moves = sendCut(yard, sent, to);
     if (!moves.ok) {
       feelBlock();
       return showProblem(describeBlocked(layout, moves.fault));
@@ -71,7 +65,7 @@ export function usePlanner(layout: Layout, plan: Plan, state: YardState): Planne
 
   function tapCar(carId: CarId, trackId: TrackId): void {
     if (cut && cut.from !== trackId) return send(cut, trackId);
-    const tapped = cutAt(state, carId);
+    const tapped = cutAt(yard, carId);
     const isTappedAgain = tapped?.carIds.length === cut?.carIds.length;
     choose(isTappedAgain ? null : tapped);
   }
@@ -83,16 +77,17 @@ export function usePlanner(layout: Layout, plan: Plan, state: YardState): Planne
     input: {
       onTapCar: tapCar,
       onTapTrack: (trackId) => cut && (cut.from === trackId ? choose(null) : send(cut, trackId)),
-      onPickUp: (carId) => choose(cutAt(state, carId)),
+      onPickUp: (carId) => choose(cutAt(yard, carId)),
       onDrop({ trackId }, carId) {
-        const dropped = cutAt(state, carId);
+        const dropped = cutAt(yard, carId);
         if (dropped && dropped.from !== trackId) send(dropped, trackId);
       },
     },
     verdictFor(trackId) {
-      if (!cut || trackId === cut.from || (trackId === LEAD && !plan.holdOnLead)) return undefined;
-      const moves = sendCut(layout, plan, state, cut, trackId);
-      return moves.ok ? { fits: true, text: 'Fits' } : verdictOn(moves.fault);
+      if (!cut) return undefined;
+      const moves = sendCut(yard, cut, trackId);
+      const text = moves.ok ? 'Fits' : describeVerdict(moves.fault);
+      return text === undefined ? undefined : { fits: moves.ok, text };
     },
   };
 }

@@ -3,13 +3,13 @@ import { newStamp, now } from '@/device/stamp';
 import { routes, showInPlanner } from '@/parts/navigation/routes';
 import { saveWithUndo } from '@/parts/undo/save-with-undo';
 import { usePlanNames } from '@/parts/plan-views/use-plan-names';
-import { lengthField } from '@/parts/layout-form/length-field';
+import { lengthField } from '@/parts/layout-form/draft';
 import { useLibrary } from '@/storage/hooks';
-import { describeApplied, describeRemedy } from '@/wording/remedies';
-import { applyChanges, isLayoutChange, type Remedy } from '@/yard/change';
+import { describeApplied, describeRemedy, NEW_RULES_NOTE } from '@/wording/remedies';
 import { LIMITS } from '@/yard/limits';
 import { unusedName } from '@/yard/names';
 import { newPlan, type Plan } from '@/yard/plan';
+import { applyChanges, isLayoutChange, sameStepKind, type Remedy } from '@/yard/rules';
 import type { Job } from '@/yard/target';
 
 interface RemedyAction {
@@ -35,7 +35,7 @@ export function useRemedyAction(plan: Plan, job: Job): (remedy: Remedy) => Remed
     }
     const { rules, targets } = applyChanges(job, remedy);
     const changed = { ...plan, ...rules, targets, par: null };
-    if (plan.moves.length === 0 || rules.holdOnLead === plan.holdOnLead) {
+    if (plan.moves.length === 0 || sameStepKind(rules, plan)) {
       const apply = (): void =>
         saveWithUndo(
           library,
@@ -45,9 +45,9 @@ export function useRemedyAction(plan: Plan, job: Job): (remedy: Remedy) => Remed
         );
       return { label: 'Apply', onPress: apply };
     }
-    // The plan's steps were made under the other lead rule.
+    // The plan's steps would not be steps under the new rules.
     function beginHere(): void {
-      const name = unusedName(plan.name, names, LIMITS.planName, 'cars may wait');
+      const name = unusedName(plan.name, names, LIMITS.planName, NEW_RULES_NOTE);
       const next = newPlan(newStamp(), {
         ...rules,
         layoutId: layout.id,

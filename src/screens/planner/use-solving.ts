@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
 import type { Answer } from '@/solver/answer';
 import { solve } from '@/solver/solve';
-import { applyMoves, type Move, type Step } from '@/yard/move';
+import { applyMoves, type Move } from '@/yard/rules';
+import type { Step } from '@/yard/step';
 import type { Job } from '@/yard/target';
 import { useSliced, type Sliced } from './use-sliced';
 

@@ -1,21 +1,17 @@
 import { describePlanFault } from '@/wording/faults';
-import {
-  describeLeadUse,
-  describeTightFit,
-  instructionsFor,
-  REAL_LAYOUT_REMINDER,
-} from '@/wording/steps';
+import { describeTrainLength } from '@/wording/rules';
+import { describeTightFit, instructionsFor, REAL_LAYOUT_REMINDER } from '@/wording/steps';
 import { finalStatus } from '@/wording/targets';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
+import { tightFits } from '@/yard/rules';
 import type { RunPlace } from '@/yard/run-place';
-import { tightFits } from '@/yard/step-details';
 
 export interface Briefing {
   cautions: string[];
   orders: [action: string, detail: string][];
-  /** Repeats the lead's gauge in words. */
+  /** Repeats the gauge in words. */
   note?: string;
 }
 
@@ -43,7 +39,7 @@ function ordersAt(layout: Layout, plan: Plan, place: RunPlace): Briefing {
       return {
         cautions: tightFits(layout, step).map((fit) => describeTightFit(layout, fit)),
         orders: instructionsFor(layout, step).map(({ action, uncouple }) => [action, uncouple]),
-        note: describeLeadUse(layout, step),
+        note: describeTrainLength(layout, step),
       };
     }
   }

@@ -90,9 +90,9 @@ function Run({ layout, plan }: PlanProps): ReactElement {
         state,
         targets: plan.targets,
         needsReview: replay.fault !== null && done >= replay.fault.step,
-        chosen: step?.move.carIds,
-        follow: step?.move,
-        verdictFor: (id) => (id === step?.move.to ? { fits: true, text: 'To here' } : undefined),
+        chosen: step?.carIds,
+        follow: step,
+        verdictFor: (id) => (id === step?.to ? { fits: true, text: 'To here' } : undefined),
       }}
       cards={showsTargets && <TargetsCard layout={layout} state={state} targets={plan.targets} />}
       fillsPanel={!showsTargets}

@@ -8,6 +8,7 @@ import { TOUCH } from '@/ui/theme';
 import { showProblem } from '@/ui/toast';
 import { Toggle } from '@/ui/toggle';
 import { trackTitle } from '@/wording/names';
+import { termsFor } from '@/wording/rules';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import type { Targeting } from './use-targeting';
@@ -37,7 +38,9 @@ export function TargetingPrompt({
   const { trackId, inOrder, setInOrder } = targeting;
   if (trackId === null)
     return <Prompt text="Tap a car to set its target, or a track to send several cars there." />;
-  const how = inOrder ? 'Tap the cars in order, from the lead end of' : 'Tap the cars to send to';
+  const how = inOrder
+    ? `Tap the cars in order, from ${termsFor(layout).firstEnd} of`
+    : 'Tap the cars to send to';
   return (
     <Prompt text={`${how} ${trackTitle(layout, trackId)}.`}>
       <Text variant="barStrong" aria-hidden>

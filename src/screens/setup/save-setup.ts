@@ -4,6 +4,7 @@ import { confirm } from '@/ui/confirm';
 import { countOf } from '@/wording/numbers';
 import { nameKey } from '@/yard/names';
 import { duplicatePlan, type Plan } from '@/yard/plan';
+import { rulesOf, sameRules, sameStepKind } from '@/yard/rules';
 import { sameState } from '@/yard/state';
 import { sameTargets } from '@/yard/target';
 
@@ -16,19 +17,15 @@ export async function saveSetup(
 ): Promise<Plan | null> {
   // Steps may have been added in another tab since the draft was begun.
   const stored = library.store.getState().plans.get(draft.id) ?? draft;
-  const { name, countLocoOnLead, holdOnLead, targets } = draft;
-  const keepsStart = sameState(stored.start, draft.start) && stored.holdOnLead === holdOnLead;
-  const isSameJob =
-    keepsStart &&
-    stored.countLocoOnLead === countLocoOnLead &&
-    sameTargets(stored.targets, targets);
+  const { name, targets } = draft;
+  const keepsStart = sameState(stored.start, draft.start) && sameStepKind(stored, draft);
+  const isSameJob = keepsStart && sameRules(stored, draft) && sameTargets(stored.targets, targets);
   const start = keepsStart ? stored.start : draft.start;
   const par = isSameJob ? stored.par : null;
   let plan: Plan = {
     ...stored,
+    ...rulesOf(draft),
     name,
-    countLocoOnLead,
-    holdOnLead,
     targets,
     start,
     par,

@@ -17,12 +17,13 @@ import { describeBlocked, describeNameFault } from '@/wording/faults';
 import { isolated, quoted } from '@/wording/names';
 import { countOf } from '@/wording/numbers';
 import { describeObstacle } from '@/wording/obstacles';
+import { termsFor } from '@/wording/rules';
 import type { Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { isAmong, parseName } from '@/yard/names';
-import { findObstacles } from '@/yard/obstacles';
 import type { Plan } from '@/yard/plan';
 import { findOverfull } from '@/yard/replay';
+import { findObstacles } from '@/yard/rules';
 import { placedCars, sameState } from '@/yard/state';
 import { CopyStart, Prompt, TargetingPrompt } from './prompts';
 import { saveSetup } from './save-setup';
@@ -60,10 +61,9 @@ export function SetupForm({ layout, begin, draftName }: SetupFormProps): ReactEl
   const placed = new Set(placedCars(start));
   const tray = layout.cars.map(({ id }) => id).filter((id) => !placed.has(id));
   const name = parseName(draft.name, LIMITS.planName, isAmong(names, initial.name));
-  const overfull = findOverfull(layout, draft, start).map((fault) =>
-    describeBlocked(layout, fault),
-  );
-  const obstacles = findObstacles({ layout, rules: draft, state: start, targets });
+  const job = { layout, rules: draft, state: start, targets };
+  const overfull = findOverfull(job).map((fault) => describeBlocked(layout, fault));
+  const obstacles = findObstacles(job);
   const [warning, ...moreWarnings] = [
     ...overfull,
     ...obstacles.map((obstacle) => describeObstacle(layout, obstacle)),
@@ -98,7 +98,7 @@ export function SetupForm({ layout, begin, draftName }: SetupFormProps): ReactEl
       <Prompt
         text={
           layout.cars.length
-            ? 'Tap cars in order from the lead end, then their track. Or drag them.'
+            ? `Tap cars in order from ${termsFor(layout).firstEnd}, then their track. Or drag them.`
             : 'This layout has no cars yet. Add some in its editor.'
         }
       >
@@ -153,6 +153,7 @@ export function SetupForm({ layout, begin, draftName }: SetupFormProps): ReactEl
     return (
       <Screen {...screen} footer={controls}>
         <SetupOptions
+          layout={layout}
           draft={draft}
           nameError={name.ok ? null : describeNameFault(name.fault)}
           onChange={change}
@@ -166,10 +167,7 @@ export function SetupForm({ layout, begin, draftName }: SetupFormProps): ReactEl
       {...screen}
       notice={setup.isRestored && <RestoredBanner onDiscard={setup.discard} />}
       board={{
-        layout,
-        rules: draft,
-        state: start,
-        targets,
+        ...job,
         tray,
         chosen: isPlacing ? placing.chosen : undefined,
         input: isPlacing ? placing.input : targeting.input,

@@ -1,23 +1,28 @@
 import type { ReactElement } from 'react';
+import type { SetupChanges } from '@/records/plan';
 import { Card } from '@/ui/card';
 import { Field } from '@/ui/field';
 import { Scroll } from '@/ui/screen';
 import { Toggle } from '@/ui/toggle';
-import { LEAD } from '@/yard/layout';
+import { describeOption } from '@/wording/rules';
+import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
-import { carsOn } from '@/yard/state';
-import type { Changes } from './use-setup-draft';
+import { optionsOf } from '@/yard/rules';
 
 interface SetupOptionsProps {
+  layout: Layout;
   draft: Plan;
   nameError: string | null;
-  onChange: (change: Changes) => void;
+  onChange: (change: SetupChanges) => void;
 }
 
-export function SetupOptions({ draft, nameError, onChange }: SetupOptionsProps): ReactElement {
-  const whyFixed =
-    (draft.moves.length > 0 && 'This is fixed once a plan has steps.') ||
-    (carsOn(draft.start, LEAD).length > 0 && 'Take the cars off the lead to turn this off.');
+export function SetupOptions({
+  layout,
+  draft,
+  nameError,
+  onChange,
+}: SetupOptionsProps): ReactElement {
+  const options = optionsOf({ layout, rules: draft, state: draft.start }, draft.moves.length > 0);
   return (
     <Scroll>
       <Card>
@@ -27,22 +32,15 @@ export function SetupOptions({ draft, nameError, onChange }: SetupOptionsProps):
           error={nameError}
           onChangeText={(name) => onChange({ name })}
         />
-        <Toggle
-          label="Count the locomotive on the lead"
-          hint="Turn this off if the locomotive can stand beyond the length you measured."
-          value={draft.countLocoOnLead}
-          onChange={(countLocoOnLead) => onChange({ countLocoOnLead })}
-        />
-        <Toggle
-          label="Cars may wait on the lead"
-          hint={
-            whyFixed ||
-            'Pull a long cut and drop it off track by track. Each pull and each push is a step.'
-          }
-          disabled={whyFixed !== false}
-          value={draft.holdOnLead}
-          onChange={(holdOnLead) => onChange({ holdOnLead })}
-        />
+        {options.map((option) => (
+          <Toggle
+            key={option.key}
+            {...describeOption(option)}
+            disabled={option.fixedBy !== undefined}
+            value={option.isOn}
+            onChange={(isOn) => onChange({ [option.key]: isOn })}
+          />
+        ))}
       </Card>
     </Scroll>
   );

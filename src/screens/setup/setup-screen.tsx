@@ -10,6 +10,7 @@ import { LIMITS } from '@/yard/limits';
 import { unusedName } from '@/yard/names';
 import { newPlan, type Plan } from '@/yard/plan';
 import { replayPlan, stateAt } from '@/yard/replay';
+import { rulesOf } from '@/yard/rules';
 import { SetupForm } from './setup-form';
 
 interface NewPlanProps {
@@ -35,13 +36,12 @@ function FromPlan({ layout, plan }: PlanProps): ReactElement {
   const { step } = useLocalSearchParams<{ step?: string }>();
   if (step === undefined)
     return <SetupForm layout={layout} draftName={plan.id} begin={() => plan} />;
-  const { countLocoOnLead, holdOnLead } = plan;
   const start = stateAt(replayPlan(layout, plan), Math.min(Number(step), plan.moves.length));
   return (
     <NewPlan
       layout={layout}
       draftName={`${plan.id}/after/${step}`}
-      fields={{ countLocoOnLead, holdOnLead, start }}
+      fields={{ ...rulesOf(plan), start }}
     />
   );
 }

@@ -4,6 +4,7 @@ import { Choice } from '@/ui/choice';
 import { Dialog } from '@/ui/dialog';
 import { Field } from '@/ui/field';
 import { titleOfTrack } from '@/wording/names';
+import { termsFor } from '@/wording/rules';
 import { carOf, type CarId, type Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import type { Target } from '@/yard/target';
@@ -41,7 +42,7 @@ export function TargetDialog({
       {trackId !== null && (
         <Field
           label="Target order"
-          hint="Optional. 1 is closest to the lead."
+          hint={`Optional. ${termsFor(layout).firstPosition}`}
           error={isValid ? null : `Enter a whole number from 1 to ${LIMITS.cars}`}
           inputMode="numeric"
           style={{ width: '100%' }}

@@ -1,33 +1,18 @@
 import { useMemo, useState } from 'react';
-import { list, optional, recordOf } from '@/records/field';
-import { State, TargetRecord } from '@/records/plan';
-import { Flag, Text } from '@/records/values';
+import { SetupChangesRecord, type SetupChanges } from '@/records/plan';
 import { keepDraft } from '@/parts/drafts/drafts';
 import { useDraft } from '@/parts/drafts/use-draft';
 import { announce } from '@/ui/announce';
 import { dismissToast } from '@/ui/toast';
-import { LEAD, type Layout } from '@/yard/layout';
+import type { Layout } from '@/yard/layout';
 import { withinLayout, type Plan } from '@/yard/plan';
-import { carsOn, sameState } from '@/yard/state';
+import { rulesNeededFor, sameRules } from '@/yard/rules';
+import { sameState } from '@/yard/state';
 import { sameTargets } from '@/yard/target';
-
-/** Only what the user has changed, so that the rest follows the saved plan. */
-export type Changes = Partial<
-  Pick<Plan, 'name' | 'countLocoOnLead' | 'holdOnLead' | 'start' | 'targets'>
->;
-
-const ChangesRecord = recordOf<Changes>()({
-  name: optional(Text),
-  countLocoOnLead: optional(Flag),
-  holdOnLead: optional(Flag),
-  start: optional(State),
-  targets: optional(list(TargetRecord)),
-});
 
 const sameSetup = (a: Plan, b: Plan): boolean =>
   a.name === b.name &&
-  a.countLocoOnLead === b.countLocoOnLead &&
-  a.holdOnLead === b.holdOnLead &&
+  sameRules(a, b) &&
   sameState(a.start, b.start) &&
   sameTargets(a.targets, b.targets);
 
@@ -37,7 +22,7 @@ export interface SetupDraft {
   /** It holds changes from before this visit. */
   isRestored: boolean;
   /** A change that is given in `words` can be undone, and this returns what undoes it. */
-  change(fields: Changes, words?: string): () => void;
+  change(fields: SetupChanges, words?: string): () => void;
   undo: (() => void) | undefined;
   discard(): void;
   /** Stops keeping the draft, once it is saved or discarded. */
@@ -46,14 +31,14 @@ export interface SetupDraft {
 
 interface UndoStep {
   words: string;
-  before: Changes;
+  before: SetupChanges;
 }
 
 export function useSetupDraft(key: string, layout: Layout, initial: Plan): SetupDraft {
-  const [written, setWritten] = useDraft(key, ChangesRecord.schema);
-  const changes = useMemo(() => written && ChangesRecord.read(written), [written]);
-  const setChanges = (next: Changes | undefined): void =>
-    setWritten(next && ChangesRecord.write(next));
+  const [written, setWritten] = useDraft(key, SetupChangesRecord.schema);
+  const changes = useMemo(() => written && SetupChangesRecord.read(written), [written]);
+  const setChanges = (next: SetupChanges | undefined): void =>
+    setWritten(next && SetupChangesRecord.write(next));
   const [isRestored, setRestored] = useState(changes !== undefined);
   const [steps, setSteps] = useState<readonly UndoStep[]>([]);
   const draft = useMemo(
@@ -61,15 +46,14 @@ export function useSetupDraft(key: string, layout: Layout, initial: Plan): Setup
     [layout, initial, changes],
   );
 
-  function apply(fields: Changes): void {
+  function apply(fields: SetupChanges): void {
     // An Undo still on offer would take back more than it says.
     dismissToast();
-    const next = { ...changes, ...fields };
-    if (fields.start && carsOn(fields.start, LEAD).length > 0) next.holdOnLead = true;
+    const next = { ...changes, ...fields, ...(fields.start && rulesNeededFor(fields.start)) };
     setChanges(sameSetup({ ...initial, ...next }, initial) ? undefined : next);
   }
 
-  function change(fields: Changes, words?: string): () => void {
+  function change(fields: SetupChanges, words?: string): () => void {
     const { start, targets } = { ...initial, ...changes };
     apply(fields);
     if (words) {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { TRAY, type BoardInput } from '@/board/board-types';
+import type { BoardInput } from '@/board/board-types';
 import { announce } from '@/ui/announce';
 import { showProblem } from '@/ui/toast';
 import { showUndo } from '@/ui/undo';
 import { carLabel } from '@/wording/names';
 import { describeTarget } from '@/wording/targets';
-import { LEAD, type CarId, type Layout, type TrackId } from '@/yard/layout';
+import { hasTrack, type CarId, type Layout, type TrackId } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { positionOf } from '@/yard/state';
 import { sameTargets, type Target } from '@/yard/target';
@@ -57,7 +57,7 @@ export function useTargeting(
     return isPlaced;
   }
 
-  const isYardTrack = (id: TrackId): boolean => id !== TRAY && id !== LEAD;
+  const isYardTrack = (id: TrackId): boolean => hasTrack(layout, id);
   const input: BoardInput = {
     onTapCar(carId) {
       if (!isInYard(carId)) return;

@@ -1,5 +1,6 @@
-import { lengthOfPlace } from '@/yard/change';
-import { carOf, LEAD, spaceFor, type TrackId } from '@/yard/layout';
+import { carOf, spaceFor, type TrackId } from '@/yard/layout';
+import { LEAD } from '@/yard/one-lead/places';
+import { placeOf } from '@/yard/rules';
 import { LENGTH_RANGE, type Millimetres } from '@/yard/length';
 import { placedCars } from '@/yard/state';
 import type { Job } from '@/yard/target';
@@ -32,7 +33,7 @@ function* findCutLengths({ layout, state }: Job): Generator<void, Millimetres[]>
 
 function lengthening({ layout, rules }: Job, trackId: TrackId, cuts: Millimetres[]): Candidate {
   const loco = trackId === LEAD && rules.countLocoOnLead ? layout.locoLength : 0;
-  const now = lengthOfPlace(layout, trackId);
+  const now = placeOf(layout, trackId).length;
   const lengths = cuts.filter((cut) => cut + loco > now && cut + loco <= LENGTH_RANGE.max);
   return {
     degrees: lengths.length,

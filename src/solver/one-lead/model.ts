@@ -1,4 +1,4 @@
-import { LEAD } from '@/yard/layout';
+import { LEAD } from '@/yard/one-lead/places';
 import { carsOn } from '@/yard/state';
 import type { Job } from '@/yard/target';
 import type { JobModel } from '../layout-solver';

@@ -1,5 +1,5 @@
 import type { Millimetres } from '@/yard/length';
-import type { Obstacle } from '@/yard/obstacles';
+import type { Obstacle } from '@/yard/rules';
 import { carsOn, type YardState } from '@/yard/state';
 import { endsSlice, type WorkCounter } from '../searches/work-counter';
 import { sum, type Yard } from './yard';

@@ -1,6 +1,6 @@
-import { carOf, LEAD, spaceFor, type CarId, type TrackId } from '@/yard/layout';
+import { carOf, spaceFor, type CarId, type TrackId } from '@/yard/layout';
 import type { Millimetres } from '@/yard/length';
-import { leadUseOf } from '@/yard/move';
+import { LEAD, leadUseOf } from '@/yard/one-lead/places';
 import { carsOn, usedLength } from '@/yard/state';
 import type { Job, Target } from '@/yard/target';
 import { scramble } from '../searches/random';

@@ -1,4 +1,4 @@
-import type { Change } from '@/yard/change';
+import type { Change } from '@/yard/rules';
 
 /** One thing to change, by degrees. Whatever works at one degree works at the next. */
 export interface Candidate {

@@ -1,5 +1,5 @@
 import type { CarId, TrackId } from '@/yard/layout';
-import type { Obstacle } from '@/yard/obstacles';
+import type { Obstacle } from '@/yard/rules';
 import { isMet, type Job } from '@/yard/target';
 import { solverFor } from '../solver-for';
 import { likeliestFirst, only, type Candidate } from './candidate';

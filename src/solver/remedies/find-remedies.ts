@@ -1,4 +1,4 @@
-import type { Remedy } from '@/yard/change';
+import type { Remedy } from '@/yard/rules';
 import type { Job } from '@/yard/target';
 import { during } from '../during';
 import type { Candidate } from './candidate';

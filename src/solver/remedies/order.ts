@@ -1,4 +1,4 @@
-import { extraLength, type Change, type Remedy } from '@/yard/change';
+import { extraLength, type Change, type Remedy } from '@/yard/rules';
 import type { Layout } from '@/yard/layout';
 
 const RANKS: Record<Change['kind'], number> = {

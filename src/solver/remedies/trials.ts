@@ -1,4 +1,4 @@
-import { applyChanges, type Change, type Remedy } from '@/yard/change';
+import { applyChanges, type Change, type Remedy } from '@/yard/rules';
 import { placedCars } from '@/yard/state';
 import type { Job } from '@/yard/target';
 import type { Answer } from '../answer';

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
-import { LayoutRecord } from '@/records/layout';
+import { LayoutRecord, TrackRecord } from '@/records/layout';
 import { upgrade } from '@/records/upgrades';
-import { LEAD, type Layout } from '@/yard/layout';
+import type { Layout } from '@/yard/layout';
+import { LEAD } from '@/yard/one-lead/places';
 import { formatOf, isIntact, type Seal } from './checksum';
 import { childrenKey } from './generation';
 import { readRecord } from './read-record';
@@ -20,6 +21,15 @@ export function makeLayoutDocuments(layout: Layout, generation: string) {
     layout: { ...fields, leadTrackId: LEAD, generation },
     tracks: { ...children, records },
     cars: { ...children, records: cars },
+  };
+}
+
+/** The schemas of the fields of a layout's document, and of one of its tracks. */
+export function layoutEntries(): Record<'layout' | 'track', v.ObjectEntries> {
+  const { leadLengthCm, tracks, cars, ...layout } = LayoutRecord.entries;
+  return {
+    layout: { ...layout, leadTrackId: v.string(), generation: v.string() },
+    track: { ...TrackRecord.entries, id: v.string(), isLead: v.boolean(), sortIndex: v.number() },
   };
 }
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { StepRecord } from '@/records/plan';
-import type { Move } from '@/yard/move';
+import type { Move } from '@/yard/rules';
 
 /**
  * Every move rewrites a plan's steps and every launch reads past them, so they are one short

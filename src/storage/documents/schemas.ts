@@ -1,8 +1,9 @@
 import { toJsonSchema } from '@valibot/to-json-schema';
 import type { RxJsonSchema } from 'rxdb/plugins/core';
 import * as v from 'valibot';
-import { CarRecord, LayoutRecord, TrackRecord } from '@/records/layout';
+import { CarRecord } from '@/records/layout';
 import { PlanRecord, TargetRecord } from '@/records/plan';
+import { layoutEntries } from './layout-documents';
 
 const key = v.pipe(v.string(), v.maxLength(400));
 const text = v.string();
@@ -21,11 +22,10 @@ function collection(
 
 /** RxDB's collections, with the JSON schemas of the declared records. */
 export function collections() {
-  const { leadLengthCm, tracks, cars, ...layout } = LayoutRecord.entries;
+  const { layout, track } = layoutEntries();
   const { targets, ...plan } = PlanRecord.entries;
-  const track = { ...TrackRecord.entries, id: text, isLead: v.boolean(), sortIndex: v.number() };
   return {
-    layouts: collection({ ...layout, leadTrackId: text, generation: text }),
+    layouts: collection(layout),
     tracks: collection({ layoutId: key, records: v.array(v.object(track)) }),
     cars: collection({ layoutId: key, records: v.array(CarRecord.schema) }),
     plans: collection(

@@ -2,6 +2,7 @@ import { findInconsistency } from '@/yard/consistency';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { replayPlan, stateAt } from '@/yard/replay';
+import { sameStepKind } from '@/yard/rules';
 
 /**
  * Whether `plan` is consistent with the layout, given that `sound` is. Where they share a setup
@@ -12,7 +13,7 @@ export function isStillConsistent(layout: Layout, plan: Plan, sound: Plan | unde
     sound?.layoutId === plan.layoutId &&
     sound.start === plan.start &&
     sound.targets === plan.targets &&
-    sound.holdOnLead === plan.holdOnLead;
+    sameStepKind(sound, plan);
   if (!sharesSetup) return !findInconsistency(layout, plan);
   const firstNew = plan.moves.findIndex((move, index) => move !== sound.moves[index]);
   if (firstNew < 0) return true;

@@ -22,8 +22,8 @@ function describeInconsistency(layout: Layout, fault: Inconsistency): string {
       return `${car(fault.carId)} has a target but is not in the yard`;
     case 'two-targets':
       return `${car(fault.carId)} has two targets`;
-    case 'cars-on-lead':
-      return describeBlocked(layout, { kind: 'lead-must-empty' });
+    case 'impossible-start':
+      return describeBlocked(layout, fault.blocked);
     case 'impossible-step':
       return `Step ${fault.step} cannot be made. ${describeBlocked(layout, fault.blocked)}`;
   }

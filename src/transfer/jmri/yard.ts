@@ -1,7 +1,7 @@
 import { titleOfTrack } from '@/wording/names';
 import { cm } from '@/wording/numbers';
 import { parseAmount, SCALES, toMillimetres, type Scale } from '@/yard/convert';
-import type { Car, Track } from '@/yard/layout';
+import { newTrack, type Car, type Track } from '@/yard/layout';
 import { LENGTH_RANGE, withinRange, type Millimetres } from '@/yard/length';
 import { LIMITS } from '@/yard/limits';
 import { nameKey, unusedTrackName } from '@/yard/names';
@@ -95,7 +95,7 @@ export function jmriYard(
     const name = unusedTrackName(track.name.trim() || 'Track', names);
     names.push(name);
     if (name !== track.name) notes.push(`“${track.name}” is named “${name}” here.`);
-    return { id: `track-${index + 1}`, name, length: lengthOf(track), connected: true };
+    return newTrack(`track-${index + 1}`, name, lengthOf(track));
   });
 
   const trackIds = new Map(location.tracks.map(({ id }, index) => [id, tracks[index]!.id]));

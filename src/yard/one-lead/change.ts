@@ -1,6 +1,7 @@
-import { LEAD, trackOf, type CarId, type Layout, type Track, type TrackId } from './layout';
-import type { Millimetres } from './length';
-import type { Job } from './target';
+import type { CarId, Layout, Track, TrackId } from '../layout';
+import type { Millimetres } from '../length';
+import type { Job } from '../target';
+import { LEAD, placeOf } from './places';
 
 /** Needs work on the real layout. `trackId` may be the lead's, for a length. */
 export type LayoutChange =
@@ -17,11 +18,8 @@ export type Remedy = readonly Change[];
 
 export const isLayoutChange = (change: Change): change is LayoutChange => 'trackId' in change;
 
-export const lengthOfPlace = (layout: Layout, trackId: TrackId): Millimetres =>
-  trackId === LEAD ? layout.leadLength : trackOf(layout, trackId).length;
-
 export const extraLength = (layout: Layout, change: Change): Millimetres =>
-  change.kind === 'lengthen' ? change.length - lengthOfPlace(layout, change.trackId) : 0;
+  change.kind === 'lengthen' ? change.length - placeOf(layout, change.trackId).length : 0;
 
 const withTrack = (layout: Layout, trackId: TrackId, fields: Partial<Track>): Layout => ({
   ...layout,

@@ -1,9 +1,8 @@
-import { carOf, LEAD, lengthOfCars, spaceFor, trackOf } from './layout';
-import type { CarId, Track, TrackId } from './layout';
-import type { Millimetres } from './length';
-import { leadUseOf } from './move';
-import { carsOn, freeLength } from './state';
-import { isMet, type Job, type Target } from './target';
+import { carOf, lengthOfCars, spaceFor, type CarId, type Track, type TrackId } from '../layout';
+import type { Millimetres } from '../length';
+import { carsOn, freeLength } from '../state';
+import { isMet, type Job, type Target } from '../target';
+import { freeOn, isInReach, LEAD } from './places';
 
 /** A plain proof that no sequence of moves meets every target. */
 export type Obstacle =
@@ -49,7 +48,7 @@ function survey(job: Job): Survey {
   const trackOfCar = new Map<CarId, TrackId>();
   const spare: Millimetres[] = [];
   for (const trackId of Object.keys(state)) {
-    const isReachable = trackId === LEAD || trackOf(layout, trackId).connected;
+    const isReachable = isInReach(layout, trackId);
     carsOn(state, trackId).forEach((carId) => {
       trackOfCar.set(carId, trackId);
       if (isReachable && !targetOf.has(carId)) spare.push(spaceFor(carOf(layout, carId)));
@@ -147,7 +146,7 @@ function findStuckCars(yard: Survey): Obstacle[] {
   const { layout, rules, state, sidings } = yard;
   const withLoco = rules.countLocoOnLead;
   const free = sidings.map(({ track }) => Math.max(0, freeLength(layout, state, track.id)));
-  const freeOnLead = Math.max(0, layout.leadLength - leadUseOf(layout, rules, state));
+  const freeOnLead = Math.max(0, freeOn(yard, LEAD));
   const allFree = free.reduce((sum, length) => sum + length, rules.holdOnLead ? freeOnLead : 0);
   const obstacles: Obstacle[] = [];
   sidings.forEach((siding, index) => {
