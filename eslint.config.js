@@ -39,6 +39,24 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   message: `src/${folder} may import only from: ${[folder, ...allowed].join(', ')}.`,
 }));
 
+/** The only files that may know of the lead. All others ask yard/rules.ts and wording/rules.ts. */
+const KNOW_THE_LEAD = [
+  'yard/{one-lead/*,layout.ts,rules.ts}',
+  'solver/**',
+  'wording/one-lead.ts',
+  'records/{layout,plan}.ts',
+  'storage/documents/layout-documents.ts',
+  'puzzles/ready-made.ts',
+  'drawing/yard.ts',
+  'board/**',
+  'parts/layout-form/{basics.tsx,draft.ts}',
+  'screens/layout-editor/rows.tsx',
+];
+const OF_THE_LEAD = [
+  'Identifier[name=/^(LEAD|leadLength|connected|holdOnLead|countLocoOnLead)$/]',
+  'Literal[value=/(yard|wording).one-lead|^..one-lead./]',
+];
+
 const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 
 module.exports = defineConfig([
@@ -90,6 +108,19 @@ module.exports = defineConfig([
             },
           ],
         },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: KNOW_THE_LEAD.map((files) => `src/${files}`),
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...OF_THE_LEAD.map((selector) => ({
+          selector,
+          message: 'This holds for one kind of layout only. Ask yard/rules or wording/rules.',
+        })),
       ],
     },
   },
