@@ -1,0 +1,64 @@
+import { fitsIn, type Size } from './box';
+import type { Drawing, Subject } from './drawing';
+import { letteredSizes, pictureSizes } from './sizes';
+import { drawYard } from './yard';
+
+/** Widths for a car of the usual length, from a tablet's down to what a finger needs. */
+const PITCHES = [96, 82, 70, 60, 52, 45, 39, 34, 30, 28, 27, 26, 25, 24, 22, 20];
+/** Cars this wide are as low as any, so narrower ones save no height. */
+const LOW_PITCH = 34;
+/** For a yard that must be panned anyway. */
+const PANNED_PITCH = 30;
+/** Room for this many more cars is kept where it can be, so that few moves change the scale. */
+const SPARE_CARS = 3;
+
+export interface Room extends Size {
+  text?: number;
+  hasBadges?: boolean;
+}
+
+/** The widest cars, up to `most`, with which the whole yard shows. */
+export function fittingPitch(subject: Subject, room: Room, most = Infinity): number {
+  const text = room.text ?? 1;
+  function fits(pitch: number): boolean {
+    const isLow = pitch <= LOW_PITCH * text;
+    const sizes = letteredSizes(subject.layout.cars, { ...room, pitch });
+    const drawing = drawYard(subject, { ...sizes, spare: isLow ? 0 : SPARE_CARS * pitch });
+    return isLow ? drawing.width <= room.width : fitsIn(drawing, room);
+  }
+  const pitches = PITCHES.map((pitch) => pitch * text).filter((pitch) => pitch <= most);
+  const mayFit = fits(pitches[pitches.length - 1]!);
+  return (mayFit && pitches.find(fits)) || PANNED_PITCH * text;
+}
+
+/** With names and labels, as large as the room allows. */
+export const drawToFit = (subject: Subject, room: Room): Drawing =>
+  drawYard(
+    subject,
+    letteredSizes(subject.layout.cars, { ...room, pitch: fittingPitch(subject, room) }),
+  );
+
+const TRIAL = 10;
+
+/** The whole yard within `size`, however large, with no words. Rows are `tallest` high at most. */
+export function drawPicture(subject: Subject, size: Size, tallest: number): Drawing {
+  const { cars } = subject.layout;
+  const hasCars = Object.values(subject.state).some((carIds) => carIds.length > 0);
+  const draw = (pitch: number, rowHeight: number, width = 0): Drawing =>
+    drawYard(subject, {
+      ...pictureSizes(cars, pitch, rowHeight),
+      width,
+      spare: hasCars ? 2 * SPARE_CARS * pitch : Infinity,
+    });
+  // A drawing grows in step with its rows and its cars, so two trials of each tell what will fit.
+  const solve = (measure: (trial: number) => number, goal: number, trial: number): number => {
+    const [less, more] = [measure(trial), measure(2 * trial)];
+    return more > less ? trial + (trial * (goal - less)) / (more - less) : trial;
+  };
+  const rowHeight = Math.min(
+    tallest,
+    solve((height) => draw(TRIAL, height).height, size.height, TRIAL),
+  );
+  const pitch = solve((trial) => draw(trial, rowHeight).width, size.width, TRIAL);
+  return draw(Math.max(0.05, Math.min(pitch, 1.6 * rowHeight)), rowHeight, size.width);
+}

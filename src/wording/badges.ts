@@ -1,0 +1,48 @@
+import type { Track, TrackId } from '@/yard/layout';
+
+const SHORT = 2;
+
+/** A name's words and numbers, with no leading "Track" unless that is all there is. */
+function partsOf(name: string): string[][] {
+  const parts = name.match(/\d+|[^\s\d.,#/()'"_-]+/g) ?? [name];
+  const telling = parts.length > 1 && /^track$/i.test(parts[0]!) ? parts.slice(1) : parts;
+  return telling.map((part) => Array.from(part));
+}
+
+const initialOf = (parts: string[][]): string => parts[0]![0]!.toUpperCase();
+const isNumber = (part: string[]): boolean => /\d/.test(part[0]!);
+const isShort = (parts: string[][]): boolean => parts.flat().length <= SHORT;
+
+/** The best first: "F1" for "Freight 1", then "F", "FH" for "Freight house", "Fu" for "Fuel". */
+function* candidatesFor(parts: string[][], isInitialShared: boolean): Generator<string> {
+  const [first = [], ...others] = parts;
+  const initial = initialOf(parts);
+  const number = parts.find(isNumber)?.slice(-3).join('');
+  if (isShort(parts)) yield parts.flat().join('');
+  if (number) yield isNumber(first) || number.length > SHORT ? number : initial + number;
+  if (!isInitialShared) yield initial;
+  for (const word of others)
+    yield (number && isNumber(first) ? number : initial) + initialOf([word]);
+  for (const letter of parts.flat().slice(1)) yield initial + letter.toLowerCase();
+  for (let count = 1; ; count++) yield `${initial}${count}`;
+}
+
+/** A mark of a few characters for each track, unlike every other whatever the letter case. */
+export function badgesOf(tracks: readonly Pick<Track, 'id' | 'name'>[]): Map<TrackId, string> {
+  const named = tracks.map(({ id, name }) => ({ id, parts: partsOf(name) }));
+  const initials = named.map(({ parts }) => initialOf(parts));
+  const badges = new Map<TrackId, string>();
+  const taken = new Set<string>();
+  // A track called "F1" has first claim to that badge.
+  named.sort((a, b) => Number(isShort(b.parts)) - Number(isShort(a.parts)));
+  for (const { id, parts } of named) {
+    const isInitialShared = initials.filter((each) => each === initialOf(parts)).length > 1;
+    for (const badge of candidatesFor(parts, isInitialShared)) {
+      if (taken.has(badge.toLowerCase())) continue;
+      taken.add(badge.toLowerCase());
+      badges.set(id, badge);
+      break;
+    }
+  }
+  return badges;
+}

@@ -1,0 +1,75 @@
+import fc from 'fast-check';
+import { badgesOf } from '@/wording/badges';
+import { shortLabelsOf } from '@/wording/short-labels';
+
+const endings = (...labels) => {
+  const short = shortLabelsOf(labels.map((label) => ({ id: label, label })));
+  return labels.map((label) => short.get(label));
+};
+const badges = (...names) => {
+  const marks = badgesOf(names.map((name) => ({ id: name, name })));
+  return names.map((name) => marks.get(name));
+};
+const distinct = (pattern) =>
+  fc.uniqueArray(fc.stringMatching(pattern), { selector: (text) => text.toLowerCase() });
+
+test.each([
+  [
+    ['ATSF 604112', 'UTLX 77412', 'X'],
+    ['112', '412', 'X'],
+  ],
+  [
+    ['ATSF 604112', 'PRR 5112'],
+    ['4112', '5112'],
+  ],
+  [
+    ['ATSF 12', 'BN 112', 'UP 7'],
+    ['F 12', '112', 'P 7'],
+  ],
+  [
+    ['1234', 'SP 1234'],
+    ['1234', 'P 1234'],
+  ],
+])('the endings of %j are %j', (labels, expected) => {
+  expect(endings(...labels)).toEqual(expected);
+});
+
+test('an ending is the whole label, or ends no other', () => {
+  fc.assert(
+    fc.property(distinct(/^[aB1]([aAb1 ]{0,4}[ab1])?$/), (labels) => {
+      endings(...labels).forEach((ending, at) => {
+        const ended = labels.filter((label) => label.toLowerCase().endsWith(ending.toLowerCase()));
+        expect(labels[at].endsWith(ending)).toBe(true);
+        if (ending !== labels[at]) expect(ended).toEqual([labels[at]]);
+      });
+    }),
+    { seed: 1 },
+  );
+});
+
+test.each([
+  [
+    ['Freight 1', 'Freight 2', 'Fuel'],
+    ['F1', 'F2', 'Fu'],
+  ],
+  [
+    ['Arrival', 'Track 2', '12', 'B'],
+    ['A', '2', '12', 'B'],
+  ],
+  [
+    ['East spur', 'Engine house', 'Freight 1', 'F1', '🚂 shed'],
+    ['ES', 'EH', 'Fr', 'F1', '🚂'],
+  ],
+])('the badges of %j are %j', (names, expected) => {
+  expect(badges(...names)).toEqual(expected);
+});
+
+test('no two tracks share a badge', () => {
+  fc.assert(
+    fc.property(distinct(/^(Track )?[aA1#.]([ab12 -]{0,4}[ab1])?$/), (names) => {
+      const marks = badges(...names).map((mark) => mark.toLowerCase());
+      expect(new Set(marks).size).toBe(names.length);
+    }),
+    { seed: 1 },
+  );
+});
