@@ -19,6 +19,7 @@ const BELOW_SCREENS = {
   storage: ['records', 'wording', 'yard'],
   device: ['wording', 'yard'],
   ui: [],
+  manual: ['ui', 'yard'],
   board: ['device', 'drawing', 'ui', 'wording', 'yard'],
 };
 const SCREENS = readdirSync(`${__dirname}/src/screens`).map((name) => [

@@ -37,6 +37,7 @@ import SquareIcon from 'lucide-react-native/icons/square';
 import SquareCheckIcon from 'lucide-react-native/icons/square-check';
 import StarIcon from 'lucide-react-native/icons/star';
 import TableIcon from 'lucide-react-native/icons/table';
+import TrainFrontIcon from 'lucide-react-native/icons/train-front';
 import Trash2Icon from 'lucide-react-native/icons/trash-2';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import Undo2Icon from 'lucide-react-native/icons/undo-2';
@@ -87,6 +88,7 @@ const ICONS = {
   table: TableIcon,
   target: FlagIcon,
   ticked: SquareCheckIcon,
+  train: TrainFrontIcon,
   undo: Undo2Icon,
   unticked: SquareIcon,
 };

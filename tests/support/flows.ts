@@ -131,7 +131,9 @@ export const FLOWS = Object.entries({
 
   async 'no two plans get one name, and Help defines what Compare counts'(user) {
     await user.tap('Help');
-    await user.sees(/^The cars pulled, summed over the steps/);
+    await user.tap('Contents');
+    await user.tap('Compare plans');
+    await user.sees(/^Cars moved: the cars pulled, added up over the steps/);
     await user.tap('Back');
     await user.tap('Try an example');
     await user.tap('More');

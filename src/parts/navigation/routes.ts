@@ -1,5 +1,6 @@
 import { router, type Href } from 'expo-router';
 import { APP_FOLDER } from '@/device/app-folder';
+import type { TopicId } from '@/manual/contents';
 
 // The router takes the app's folder off the front of a link, even where /planner is meant as a route.
 const to = (path: string, params: Record<string, string | number> = {}): Href => ({
@@ -8,7 +9,7 @@ const to = (path: string, params: Record<string, string | number> = {}): Href =>
 });
 
 export const routes = {
-  help: (topic: string) => to('/help', { topic }),
+  help: (topic: TopicId) => to('/help', { topic }),
   importFiles: () => to('/import'),
   newLayout: () => to('/layout'),
   /** `field` is the key of the field to begin at, and `note` says what to change there. */

@@ -75,7 +75,7 @@ export function BackupImport(props: { title: string; items: LayoutWithPlans[] })
   );
   return (
     <Screen
-      title="Import a backup"
+      title="Import backup"
       subtitle={title}
       actions={<HelpButton topic="backups" />}
       footer={footer}

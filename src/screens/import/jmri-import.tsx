@@ -102,7 +102,7 @@ export function JmriImport(props: JmriImportProps): ReactElement {
   );
   return (
     <Screen
-      title="Import from JMRI"
+      title="JMRI import"
       subtitle={title}
       actions={<HelpButton topic="jmri" />}
       footer={footer}

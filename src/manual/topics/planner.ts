@@ -1,0 +1,53 @@
+import type { Topic } from '../topic';
+
+export const PLANNER_TOPIC: Topic = {
+  part: 'Planning',
+  title: 'Move the cars',
+  icon: 'train',
+  summary: 'Try moves in the Planner. Each one is checked, and saved at once.',
+  sections: [
+    {
+      heading: 'Make a move',
+      steps: [
+        'Tap a car. It is chosen with every car between it and the lead: that is the cut.',
+        'Each track now says that the cut **Fits**, or why it does not.',
+        'Tap a track. The cut goes in at the lead end in the same order, so the car that you chose ends up deepest.',
+      ],
+    },
+    {
+      heading: 'Other ways',
+      points: [
+        'Drag the car onto the track, to do it all at once.',
+        'To let go of a cut, tap the car again, or **Cancel**.',
+      ],
+    },
+    {
+      heading: 'When a move is blocked',
+      text: 'Nothing moves, and a message gives the reason.',
+      points: [
+        'The lead is too short for the cut, with the locomotive if it counts.',
+        'The track lacks room for the cut.',
+        'One of the two tracks is not connected to the lead.',
+      ],
+    },
+    {
+      heading: 'Read the yard',
+      points: [
+        'Each track shows its used and its free length.',
+        'The lead’s gauge shows what stands on it, and the peak so far.',
+        'Each car shows its target. **Targets** lists those that remain and those that are met.',
+        'Arrows at the ends of a long row bring its other cars into sight.',
+      ],
+    },
+    {
+      heading: 'The buttons',
+      points: [
+        '**Undo** and **Redo** go one step back or forward. Redo lasts until you make a move, close the Planner, or change the layout, the start or the rules.',
+        '**History** shows every step, and **Export PDF** shares the sheet.',
+        '**Hint** and **Solve** help while targets remain. When none does, **Run** takes Solve’s place.',
+        'The three dots hold the plan’s other actions, with **Run** and **All plans** among them.',
+      ],
+    },
+  ],
+  related: ['solve', 'history', 'lead-rules', 'run'],
+};

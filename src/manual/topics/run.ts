@@ -1,0 +1,36 @@
+import type { Topic } from '../topic';
+
+export const RUN_TOPIC: Topic = {
+  part: 'At the layout',
+  title: 'Run at the layout',
+  icon: 'play',
+  summary:
+    'Run shows one step at a time, in large type. It keeps the screen awake and remembers your place.',
+  sections: [
+    {
+      heading: 'Work through a plan',
+      steps: [
+        'Tap **Run** in the Planner, or under a plan’s three dots.',
+        'Check that the real cars stand as shown, and tap **Done, next**.',
+        'Make each move, uncoupling where it says, and tap **Done, next**. **Back** goes to the step before.',
+        'At the end, **Next plan** sets up a plan from where the cars now stand.',
+      ],
+    },
+    {
+      heading: 'Watch for',
+      points: [
+        'A tight fit: a step with under 1 cm to spare is marked.',
+        '**Put the cars as shown**: steps that you had run were since taken out of the plan.',
+        '**Needs review**: the run stops before the step that no longer fits.',
+      ],
+    },
+    {
+      heading: 'The three dots',
+      points: [
+        '**Run from the start** begins again.',
+        '**Next plan from here** sets up a plan from the step that you have reached.',
+      ],
+    },
+  ],
+  related: ['sheets', 'plans'],
+};

@@ -1,0 +1,47 @@
+import type { Topic } from '../topic';
+
+export const SETUP_TOPIC: Topic = {
+  part: 'Planning',
+  title: 'Set up a plan',
+  icon: 'target',
+  summary: 'Say where the cars stand and where they should go, and then tap **Start**.',
+  sections: [
+    {
+      heading: 'Place the cars',
+      text: 'On the **Cars** tab, cars wait in the tray **Not in the yard**. Any that stay there are left out of the plan.',
+      points: [
+        'Tap cars in order from the lead end, and then their track. Or drag each one into place.',
+        'To put a car ahead of another, tap it and then the other.',
+        'While the yard is empty, **Copy a start** places the cars as an earlier plan does.',
+        'A plan needs one car at least, and cannot start with an overfull track.',
+      ],
+    },
+    {
+      heading: 'Give them targets',
+      text: 'Targets are optional, but Hint and Solve need them. Set them on the **Targets** tab.',
+      points: [
+        'Tap a car to choose its **Target track** and, if it matters, its **Target order**. 1 is closest to the lead.',
+        'Or drag the car onto its target track.',
+        'Or tap a track, and then each car that should go there. Turn on **In order** to make up a train as you tap.',
+        'A warning names targets that can never be met, such as two cars for one place.',
+      ],
+    },
+    {
+      heading: 'Options',
+      points: [
+        '**Plan name** is what lists and sheets call it.',
+        'Turn off **Count the locomotive on the lead** if it can stand beyond the length that you measured.',
+        '**Cars may wait on the lead** chooses the lead rule.',
+      ],
+    },
+    {
+      heading: 'Change your mind',
+      points: [
+        '**Undo** takes back each change to cars and targets.',
+        '**Edit setup and targets**, under the plan’s three dots, brings you back here at any time.',
+        'If you change the start of a plan that has steps, you are offered a copy. The plan itself stays as it is.',
+      ],
+    },
+  ],
+  related: ['lead-rules', 'planner'],
+};

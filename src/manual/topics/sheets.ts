@@ -1,0 +1,35 @@
+import type { Topic } from '../topic';
+
+export const SHEETS_TOPIC: Topic = {
+  part: 'At the layout',
+  title: 'Print a sheet',
+  icon: 'sheet',
+  summary: 'Take a plan to the layout on paper, or send it as a PDF.',
+  sections: [
+    {
+      heading: 'The two sheets',
+      points: [
+        '**Full sheet**: the measurements and the start, each step with a tick box and the positions after it, and then the targets.',
+        '**Compact sheet**: a switch list for a clipboard, with a tick box, the tracks and the cars of each step.',
+      ],
+    },
+    {
+      heading: 'Share or print',
+      points: [
+        '**Export PDF** in the Planner shares the full sheet.',
+        '**Preview sheets**, under a plan’s three dots, shows either. **Share PDF** shares the one on show.',
+        'In a browser, both open the print dialog, where you can also save a PDF.',
+      ],
+    },
+    {
+      heading: 'On the page',
+      points: [
+        'A step with under 1 cm to spare is marked as a tight fit.',
+        'A plan that needs review says so, and names its first fault.',
+        'In a larger yard, a step shows only the tracks that it changes.',
+        'The paper is Letter in regions that use it, and A4 elsewhere.',
+      ],
+    },
+  ],
+  related: ['run'],
+};
