@@ -4,7 +4,7 @@ import { strToU8, zipSync } from 'fflate';
 
 const WINDOWS_1252 = new TextDecoder('windows-1252').decode(Uint8Array.from(Array(256).keys()));
 
-export const ENCODINGS = {
+export const ENCODINGS: Record<string, (text: string) => Buffer> = {
   'utf-8': (text) => Buffer.from(text),
   'utf-8 with a mark': (text) => Buffer.from(`\uFEFF${text}`),
   'utf-16': (text) => Buffer.from(`\uFEFF${text}`, 'utf16le'),
@@ -12,42 +12,51 @@ export const ENCODINGS = {
   'windows-1252': (text) => Buffer.from([...text].map((sign) => WINDOWS_1252.indexOf(sign))),
 };
 
-/** `text` may be bytes already. */
-export const saved = ({ name = 'cars.csv', text, encoding = 'utf-8' }) => ({
+export interface FileToSave {
+  name?: string;
+  /** It may be bytes already. */
+  text: string | Uint8Array;
+  encoding?: string;
+}
+
+export const saved = ({ name = 'cars.csv', text, encoding = 'utf-8' }: FileToSave) => ({
   name,
-  bytes: new Uint8Array(typeof text === 'string' ? ENCODINGS[encoding](text) : text),
+  bytes: new Uint8Array(typeof text === 'string' ? ENCODINGS[encoding]!(text) : text),
 });
 
 /** As JSON can carry it into the Hermes VM. */
-export const forHermes = ({ name, bytes }) => ({
+export const forHermes = ({ name, bytes }: ReturnType<typeof saved>) => ({
   name,
   latin1: Buffer.from(bytes).toString('latin1'),
 });
 
-export const zipOf = (parts) =>
+export const zipOf = (parts: Record<string, string>) =>
   zipSync(Object.fromEntries(Object.entries(parts).map(([name, text]) => [name, strToU8(text)])));
 
-const escape = (text) => text.replace(/&/g, '&amp;').replace(/</g, '&lt;');
-const letters = (at) =>
+const escape = (text: string) => text.replace(/&/g, '&amp;').replace(/</g, '&lt;');
+const letters = (at: number): string =>
   (at < 26 ? '' : letters(Math.floor(at / 26) - 1)) + (10 + (at % 26)).toString(36).toUpperCase();
 const MAIN = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"';
 const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+
+export type Cell = string | number;
 
 /**
  * An `.xlsx` of `{ Freight: [['SP 1', 14.5]] }`. A null sheet is a chart. `more` is XML for the end
  * of each sheet's rows.
  */
-export function workbookOf(sheets, more = '') {
+export function workbookOf(sheets: Record<string, Cell[][] | null>, more = '') {
   const strings = new Map();
-  function cell(value, address) {
+  function cell(value: Cell, address: string) {
     if (value === '') return `<c r="${address}" s="0"/>`;
     if (typeof value === 'number') return `<c r="${address}"><v>${value}</v></c>`;
     if (!strings.has(value)) strings.set(value, strings.size);
     return `<c r="${address}" t="s"><v>${strings.get(value)}</v></c>`;
   }
-  const row = (cells, at) =>
+  const row = (cells: Cell[], at: number) =>
     `<row r="${at + 1}">${cells.map((value, n) => cell(value, `${letters(n)}${at + 1}`)).join('')}</row>`;
-  const each = (write) => Object.keys(sheets).map((name, at) => write(name, at + 1));
+  const each = <Part>(write: (name: string, n: number) => Part) =>
+    Object.keys(sheets).map((name, at) => write(name, at + 1));
   const worksheets = each((name, n) => [
     `xl/worksheets/sheet${n}.xml`,
     `<worksheet ${MAIN}><sheetData>${(sheets[name] ?? []).map(row).join('')}${more}</sheetData></worksheet>`,

@@ -1,11 +1,11 @@
 /** Files in the shapes that JMRI OperationsPro writes. */
-const escape = (text) => String(text).replace(/&/g, '&amp;').replace(/</g, '&lt;');
-const attributes = (fields) =>
+const escape = (text: unknown) => String(text).replace(/&/g, '&amp;').replace(/</g, '&lt;');
+const attributes = (fields: object) =>
   Object.entries(fields)
     .map(([name, value]) => `${name}="${escape(value)}"`)
     .join(' ');
 
-const document = (name, body) => ({
+const document = (name: string, body: string) => ({
   name,
   text: `<?xml version="1.0" encoding="UTF-8"?>
 <?xml-stylesheet href="/xml/XSLT/operations.xsl" type="text/xsl"?>
@@ -23,7 +23,7 @@ export const settingsFile = (lengthUnit = 'Feet', scale = 6) =>
   );
 
 /** `{ 'Alder Yard': { Arrival: 440 } }`. Locations are 1, 2 and so on, and their tracks 1s1, 1s2. */
-export function locationsFile(locations) {
+export function locationsFile(locations: Record<string, Record<string, number>>) {
   const body = Object.entries(locations).map(([name, tracks], index) => {
     const id = index + 1;
     const inner = Object.entries(tracks).map(
@@ -36,8 +36,16 @@ export function locationsFile(locations) {
   return document('OperationsLocationRoster.xml', xml);
 }
 
-/** Each car is `[road, number, length, track, destination, more attributes]`. */
-export function carsFile(cars) {
+type CarLine = [
+  road: string,
+  number: string,
+  length: number,
+  track?: string,
+  destination?: string,
+  attributes?: object,
+];
+
+export function carsFile(cars: CarLine[]) {
   const body = cars.map(([roadName, roadNumber, length, track, destination, more]) => {
     const place = track && { locationId: parseInt(track), secLocationId: track };
     const bound = destination && { secDestinationId: destination };
