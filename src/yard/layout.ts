@@ -46,20 +46,20 @@ export interface Stamp {
 
 const indexes = new WeakMap<readonly object[], Map<string, object>>();
 
-function indexOf(items: readonly { id: string }[]): Map<string, object> {
+function indexOf<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
   let index = indexes.get(items);
   if (!index) indexes.set(items, (index = new Map(items.map((item) => [item.id, item]))));
-  return index;
+  return index as Map<string, Item>;
 }
 
-function byId<Item extends { id: string }>(items: readonly Item[], id: string): Item {
-  const item = indexOf(items).get(id);
+function byId<Item>(index: Map<string, Item>, id: string): Item {
+  const item = index.get(id);
   if (!item) throw new Error(`The layout has nothing with the id ${id}`);
-  return item as Item;
+  return item;
 }
 
-export const carOf = (layout: Layout, id: CarId): Car => byId(layout.cars, id);
-export const trackOf = (layout: Layout, id: TrackId): Track => byId(layout.tracks, id);
+export const carOf = (layout: Layout, id: CarId): Car => byId(indexOf(layout.cars), id);
+export const trackOf = (layout: Layout, id: TrackId): Track => byId(indexOf(layout.tracks), id);
 export const hasTrack = (layout: Layout, id: TrackId): boolean => indexOf(layout.tracks).has(id);
 
 /** A track as it is first added, with its length as a number or still as typed. */
@@ -74,7 +74,8 @@ export const newTrack = <Length>(id: TrackId, name: string, length: Length) => (
 export const spaceFor = (car: Car): Millimetres => car.length + car.clearance;
 
 export function lengthOfCars(layout: Layout, carIds: readonly CarId[]): Millimetres {
+  const cars = indexOf(layout.cars);
   let total = 0;
-  for (const id of carIds) total += spaceFor(carOf(layout, id));
+  for (const id of carIds) total += spaceFor(byId(cars, id));
   return total;
 }
