@@ -1,30 +1,82 @@
-import { trackName } from '@/wording/names';
-import { cm } from '@/wording/numbers';
-import { carOf, hasTrack, type CarId, type Layout, type TrackId } from '@/yard/layout';
-import { carsOn, freeLength, type YardState } from '@/yard/state';
+import { contains } from '@/drawing/box';
+import { boxOfCars, runsOf } from '@/drawing/cars';
+import type { DrawnCar, Subject } from '@/drawing/drawing';
+import { fittingPitch } from '@/drawing/fit';
+import { paintRails } from '@/drawing/paint-yard';
+import { letteredSizes, type Sizes } from '@/drawing/sizes';
+import { shortenToFit, textWidth } from '@/drawing/text-width';
+import { drawYard } from '@/drawing/yard';
+import { isolated } from '@/wording/names';
+import { cm, countOf } from '@/wording/numbers';
+import type { CarId } from '@/yard/layout';
+import { freeOn, placeOf } from '@/yard/rules';
+import type { Yard } from '@/yard/state';
 import { markup, type Html } from './html';
+import { path, type Stencils } from './stencils';
+import { stripsOf, type TrackPiece } from './strips';
 
-function describeRoom(layout: Layout, state: YardState, trackId: TrackId): string {
-  if (!hasTrack(layout, trackId)) return '';
-  const free = freeLength(layout, state, trackId);
-  return `${cm(Math.abs(free))} ${free < 0 ? 'over' : 'free'}`;
+const PLATE_HEIGHT = 21;
+/** A step seldom changes the far end of a very long track, which would fill pages. */
+const PIECES_IN_A_STEP = 3;
+const TYPE = { name: 11, figures: 10, caption: 10 };
+
+/** In CSS pixels, as is all of a diagram. */
+export interface DiagramRoom {
+  width: number;
+  /** The most that a car of the usual length may take. */
+  pitch: number;
 }
 
-/** Tracks with the lead on the left. Cars that have just moved get a heavy outline. */
+/** One size of car, at which all of these yards fit the room if any does. */
+export function sizesFor(yards: readonly [Yard, ...Yard[]], { width, pitch }: DiagramRoom): Sizes {
+  const room = { width, height: Infinity, hasBadges: false };
+  const least = Math.min(...yards.map((yard) => fittingPitch(yard, room, pitch)));
+  const sizes = letteredSizes(yards[0].layout.cars, { ...room, pitch: least });
+  // Nothing on paper has to be large enough for a finger.
+  return { ...sizes, plateHeight: PLATE_HEIGHT, railWidth: 1.5 };
+}
+
+function figuresOf(yard: Yard, { id, plate, isContinued, goesOn, leftOut }: TrackPiece): string {
+  if (leftOut > 0) return `with ${countOf(leftOut, 'more car')} beyond`;
+  if (plate.isBrief || isContinued) return '';
+  const free = freeOn(yard, id);
+  return `${cm(Math.abs(free))} ${free < 0 ? 'over' : 'free'}${goesOn ? ', continued below' : ''}`;
+}
+
+function plateOf(yard: Yard, track: TrackPiece): Html {
+  const { id, plate, isContinued } = track;
+  const suffix = isContinued ? ', continued' : '';
+  const figures = figuresOf(yard, track);
+  const spare = plate.width - textWidth(`${suffix}  ${figures}`, TYPE.name);
+  const name = shortenToFit(placeOf(yard.layout, id).name, TYPE.name, spare);
+  return markup`<text class="plate" x="${plate.x}" y="${plate.y + plate.height - 6}"><tspan font-size="${TYPE.name}" font-weight="bold">${isolated(name)}${suffix}</tspan><tspan dx="7" font-size="${TYPE.figures}">${figures}</tspan></text>`;
+}
+
+const captionOf = ({ x, y, width, caption, captionSize }: DrawnCar): Html =>
+  markup`<text x="${x + width / 2}" y="${y + TYPE.caption + 1}" font-size="${Math.min(captionSize, TYPE.caption)}">${caption}</text>`;
+
+function outlineOf(cars: DrawnCar[], sizes: Sizes): Html {
+  const { x, y, width, height } = boxOfCars(cars, sizes);
+  return markup`<rect class="moved" x="${x}" y="${y - 2}" width="${width}" height="${height}" rx="3"/>`;
+}
+
+/** A yard as the board draws it, in strips that fit the page. The cars that a step `moved` are outlined. */
 export function diagram(
-  layout: Layout,
-  state: YardState,
-  trackIds: readonly TrackId[],
-  moved: readonly CarId[] = [],
+  subject: Subject,
+  sizes: Sizes,
+  stencils: Stencils,
+  moved?: readonly CarId[],
 ): Html[] {
+  const drawing = drawYard(subject, sizes);
   const movedIds = new Set(moved);
-  return trackIds.map((trackId) => {
-    const cars = carsOn(state, trackId).map(
-      (id) =>
-        markup`<span class="${movedIds.has(id) ? 'car moved' : 'car'}">${carOf(layout, id).label}</span>`,
-    );
-    const loco = !hasTrack(layout, trackId) && markup`<span class="car loco">Loco</span>`;
-    const buffer = hasTrack(layout, trackId) && markup`<span class="buffer"></span>`;
-    return markup`<div class="track"><b>${trackName(layout, trackId)}</b><div class="road"><div class="rail">${loco}${cars}${buffer}</div><i>${describeRoom(layout, state, trackId)}</i></div></div>`;
+  return stripsOf(drawing, sizes.width, moved ? PIECES_IN_A_STEP : Infinity).map((strip) => {
+    const { x, y, width, height } = strip.box;
+    const tracks = strip.tracks.map((track) => [
+      plateOf(subject, track),
+      track.cars.map((car) => [stencils.draw(car), captionOf(car)]),
+      runsOf(track.cars, movedIds).map((run) => outlineOf(run, sizes)),
+    ]);
+    const hasLocomotive = contains(strip.box, drawing.locomotive);
+    return markup`<svg class="yard" width="${width}" viewBox="${x} ${y} ${width} ${height}">${path(paintRails(drawing, '#555', strip))}${hasLocomotive && stencils.draw(drawing.locomotive)}${tracks}</svg>`;
   });
 }

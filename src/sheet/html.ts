@@ -8,12 +8,15 @@ type Part = Html | string | number | null | false | readonly Part[];
 const escape = (text: string): string =>
   text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
-function render(part: Part | undefined): string {
-  if (typeof part === 'string' || typeof part === 'number') return escape(String(part));
+function render(part: Part): string {
+  if (typeof part === 'string') return escape(part);
+  if (typeof part === 'number') return String(part);
   if (!part) return '';
   return 'markup' in part ? part.markup : part.map(render).join('');
 }
 
-export const markup = (strings: TemplateStringsArray, ...parts: Part[]): Html => ({
-  markup: strings.map((text, index) => text + render(parts[index])).join(''),
-});
+export function markup(strings: TemplateStringsArray, ...parts: Part[]): Html {
+  let text = strings[0]!;
+  for (let at = 0; at < parts.length; at++) text += render(parts[at]!) + strings[at + 1];
+  return { markup: text };
+}

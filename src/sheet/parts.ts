@@ -10,6 +10,12 @@ import { markup, type Html } from './html';
 export const TICK_BOX = markup`<span class="box"></span>`;
 export const REMINDER = markup`<p class="reminder">${REAL_LAYOUT_REMINDER}</p>`;
 
+/** A line of a list, with any details in small type below it. */
+export function entry(name: string, value: string, details: readonly string[] = []): Html {
+  const below = details.filter(Boolean).map((detail) => markup`<small>${detail}</small>`);
+  return markup`<p><b>${name}</b> <span>${value}</span>${below}</p>`;
+}
+
 export function masthead(layout: Layout, plan: Plan): Html {
   const { fault } = replayPlan(layout, plan);
   const facts = [layout.name, countOf(plan.moves.length, 'step'), ...describeRules(plan)];

@@ -6,8 +6,17 @@ export const PAPER_SIZES: Record<Paper, { width: number; height: number }> = {
   Letter: { width: 612, height: 792 },
 };
 export const MARGIN = 40;
+/** Between the margins of the narrower paper. */
+export const TEXT_WIDTH = PAPER_SIZES.A4.width - 2 * MARGIN;
 
-// Everything is drawn with borders, since printers may leave backgrounds out.
+const PIXELS_A_POINT = 4 / 3;
+export const WHOLE_WIDTH = { width: Math.floor(TEXT_WIDTH * PIXELS_A_POINT), pitch: 52 };
+export const BESIDE_ORDERS = { width: 396, pitch: 34 };
+
+/** The compact sheet's first and last, in points. */
+export const END_COLUMN = 48;
+
+// Nothing is a background, since printers may leave backgrounds out.
 const SHARED = `
 * { box-sizing: border-box }
 body { margin: 0; font: 9pt/1.3 system-ui, Helvetica, Arial, sans-serif; color: #000; background: #fff; overflow-wrap: anywhere }
@@ -24,28 +33,23 @@ h2 small { margin-left: 4pt; font-size: 8.5pt; font-weight: normal }
 h3 { margin: 7pt 0 2pt; font-size: 9pt; font-weight: normal; break-after: avoid }
 .list { display: grid; grid-template-columns: repeat(auto-fill, minmax(135pt, 1fr)); column-gap: 16pt }
 .targets { grid-template-columns: repeat(auto-fill, minmax(200pt, 1fr)) }
-.list p { display: flex; justify-content: space-between; gap: 6pt; margin: 0; padding: 1.5pt 0; border-bottom: 0.5pt dotted #777; font-size: 8.5pt; break-inside: avoid }
-.list span { flex: none; max-width: 60%; text-align: right }
+.list p { display: grid; grid-template-columns: 1fr auto; align-content: start; column-gap: 6pt; margin: 0; padding: 1.5pt 0; border-bottom: 0.5pt dotted #777; font-size: 8.5pt; break-inside: avoid }
+.list span { max-width: 100pt; text-align: right }
+.list small { grid-column: 1 / -1; font-size: 7.5pt }
+.cars { display: flex; flex-wrap: wrap; column-gap: 6pt; border-top: 0.5pt solid; break-inside: avoid }
+.cars h4 { width: 60pt; margin: 1.5pt 0; font-size: 8.5pt }
+.cars .list { flex: 1 1 280pt }
 .step { display: flex; flex-wrap: wrap; column-gap: 10pt; padding: 6pt 0; border-bottom: 0.5pt solid #777; break-inside: avoid }
 .step h3 { display: flex; width: 100%; margin: 0 0 2pt; font-size: 9.5pt; font-weight: bold }
-.orders { flex: 1 1 215pt; padding-left: 18pt; font-size: 8.5pt }
+.orders { flex: 1 1 180pt; padding-left: 18pt; font-size: 8.5pt }
 .uncouple { padding-left: 8pt; font-style: italic }
-.after { flex: 1 1 240pt }`;
+.after { width: ${BESIDE_ORDERS.width}px; max-width: 100% }`;
 
 const DIAGRAM = `
-.track { display: flex; flex-wrap: wrap; margin: 2pt 0; font-size: 7.5pt; break-inside: avoid }
-.track > b { min-width: 18%; padding: 1.5pt 4pt 0 0; text-align: right }
-.track i { align-self: flex-end; width: 52pt; padding-bottom: 2pt; text-align: right; font-size: 7pt }
-.road { display: flex; flex: 1 1 72%; min-width: 0 }
-.rail { display: flex; flex: 1; flex-wrap: wrap; align-items: center; row-gap: 2pt; min-width: 0; min-height: 13pt; padding-right: 4pt }
-.car { position: relative; max-width: 100%; margin-left: 3pt; padding: 0.5pt 2pt; border: 0.6pt solid; border-radius: 2pt; white-space: pre-wrap }
-.moved { border-width: 1.8pt; font-weight: bold }
-.loco { border-top-left-radius: 7pt }
-.buffer { position: relative; flex: 1 0 4pt; height: 9pt; margin-right: -4pt; border-right: 1.5pt solid }
-.car::before, .buffer::before { content: ''; position: absolute; top: calc(50% - 0.5pt); border-top: 1pt solid }
-.car::before { right: 100%; width: 4pt }
-.loco::before { display: none }
-.buffer::before { width: 100% }`;
+.stencils { position: absolute; top: 0; width: 0; height: 0 }
+.yard { display: block; max-width: 100%; text-anchor: middle; stroke-linejoin: round; break-inside: avoid }
+.plate { text-anchor: start }
+.moved { fill: none; stroke: #000; stroke-width: 1.8 }`;
 
 const COMPACT = `
 .compact + .compact { break-before: page }
@@ -55,8 +59,7 @@ const COMPACT = `
 table { width: 100%; margin-top: 4pt; border-collapse: collapse; table-layout: fixed }
 th, td { height: 19pt; padding: 0 3pt 0 0; border-bottom: 0.5pt solid #777; text-align: left; line-height: 1 }
 thead th { height: 14pt; border-bottom: 1.5pt solid; font-size: 8pt }
-thead th:first-child, thead th:last-child { width: 48pt }
-thead th:nth-child(even) { width: 22% }
+thead th:first-child, thead th:last-child { width: ${END_COLUMN}pt }
 tr:nth-child(5n) > * { border-bottom: 1pt solid }
 .small { font-size: 7pt; line-height: 1.15; white-space: pre-line }`;
 
@@ -65,4 +68,5 @@ export const styleFor = (paper: Paper, margin: number): string => `
 @page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt system-ui, sans-serif } }
 ${SHARED}${FULL}${DIAGRAM}${COMPACT}
 @media screen { body { padding: 12px } .compact { margin-bottom: 18pt } }
+@media screen { .whole { overflow-x: auto } .whole .yard { max-width: none } }
 `;

@@ -44,5 +44,8 @@ export function describeLooks({ kind, colour }: CarLooks): string {
 }
 
 /** "black tank UTLX 77412", or the label alone for a plain car. */
-export const describeCar = (layout: Layout, carId: CarId): string =>
-  `${describeLooks(carOf(layout, carId))} ${carLabel(layout, carId)}`.trimStart();
+export const describeCar = (
+  layout: Layout,
+  carId: CarId,
+  label = carLabel(layout, carId),
+): string => `${describeLooks(carOf(layout, carId))} ${label}`.trimStart();

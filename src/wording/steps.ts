@@ -1,5 +1,6 @@
 import { carOf, type CarId, type Layout } from '@/yard/layout';
 import type { Step, TightFit, Uncoupling } from '@/yard/step';
+import { describeCar } from './cars';
 import { carLabel, carLabels } from './names';
 import { cm } from './numbers';
 import { describeLeg, phrasesFor, trackInSentence } from './rules';
@@ -30,10 +31,13 @@ export interface Instruction {
   uncouple: string;
 }
 
+/** As `describeCar`, but a road and its number stay on one line. */
+export const carInOrder = (layout: Layout, carId: CarId): string =>
+  describeCar(layout, carId, carLabel(layout, carId).replace(/ /g, '\u00a0'));
+
 function describeUncoupling(layout: Layout, { near, far }: Uncoupling): string {
-  // A road and its number stay on one line.
-  const label = (carId: CarId): string => carLabel(layout, carId).replace(/ /g, '\u00a0');
-  return `Uncouple between ${near === null ? 'the locomotive' : label(near)} and ${label(far)}`;
+  const first = near === null ? 'the locomotive' : carInOrder(layout, near);
+  return `Uncouple between ${first} and ${carInOrder(layout, far)}`;
 }
 
 /** One for each leg. */

@@ -32,6 +32,6 @@ for (const paper of ['A4', 'Letter']) {
     await page.setContent(sheetHtml(layout, plan, 'compact', paper));
     const pdf = await page.pdf({ preferCSSPageSize: true, path: testInfo.outputPath('sheet.pdf') });
     const { text: pages } = await extractText(new Uint8Array(pdf));
-    expect(pages.map((text) => count(text, /B&O 12, <b>1/g))).toEqual([30, 10]);
+    expect(pages.map((text) => count(text, /B&O\s12, <b>1/g))).toEqual([30, 10]);
   });
 }

@@ -1,4 +1,5 @@
 import { fileName } from '@/wording/file-name';
+import { freightYard } from '../support/freight-yard';
 import { makeLayout, makePlan, move } from '../support/yards';
 import { sheetHtml } from '@/sheet/sheet';
 
@@ -6,13 +7,20 @@ const plan = makePlan({ moves: [move('A', 'B', 'X', 'Y')] });
 
 describe.each(['full', 'compact'])('the %s sheet', (kind) => {
   test('keeps names as text', () => {
-    const layout = makeLayout({ name: '<b>1 B&O' });
-    expect(sheetHtml(layout, plan, kind, 'A4')).toContain('&#60;b&#62;1 B&#38;O');
+    const { tracks, cars, ...layout } = makeLayout({ name: '<q>1 B&O' });
+    const named = {
+      ...layout,
+      tracks: tracks.map((track) => ({ ...track, name: `<q>${track.id}` })),
+      cars: cars.map((car) => ({ ...car, label: `${car.id}<q>`, note: '<q>' })),
+    };
+    const html = sheetHtml(named, plan, kind, 'A4');
+    expect(html).toContain('&#60;q&#62;1 B&#38;O');
+    expect(html).not.toContain('<q>');
   });
 
   test('uses no outside font or resource', () => {
     expect(sheetHtml(makeLayout(), plan, kind, 'Letter')).not.toMatch(
-      /https?:|url\(|@import|@font-face|src=|href=|<script/,
+      /https?:|url\(|@import|@font-face|src=|href=(?!"#)|<script/,
     );
   });
 
@@ -24,13 +32,78 @@ describe.each(['full', 'compact'])('the %s sheet', (kind) => {
   });
 });
 
-test('the compact sheet names a long cut by its ends', () => {
-  const labels = Array.from({ length: 9 }, (_, at) => `ATSF 100${at}`);
-  const cars = Object.fromEntries(labels.map((label) => [label, [4, 0]]));
-  const long = makePlan({ start: { A: labels }, moves: [move('A', 'B', ...labels)] });
-  expect(sheetHtml(makeLayout({ cars }), long, 'compact', 'A4')).toContain(
-    '9 cars: ATSF 1000 to ATSF 1008',
+const textOf = (html) =>
+  html
+    .replace(/<[^>]*>/g, ' ')
+    .replace(/&#38;/g, '&')
+    .replace(/\s+/g, ' ');
+
+/** The sheet of a real-looking yard, whose one step takes `count` cars from Arrival to Departure. */
+function freightSheet(kind, counts, count) {
+  const { layout, plans } = freightYard(counts);
+  const cars = layout.cars.map((car, at) => (at === 1 ? { ...car, note: 'Stiff coupler' } : car));
+  const moves = [move('t0', 't1', ...plans[0].start.t0.slice(0, count))];
+  return sheetHtml({ ...layout, cars }, { ...plans[0], moves }, kind, 'A4');
+}
+
+test('orders name cars by their looks, and a step’s line by their labels', () => {
+  const text = textOf(freightSheet('full', [3, 0], 1));
+  expect(text).toContain('Step 1: car ATSF 604112 from Arrival to Departure');
+  expect(text).toContain(
+    'Uncouple between black boxcar ATSF 604112 and orange open hopper UTLX 612031',
   );
+});
+
+test('the measurements give each car’s whole label, looks and note in words', () => {
+  expect(textOf(freightSheet('full', [3, 0], 1))).toContain(
+    'Arrival ATSF 604112 10.5 + 1 cm black boxcar UTLX 612031 14.2 + 1 cm orange open hopper Stiff coupler',
+  );
+});
+
+test('the compact sheet lists a short cut, and names a long one by its ends', () => {
+  expect(textOf(freightSheet('compact', [9, 0], 2))).toContain(
+    'black boxcar ATSF 604112, orange open hopper UTLX 612031',
+  );
+  expect(textOf(freightSheet('compact', [9, 0], 7))).toContain(
+    '7 cars: black boxcar ATSF 604112 to red tank GATX 651626',
+  );
+});
+
+test.each([[[3, 0]], [[70, 0, ...Array(20).fill(4)]]])(
+  'the starting positions of %j show one locomotive and each car once, within the page',
+  (counts) => {
+    const html = freightSheet('full', counts, 1);
+    const start = html.slice(html.indexOf('Starting positions'), html.indexOf('<h2>Steps'));
+    const places = [...start.matchAll(/viewBox="(\S+) (\S+) (\S+) (\S+)"(.*?)<\/svg>/g)].flatMap(
+      ([, left, top, width, height, strip]) =>
+        [...strip.matchAll(/<use href="#(\w+)" x="(\S+)" y="(\S+)"/g)].map(([, id, x, y]) => {
+          expect(html).toContain(`<g id="${id}">`);
+          expect(x - left >= 0 && x - left < width - 24 && y - top > 0 && y - top < height).toBe(
+            true,
+          );
+          return `${x} ${y}`;
+        }),
+    );
+    const vehicles = counts.reduce((sum, count) => sum + count, 1);
+    expect([places.length, new Set(places).size]).toEqual([vehicles, vehicles]);
+  },
+);
+
+test('a step counts the cars at the far end of a very long track', () => {
+  const html = freightSheet('full', [70, 0], 1);
+  const step = html.slice(html.indexOf('<h2>Steps'), html.indexOf('Final positions'));
+  const counted = Number(/with (\d+) more cars beyond/.exec(step)[1]);
+  expect(counted + step.match(/<use /g).length).toBe(71);
+});
+
+test('more steps add no shapes to the sheet', () => {
+  const shapesFor = (count) => {
+    const moves = Array.from({ length: count }, (_, at) =>
+      at % 2 ? move('B', 'A', 'X') : move('A', 'B', 'X'),
+    );
+    return sheetHtml(makeLayout(), makePlan({ moves }), 'full', 'A4').match(/<g id=/g).length;
+  };
+  expect(shapesFor(50)).toBe(shapesFor(2));
 });
 
 test('a plan that needs review is not said to meet its targets', () => {
