@@ -25,15 +25,18 @@ export interface DiagramRoom {
   width: number;
   /** The most that a car of the usual length may take. */
   pitch: number;
+  /** The most for any car. */
+  carHeight: number;
 }
 
 /** One size of car, at which all of these yards fit the room if any does. */
-export function sizesFor(yards: readonly [Yard, ...Yard[]], { width, pitch }: DiagramRoom): Sizes {
-  const room = { width, height: Infinity, hasBadges: false };
-  const least = Math.min(...yards.map((yard) => fittingPitch(yard, room, pitch)));
-  const sizes = letteredSizes(yards[0].layout.cars, { ...room, pitch: least });
+export function sizesFor(yards: readonly [Yard, ...Yard[]], most: DiagramRoom): Sizes {
+  const room = { width: most.width, height: Infinity, hasBadges: false };
+  const pitch = Math.min(...yards.map((yard) => fittingPitch(yard, room, most.pitch)));
+  const sizes = letteredSizes(yards[0].layout.cars, { ...room, pitch });
+  const carHeight = Math.min(sizes.carHeight, most.carHeight);
   // Nothing on paper has to be large enough for a finger.
-  return { ...sizes, plateHeight: PLATE_HEIGHT, railWidth: 1.5 };
+  return { ...sizes, carHeight, plateHeight: PLATE_HEIGHT, railWidth: 1.5 };
 }
 
 function figuresOf(yard: Yard, { id, plate, isContinued, goesOn, leftOut }: TrackPiece): string {

@@ -10,8 +10,12 @@ export const MARGIN = 40;
 export const TEXT_WIDTH = PAPER_SIZES.A4.width - 2 * MARGIN;
 
 const PIXELS_A_POINT = 4 / 3;
-export const WHOLE_WIDTH = { width: Math.floor(TEXT_WIDTH * PIXELS_A_POINT), pitch: 52 };
-export const BESIDE_ORDERS = { width: 396, pitch: 34 };
+export const WHOLE_WIDTH = {
+  width: Math.floor(TEXT_WIDTH * PIXELS_A_POINT),
+  pitch: 52,
+  carHeight: 26,
+};
+export const BESIDE_ORDERS = { width: 396, pitch: 45, carHeight: 20 };
 
 /** The compact sheet's first and last, in points. */
 export const END_COLUMN = 48;
@@ -39,6 +43,8 @@ h3 { margin: 7pt 0 2pt; font-size: 9pt; font-weight: normal; break-after: avoid 
 .cars { display: flex; flex-wrap: wrap; column-gap: 6pt; border-top: 0.5pt solid; break-inside: avoid }
 .cars h4 { width: 60pt; margin: 1.5pt 0; font-size: 8.5pt }
 .cars .list { flex: 1 1 280pt }
+.cars p { grid-template-columns: fit-content(70%) 1fr; border: 0 }
+.cars span { text-align: left }
 .step { display: flex; flex-wrap: wrap; column-gap: 10pt; padding: 6pt 0; border-bottom: 0.5pt solid #777; break-inside: avoid }
 .step h3 { display: flex; width: 100%; margin: 0 0 2pt; font-size: 9.5pt; font-weight: bold }
 .orders { flex: 1 1 180pt; padding-left: 18pt; font-size: 8.5pt }

@@ -24,6 +24,7 @@ export const SHEETS_TOPIC: Topic = {
     {
       heading: 'On the page',
       points: [
+        'Under a car is its label, or the end of it. The measurements give every label whole, with the car’s colour, kind and note, so a sheet can be printed in grey.',
         'A step with under 1 cm to spare is marked as a tight fit.',
         'A plan that needs review says so, and names its first fault.',
         'In a larger yard, a step shows only the tracks that it changes.',
