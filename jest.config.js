@@ -3,14 +3,7 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 /** Jest runs modules as CommonJS, in which `import()` has to become `require`. */
 const plugins = ['@babel/plugin-transform-dynamic-import'];
 
-const SHIPPED_AS_MODULES = [
-  'sonner-native',
-  'lucide-react-native',
-  '@shopify',
-  '@noble',
-  'saxen',
-  '@exodus',
-];
+const SHIPPED_AS_MODULES = ['sonner-native', '@lucide', '@noble', 'saxen', '@exodus'];
 
 /** The real screens, compiled as Metro compiles them for one platform. */
 function phone(displayName, preset) {

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
 import { EXAMPLE_YARD } from '@/puzzles/ready-made';
 import { chooseToImport } from '@/parts/files/chosen-files';
 import { DraftNotice } from '@/parts/drafts/draft-notice';
@@ -61,11 +61,10 @@ export function HomeScreen(): ReactElement {
       actions={<HelpButton topic="start" />}
       footer={footer}
     >
-      <FlashList
+      <FlatList
         data={layouts}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <LayoutRow key={item.id} layout={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <LayoutRow layout={item} />}
         ListHeaderComponent={
           <>
             <DamageBanner />

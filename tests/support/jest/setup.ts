@@ -17,17 +17,6 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 
-// Nothing is laid out under Jest. A tall window and short rows make a list draw its first 60.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: box(3000),
-    measureFirstChildLayout: box(3000),
-    measureItemLayout: box(50),
-  };
-});
-
 // The real library, remembered so that a relaunch can close it.
 jest.mock('@/storage/open-library', () => {
   const { openLibrary } = jest.requireActual('@/storage/open-library');
