@@ -48,8 +48,6 @@ const KNOW_THE_LEAD = [
   'records/{layout,plan}.ts',
   'storage/documents/layout-documents.ts',
   'puzzles/ready-made.ts',
-  'drawing/yard.ts',
-  'board/**',
   'parts/layout-form/{basics.tsx,draft.ts}',
   'screens/layout-editor/rows.tsx',
 ];

@@ -1,44 +1,43 @@
-import { useEffect, useEffectEvent, useMemo, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Text } from '@/ui/text';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { centreOf, fitsIn, type Point } from '@/drawing/box';
 import { makeStyles, RADIUS, SPACE, useTheme } from '@/ui/theme';
-import type { CarId, Layout, Track, TrackId } from '@/yard/layout';
-import type { Millimetres } from '@/yard/length';
-import { LEAD, leadUseOf } from '@/yard/one-lead/places';
-import type { Move, Rules } from '@/yard/rules';
-import { carsOn, type YardState } from '@/yard/state';
-import type { Target } from '@/yard/target';
-import { NONE, TRAY, type BoardInput, type Verdict } from './board-types';
+import type { CarId, TrackId } from '@/yard/layout';
+import type { Step } from '@/yard/step';
+import type { Job } from '@/yard/target';
+import { NONE, type BoardInput, type Verdict } from './board-types';
 import { DragLayer } from './drag-layer';
-import { LeadRow } from './lead-row';
-import { HandContext, makeScene, SceneContext } from './scene';
-import { TrackRow } from './track-row';
-import { TrayRow } from './tray-row';
-import { useHand } from './use-hand';
+import { Overview } from './overview';
+import { PanAndPinch } from './pan-and-pinch';
+import { GesturesContext, makeScene, SceneContext } from './scene';
+import { Tray } from './tray';
+import { useDrawing } from './use-drawing';
+import { useFollow } from './use-follow';
+import { useGestures } from './use-gestures';
+import { useRide } from './use-ride';
+import { useTray } from './use-tray';
 import { useViewport } from './use-viewport';
+import { MOST_ZOOM, NATURAL, useAnchor, useZoom, ZOOM_FACTOR, zoomedBy } from './use-zoom';
+import { CONTROLS_HEIGHT, ViewControls } from './view-controls';
+import { YardView } from './yard-view';
 
-/** A yard of more tracks than this draws only those in view, and a few either side. */
-const ALWAYS_DRAWN = 14;
-const SPARE_ROWS = 2;
+const MARGIN = SPACE.xs;
+/** The least that a header and a footer take. */
+const BARS_HEIGHT = 250;
+/** The share of the view that a button pans by. */
+const PAGE = 0.7;
 
-export interface BoardProps {
-  layout: Layout;
-  rules: Rules;
-  state: YardState;
-  targets: readonly Target[];
+export interface BoardProps extends Job {
   /** The cars got here by a step that no longer fits, so no target counts as met. */
   needsReview?: boolean;
-  /** Ringed in yellow, and shown behind the locomotive. */
+  /** Banded in yellow. */
   chosen?: readonly CarId[];
-  lastMove?: Move;
+  /** The step that led here, or the one to make next. Its way is marked. */
+  step?: Step;
+  /** Keeps `step` in view. */
+  follows?: boolean;
   verdictFor?: (trackId: TrackId) => Verdict | undefined;
-  /** The most of the lead used so far. */
-  peak?: Millimetres;
-  /** Shown on the lead while it is empty. */
-  prompt?: string;
-  /** The board scrolls to show this move's tracks. */
-  follow?: Move;
-  /** For setting up: the cars not in the yard, shown in place of the lead's gauge. */
+  /** For setting up: the cars that are not in the yard. */
   tray?: readonly CarId[];
   /** Without it, the board is only for looking at. */
   input?: BoardInput;
@@ -46,177 +45,130 @@ export interface BoardProps {
   children?: ReactNode;
 }
 
-/** The yard diagram. It fills its parent and does its own scrolling. */
+/** The yard diagram. It fills its parent, and does its own panning and zooming. */
 export function Board(props: BoardProps): ReactElement {
-  const {
-    layout,
-    rules,
-    state,
-    targets,
-    needsReview = false,
-    chosen = NONE,
-    lastMove,
-    verdictFor,
-    follow,
-    tray,
-    input,
-  } = props;
+  const { layout, rules, state, targets, needsReview = false, chosen = NONE, step, input } = props;
   const theme = useTheme();
   const styles = useStyles();
-  const { width, height, roughScrollY, scrollView, scrollY, scrollTo, onLayout, onScroll } =
-    useViewport();
+  const window = useWindowDimensions();
+  // On an upright phone this first guess is good enough, and the cars are drawn once.
+  const [width, setWidth] = useState(window.width - 2 * MARGIN);
+  const [height, setHeight] = useState(window.height - BARS_HEIGHT);
+  function onLayout({ nativeEvent: { layout: size } }: LayoutChangeEvent): void {
+    // A screen that is hidden behind another reports no size.
+    if (size.width === 0) return;
+    setWidth(Math.floor(size.width));
+    setHeight(Math.floor(size.height));
+  }
+
+  const yard = useMemo(() => ({ layout, rules, state }), [layout, rules, state]);
+  const tray = useTray(layout, props.tray, { width, height });
+  const trayTop = height - (tray?.zone.area.height ?? 0);
+  const room = { width, height: tray ? trayTop - MARGIN : height };
+  const [zoom, setZoom] = useZoom();
+  const drawing = useDrawing(yard, room, zoom.zoom);
+  const { sizes } = drawing;
   const scene = useMemo(
-    () => ({ ...makeScene(layout, targets, width, theme), needsReview }),
-    [layout, targets, width, theme, needsReview],
+    () => makeScene(layout, targets, needsReview, sizes, theme),
+    [layout, targets, needsReview, sizes, theme],
   );
-  const { geometry } = scene;
-  const { rowHeight, topHeight } = geometry;
 
-  // With the tray in the gauge's place, the lead becomes one more row to stand cars on.
-  const leadRoom =
-    tray && rules.holdOnLead ? layout.leadLength - leadUseOf(layout, rules, {}) : null;
-  const tracks = useMemo((): readonly Track[] => {
-    if (leadRoom === null) return layout.tracks;
-    return [{ id: LEAD, name: 'Lead', length: leadRoom, connected: true }, ...layout.tracks];
-  }, [layout, leadRoom]);
-  const trackIds = tracks.map(({ id }) => id);
-  const isTopPinned = height >= topHeight + 2 * rowHeight;
-
-  const { hand, carried } = useHand({
+  const isDocked = zoom.isOverview || zoom.zoom !== 1 || !fitsIn(drawing, room);
+  const view = { width, height: room.height - (isDocked ? CONTROLS_HEIGHT : 0) };
+  const viewport = useViewport();
+  const ride = useRide({ drawing, state, step });
+  useFollow(drawing, view, viewport, props.follows ? step : undefined, ride);
+  const onResize = useAnchor(zoom.anchor, drawing, viewport);
+  function panBy({ x, y }: Point, animated = false): void {
+    const corner = viewport.corner();
+    viewport.panTo({ x: corner.x + x, y: corner.y + y }, animated);
+  }
+  const { gestures, carried } = useGestures({
     input,
-    geometry,
-    topId: tray ? TRAY : LEAD,
-    trackIds,
-    carsIn: (trackId) => (trackId === TRAY ? (tray ?? NONE) : carsOn(state, trackId)),
-    isTopPinned,
-    height,
-    scrollY,
-    scrollBy: (dy) => scrollTo(scrollY() + dy, false),
+    map: { drawing, view, corner: viewport.corner, tray: tray && { ...tray, top: trayTop } },
+    panBy,
   });
+  const lifted = carried === undefined ? NONE : chosen.length > 0 ? chosen : [carried];
 
-  const reveal = useEffectEvent(({ from, to, carIds }: Move) => {
-    // Where only one of the two rows fits, it is the one that the cars stand on.
-    const hasMoved = carsOn(state, to).includes(carIds[0]!);
-    const above = isTopPinned ? 0 : topHeight;
-    const tops = (hasMoved ? [to, from] : [from, to])
-      .filter((id) => id !== LEAD || !isTopPinned)
-      .map((id) => (id === LEAD ? 0 : above + trackIds.indexOf(id) * rowHeight));
-    const room = height - (topHeight - above);
-    const shown =
-      Math.max(...tops) + rowHeight - Math.min(...tops) <= room ? tops : tops.slice(0, 1);
-    const lowest = Math.max(...shown) + rowHeight - room;
-    scrollTo(Math.min(Math.min(...shown), Math.max(lowest, scrollY())), true);
-  });
-  useEffect(() => follow && reveal(follow), [follow, height]);
-
-  const lastConnected = tracks.map(({ connected }) => connected).lastIndexOf(true);
-  const firstInView = Math.floor((roughScrollY - (isTopPinned ? 0 : topHeight)) / rowHeight);
-  const lastInView = Math.floor((roughScrollY + height - topHeight) / rowHeight);
-  const chosenIds = new Set(chosen);
-  const rows = tracks.map((track, index) => {
-    const carIds = carsOn(state, track.id);
-    const isNear = index >= firstInView - SPARE_ROWS && index <= lastInView + SPARE_ROWS;
-    // The row that a drag began in has to stay, or the gesture would end with it.
-    const holdsCarried = carried !== undefined && carIds.includes(carried);
-    if (tracks.length > ALWAYS_DRAWN && !isNear && !holdsCarried) return null;
-    const holdsChosen = carIds.some((carId) => chosenIds.has(carId));
-    const verdict = verdictFor?.(track.id) ?? (track.connected ? undefined : NOT_CONNECTED);
-    return (
-      <TrackRow
-        key={track.id}
-        track={track}
-        index={index}
-        ladderContinues={index < lastConnected}
-        carIds={carIds}
-        chosen={holdsChosen ? chosen : NONE}
-        moved={lastMove?.to === track.id ? lastMove.carIds : NONE}
-        carried={holdsCarried ? carried : undefined}
-        isOnRoute={lastMove?.from === track.id || lastMove?.to === track.id}
-        slides={!tray}
-        verdictText={verdict?.text}
-        fits={verdict?.fits ?? false}
-      />
-    );
-  });
-
-  const top = (
-    <View style={styles.top}>
-      {tray ? (
-        <TrayRow carIds={tray} chosen={chosen} carried={carried} />
-      ) : (
-        <LeadRow
-          rules={rules}
-          state={state}
-          chosen={chosen}
-          moved={lastMove?.to === LEAD ? lastMove.carIds : NONE}
-          carried={carried}
-          peak={props.peak}
-          verdict={verdictFor?.(LEAD)}
-          prompt={props.prompt}
-        />
-      )}
-      <View style={styles.divider} />
-    </View>
+  const isWhole = zoom.isOverview || fitsIn(drawing, zoom.zoom === 1 ? room : view);
+  function zoomBy(factor: number, from = centreOf({ x: 0, y: 0, ...view }), to = from): void {
+    const shown = zoom.isOverview ? view : drawing;
+    const corner = viewport.corner();
+    const share = { x: (corner.x + from.x) / shown.width, y: (corner.y + from.y) / shown.height };
+    setZoom(zoomedBy(zoom, factor, isWhole), { share, at: to });
+  }
+  const pansAcross = !isWhole && drawing.width > view.width;
+  const controls = (
+    <ViewControls
+      pansAcross={pansAcross}
+      pansDown={!isWhole && drawing.height > view.height}
+      hasZoomOut={isDocked}
+      onPan={({ x, y }) => panBy({ x: x * PAGE * view.width, y: y * PAGE * view.height }, true)}
+      onZoomIn={zoom.zoom < MOST_ZOOM ? () => zoomBy(ZOOM_FACTOR.in) : undefined}
+      onZoomOut={zoom.zoom > 1 || !isWhole ? () => zoomBy(ZOOM_FACTOR.out) : undefined}
+    />
   );
 
   return (
     <SceneContext value={scene}>
-      <HandContext value={input ? hand : null}>
+      <GesturesContext value={input ? gestures : null}>
         <View role="group" aria-label="Yard diagram" style={styles.board} onLayout={onLayout}>
-          {isTopPinned && top}
-          <ScrollView
-            ref={scrollView}
-            onScroll={onScroll}
-            scrollEventThrottle={16}
-            keyboardShouldPersistTaps="handled"
-            tabIndex={input ? undefined : 0}
-            contentContainerStyle={styles.content}
-          >
-            {!isTopPinned && top}
-            <View style={styles.tracks}>
-              <View style={{ height: tracks.length * rowHeight }}>{rows}</View>
-              <Text variant="bar" tone="muted" style={styles.caption}>
-                Not to scale
-              </Text>
-            </View>
-            {props.children ? <View style={styles.below}>{props.children}</View> : null}
-          </ScrollView>
+          <View style={styles.card}>
+            <PanAndPinch
+              viewport={viewport}
+              zoom={zoom}
+              pansAcross={pansAcross}
+              isFocusable={!input}
+              onPinch={zoomBy}
+              onResize={onResize}
+              below={
+                <>
+                  {!isDocked &&
+                    (props.children || drawing.height + CONTROLS_HEIGHT <= view.height) &&
+                    controls}
+                  {props.children && !zoom.isOverview ? (
+                    <View style={styles.below}>{props.children}</View>
+                  ) : null}
+                </>
+              }
+            >
+              {zoom.isOverview ? (
+                <Overview
+                  yard={yard}
+                  view={view}
+                  step={step}
+                  onTap={(share, at) => setZoom(NATURAL, { share, at })}
+                />
+              ) : (
+                <YardView
+                  yard={yard}
+                  drawing={drawing}
+                  view={view}
+                  viewport={viewport}
+                  step={step}
+                  ride={ride}
+                  chosen={chosen}
+                  carried={carried}
+                  lifted={lifted}
+                  verdictFor={props.verdictFor}
+                />
+              )}
+            </PanAndPinch>
+            {isDocked && <View style={styles.dock}>{controls}</View>}
+          </View>
+          {tray && <Tray {...tray} chosen={chosen} lifted={lifted} />}
           {carried !== undefined && (
-            <DragLayer
-              marks={hand.marks}
-              carIds={chosen.length ? chosen : [carried]}
-              showsGap={tray !== undefined}
-            />
+            <DragLayer marks={gestures.marks} carIds={lifted} showsGap={tray !== undefined} />
           )}
         </View>
-      </HandContext>
+      </GesturesContext>
     </SceneContext>
   );
 }
 
-const NOT_CONNECTED: Verdict = { fits: false, text: 'Not connected' };
-
 const useStyles = makeStyles(({ colors }) => ({
-  board: { flex: 1, marginHorizontal: SPACE.s },
-  content: { paddingBottom: SPACE.s },
-  top: {
-    backgroundColor: colors.surface,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  divider: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: 1,
-    backgroundColor: colors.line,
-  },
-  tracks: {
-    backgroundColor: colors.surface,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
-  caption: { alignSelf: 'flex-end', paddingHorizontal: SPACE.m, paddingBottom: SPACE.s },
-  below: { gap: SPACE.s, paddingTop: SPACE.s },
+  board: { flex: 1, marginHorizontal: MARGIN, marginBottom: MARGIN, gap: MARGIN },
+  card: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.card, backgroundColor: colors.surface },
+  dock: { marginTop: -1, borderTopWidth: 1, borderColor: colors.line },
+  below: { gap: SPACE.s, borderTopWidth: 1, borderColor: colors.line },
 }));

@@ -1,55 +1,89 @@
-import { memo, use, type ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { overlap, type Box, type Point } from '@/drawing/box';
+import { boxOfCars } from '@/drawing/cars';
+import type { DrawnCar } from '@/drawing/drawing';
 import type { CarId, TrackId } from '@/yard/layout';
-import { CarBlock, GhostCar } from './car-block';
-import { Draggable } from './draggable';
-import { carsNear } from './geometry';
-import { Slide } from './motion';
-import { Rings } from './rings';
-import { HandContext, useScene } from './scene';
-import { useSlide } from './use-slide';
+import { CarButton } from './car-button';
+import { placeAt } from './place';
+import { GesturesContext, useScene } from './scene';
+import type { Gestures } from './use-gestures';
 
-export interface CarsProps {
+/** Less than a scroll view needs, so that a touch that starts on a car never scrolls. */
+const CLAIM_AFTER = 6;
+
+interface DraggableProps {
+  gestures: Gestures;
   trackId: TrackId;
-  carIds: readonly CarId[];
-  chosen: readonly CarId[];
-  moved: readonly CarId[];
-  /** The car that a drag began on, if it stands in this row. */
-  carried?: CarId;
-  slides: boolean;
+  children: ReactElement;
 }
 
-export const Cars = memo(function Cars(props: CarsProps & { roughScrollX: number }): ReactElement {
-  const { trackId, carIds, chosen, moved, carried, slides, roughScrollX } = props;
-  const hand = use(HandContext);
-  const { geometry } = useScene();
-  const { departed, change } = useSlide(geometry, carIds, slides);
-  const chosenIds = new Set(chosen);
-  const cars = (
-    <Slide change={change} style={styles.cars}>
-      {departed.length > 0 && (
-        <View aria-hidden style={styles.departed}>
-          {departed.map((carId) => (
-            <GhostCar key={carId} carId={carId} />
-          ))}
-        </View>
-      )}
-      <Rings carIds={carIds} chosen={chosen} moved={moved} />
-      {carsNear(geometry, carIds, roughScrollX, carried).map((car) => (
-        <CarBlock key={car.carId} {...car} trackId={trackId} isChosen={chosenIds.has(car.carId)} />
-      ))}
-    </Slide>
+function Draggable({ gestures, trackId, children }: DraggableProps): ReactElement {
+  const pan = usePanGesture({
+    testID: `drag ${trackId}`,
+    disableReanimated: true,
+    maxPointers: 1,
+    minDistance: CLAIM_AFTER,
+    // The car's own button goes on listening, in case this is only a tap that slips.
+    cancelsJSResponder: false,
+    onBegin: (event) => gestures.touch(trackId, event),
+    onActivate: gestures.carry,
+    onUpdate: gestures.carry,
+    onDeactivate: gestures.release,
+  });
+  return (
+    <GestureDetector gesture={pan} touchAction="none">
+      {children}
+    </GestureDetector>
   );
-  return hand ? (
-    <Draggable hand={hand} trackId={trackId}>
-      {cars}
+}
+
+interface CarsProps {
+  trackId: TrackId;
+  cars: readonly DrawnCar[];
+  /** The parent's corner. */
+  origin?: Point;
+  chosen: readonly CarId[];
+  /** Cars outside this are not drawn, but for the one that a drag began on. */
+  near?: Box;
+  carried?: CarId;
+}
+
+/** The buttons of one track's cars, or of the tray's. */
+export function Cars({ trackId, cars, origin, chosen, near, carried }: CarsProps): ReactElement {
+  const { sizes } = useScene();
+  const gestures = use(GesturesContext);
+  const box = boxOfCars(cars, sizes);
+  const chosenIds = new Set(chosen);
+  const buttons = (
+    <View collapsable={false} style={[styles.cars, placeAt(box, origin)]}>
+      {cars.map(
+        (car, index) =>
+          (!near || car.id === carried || overlap(boxOfCars([car], sizes), near)) && (
+            <CarButton
+              key={car.id}
+              id={car.id}
+              trackId={trackId}
+              index={index}
+              left={car.x - box.x}
+              top={car.y - cars[0]!.y}
+              width={car.width}
+              caption={car.caption}
+              captionSize={car.captionSize}
+              isChosen={chosenIds.has(car.id)}
+            />
+          ),
+      )}
+    </View>
+  );
+  return gestures ? (
+    <Draggable gestures={gestures} trackId={trackId}>
+      {buttons}
     </Draggable>
   ) : (
-    cars
+    buttons
   );
-});
+}
 
-const styles = StyleSheet.create({
-  cars: { flexDirection: 'row' },
-  departed: { position: 'absolute', right: '100%', flexDirection: 'row' },
-});
+const styles = StyleSheet.create({ cars: { position: 'absolute' } });

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { boxOfCars, drawCut } from '@/drawing/cars';
+import { paintVehicles } from '@/drawing/layers';
 import { RADIUS } from '@/ui/theme';
 import type { CarId } from '@/yard/layout';
-import { GhostCar } from './car-block';
-import { RING, widthOfCars } from './geometry';
+import { Layers } from './layers';
 import { useScene } from './scene';
-import type { DragMarks } from './use-hand';
+import type { DragMarks } from './use-gestures';
 
-const MOST_SHOWN = 4;
+const MOST_SHOWN = 8;
+const ABOVE_FINGER = 12;
 
 interface DragLayerProps {
   marks: SharedValue<DragMarks>;
@@ -17,38 +19,37 @@ interface DragLayerProps {
   showsGap: boolean;
 }
 
-/** The cars in the hand, just above the finger, and a frame round the row beneath it. */
+/** The cars being dragged, just above the finger, and a frame round the track beneath it. */
 export function DragLayer({ marks, carIds, showsGap }: DragLayerProps): ReactElement {
-  const { geometry, colors } = useScene();
-  const { carHeight, headerHeight } = geometry;
-  const shown = carIds.slice(-MOST_SHOWN);
-  const halfWidth = widthOfCars(geometry, shown) / 2;
-  const cars = useAnimatedStyle(() => ({
+  const { layout, sizes, colors, ground } = useScene();
+  const cars = drawCut(layout, carIds.slice(-MOST_SHOWN), { x: 0, y: 0 }, sizes);
+  const box = boxOfCars(cars, sizes);
+  const { width, height } = box;
+  const cut = useAnimatedStyle(() => ({
     transform: [
-      { translateX: marks.get().x - halfWidth },
-      { translateY: marks.get().y - carHeight - 8 },
+      { translateX: marks.get().x - width / 2 },
+      { translateY: marks.get().y - height - ABOVE_FINGER },
     ],
   }));
-  const row = useAnimatedStyle(() => ({
-    opacity: marks.get().rowHeight > 0 ? 1 : 0,
-    height: marks.get().rowHeight,
-    transform: [{ translateY: marks.get().rowTop }],
-  }));
-  const gap = useAnimatedStyle(() => ({ transform: [{ translateX: marks.get().gapX - 6 }] }));
-  const gapBar = {
-    top: headerHeight - 2,
-    height: carHeight + 2 * RING,
-    backgroundColor: colors.ink,
-  };
+  const frame = useAnimatedStyle(() => {
+    const area = marks.get().over?.area;
+    return {
+      opacity: area ? 1 : 0,
+      width: area?.width ?? 0,
+      height: area?.height ?? 0,
+      transform: [{ translateX: area?.x ?? 0 }, { translateY: area?.y ?? 0 }],
+    };
+  });
+  const gap = useAnimatedStyle(() => ({ transform: [{ translateX: marks.get().over?.gap ?? 0 }] }));
   return (
     <View aria-hidden style={styles.layer}>
-      <Animated.View style={[styles.row, { borderColor: colors.signal }, row]}>
-        {showsGap && <Animated.View style={[styles.gap, gapBar, gap]} />}
+      <Animated.View style={[styles.frame, { borderColor: colors.signal }, frame]}>
+        {showsGap && (
+          <Animated.View style={[styles.gap, { height, backgroundColor: colors.ink }, gap]} />
+        )}
       </Animated.View>
-      <Animated.View style={[styles.cars, cars]}>
-        {shown.map((carId) => (
-          <GhostCar key={carId} carId={carId} />
-        ))}
+      <Animated.View style={[styles.cut, cut]}>
+        <Layers layers={paintVehicles(cars, ground)} box={box} />
       </Animated.View>
     </View>
   );
@@ -56,7 +57,7 @@ export function DragLayer({ marks, carIds, showsGap }: DragLayerProps): ReactEle
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  row: { position: 'absolute', left: 0, right: 0, borderWidth: 2, borderRadius: RADIUS.control },
-  gap: { position: 'absolute', width: 4, borderRadius: 2 },
-  cars: { position: 'absolute', flexDirection: 'row', opacity: 0.92 },
+  frame: { position: 'absolute', borderWidth: 2, borderRadius: RADIUS.control },
+  gap: { position: 'absolute', left: -3.5, bottom: 0, width: 3, borderRadius: 2 },
+  cut: { position: 'absolute' },
 });

@@ -1,69 +1,60 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { boxOfCars, runsOf } from '@/drawing/cars';
+import type { DrawnCar } from '@/drawing/drawing';
 import { RADIUS } from '@/ui/theme';
 import type { CarId } from '@/yard/layout';
-import { CAR_GAP, type Geometry } from './geometry';
-import { Grow } from './motion';
+import { placeAt } from './place';
 import { useScene } from './scene';
 
-const OUTSET = 3;
+const GROW_MS = 140;
+const GROW_FROM = 0.7;
+const OUTSET = { x: 1.5, top: 2 };
 
-interface Span {
-  left: number;
-  width: number;
-}
-
-/** The stretch of the row under each unbroken run of `marked` cars. */
-function spansOf(geometry: Geometry, carIds: readonly CarId[], marked: readonly CarId[]): Span[] {
-  const spans: Span[] = [];
-  if (marked.length === 0) return spans;
-  const markedIds = new Set(marked);
-  let left = -OUTSET;
-  let open: Span | null = null;
-  for (const carId of carIds) {
-    const pitch = geometry.pitchOf(carId);
-    if (!markedIds.has(carId)) open = null;
-    else if (open) open.width += pitch;
-    else spans.push((open = { left, width: pitch - CAR_GAP + 2 * OUTSET }));
-    left += pitch;
-  }
-  return spans;
+/** Widens to its full size as it appears. */
+function Band({ place }: { place: ViewStyle }): ReactElement {
+  const { colors } = useScene();
+  const grown = useSharedValue(GROW_FROM);
+  useEffect(() => grown.set(withTiming(1, { duration: GROW_MS })), [grown]);
+  const growth = useAnimatedStyle(() => ({ transform: [{ scaleX: grown.get() }] }));
+  const paint = { borderColor: colors.signal, backgroundColor: colors.cautionWash };
+  return <Animated.View style={[styles.ring, styles.band, place, paint, growth]} />;
 }
 
 interface RingsProps {
-  carIds: readonly CarId[];
+  cars: readonly DrawnCar[];
   chosen: readonly CarId[];
-  moved: readonly CarId[];
+  moved?: readonly CarId[];
 }
 
 /** Drawn behind the cars: a yellow band round the chosen ones, a line round those just moved. */
-export function Rings({ carIds, chosen, moved }: RingsProps): ReactElement {
-  const { geometry, colors } = useScene();
+export function Rings({ cars, chosen, moved = [] }: RingsProps): ReactElement {
+  const { sizes, colors } = useScene();
+  const placesOf = (carIds: readonly CarId[]): ViewStyle[] =>
+    runsOf(cars, new Set(carIds)).map((run) => {
+      const { x, y, width, height } = boxOfCars(run, sizes);
+      const [left, top] = [x - OUTSET.x, y - OUTSET.top];
+      return placeAt({
+        x: left,
+        y: top,
+        width: width + 2 * OUTSET.x,
+        height: height + OUTSET.top + 1,
+      });
+    });
   return (
     <>
-      {spansOf(geometry, carIds, moved).map((span) => (
-        <View
-          key={span.left}
-          style={[styles.ring, styles.line, span, { borderColor: colors.ink }]}
-        />
+      {placesOf(moved).map((place, index) => (
+        <View key={index} style={[styles.ring, place, { borderColor: colors.outline }]} />
       ))}
-      {spansOf(geometry, carIds, chosen).map((span) => (
-        <Grow
-          key={`${span.left}+${span.width}`}
-          style={[styles.ring, span, { backgroundColor: colors.signal }]}
-        />
+      {placesOf(chosen).map((place) => (
+        <Band key={`${place.left},${place.top}`} place={place} />
       ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: {
-    position: 'absolute',
-    top: -OUTSET,
-    bottom: -OUTSET,
-    borderRadius: RADIUS.small + OUTSET,
-    transformOrigin: 'left',
-  },
-  line: { borderWidth: 1.5 },
+  ring: { position: 'absolute', borderWidth: 1, borderRadius: RADIUS.small, pointerEvents: 'none' },
+  band: { borderWidth: 2, transformOrigin: 'left' },
 });

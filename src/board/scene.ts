@@ -1,50 +1,91 @@
 import { createContext, use } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
+import { FONT_SIZE, type Sizes } from '@/drawing/sizes';
+import type { Ground } from '@/drawing/paints';
 import { FONT } from '@/ui/fonts';
-import { LETTERING, liveryFor, UNPAINTED, type Palette } from '@/ui/palette';
+import { LETTERING, liveryFor, type Palette } from '@/ui/palette';
 import { font } from '@/ui/text';
 import type { Theme } from '@/ui/theme';
+import { badgesOf } from '@/wording/badges';
 import type { CarId, Layout, TrackId } from '@/yard/layout';
 import type { Target } from '@/yard/target';
-import { FONT_SIZE, measureBoard, type Geometry } from './geometry';
-import type { Hand } from './use-hand';
+import type { Gestures } from './use-gestures';
+
+/** What stands for a track: on its plate, and over each car that is bound for it. */
+export interface Badge {
+  mark: string;
+  colour: string;
+}
 
 /** All that the parts of a board share, and that no move changes. */
 export interface Scene {
   layout: Layout;
   targets: ReadonlyMap<CarId, Target>;
-  needsReview?: boolean;
-  geometry: Geometry;
+  badges: ReadonlyMap<TrackId, Badge>;
+  needsReview: boolean;
+  sizes: Sizes;
   colors: Palette;
-  type: Record<'label' | 'target' | 'name' | 'figures', TextStyle>;
-  liveryOf(trackId: TrackId | undefined): string;
+  ground: Ground;
+  type: Record<'name' | 'figures' | 'caption' | 'badge', TextStyle>;
 }
+
+export function trackBadges({ tracks }: Layout): Map<TrackId, Badge> {
+  const marks = badgesOf(tracks);
+  return new Map(
+    tracks.map(({ id }, index) => [id, { mark: marks.get(id)!, colour: liveryFor(index) }]),
+  );
+}
+
+export const groundOf = ({ isDark }: Theme): Ground => (isDark ? 'dark' : 'light');
 
 export function makeScene(
   layout: Layout,
-  targetList: readonly Target[],
-  width: number,
-  { colors, textScale }: Theme,
+  targets: readonly Target[],
+  needsReview: boolean,
+  sizes: Sizes,
+  theme: Theme,
 ): Scene {
-  const targets = new Map(targetList.map((target) => [target.carId, target]));
-  const geometry = measureBoard(layout, targets, width, textScale);
-  const liveries = new Map<TrackId | undefined, string>(
-    layout.tracks.map(({ id }, index) => [id, liveryFor(index)]),
-  );
-  const scale = geometry.textScale;
+  const { colors } = theme;
+  const { text, badgeHeight, captionHeight } = sizes;
+  const badgeSize = badgeHeight - 2;
   const type = StyleSheet.create({
-    label: { ...font(FONT.bold, FONT_SIZE.label, scale), color: LETTERING },
-    target: { ...font(FONT.strong, FONT_SIZE.target, scale), color: LETTERING },
-    name: { ...font(FONT.bold, FONT_SIZE.header, scale), color: colors.ink },
-    figures: { ...font(FONT.regular, FONT_SIZE.header - 0.5, scale), color: colors.muted },
+    name: { ...font(FONT.bold, FONT_SIZE.name, text), color: colors.ink },
+    figures: { ...font(FONT.regular, FONT_SIZE.figures, text), color: colors.muted },
+    caption: {
+      position: 'absolute',
+      bottom: 0,
+      fontFamily: FONT.bold,
+      fontSize: FONT_SIZE.caption * text,
+      lineHeight: captionHeight - 2,
+      color: colors.ink,
+    },
+    badge: {
+      minWidth: badgeSize,
+      paddingHorizontal: 2,
+      borderRadius: badgeSize / 2,
+      overflow: 'hidden',
+      fontFamily: FONT.bold,
+      fontSize: FONT_SIZE.badge * text,
+      lineHeight: badgeSize,
+      textAlign: 'center',
+      color: LETTERING,
+    },
   });
-  const liveryOf: Scene['liveryOf'] = (trackId) => liveries.get(trackId) ?? UNPAINTED;
-  return { layout, targets, geometry, colors, type, liveryOf };
+  return {
+    layout,
+    targets: new Map(targets.map((target) => [target.carId, target])),
+    badges: trackBadges(layout),
+    needsReview,
+    sizes,
+    colors,
+    ground: groundOf(theme),
+    type,
+  };
 }
 
 export const SceneContext = createContext<Scene | null>(null);
 /** Null on a board that is only for looking at. */
-export const HandContext = createContext<Hand | null>(null);
+export const GesturesContext = createContext<Gestures | null>(null);
 
 export function useScene(): Scene {
   const scene = use(SceneContext);

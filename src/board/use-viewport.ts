@@ -1,49 +1,63 @@
-import { useCallback, useRef, useState, type RefObject } from 'react';
-import {
-  useWindowDimensions,
-  type LayoutChangeEvent,
-  type ScrollViewInstance,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from 'react-native';
-import { SPACE } from '@/ui/theme';
-import { roughly } from './geometry';
+import { useState, type RefObject, useRef } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent, ScrollViewInstance } from 'react-native';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { clamp, type Box, type Point, type Size } from '@/drawing/box';
 
+/** Panning redraws the board only each time that it has gone this far. */
+export const STRIDE = 120;
+
+type OnScroll = (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+
+/** The two scroll views that pan a drawing: one across, inside one down. */
 export interface Viewport {
-  width: number;
-  height: number;
-  /** The scroll position, rounded to a stride. */
-  roughScrollY: number;
-  scrollView: RefObject<ScrollViewInstance | null>;
-  scrollY: () => number;
-  scrollTo: (y: number, animated: boolean) => void;
-  onLayout: (event: LayoutChangeEvent) => void;
-  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  across: RefObject<ScrollViewInstance | null>;
+  down: RefObject<ScrollViewInstance | null>;
+  onScrollAcross: OnScroll;
+  onScrollDown: OnScroll;
+  /** The corner of what is in view, rounded to a stride. */
+  roughCorner: Point;
+  scrollX: SharedValue<number>;
+  corner(): Point;
+  panTo(corner: Point, animated: boolean): void;
 }
 
+const roughly = (offset: number): number => Math.round(offset / STRIDE) * STRIDE;
+
 export function useViewport(): Viewport {
-  const window = useWindowDimensions();
-  // On an upright phone this first guess at the width is right, and the cars are drawn once.
-  const [size, setSize] = useState({ width: window.width - 2 * SPACE.s, height: window.height });
-  const [roughScrollY, setRoughScrollY] = useState(0);
-  const scrollView = useRef<ScrollViewInstance>(null);
-  const offset = useRef(0);
+  const across = useRef<ScrollViewInstance>(null);
+  const down = useRef<ScrollViewInstance>(null);
+  const corner = useRef({ x: 0, y: 0 });
+  const scrollX = useSharedValue(0);
+  const [x, setX] = useState(0);
+  const [y, setY] = useState(0);
   return {
-    ...size,
-    roughScrollY,
-    scrollView,
-    scrollY: useCallback(() => offset.current, []),
-    scrollTo: useCallback(
-      (y, animated) => scrollView.current?.scrollTo({ y: Math.max(0, y), animated }),
-      [],
-    ),
-    onLayout: ({ nativeEvent: { layout } }) => {
-      // A screen that is hidden behind another reports no size.
-      if (layout.width > 0) setSize({ width: Math.round(layout.width), height: layout.height });
+    across,
+    down,
+    scrollX,
+    roughCorner: { x, y },
+    corner: () => corner.current,
+    onScrollAcross: ({ nativeEvent: { contentOffset } }) => {
+      corner.current = { ...corner.current, x: contentOffset.x };
+      scrollX.set(contentOffset.x);
+      setX(roughly(contentOffset.x));
     },
-    onScroll: ({ nativeEvent: { contentOffset } }) => {
-      offset.current = contentOffset.y;
-      setRoughScrollY(roughly(contentOffset.y));
+    onScrollDown: ({ nativeEvent: { contentOffset } }) => {
+      corner.current = { ...corner.current, y: contentOffset.y };
+      setY(roughly(contentOffset.y));
     },
+    panTo: (to, animated) => {
+      if (to.x !== corner.current.x) across.current?.scrollTo({ x: Math.max(0, to.x), animated });
+      if (to.y !== corner.current.y) down.current?.scrollTo({ y: Math.max(0, to.y), animated });
+    },
+  };
+}
+
+/** The nearest corner from which `box` is in a view of this size. Of a larger box, its far end is. */
+export function cornerToShow(box: Box, view: Size, from: Point): Point {
+  const along = (start: number, length: number, room: number, now: number): number =>
+    Math.max(0, clamp(now, start + length - room, start));
+  return {
+    x: along(box.x, box.width, view.width, from.x),
+    y: along(box.y, box.height, view.height, from.y),
   };
 }

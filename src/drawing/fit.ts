@@ -4,13 +4,13 @@ import { letteredSizes, pictureSizes } from './sizes';
 import { drawYard } from './yard';
 
 /** Widths for a car of the usual length, from a tablet's down to what a finger needs. */
-const PITCHES = [96, 82, 70, 60, 52, 45, 39, 34, 30, 28, 27, 26, 25, 24, 22, 20];
+const PITCHES = [96, 84, 74, 66, 58, 52, 47, 42, 38, 34, 30, 28, 27, 26, 25, 24, 22, 20];
 /** Cars this wide are as low as any, so narrower ones save no height. */
 const LOW_PITCH = 34;
 /** For a yard that must be panned anyway. */
 const PANNED_PITCH = 30;
 /** Room for this many more cars is kept where it can be, so that few moves change the scale. */
-const SPARE_CARS = 3;
+const SPARE_CARS = 2;
 
 export interface Room extends Size {
   text?: number;
@@ -31,14 +31,15 @@ export function fittingPitch(subject: Subject, room: Room, most = Infinity): num
   return (mayFit && pitches.find(fits)) || PANNED_PITCH * text;
 }
 
-/** With names and labels, as large as the room allows. */
-export const drawToFit = (subject: Subject, room: Room): Drawing =>
-  drawYard(
-    subject,
-    letteredSizes(subject.layout.cars, { ...room, pitch: fittingPitch(subject, room) }),
-  );
+/** In rows' heights. */
+const WIDEST_PITCH = 1.6;
+const LEAST_SIZE = 0.05;
 
-const TRIAL = 10;
+/** Shrinks a size until what is drawn with it takes no more than its room, a `share` of 1. */
+function shrunk(size: number, shareWith: (size: number) => number): number {
+  const share = shareWith(size);
+  return share <= 1 || size < LEAST_SIZE ? size : shrunk((0.98 * size) / share, shareWith);
+}
 
 /** The whole yard within `size`, however large, with no words. Rows are `tallest` high at most. */
 export function drawPicture(subject: Subject, size: Size, tallest: number): Drawing {
@@ -50,15 +51,10 @@ export function drawPicture(subject: Subject, size: Size, tallest: number): Draw
       width,
       spare: hasCars ? 2 * SPARE_CARS * pitch : Infinity,
     });
-  // A drawing grows in step with its rows and its cars, so two trials of each tell what will fit.
-  const solve = (measure: (trial: number) => number, goal: number, trial: number): number => {
-    const [less, more] = [measure(trial), measure(2 * trial)];
-    return more > less ? trial + (trial * (goal - less)) / (more - less) : trial;
-  };
-  const rowHeight = Math.min(
-    tallest,
-    solve((height) => draw(TRIAL, height).height, size.height, TRIAL),
+  const rowHeight = shrunk(tallest, (height) => draw(height, height).height / size.height);
+  const pitch = shrunk(
+    WIDEST_PITCH * rowHeight,
+    (width) => draw(width, rowHeight).width / size.width,
   );
-  const pitch = solve((trial) => draw(trial, rowHeight).width, size.width, TRIAL);
-  return draw(Math.max(0.05, Math.min(pitch, 1.6 * rowHeight)), rowHeight, size.width);
+  return draw(pitch, rowHeight, size.width);
 }

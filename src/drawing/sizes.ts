@@ -3,7 +3,7 @@ import type { Millimetres } from '@/yard/length';
 import { clamp } from './box';
 
 /** At the usual text size. */
-export const FONT_SIZE = { name: 13, figures: 12, caption: 11, leastCaption: 9, badge: 9.5 };
+export const FONT_SIZE = { name: 13, figures: 12, caption: 10.5, leastCaption: 9, badge: 9.5 };
 
 /** A finger needs this much of a car. */
 export const LEAST_CAR_WIDTH = 24;
@@ -22,6 +22,8 @@ export interface Sizes {
   text: number;
   /** From the top of a track's area down to its cars: the plate, and then the badges. */
   plateHeight: number;
+  /** With 2, a track's figures go under its name. */
+  plateLines: number;
   badgeHeight: number;
   /** From the rail down to the foot of the area. */
   captionHeight: number;
@@ -31,6 +33,8 @@ export interface Sizes {
   railWidth: number;
 }
 
+/** A narrower drawing has no room for a name and its figures side by side. */
+const ONE_LINE_PLATE = 295;
 const NO_CARS: Millimetres = 130;
 const usualLengths = new WeakMap<readonly Car[], Millimetres>();
 
@@ -56,7 +60,9 @@ export function letteredSizes(cars: readonly Car[], choices: Choices): Sizes {
   const { width, zoom = 1, hasBadges = true } = choices;
   const pitch = choices.pitch * zoom;
   const shrink = Math.min(1, zoom);
-  const text = (choices.text ?? 1) * clamp(pitch / 56, 1, 1.25) * Math.max(shrink, 0.82);
+  const roomy = clamp(Math.min(pitch / 40, width / 560), 1, 1.25);
+  const text = (choices.text ?? 1) * roomy * Math.sqrt(zoom);
+  const plateLines = width / text < ONE_LINE_PLATE ? 2 : 1;
   return {
     width,
     scale: pitch / usualLengthOf(cars),
@@ -64,7 +70,10 @@ export function letteredSizes(cars: readonly Car[], choices: Choices): Sizes {
     leastCarWidth: LEAST_CAR_WIDTH * zoom,
     carHeight: Math.round(clamp(pitch * 0.58, 19 * zoom, 52)),
     text,
-    plateHeight: Math.round(17 * text + 6 * shrink ** 2),
+    plateHeight: Math.round(
+      17 * text * plateLines + 6 * shrink ** 2 + clamp((pitch - 34) / 3, 0, 10),
+    ),
+    plateLines,
     badgeHeight: hasBadges ? Math.round(15 * text) : 0,
     captionHeight: Math.round(3 + 13 * text),
     margin: 6,
@@ -75,7 +84,7 @@ export function letteredSizes(cars: readonly Car[], choices: Choices): Sizes {
 
 /** For a picture with no words, in which a track takes `rowHeight`. */
 export function pictureSizes(cars: readonly Car[], pitch: number, rowHeight: number): Sizes {
-  const carHeight = Math.min(rowHeight * 0.68, Math.max(pitch * 0.7, 4));
+  const carHeight = Math.min(rowHeight * 0.68, Math.max(pitch * 0.7, 8));
   return {
     width: 0,
     scale: pitch / usualLengthOf(cars),
@@ -84,6 +93,7 @@ export function pictureSizes(cars: readonly Car[], pitch: number, rowHeight: num
     carHeight,
     text: 0,
     plateHeight: rowHeight - carHeight,
+    plateLines: 0,
     badgeHeight: 0,
     captionHeight: 0,
     margin: 2,

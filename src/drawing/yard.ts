@@ -7,7 +7,7 @@ import type { Drawing, DrawnLink, DrawnTrack, Subject } from './drawing';
 import type { Sizes } from './sizes';
 
 /** In cars' heights. The locomotive keeps near its own shape, whatever length it was given. */
-const LOCO_WIDTH = { least: 1.55, most: 2.4 };
+const LOCO_WIDTH = { least: 1.55, most: 2 };
 
 /** A track whose rail does not yet know how wide the drawing is. */
 interface Row extends Pick<DrawnTrack, 'id' | 'cars' | 'carsLeft'> {
@@ -42,12 +42,12 @@ export function drawYard(subject: Subject, sizes: Sizes): Drawing {
 
   const leadId = trainOf(subject).trackId;
   const isFolded = standingPlaces(layout, rules).includes(leadId);
-  const lead = rowOf(leadId, 0, margin, locoWidth);
+  const lead = rowOf(leadId, margin / 2, margin, locoWidth);
   if (!isFolded) lead.freeWidth = 0;
-  const foldY = rowHeight + curve / 4;
+  const foldY = lead.top + rowHeight + curve / 4;
   const ladderX = isFolded ? margin + curve / 2 : lead.carsRight + curve * 0.75;
   const tracks = layout.tracks.filter(({ id }) => !only || only.includes(id));
-  const firstTop = isFolded ? rowHeight + curve / 2 : 0;
+  const firstTop = lead.top + (isFolded ? rowHeight + curve / 2 : 0);
   const rows = tracks.map(({ id }, index) =>
     rowOf(id, firstTop + index * rowHeight, ladderX + curve * 1.25),
   );

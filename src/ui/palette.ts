@@ -42,7 +42,7 @@ export const DARK: Palette = {
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
-/** Freight-car paints, one for each target track. White lettering reads on all of them. */
+/** One for each track's badge. White lettering reads on all of them. */
 const LIVERIES = [
   '#2E68A8',
   '#A8432D',
@@ -55,8 +55,6 @@ const LIVERIES = [
   '#4650B0',
   '#744B36',
 ];
-export const UNPAINTED = '#666D77';
 export const LETTERING = '#FFFFFF';
 
-export const liveryFor = (trackIndex: number): string =>
-  LIVERIES[trackIndex % LIVERIES.length] ?? UNPAINTED;
+export const liveryFor = (trackIndex: number): string => LIVERIES[trackIndex % LIVERIES.length]!;

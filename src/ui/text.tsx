@@ -11,7 +11,7 @@ export function font(family: string, size: number, scale: number, maxScale = 2.4
 }
 
 export const useVariants = makeStyles(({ textScale }) => ({
-  display: font(FONT.bold, 28, textScale, 1.4),
+  display: font(FONT.bold, 24, textScale, 1.4),
   title: font(FONT.bold, 19, textScale, 1.5),
   heading: font(FONT.bold, 16, textScale),
   lead: font(FONT.regular, 19, textScale, 1.6),

@@ -42,6 +42,9 @@ export function useIsWide(): boolean {
   return width >= 760 || (width >= 560 && width > height);
 }
 
+/** Whether there is room for extras above and below a board. */
+export const useIsTall = (): boolean => useWindowDimensions().height >= 700;
+
 type Styles = Record<string, ViewStyle | TextStyle | ImageStyle>;
 
 /** Returns a hook for a style sheet that is built once for each theme. */

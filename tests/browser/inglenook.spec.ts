@@ -25,7 +25,7 @@ test('an Inglenook is played to the end by taps and drags, through a reload', as
     if (steps > 4 && verb === 'pull' && !isReloaded) {
       isReloaded = true;
       await user.relaunch(page.url());
-      await user.hears(/^Lead, .*[1-3] cars? waiting/);
+      await user.hears(/^Lead, [1-3] cars?,/);
     }
   }
   expect(isReloaded).toBe(true);

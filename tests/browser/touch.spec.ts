@@ -19,16 +19,6 @@ async function editSetup(user) {
   await user.tap('Edit setup and targets');
 }
 
-/** The cars that a finger could touch at both ends. */
-const wholeCars = (page) =>
-  button(page, /^Car /).evaluateAll((cars) =>
-    cars.flatMap((each) => {
-      const { left, right, top } = each.getBoundingClientRect();
-      const ends = [left + 2, right - 2].map((x) => document.elementFromPoint(x, top + 20));
-      return ends.every((end) => each.contains(end)) ? each.ariaLabel : [];
-    }),
-  );
-
 test.beforeEach(({ page }) => page.goto('/'));
 
 test('a double tap deletes nothing unasked, and Undo brings back what was deleted', async ({
@@ -151,25 +141,25 @@ test('arrows reach every car of a full tray, and one is dragged out aslant', asy
   page,
   user,
 }) => {
-  await user.choosesFiles('Import', [backupOf({ ...crowdedYard(2, 6), plans: [] })]);
+  await user.choosesFiles('Import', [backupOf({ ...crowdedYard(4, 10), plans: [] })]);
   await user.tap('Add');
   await user.tap('Plans for Mill Yard');
   await user.tap('New plan');
-  const onward = button(page, /more to the right in the tray/);
-  await expect(button(page, car('C12'))).not.toBeInViewport();
-  const seen = new Set();
-  do {
-    if (seen.size > 0) await tap(onward);
-    await expect
-      .poll(async () => (await wholeCars(page)).some((name) => !seen.has(name)))
-      .toBe(true);
-    for (const name of await wholeCars(page)) seen.add(name);
-  } while (await onward.isVisible());
-  expect(seen.size).toBe(12);
+  const inTray = () =>
+    button(page, /^Car /).evaluateAll((all) => all.map((each) => each.ariaLabel));
+  const seen = await inTray();
+  while (await button(page, 'More cars in the tray').isEnabled()) {
+    await user.tap('More cars in the tray');
+    seen.push(...(await inTray()));
+  }
+  expect([seen.length, new Set(seen).size]).toEqual([40, 40]);
   const { y } = await button(page, track('T1')).boundingBox();
-  await drag(page, button(page, car('C12')), { x: 80, y: y + 20 });
-  await user.hears(/^Car C12, Track T1 position 1,/);
-  await user.hears(/more to the left in the tray/);
+  await user.dragCar(car('C40'), /^Lead,/);
+  await user.sees('Cars may not wait on the lead in this plan');
+  await drag(page, button(page, car('C40')), { x: 200, y: y + 20 });
+  await user.hears(/^Car C40, Track T1 position 1,/);
+  await user.dragCar(car('C40'), /^Not in the yard/);
+  await user.hears('Not in the yard, 40 cars');
 });
 
 test('a car dropped beside the board stays where it is', async ({ page, user }) => {

@@ -19,7 +19,7 @@ export function freightYard(counts = [12, 0, 6, 5, 4, 3], rules = {}) {
   const tracks = names.map((name, at) => ({
     id: `t${at}`,
     name,
-    length: 1800 - 200 * (at % 6) + 150 * Math.max(0, counts[at] - 11),
+    length: Math.max(1800 - 200 * (at % 6), 160 * counts[at]),
     connected: true,
   }));
   const waiting = cars.map(({ id }) => id);

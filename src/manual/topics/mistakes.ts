@@ -9,7 +9,7 @@ export const MISTAKES_TOPIC: Topic = {
     {
       heading: 'A wrong tap',
       points: [
-        'The second press of a double tap does nothing, except on Undo, Redo and the arrows.',
+        'The second press of a double tap does nothing, except on Undo, Redo, the arrows, the magnifiers, + and −.',
         'After you delete a car, a track, a plan or a layout, **Undo** is on offer for ten seconds. Deletes made in quick succession come back one by one.',
         'Leaving a screen with unsaved changes asks first.',
       ],

@@ -11,6 +11,7 @@ export const SETUP_TOPIC: Topic = {
       text: 'On the **Cars** tab, cars wait in the tray **Not in the yard**. Any that stay there are left out of the plan.',
       points: [
         'Tap cars in order from the lead end, and then their track. Or drag each one into place.',
+        'The tray’s arrows turn to its other cars. To leave a car out again, put it back in the tray.',
         'To put a car ahead of another, tap it and then the other.',
         'While the yard is empty, **Copy a start** places the cars as an earlier plan does.',
         'A plan needs one car at least, and cannot start with an overfull track.',

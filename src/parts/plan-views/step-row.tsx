@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { textWidth } from '@/board/lettering';
+import { textWidth } from '@/drawing/text-width';
 import { Text, useVariants } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE, TOUCH } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';

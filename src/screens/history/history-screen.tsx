@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
+import { Gauge } from '@/board/gauge';
 import { newStamp, now } from '@/device/stamp';
 import { BoardScreen } from '@/parts/plan-views/board-screen';
 import { PlanGate, type PlanProps } from '@/parts/plan-views/plan-gate';
@@ -15,14 +16,17 @@ import { Row } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { MoreButton } from '@/ui/menu';
 import { Scrubber } from '@/ui/scrubber';
+import { useIsTall } from '@/ui/theme';
 import { longestTrain } from '@/yard/metrics';
 import { branchPlan, truncatePlan } from '@/yard/plan';
 import { replayPlan, stateAt } from '@/yard/replay';
+import { rulesOf, trainOf } from '@/yard/rules';
 
 const REPLAY_STEP_MS = 800;
 
 function History({ layout, plan }: PlanProps): ReactElement {
   const library = useLibrary();
+  const isTall = useIsTall();
   const names = usePlanNames(layout.id);
   const replay = replayPlan(layout, plan);
   const last = replay.steps.length;
@@ -61,8 +65,7 @@ function History({ layout, plan }: PlanProps): ReactElement {
 
   const state = stateAt(replay, step);
   const needsReview = replay.fault !== null && step >= replay.fault.step;
-  const lastMove = replay.steps[step - 1];
-  const peak = longestTrain(layout, plan, step);
+  const yard = { layout, rules: rulesOf(plan), state };
   return (
     <BoardScreen
       title="History"
@@ -86,18 +89,18 @@ function History({ layout, plan }: PlanProps): ReactElement {
         </>
       }
       board={{
-        layout,
-        rules: plan,
-        state,
+        ...yard,
         targets: plan.targets,
         needsReview,
-        lastMove,
-        follow: lastMove,
-        peak,
+        step: replay.steps[step - 1],
+        follows: true,
       }}
       fillsPanel
       controls={
         <>
+          {isTall && (
+            <Gauge layout={layout} train={trainOf(yard)} peak={longestTrain(layout, plan, step)} />
+          )}
           {last > 0 && (
             <Row>
               <IconButton

@@ -35,7 +35,7 @@ function YardCard({ yard }: { yard: ReadyMadeYard }): ReactElement {
       style={styles.card}
       onPress={() => add(yard)}
     >
-      <YardPicture layout={layout} state={plan.start} targets={plan.targets} />
+      <YardPicture layout={layout} plan={plan} />
       <Fill style={styles.words}>
         <Text variant="strong">{yard.name}</Text>
         <Text variant="small" tone="muted">

@@ -38,7 +38,7 @@ function ArrivalCard({ fate, item: { layout, plans } }: Arrival): ReactElement {
     <Column style={{ paddingBottom: SPACE.s }}>
       <Card>
         <Row style={{ flexWrap: 'wrap', columnGap: SPACE.m }}>
-          <YardPicture layout={layout} state={plans[0]?.start} targets={plans[0]?.targets} />
+          <YardPicture layout={layout} plan={plans[0]} />
           <Fill style={{ minWidth: 130 * useTheme().textScale }}>
             <Text variant="strong">{layout.name}</Text>
             <Text variant="small" tone="muted">

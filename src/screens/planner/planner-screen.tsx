@@ -2,6 +2,8 @@ import { router, useFocusEffect } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { BoardProps } from '@/board/board';
+import { NONE } from '@/board/board-types';
+import { CutStrip } from '@/board/cut-strip';
 import { BoardScreen } from '@/parts/plan-views/board-screen';
 import { PlanGate, type PlanProps } from '@/parts/plan-views/plan-gate';
 import { PlanMenu } from '@/parts/plan-views/plan-menu';
@@ -22,7 +24,7 @@ import { lengthOfCars } from '@/yard/layout';
 import { longestTrain } from '@/yard/metrics';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
-import { rulesOf } from '@/yard/rules';
+import { rulesOf, trainOf } from '@/yard/rules';
 import type { Step } from '@/yard/step';
 import { allMet } from '@/yard/target';
 import { AdvicePanel } from './advice-panel';
@@ -79,28 +81,15 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
     return `${countOf(cut.carIds.length, 'car')} chosen, ${cm(lengthOfCars(layout, cut.carIds))}. Now choose a track.`;
   }
 
-  const shown = {
-    layout,
-    rules,
-    targets,
-    state,
-    needsReview: fault !== null,
-    lastMove: steps[steps.length - 1],
-    peak: longestTrain(layout, plan),
-  };
   const board: BoardProps = isSolving
-    ? {
-        ...shown,
-        state: previewedStep?.after ?? state,
-        lastMove: previewedStep,
-        follow: previewedStep,
-      }
+    ? { ...job, state: previewedStep?.after ?? state, step: previewedStep, follows: true }
     : {
-        ...shown,
+        ...job,
+        needsReview: fault !== null,
         chosen: cut?.carIds,
-        follow: hint,
+        step: hint ?? steps[steps.length - 1],
+        follows: hint !== undefined,
         input: planner.input,
-        prompt: describeHowToMove(rules),
         verdictFor: hint
           ? (id) => (id === hint.to ? { fits: true, text: 'Move here' } : undefined)
           : planner.verdictFor,
@@ -164,17 +153,29 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
         isSolving ? (
           solvePanel
         ) : (
-          <Toolbar
-            layout={layout}
-            plan={plan}
-            planner={planner}
-            status={describeStatus()}
-            hasWorkLeft={hasWorkLeft}
-            fault={fault}
-            isThinking={hints.isThinking}
-            onHint={hints.ask}
-            onSolve={() => setSolvedFor(plan)}
-          />
+          <>
+            <CutStrip
+              layout={layout}
+              train={trainOf(job, cut?.carIds)}
+              peak={longestTrain(layout, plan)}
+              chosen={cut?.carIds ?? NONE}
+              targets={targets}
+              prompt={describeHowToMove(rules)}
+              onMore={planner.resizing(1)}
+              onFewer={planner.resizing(-1)}
+            />
+            <Toolbar
+              layout={layout}
+              plan={plan}
+              planner={planner}
+              status={describeStatus()}
+              hasWorkLeft={hasWorkLeft}
+              fault={fault}
+              isThinking={hints.isThinking}
+              onHint={hints.ask}
+              onSolve={() => setSolvedFor(plan)}
+            />
+          </>
         )
       }
     />

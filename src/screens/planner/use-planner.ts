@@ -11,13 +11,15 @@ import type { CarId, TrackId } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { addMoves, type Plan } from '@/yard/plan';
 import { cutAt, sendCut, type Move } from '@/yard/rules';
-import type { Yard, YardState } from '@/yard/state';
+import { carsOn, type Yard, type YardState } from '@/yard/state';
 import type { Cut } from '@/yard/step';
 import { useUndo, type Undoing } from './use-undo';
 
 export interface Planner extends Undoing {
   cut: Cut | null;
   choose(cut: Cut | null): void;
+  /** What chooses one car more or fewer; undefined when there is no such cut. */
+  resizing(by: 1 | -1): (() => void) | undefined;
   input: BoardInput;
   verdictFor(trackId: TrackId): Verdict | undefined;
 }
@@ -28,6 +30,16 @@ export function hasRoomFor(plan: Plan, moves: readonly Move[]): boolean {
   if (!hasRoom)
     showProblem(`A plan holds ${LIMITS.steps} steps at most. Use “Next plan from here”.`);
   return hasRoom;
+}
+
+/** A cut grows or shrinks at one of its ends, so only the cars there need be tried. */
+function resized(yard: Yard, { from, carIds }: Cut, by: number): Cut | undefined {
+  const standing = carsOn(yard.state, from);
+  const ends = [carIds[0]!, carIds[carIds.length - 1]!].map((id) => standing.indexOf(id));
+  return ends
+    .flatMap((index) => [standing[index - 1] ?? [], standing[index + 1] ?? []].flat())
+    .flatMap((carId) => cutAt(yard, carId) ?? [])
+    .find((cut) => cut.carIds.length === carIds.length + by);
 }
 
 export function usePlanner(plan: Plan, yard: Yard): Planner {
@@ -74,6 +86,10 @@ export function usePlanner(plan: Plan, yard: Yard): Planner {
     ...undoing,
     cut,
     choose,
+    resizing(by) {
+      const other = cut ? resized(yard, cut, by) : undefined;
+      return other && (() => choose(other));
+    },
     input: {
       onTapCar: tapCar,
       onTapTrack: (trackId) => cut && (cut.from === trackId ? choose(null) : send(cut, trackId)),

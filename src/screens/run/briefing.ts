@@ -1,24 +1,39 @@
 import { describePlanFault } from '@/wording/faults';
+import { carLabel, isolated } from '@/wording/names';
 import { describeTrainLength } from '@/wording/rules';
 import { describeTightFit, instructionsFor, REAL_LAYOUT_REMINDER } from '@/wording/steps';
 import { finalStatus } from '@/wording/targets';
-import type { Layout } from '@/yard/layout';
+import { carOf, type CarId, type Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
 import { tightFits } from '@/yard/rules';
 import type { RunPlace } from '@/yard/run-place';
+import type { Uncoupling } from '@/yard/step';
+
+export interface Order {
+  action: string;
+  detail: string;
+  /** The coupling that `detail` speaks of. */
+  parts?: Uncoupling;
+}
 
 export interface Briefing {
   cautions: string[];
-  orders: [action: string, detail: string][];
-  /** Repeats the gauge in words. */
-  note?: string;
+  orders: Order[];
+  /** The owner's notes on the cars to move, and the room that they need. */
+  notes?: string[];
 }
 
 const plainly = (action: string, detail: string): Briefing => ({
   cautions: [],
-  orders: [[action, detail]],
+  orders: [{ action, detail }],
 });
+
+const notesOn = (layout: Layout, carIds: readonly CarId[]): string[] =>
+  carIds.flatMap((id) => {
+    const { note } = carOf(layout, id);
+    return note ? `${carLabel(layout, id)}: ${isolated(note)}` : [];
+  });
 
 function ordersAt(layout: Layout, plan: Plan, place: RunPlace): Briefing {
   const replay = replayPlan(layout, plan);
@@ -38,8 +53,12 @@ function ordersAt(layout: Layout, plan: Plan, place: RunPlace): Briefing {
       const step = replay.steps[place.done]!;
       return {
         cautions: tightFits(layout, step).map((fit) => describeTightFit(layout, fit)),
-        orders: instructionsFor(layout, step).map(({ action, uncouple }) => [action, uncouple]),
-        note: describeTrainLength(layout, step),
+        orders: instructionsFor(layout, step).map(({ action, uncouple }, leg) => ({
+          action,
+          detail: uncouple,
+          parts: step.legs[leg]?.uncouplings[0],
+        })),
+        notes: [...notesOn(layout, step.carIds), describeTrainLength(layout, step)],
       };
     }
   }

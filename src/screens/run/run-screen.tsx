@@ -18,6 +18,7 @@ import { dismissToast } from '@/ui/toast';
 import { describeRunPlace } from '@/wording/progress';
 import { percentOf } from '@/yard/metrics';
 import { replayPlan, stateAt } from '@/yard/replay';
+import { rulesOf } from '@/yard/rules';
 import { runPlaceOf, withRunPlace } from '@/yard/run-place';
 import { briefingAt } from './briefing';
 import { Orders } from './orders';
@@ -46,7 +47,7 @@ function Run({ layout, plan }: PlanProps): ReactElement {
       <View style={styles.progress}>
         <View style={[styles.level, { width: `${percentOf(done + 1, plan.moves.length + 1)}%` }]} />
       </View>
-      <Orders key={done} {...briefingAt(layout, plan, place)} />
+      <Orders key={done} layout={layout} {...briefingAt(layout, plan, place)} />
     </>
   );
   const onward = {
@@ -86,12 +87,13 @@ function Run({ layout, plan }: PlanProps): ReactElement {
       notice={!isWide && orders}
       board={{
         layout,
-        rules: plan,
+        rules: rulesOf(plan),
         state,
         targets: plan.targets,
         needsReview: replay.fault !== null && done >= replay.fault.step,
         chosen: step?.carIds,
-        follow: step,
+        step,
+        follows: true,
         verdictFor: (id) => (id === step?.to ? { fits: true, text: 'To here' } : undefined),
       }}
       cards={showsTargets && <TargetsCard layout={layout} state={state} targets={plan.targets} />}

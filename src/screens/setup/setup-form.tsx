@@ -23,7 +23,7 @@ import { LIMITS } from '@/yard/limits';
 import { isAmong, parseName } from '@/yard/names';
 import type { Plan } from '@/yard/plan';
 import { findOverfull } from '@/yard/replay';
-import { findObstacles } from '@/yard/rules';
+import { findObstacles, rulesOf } from '@/yard/rules';
 import { placedCars, sameState } from '@/yard/state';
 import { CopyStart, Prompt, TargetingPrompt } from './prompts';
 import { saveSetup } from './save-setup';
@@ -55,13 +55,14 @@ export function SetupForm({ layout, begin, draftName }: SetupFormProps): ReactEl
     asked !== 'Cars' && placedCars(initial.start).length > 0 ? 'Targets' : 'Cars',
   );
   const release = useLeaveGuard(setup.hasChanges, setup.forget);
-  const placing = usePlacing(layout, start, (next, words) => change({ start: next }, words));
+  const job = { layout, rules: rulesOf(draft), state: start, targets };
+  const placing = usePlacing(job, (next, words) => change({ start: next }, words));
   const targeting = useTargeting(layout, draft, (next, words) => change({ targets: next }, words));
 
   const placed = new Set(placedCars(start));
   const tray = layout.cars.map(({ id }) => id).filter((id) => !placed.has(id));
   const name = parseName(draft.name, LIMITS.planName, isAmong(names, initial.name));
-  const job = { layout, rules: draft, state: start, targets };
+
   const overfull = findOverfull(job).map((fault) => describeBlocked(layout, fault));
   const obstacles = findObstacles(job);
   const [warning, ...moreWarnings] = [
@@ -168,7 +169,7 @@ export function SetupForm({ layout, begin, draftName }: SetupFormProps): ReactEl
       notice={setup.isRestored && <RestoredBanner onDiscard={setup.discard} />}
       board={{
         ...job,
-        tray,
+        tray: isPlacing ? tray : undefined,
         chosen: isPlacing ? placing.chosen : undefined,
         input: isPlacing ? placing.input : targeting.input,
         verdictFor: (id) =>

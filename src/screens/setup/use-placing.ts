@@ -1,14 +1,18 @@
 import { useState } from 'react';
 import { TRAY, type BoardInput } from '@/board/board-types';
+import { showProblem } from '@/ui/toast';
 import { showUndo } from '@/ui/undo';
+import { describeBlocked } from '@/wording/faults';
 import { carLabel, listOf, trackTitle } from '@/wording/names';
-import type { CarId, Layout } from '@/yard/layout';
+import type { CarId } from '@/yard/layout';
+import { whyNotAStart } from '@/yard/rules';
 import {
   carsOn,
   placeCars,
   positionOf,
   sameState,
   type Position,
+  type Yard,
   type YardState,
 } from '@/yard/state';
 
@@ -22,8 +26,7 @@ interface Placing {
 
 /** Standing cars on tracks. Several can be chosen from the tray, and go down in the order tapped. */
 export function usePlacing(
-  layout: Layout,
-  start: YardState,
+  { layout, rules, state: start }: Yard,
   /** Returns what undoes the change. */
   onChange: (start: YardState, words: string) => () => void,
 ): Placing {
@@ -32,6 +35,8 @@ export function usePlacing(
   function place(carIds: readonly CarId[], position: Position, offersUndo = false): void {
     const isOut = position.trackId === TRAY;
     const next = placeCars(start, carIds, isOut ? null : position);
+    const refusal = whyNotAStart({ layout, rules, state: next });
+    if (refusal) return showProblem(describeBlocked(layout, refusal));
     choose([]);
     if (sameState(next, start)) return;
     const cars = listOf(

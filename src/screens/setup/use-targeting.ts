@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import type { BoardInput } from '@/board/board-types';
 import { announce } from '@/ui/announce';
-import { showProblem } from '@/ui/toast';
 import { showUndo } from '@/ui/undo';
 import { carLabel } from '@/wording/names';
 import { describeTarget } from '@/wording/targets';
 import { hasTrack, type CarId, type Layout, type TrackId } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
-import { positionOf } from '@/yard/state';
 import { sameTargets, type Target } from '@/yard/target';
 
 export interface Targeting {
@@ -24,7 +22,7 @@ export interface Targeting {
 
 export function useTargeting(
   layout: Layout,
-  { start, targets }: Plan,
+  { targets }: Plan,
   /** Returns what undoes the change. */
   onChange: (targets: Target[], words: string) => () => void,
 ): Targeting {
@@ -51,16 +49,9 @@ export function useTargeting(
     return { carId, trackId: to, order: inOrder ? lastOrder + 1 : null };
   }
 
-  function isInYard(carId: CarId): boolean {
-    const isPlaced = positionOf(start, carId) !== null;
-    if (!isPlaced) showProblem('Place this car on a track before giving it a target');
-    return isPlaced;
-  }
-
   const isYardTrack = (id: TrackId): boolean => hasTrack(layout, id);
   const input: BoardInput = {
     onTapCar(carId) {
-      if (!isInYard(carId)) return;
       if (trackId === null) return setEdited(carId);
       const old = targetOn(trackId, carId);
       const isTappedAgain = old && (old.order !== null) === inOrder;
@@ -71,8 +62,7 @@ export function useTargeting(
     // A swipe that was meant to scroll can end here, so it is said where it cannot be missed.
     onDrop({ trackId: to }, carId) {
       const keepsOrder = Boolean(targetOn(to, carId)?.order);
-      if (isYardTrack(to) && !keepsOrder && isInYard(carId))
-        setTarget(carId, nextTarget(carId, to), true);
+      if (isYardTrack(to) && !keepsOrder) setTarget(carId, nextTarget(carId, to), true);
     },
   };
   return { trackId, inOrder, edited, setTrackId, setInOrder, setEdited, setTarget, input };

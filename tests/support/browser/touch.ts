@@ -87,3 +87,20 @@ export const drag = (page, from, to, { whileHeld } = {}) =>
 /** A press that moves this far before the finger lifts. */
 export const slip = (page, place, by) =>
   drag(page, place, ({ x, y }) => ({ x: x + by.x, y: y + by.y }));
+
+/** Moves two fingers, one above the other round `middle`, from one distance apart to another. */
+export async function pinch(page, middle, from, to) {
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, apart) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: apart
+        ? [-1, 1].map((side) => ({ ...middle, y: middle.y + (side * apart) / 2 }))
+        : [],
+    });
+  await touch('touchStart', from);
+  for (let step = 1; step <= STEPS; step++)
+    await touch('touchMove', from + ((to - from) * step) / STEPS);
+  await touch('touchEnd');
+  await session.detach();
+}

@@ -9,10 +9,12 @@ const PATIENCE = { timeout: 3000 };
 
 const nameOf = ({ props }) => props.accessibilityLabel ?? props['aria-label'];
 const styleOf = (element) => StyleSheet.flatten(element.props.style) ?? {};
-const rowTop = (element) =>
-  styleOf(element).right === 0 && styleOf(element).height
-    ? styleOf(element).top
-    : rowTop(element.parent);
+/** Where a track's cars or its plate lie in the drawing. */
+const cornerOf = (element) => {
+  if (styleOf(element).transformOrigin) return { x: 0, y: 0 };
+  const { x, y } = cornerOf(element.parent);
+  return { x: x + (styleOf(element).left ?? 0), y: y + (styleOf(element).top ?? 0) };
+};
 
 /** Nothing is laid out under Jest, so the finger's path comes from the board's own styles. */
 async function dragCar(carName, trackName) {
@@ -23,12 +25,9 @@ async function dragCar(carName, trackName) {
   const { id } = [...layouts.values()]
     .flatMap(({ tracks }) => tracks)
     .find(({ name }) => name === from);
-  const cars = car.parent.children.filter((child) => child.props.role === 'button');
-  const x = cars
-    .slice(0, cars.indexOf(car))
-    .reduce((sum, ahead) => sum + styleOf(ahead).width + styleOf(ahead).marginRight, 10);
+  const x = styleOf(car).left + 10;
   const at = (dy) => ({ x, y: 10 + dy, absoluteX: 100, absoluteY: 400 + dy });
-  const end = at(rowTop(track) - rowTop(car));
+  const end = at(cornerOf(track).y - cornerOf(car).y);
   await act(() => fireGestureHandler(getByGestureTestId(`drag ${id}`), [at(0), at(8), end, end]));
   await settle();
 }

@@ -1,0 +1,107 @@
+import { memo, use, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { FONT_SIZE } from '@/drawing/sizes';
+import { sizeToFit } from '@/drawing/text-width';
+import { Touchable } from '@/ui/touchable';
+import { describeLooks } from '@/wording/cars';
+import { trackTitle } from '@/wording/names';
+import { cm } from '@/wording/numbers';
+import { describeDestination } from '@/wording/targets';
+import { carOf, type CarId, type TrackId } from '@/yard/layout';
+import { isMetAt } from '@/yard/target';
+import { TRAY } from './board-types';
+import { GesturesContext, useScene, type Scene } from './scene';
+
+const BADGE_PADDING = 4;
+
+interface LetteringProps {
+  id: CarId;
+  width: number;
+  caption: string;
+  captionSize: number;
+  isMet: boolean;
+}
+
+/** Over the car, where it is bound ("B", "B·2") or a tick. Under it, its caption. */
+const Lettering = memo(function Lettering(props: LetteringProps): ReactElement {
+  const { id, width, caption, captionSize, isMet } = props;
+  const { targets, badges, sizes, type, colors } = useScene();
+  const target = targets.get(id);
+  const badge = target && badges.get(target.trackId);
+  const bound = badge ? badge.mark + (target.order === null ? '' : `·${target.order}`) : '';
+  const paint = isMet
+    ? { color: colors.good, backgroundColor: colors.goodWash }
+    : {
+        backgroundColor: badge?.colour,
+        fontSize: sizeToFit(bound, FONT_SIZE.badge * sizes.text, width - BADGE_PADDING),
+      };
+  return (
+    <>
+      {badge && (
+        <Text style={[type.badge, paint]} allowFontScaling={false}>
+          {isMet ? '✓' : bound}
+        </Text>
+      )}
+      <Text
+        style={[type.caption, { fontSize: captionSize }]}
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
+        {caption}
+      </Text>
+    </>
+  );
+});
+
+interface CarButtonProps extends Omit<LetteringProps, 'isMet'> {
+  trackId: TrackId;
+  index: number;
+  left: number;
+  top: number;
+  isChosen: boolean;
+}
+
+function nameOf(scene: Scene, { id, trackId, index }: CarButtonProps, isMet: boolean): string {
+  const { layout, targets } = scene;
+  const car = carOf(layout, id);
+  const target = targets.get(id);
+  const facts = [
+    `Car ${car.label}`,
+    trackId === TRAY ? 'not in the yard' : `${trackTitle(layout, trackId)} position ${index + 1}`,
+    cm(car.length),
+    describeLooks(car),
+    target ? `target ${describeDestination(layout, target)}${isMet ? ', met' : ''}` : 'no target',
+  ];
+  return facts.filter(Boolean).join(', ');
+}
+
+/** What is touched, written and heard of a car. Its picture is painted beneath, with the others'. */
+export const CarButton = memo(function CarButton(props: CarButtonProps): ReactElement {
+  const { id, trackId, index, left, top, width, caption, captionSize, isChosen } = props;
+  const scene = useScene();
+  const gestures = use(GesturesContext);
+  const { badgeHeight, carHeight, captionHeight } = scene.sizes;
+  const target = scene.targets.get(id);
+  const isMet = target !== undefined && !scene.needsReview && isMetAt(target, { trackId, index });
+  const name = nameOf(scene, props, isMet);
+  const style = [styles.car, { left, top, width, height: badgeHeight + carHeight + captionHeight }];
+  const lettering = (
+    <Lettering id={id} width={width} caption={caption} captionSize={captionSize} isMet={isMet} />
+  );
+  return gestures ? (
+    <Touchable
+      label={name}
+      selected={isChosen}
+      style={style}
+      onPress={() => gestures.tapCar(id, trackId)}
+    >
+      {lettering}
+    </Touchable>
+  ) : (
+    <View accessible role="img" aria-label={isChosen ? `${name}, in the cut` : name} style={style}>
+      {lettering}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ car: { position: 'absolute', alignItems: 'center' } });

@@ -1,0 +1,38 @@
+import { useEffect, useEffectEvent } from 'react';
+import { around, fitsIn, grown, type Box, type Size } from '@/drawing/box';
+import { boxOfCars } from '@/drawing/cars';
+import type { Drawing, DrawnCar } from '@/drawing/drawing';
+import { findCars, type Ride } from '@/drawing/ride';
+import type { Step } from '@/yard/step';
+import { cornerToShow, type Viewport } from './use-viewport';
+
+/** The cars with their track's plate, and the other ends of their way where the view has room. */
+function boxToShow(drawing: Drawing, cars: readonly DrawnCar[], view: Size, step?: Step): Box {
+  const { tracks, sizes } = drawing;
+  const { area } = tracks.find((track) => track.cars.includes(cars[0]!))!;
+  const { x, width } = grown(boxOfCars(cars, sizes), 2 * sizes.leastCarWidth);
+  const cut = { ...area, x, width };
+  const ends = tracks.filter(({ id }) => id === step?.from || id === step?.to);
+  const all = around([cut, ...ends.map((end) => ({ ...end.area, x, width }))]);
+  return fitsIn({ ...all, width: 0 }, view) ? all : cut;
+}
+
+/** Keeps in view the step to `follow`, or else the cars that have just ridden. */
+export function useFollow(
+  drawing: Drawing,
+  view: Size,
+  viewport: Viewport,
+  follow: Step | undefined,
+  ride: Ride | undefined,
+): void {
+  const show = useEffectEvent((cars: readonly DrawnCar[]) => {
+    if (cars.length === 0 || (fitsIn(drawing, view) && viewport.corner().y === 0)) return;
+    viewport.panTo(
+      cornerToShow(boxToShow(drawing, cars, view, follow), view, viewport.corner()),
+      true,
+    );
+  });
+  const showStep = useEffectEvent((step: Step) => show(findCars(drawing, step.carIds)));
+  useEffect(() => follow && showStep(follow), [follow, view.height]);
+  useEffect(() => void (ride && !follow && show(ride.cars)), [ride, follow]);
+}
