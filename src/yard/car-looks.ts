@@ -36,3 +36,14 @@ export interface CarLooks {
   kind?: CarKind;
   colour?: CarColour;
 }
+
+export const TRAITS = ['kind', 'colour'] as const;
+export type Trait = (typeof TRAITS)[number];
+
+/** A note is kept on one line. */
+export const tidyNote = (text: string): string =>
+  text
+    .split(/[\r\n]+/)
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .join(' ');

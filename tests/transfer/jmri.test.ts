@@ -5,7 +5,7 @@ import { describeRefusal } from '@/transfer/refusal';
 import { findOverfull } from '@/yard/replay';
 import { saved } from '../support/files';
 import { ALDER, carsFile, locationsFile, settingsFile } from '../support/jmri';
-import { sourceOf } from './read';
+import { importFiles, sourceOf } from './read';
 
 const [LOCATIONS, CARS, SETTINGS] = ALDER;
 
@@ -28,17 +28,39 @@ const ALDER_YARD = {
     { id: 'car-1', label: 'B&O 000001', length: 140, clearance: 14 },
     { id: 'car-2', label: 'STL&SF126873', fullName: 'STL&SF 126873', length: 175, clearance: 14 },
     { id: 'car-3', label: 'SP 4522', length: 140, clearance: 14 },
-  ],
+  ].map((car) => ({ ...car, kind: 'boxcar', colour: 'red' })),
   start: { 'track-1': ['car-1', 'car-2'], 'track-2': ['car-3'] },
   targets: [{ carId: 'car-1', trackId: 'track-2', order: null }],
   isDated: false,
   notes: [],
+  looks: {
+    cutNotes: 0,
+    meanings: [{ kind: 'boxcar' }, { colour: 'red' }].map((looks) =>
+      expect.objectContaining({ looks, count: 3 }),
+    ),
+  },
 };
 
 test('a location gives its tracks, its cars and their destinations there', async () => {
   expect((await yardOf(ALDER)).value).toEqual(ALDER_YARD);
   const trains = { name: 'Trains.xml', text: '<operations-config><trains/></operations-config>' };
   expect((await yardOf([trains, SETTINGS, CARS, LOCATIONS])).value).toEqual(ALDER_YARD);
+});
+
+test('types, colours and comments come in from the XML and the CSV, with or without tracks', async () => {
+  const more = { type: 'Van', caboose: true, color: 'Tuscan', comment: 'Lit & weathered' };
+  const xml = carsFile([['CN', 1, 40, '1s1', undefined, more]]);
+  const row = (place) => ({
+    name: 'cars.csv',
+    text: `1,CN,NE,40,3,Tuscan,,,${place},E,,0,,Lit & weathered`,
+  });
+  const looks = [{ kind: 'caboose', colour: 'oxide-red', note: 'Lit & weathered' }];
+  for (const cars of [xml, row('Alder Yard,-,Arrival')])
+    expect((await yardOf([LOCATIONS, cars, SETTINGS])).value.cars).toMatchObject(looks);
+  for (const cars of [xml, row(',-,')]) {
+    const { outcome } = await importFiles([saved(cars)], { reply: ({ replies }) => replies[0] });
+    expect(outcome.added).toMatchObject(looks);
+  }
 });
 
 test('metres in HO', async () => {
@@ -80,9 +102,9 @@ describe('the car CSV', () => {
   const row = (start, destination = '') => `${start}${','.repeat(21)}${destination}`;
   const text = [
     row('Numéro,Compagnie,Type,Longueur,,,,,Lieu,-,Voie'),
-    row('000001,B&O,Boxcar,40,,,,,Alder Yard,-,Arrival', 'Alder Yard,-,Ice & Coal'),
-    row('126873,STL&SF,Boxcar,50,,,,,Alder Yard,-,Arrival', 'Birch Mill,-,Arrival'),
-    row('4522,SP,Boxcar,40,,,,,Alder Yard,-,Ice & Coal'),
+    row('000001,B&O,Boxcar,40,,Red,,,Alder Yard,-,Arrival', 'Alder Yard,-,Ice & Coal'),
+    row('126873,STL&SF,Boxcar,50,,Red,,,Alder Yard,-,Arrival', 'Birch Mill,-,Arrival'),
+    row('4522,SP,Boxcar,40,,Red,,,Alder Yard,-,Ice & Coal'),
     row('77,GN,Boxcar,40,,,,,,-,'),
   ].join('\r\n');
   const csv = { name: 'cars.csv', text };

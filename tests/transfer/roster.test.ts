@@ -7,6 +7,7 @@ import { outcomeOf } from '@/transfer/roster/outcome';
 import { numberingRepeats } from '@/transfer/roster/remedies';
 import { shortLabels } from '@/transfer/short-names';
 import { setDecimalSeparator } from '@/wording/numbers';
+import { CAR_COLOURS, CAR_KINDS, tidyNote } from '@/yard/car-looks';
 import { LIMITS } from '@/yard/limits';
 import { cars } from '../support/arbitraries';
 
@@ -35,7 +36,7 @@ test.each(
     'old Mac line ends and a mark': '\uFEFFlabel,length,clearance\rSP 4522,14.5,.5\rB&O 0012,16,1',
     'quoted decimal commas': '"SP 4522","14,5","0,5"\n"B&O 0012","16,0","1"',
     'spaces before quotes': 'Length, Label, Gap\n14.5, "SP 4522", 0.5\n16, "B&O 0012", 1',
-    'another order and case': 'CLEARANCE,notes,LENGTH,CAR\n0.5,red,14.5,SP 4522\n1,,16,B&O 0012',
+    'another order and case': 'CLEARANCE,weight,LENGTH,CAR\n0.5,60,14.5,SP 4522\n1,,16,B&O 0012',
     'a title, empty rows and a total':
       'My cars, 2027\n\n;;\nName;Länge;Spiel\n\nSP 4522;14,5;0,5\n;;\nB&O 0012;16;1\nTotal;30,5;',
     'a title and no header': 'Roster 2027\nSP 4522,14.5,0.5\nB&O 0012,16,1',
@@ -165,8 +166,8 @@ test('short labels fit, differ, and do not depend on the order of the rows', () 
 test('JMRI’s roster brings its coupler allowance', () => {
   const text = 'Nummer,Gesellschaft,Typ,Länge\n000001,B&O,Boxcar,40\n12,SP,Tank,50';
   expect(read(text, { units: { 3: 'ft' }, scale: 'HO' })).toEqual([
-    ['B&O 000001', 140, 14],
-    ['SP 12', 175, 14],
+    ['B&O 000001', 140, 14, 'boxcar'],
+    ['SP 12', 175, 14, 'tank'],
   ]);
 });
 
@@ -196,21 +197,39 @@ test('a file that came with no size is held to the limit too', async () => {
   expect((await readFiles([{ name: 'a.csv', size: 0, bytes }])).fault.kind).toBe('too-large');
 });
 
+const looks = fc.record(
+  {
+    kind: fc.constantFrom(...CAR_KINDS),
+    colour: fc.constantFrom(...CAR_COLOURS),
+    note: fc.oneof(
+      fc.constantFrom('=HYPERLINK("x")', "'+1", 'Red flat; "loose", 12,5', '40', 'Length (mm)'),
+      fc.string({ unit: 'grapheme', maxLength: 20 }).map(tidyNote).filter(Boolean),
+    ),
+  },
+  { requiredKeys: [] },
+);
+
 test.each(['.', ','])(
   'an export with “%s” imports unchanged, and holds no formula',
   (separator) => {
     setDecimalSeparator(separator);
-    const property = fc.property(cars, fc.boolean(), ([first, ...others], hasFullName) => {
-      fc.pre(first !== undefined);
-      const roster = [
-        { ...first, fullName: hasFullName ? '=Southern Pacific, "4522"' : undefined },
-        ...others,
-      ];
-      const csv = rosterCsv(roster);
-      expect(preview(csv).added).toEqual(roster.map(({ id, ...car }) => car));
-      const cells = parse(csv, { delimiter: separator === ',' ? ';' : ',' }).data.flat();
-      expect(cells.filter((cell) => /^[=+\-@]/.test(cell))).toEqual([]);
-    });
+    const property = fc.property(
+      cars,
+      fc.array(looks),
+      fc.boolean(),
+      (plain, details, hasFullName) => {
+        const [first, ...others] = plain.map((car, at) => ({ ...car, ...details[at] }));
+        fc.pre(first !== undefined);
+        const roster = [
+          { ...first, fullName: hasFullName ? '=Southern Pacific, "4522"' : undefined },
+          ...others,
+        ];
+        const csv = rosterCsv(roster);
+        expect(preview(csv).added).toEqual(roster.map(({ id, ...car }) => car));
+        const cells = parse(csv, { delimiter: separator === ',' ? ';' : ',' }).data.flat();
+        expect(cells.filter((cell) => /^[=+\-@]/.test(cell))).toEqual([]);
+      },
+    );
     fc.assert(property, { seed: 6, numRuns: Number(process.env.RUNS ?? 300) });
   },
 );

@@ -15,13 +15,23 @@ const JMRI_COLUMNS = {
   road: 1,
   type: 2,
   length: 3,
+  color: 5,
   location: 8,
+  comment: 15,
   destination: 31,
 } as const;
 
-export const JMRI_HEADINGS = ['Number', 'Road', 'Type', 'Length'];
+const { number, road, type, length, color, location, comment, destination } = JMRI_COLUMNS;
 
-const { number, road, type, length, location, destination } = JMRI_COLUMNS;
+/** Those of the columns that a roster reads. */
+export const JMRI_HEADINGS: Record<number, string> = {
+  [number]: 'Number',
+  [road]: 'Road',
+  [type]: 'Type',
+  [length]: 'Length',
+  [color]: 'Color',
+  [comment]: 'Comment',
+};
 
 const isCar = ({ cells }: Row): boolean => /^\d+([.,]0+)?$/.test(cells[length] ?? '');
 
@@ -75,7 +85,11 @@ export function readJmriTable(
     .filter(({ cells }) => !isCloneNumber(cells[number]!))
     .map((row) => ({
       label: carLabel(row.cells[road]!, row.cells[number]!),
-      type: row.cells[type] ?? '',
+      looks: {
+        kind: row.cells[type] ?? '',
+        colour: row.cells[color] ?? '',
+        note: row.cells[comment] ?? '',
+      },
       arrival: 0,
       length: row.cells[length] ?? '',
       ...placeAt(row, location),

@@ -1,5 +1,6 @@
 import { toMillimetres, type Scale } from '@/yard/convert';
 import type { Millimetres } from '@/yard/length';
+import type { LooksText } from '../looks/looks';
 
 export type JmriUnit = 'ft' | 'm';
 
@@ -18,7 +19,7 @@ export interface JmriLocation {
 
 export interface JmriCar {
   label: string;
-  type: string;
+  looks: LooksText;
   length: string;
   /** When it came to its track. Later times are greater, and 0 is not known. */
   arrival: number;

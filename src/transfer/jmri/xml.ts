@@ -64,9 +64,13 @@ function timeOf(date = ''): number {
   );
 }
 
+/** JMRI marks a caboose whatever its type is called, and in Canada that is "Van". */
+const typeOf = ({ type = '', caboose }: Attributes): string =>
+  caboose === 'true' && !/caboose/i.test(type) ? `${type} (caboose)` : type;
+
 const carOf = (car: Attributes): JmriCar => ({
   label: carLabel(car.roadName!, car.roadNumber!),
-  type: car.type ?? '',
+  looks: { kind: typeOf(car), colour: car.color ?? '', note: car.comment ?? '' },
   length: car.length ?? '',
   arrival: timeOf(car.date),
   locationId: car.locationId,

@@ -8,6 +8,7 @@ import { nameKey, unusedTrackName } from '@/yard/names';
 import { fail, succeed } from '@/yard/result';
 import type { YardState } from '@/yard/state';
 import type { Target } from '@/yard/target';
+import { looksReader, type Corrections, type LooksReport } from '../looks/looks';
 import type { Reading, Refusal } from '../refusal';
 import { findRepeat } from '../repeats';
 import { shortLabels } from '../short-names';
@@ -32,6 +33,7 @@ export interface JmriYard {
   isDated: boolean;
   /** Whatever differs from the files, in words. */
   notes: string[];
+  looks: LooksReport;
 }
 
 const amountOf = (text: string): number => parseAmount(text)?.value ?? NaN;
@@ -58,6 +60,7 @@ export function jmriYard(
   railway: Railway,
   location: JmriLocation,
   { unit, scale }: { unit: JmriUnit; scale: Scale },
+  corrections?: Corrections,
 ): Reading<JmriYard> {
   const standing = carsAt(railway, location);
   const fault = findFault(location, standing);
@@ -100,6 +103,10 @@ export function jmriYard(
 
   const trackIds = new Map(location.tracks.map(({ id }, index) => [id, tracks[index]!.id]));
   const labels = shortLabels(standing.map(({ label }) => label));
+  const { looksOf, report } = looksReader(
+    railway.cars?.map(({ looks }) => looks) ?? [],
+    corrections,
+  );
   const start: Record<string, string[]> = {};
   const arrivals = new Map<string, number>();
   const targets: Target[] = [];
@@ -119,10 +126,12 @@ export function jmriYard(
       length,
       clearance,
       ...(label && { fullName: car.label }),
+      ...looksOf(car.looks),
     };
   });
   // On a dead end, the car that came last is nearest the lead.
   for (const ids of Object.values(start)) ids.sort((a, b) => arrivals.get(b)! - arrivals.get(a)!);
   const isDated = standing.some(({ arrival }) => arrival > 0);
-  return succeed({ tracks, cars, start, targets, isDated, notes });
+  const looks = report(standing.map((car) => car.looks));
+  return succeed({ tracks, cars, start, targets, isDated, notes, looks });
 }

@@ -1,8 +1,20 @@
 import * as v from 'valibot';
 import { SCALES, type Scale } from '@/yard/convert';
 
-/** What a column can be used as. A number is written after the label, as in "SP 4522". */
-export const ROLES = ['label', 'number', 'length', 'clearance', 'type'] as const;
+/**
+ * What a column can be used as. A number is written after the label, as in "SP 4522". A type groups
+ * the cars whose lengths are typed, and need not be the column that gives their kinds.
+ */
+export const ROLES = [
+  'label',
+  'number',
+  'length',
+  'clearance',
+  'type',
+  'kind',
+  'colour',
+  'note',
+] as const;
 export type Role = (typeof ROLES)[number];
 
 /** European data sheets give the real wagon in millimetres. */
@@ -35,6 +47,8 @@ export const Answers = v.partial(
     fillsDown: v.boolean(),
     /** Centimetres as typed, for rows with no length, by `lengthKey`. */
     lengths: v.record(v.string(), v.string()),
+    /** What values of the kind and colour columns mean. */
+    corrections: v.record(v.string(), v.string()),
     /** By the row's number. */
     mends: v.record(v.string(), Mend),
   }),

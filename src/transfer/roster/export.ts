@@ -1,27 +1,27 @@
 import { unparse } from 'papaparse';
+import { colourName, KIND_NAMES } from '@/wording/cars';
 import { formatLength, formatNumber } from '@/wording/numbers';
 import type { Car } from '@/yard/layout';
 import { FORMULA } from './formulas';
 
+const COLUMNS: { heading: string; isNumber?: boolean; cell(car: Car): string | undefined }[] = [
+  { heading: 'Label', cell: ({ label }) => label },
+  { heading: 'Length (cm)', isNumber: true, cell: ({ length }) => formatLength(length) },
+  { heading: 'Clearance (cm)', isNumber: true, cell: ({ clearance }) => formatLength(clearance) },
+  { heading: 'Full label', cell: ({ fullName }) => fullName },
+  { heading: 'Kind', cell: ({ kind }) => kind && KIND_NAMES[kind] },
+  { heading: 'Colour', cell: ({ colour }) => colour && colourName(colour) },
+  { heading: 'Note', cell: ({ note }) => note },
+];
+
 /** As this device's spreadsheet expects it. The byte-order mark tells Excel that it is UTF-8. */
 export function rosterCsv(cars: readonly Car[]): string {
-  const width = cars.some(({ fullName }) => fullName) ? 4 : 3;
-  const rows = [
-    ['Label', 'Length (cm)', 'Clearance (cm)', 'Full label'],
-    ...cars.map(({ label, length, clearance, fullName = '' }) => [
-      label,
-      formatLength(length),
-      formatLength(clearance),
-      fullName,
-    ]),
-  ];
-  const csv = unparse(
-    rows.map((row) => row.slice(0, width)),
-    {
-      delimiter: formatNumber(0.5).includes(',') ? ';' : ',',
-      quotes: [true, false, false, true],
-      escapeFormulae: FORMULA,
-    },
-  );
+  const columns = COLUMNS.filter(({ cell }) => cars.some(cell));
+  const rows = cars.map((car) => columns.map(({ cell }) => cell(car) ?? ''));
+  const csv = unparse([columns.map(({ heading }) => heading), ...rows], {
+    delimiter: formatNumber(0.5).includes(',') ? ';' : ',',
+    quotes: columns.map(({ isNumber }) => !isNumber),
+    escapeFormulae: FORMULA,
+  });
   return `\uFEFF${csv}\r\n`;
 }

@@ -1,7 +1,7 @@
 import type { Scale, Unit } from '@/yard/convert';
 import { plainText, SCALE_NAME, scaleCalled, unitCalled } from '../words';
 
-/** What a column is about. `other` is known to be of no use, such as a weight or a price. */
+/** What a column is about. `other` neither names nor measures a car, as a weight or a price does not. */
 export type Topic =
   | 'label'
   | 'fullLabel'
@@ -27,6 +27,8 @@ export interface Heading {
   scale?: Scale;
   isPrototype?: boolean;
   isOfTrack?: boolean;
+  /** What it may say of a car's looks. */
+  tells?: 'kind' | 'colour' | 'note' | 'description';
 }
 
 const anyOf = (words: string): RegExp => new RegExp(`^(${words.trim().split(/\s+/).join('|')})$`);
@@ -47,11 +49,29 @@ const OTHER = anyOf(`weight mass gewicht masse poids peso g gr grams? kg oz ounc
   price cost value paid preis wert prix prezzo prijs eur usd gbp chf [$€£%]
   year built date era jahr baujahr epoche annee qty quantity count anzahl menge stuck
   width height breite hohe largeur hauteur wheelbase achsstand radstand axles achsen capacity
-  colou?r livery farbe couleur notes? comments? remarks? bemerkung(en)? notiz description
   manufacturer maker brand hersteller marque catalog(ue)? sku artikel(nummer)? art load`);
+/** Tried in order, on each of a heading's words. */
+const TELLING: [Heading['tells'], RegExp][] = [
+  [
+    'note',
+    anyOf(`notes? comments? remarks? memo (be|an)merkung(en)? notiz(en)? kommentare? remarques?
+      commentaires? opmerking(en)? notities? notas? commento comentarios? observaciones`),
+  ],
+  [
+    'colour',
+    anyOf(
+      'colou?rs? livery paint farben? lackierung couleur livree kleur colore livrea farve farg',
+    ),
+  ],
+  ['description', anyOf('desc description beschreibung omschrijving descrizione descripcion')],
+  ['kind', anyOf('types? typ kind aar uic tops gattung bauart wagenart tipo soort')],
+];
+/** "Roof colour" and "Coupler type" are not the car's own. */
+const PART = anyOf(`roof doors? letter(s|ing)? text logo trim couplers? couplings? trucks? bogies?
+  wheels?(ets?)? loads? lading cargo tracks? cards? tags? dach kupplung`);
 /** "Wagenlänge" is two words. */
 const COMPOUND =
-  /\b(wagen|waggon|wagon|vogn|vagn|fahrzeug|modell|model|vorbild|gesamt|gleis|nutz|betriebs|lade)s?(?=lae?ng|leng|num|nr|typ|name)/g;
+  /\b(wagen|waggon|wagon|vogn|vagn|fahrzeug|modell|model|vorbild|gesamt|gleis|nutz|betriebs|lade)s?(?=lae?ng|leng|num|nr|typ|name|farb|gattung|soort)/g;
 
 const NUMBER = '(number|no|nr|num|nummer|numero|#)';
 /** Tried in order, on all of a heading's words. */
@@ -108,5 +128,9 @@ export function readHeading(cell: string): Heading {
   }
   const phrase = all.map((w) => (CAR.test(w) ? 'car' : TRACK.test(w) ? 'track' : w)).join(' ');
   const [topic] = NAMES.find(([, pattern]) => pattern.test(phrase)) ?? [];
-  return topic ? { topic } : all.some((word) => OTHER.test(word)) ? { topic: 'other' } : { unit };
+  if (topic) return { topic };
+  const [told] = TELLING.find(([, kind]) => all.some((word) => kind.test(word))) ?? [];
+  const tells = all.some((word) => PART.test(word)) ? undefined : told;
+  const isOther = (told && told !== 'kind') || all.some((word) => OTHER.test(word));
+  return isOther ? { topic: 'other', tells } : { unit, tells };
 }

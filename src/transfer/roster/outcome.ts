@@ -2,13 +2,14 @@ import { countOf } from '@/wording/numbers';
 import type { Scale } from '@/yard/convert';
 import { LIMITS } from '@/yard/limits';
 import type { Sheet } from '../files';
+import { looksReader, type LooksReport, type LooksText } from '../looks/looks';
 import type { Refusal } from '../refusal';
 import type { Answers } from './answers';
 import { onlyOne } from './columns';
 import { previewRoster, type Existing, type NewCar, type PreviewRow } from './preview';
 import { firstCells, questionFor, type KnownScale, type Question } from './questions';
 import type { Roster } from './roster';
-import { settle, type Settled } from './settle';
+import { looksTextOf, settle, type Settled } from './settle';
 import type { Row } from './table';
 
 /** The layout that the rows will join. */
@@ -25,6 +26,8 @@ export interface Table {
   unmeasured: readonly Row[];
   /** The file has no lengths, and too few are typed yet. */
   lacksLengths: boolean;
+  /** Of the cars that are new. */
+  looks: LooksReport;
 }
 
 export interface Outcome {
@@ -69,7 +72,10 @@ export function outcomeOf(
   const roster = sheet.roster.value;
   const settled = settle(roster, answers, destination.scale);
   const question = questionFor(roster, settled, answers, scales);
-  const rows = question ? [] : previewRoster(roster, settled, answers, destination);
+  const textsOf = (some: readonly Row[]): LooksText[] =>
+    some.map((row) => looksTextOf(row, settled));
+  const looks = looksReader(textsOf(question ? [] : roster.body), answers.corrections);
+  const rows = question ? [] : previewRoster(roster, settled, answers, destination, looks);
   const unmeasured = rows.filter(
     ({ fate, text }) => !text.length && (fate === 'added' || fate === 'bad'),
   );
@@ -83,7 +89,14 @@ export function outcomeOf(
     : answers.scale;
   return {
     question,
-    table: { roster, settled, rows, unmeasured: unmeasured.map(({ row }) => row), lacksLengths },
+    table: {
+      roster,
+      settled,
+      rows,
+      unmeasured: unmeasured.map(({ row }) => row),
+      lacksLengths,
+      looks: looks.report(textsOf(rows.flatMap(({ fate, row }) => (fate === 'added' ? row : [])))),
+    },
     added,
     excess,
     scale: scale === 'model' ? undefined : scale,

@@ -7,13 +7,14 @@ import { LIMITS } from '@/yard/limits';
 import { nameKey, parseName, parseTrackName, trackNameKey } from '@/yard/names';
 import { succeed } from '@/yard/result';
 import { couplerAllowance } from '../jmri/railway';
+import type { LooksReader } from '../looks/looks';
 import { shortLabels } from '../short-names';
 import { lengthKey, ROLES, type Answers, type Mend } from './answers';
 import type { Column } from './columns';
 import { isLikely, readLength } from './lengths';
 import type { Roster } from './roster';
 import { rowDoubts } from './row-doubts';
-import { cellOf, lacksRoad, type Settled } from './settle';
+import { cellOf, lacksRoad, looksTextOf, type Settled } from './settle';
 import type { Row } from './table';
 
 export type NewCar = Omit<Car, 'id'>;
@@ -88,6 +89,7 @@ export function previewRoster(
   settled: Settled,
   answers: Answers,
   existing: Existing,
+  { looksOf }: LooksReader,
 ): PreviewRow[] {
   const { subject, columns } = settled;
   const isOfCars = subject === 'car';
@@ -142,12 +144,13 @@ export function previewRoster(
     }
     if (twin && length.ok) faults.label = `The layout has it already, but ${cm(twin.length)} long`;
     if (label.ok && length.ok && clearance.ok && Object.keys(faults).length === 0) {
+      const looks = looksOf(looksTextOf(row, settled));
       const sizes = { length: length.value, clearance: clearance.value };
       return {
         row,
         text,
         fate: 'added',
-        car: { label: label.value, ...sizes, ...(fullName && { fullName }) },
+        car: { label: label.value, ...sizes, ...(fullName && { fullName }), ...looks },
       };
     }
     const rounded = measure(row, text, true);

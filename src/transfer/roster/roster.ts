@@ -7,12 +7,14 @@ import type { ColumnUnit, Role } from './answers';
 import { columnsOf, type Column } from './columns';
 import { frameOf, type Frame } from './frame';
 import { readHeading } from './headings';
+import { findLooksColumns, type LooksColumns } from './looks-columns';
 import type { Row } from './table';
 
 /** A table of cars, and all that it says about itself. */
 export interface Roster extends Frame {
   rows: readonly Row[];
   columns: readonly Column[];
+  looksColumns: LooksColumns;
   /** Where the table may be JMRI's: the columns with which it is, and so leaves out the couplers. */
   jmriColumns?: Partial<Record<Role, number>>;
   /** Where the kind of file allows only some. */
@@ -27,11 +29,10 @@ const isFigure = (cell: string): boolean =>
   /\d/.test(cell) && cell.length <= 40 && (cell.match(/\b[a-z]{2,}/g) ?? []).length <= 2;
 
 /** JMRI's own export is known by its form, whatever language its headings are in. */
-const byPosition = (column: Column): Column => ({
-  ...column,
-  isQualified: false,
-  topic: readHeading(JMRI_HEADINGS[column.index] ?? '').topic ?? 'other',
-});
+function byPosition(column: Column): Column {
+  const { topic = 'other', tells } = readHeading(JMRI_HEADINGS[column.index] ?? '');
+  return { ...column, isQualified: false, topic, tells };
+}
 
 export function readRoster(rows: readonly Row[]): Reading<Roster> {
   const isJmri = isJmriTable(rows);
@@ -47,12 +48,13 @@ export function readRoster(rows: readonly Row[]): Reading<Roster> {
   if (body.length > LIMITS.cars || rows.length > MAX_ROWS) {
     return fail({ kind: 'too-many', what: 'cars' });
   }
-  const isExport = isJmri && isJmriExport(rows);
+  const known = isJmri && isJmriExport(rows) ? columns.map(byPosition) : columns;
   const jmriColumns = isJmri ? { number: 0, label: 1, length: 3 } : undefined;
   return succeed({
     ...frame,
     rows,
     jmriColumns,
-    columns: isExport ? columns.map(byPosition) : columns,
+    columns: known,
+    looksColumns: findLooksColumns(known),
   });
 }

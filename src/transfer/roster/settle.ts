@@ -1,5 +1,6 @@
 import { parseAmount, type Scale } from '@/yard/convert';
 import type { Result } from '@/yard/result';
+import type { LooksText } from '../looks/looks';
 import { scaleCalled } from '../words';
 import type { Answers, ColumnUnit, Role, Subject } from './answers';
 import { about, onlyOne, type Column } from './columns';
@@ -34,6 +35,12 @@ export interface Settled {
 
 export const cellOf = ({ cells }: Row, column: Column | null): string =>
   cells[column?.index ?? -1] ?? '';
+
+export const looksTextOf = (row: Row, { columns }: Settled): LooksText => ({
+  kind: cellOf(row, columns.kind),
+  colour: cellOf(row, columns.colour),
+  note: cellOf(row, columns.note),
+});
 
 export const lacksRoad = (row: Row, columns: Record<'label' | 'number', Column | null>): boolean =>
   !cellOf(row, columns.label) && /^\d/.test(cellOf(row, columns.number));
@@ -120,9 +127,16 @@ export function settle(roster: Roster, answers: Answers, layoutScale?: Scale): S
 
   const type = take('type', () => about(free, 'type')[0] ?? null);
   const fullLabel = label?.topic === 'label' ? (about(free, 'fullLabel')[0] ?? null) : null;
+  // A label such as "Tank 1" gives no kind unasked, or an export would not come back as it was.
+  function looks(role: keyof Roster['looksColumns']): Column | null {
+    if (subject !== 'car') return null;
+    if (answers[role] !== undefined) return at(answers[role]);
+    return roster.looksColumns[role].find((each) => each !== label && each !== number) ?? null;
+  }
+  const [kind, colour, note] = [looks('kind'), looks('colour'), looks('note')];
   return {
     subject,
-    columns: { label, number, length, clearance, type, fullLabel, mixedScales },
+    columns: { label, number, length, clearance, type, kind, colour, note, fullLabel, mixedScales },
     units: { length: unit, clearance: gapUnit },
     isScaled: scaled.length > 0 || isGapScaled,
     scaleOf,

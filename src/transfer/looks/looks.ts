@@ -1,0 +1,104 @@
+import {
+  CAR_COLOURS,
+  CAR_KINDS,
+  tidyNote,
+  type CarKind,
+  type CarLooks,
+  type Trait,
+} from '@/yard/car-looks';
+import type { Car } from '@/yard/layout';
+import { LIMITS } from '@/yard/limits';
+import { withSuffix } from '@/yard/names';
+import { colourCalled } from './colour-words';
+import { kindsInCodes } from './kind-codes';
+import { kindInWords } from './kind-words';
+
+/** What a file says of a car, in its own words. */
+export type LooksText = Record<Trait | 'note', string>;
+
+/** What the user says a value means, by its `key`: a kind, a colour, or "" for none. */
+export type Corrections = Readonly<Record<string, string>>;
+
+/** What one of a column's values has become. */
+export interface Meaning {
+  key: string;
+  trait: Trait;
+  text: string;
+  /** Holds its trait alone, or nothing where the value is not understood. */
+  looks: CarLooks;
+  isCorrected: boolean;
+  /** How many cars have it. */
+  count: number;
+}
+
+/** What became of some cars' values. */
+export interface LooksReport {
+  /** Those that the app does not understand come first, and then the commonest. */
+  meanings: readonly Meaning[];
+  /** How many notes were over the limit. */
+  cutNotes: number;
+}
+
+export interface LooksReader {
+  looksOf(text: LooksText): Pick<Car, Trait | 'note'>;
+  report(texts: readonly LooksText[]): LooksReport;
+}
+
+/** The kind of each of a column's different values. Codes are read in the light of each other. */
+export function kindsCalled(texts: readonly string[]): Map<string, CarKind | undefined> {
+  const inWords = texts.map(kindInWords);
+  const others = texts.filter((_, at) => inWords[at] === undefined);
+  const inCodes = kindsInCodes(others);
+  return new Map([
+    ...texts.map((text, at) => [text, inWords[at] ?? undefined] as const),
+    ...others.map((text, at) => [text, inCodes[at]] as const),
+  ]);
+}
+
+function tally(texts: readonly LooksText[], trait: Trait): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { [trait]: text } of texts) if (text) counts.set(text, (counts.get(text) ?? 0) + 1);
+  return counts;
+}
+
+const isTooLong = (note: string): boolean =>
+  note.length > LIMITS.carNote && Array.from(note).length > LIMITS.carNote;
+
+/** Reads the kinds, colours and notes of a file's cars. */
+export function looksReader(all: readonly LooksText[], corrections: Corrections = {}): LooksReader {
+  const colours = [...tally(all, 'colour').keys()];
+  const understood = {
+    kind: kindsCalled([...tally(all, 'kind').keys()]),
+    colour: new Map(colours.map((text) => [text, colourCalled(text)])),
+  };
+  const keyOf = (trait: Trait, text: string): string => `${trait} of ${text}`;
+  function looksFrom(trait: Trait, text: string): CarLooks {
+    const said = corrections[keyOf(trait, text)] ?? understood[trait].get(text);
+    const known: readonly unknown[] = trait === 'kind' ? CAR_KINDS : CAR_COLOURS;
+    return known.includes(said) ? { [trait]: said } : {};
+  }
+  function meaningsOf(texts: readonly LooksText[], trait: Trait): Meaning[] {
+    const isKnown = (text: string): number => Number(Boolean(understood[trait].get(text)));
+    return [...tally(texts, trait)]
+      .sort(([a, ofA], [b, ofB]) => isKnown(a) - isKnown(b) || ofB - ofA)
+      .map(([text, count]) => {
+        const key = keyOf(trait, text);
+        const isCorrected = key in corrections;
+        return { key, trait, text, count, isCorrected, looks: looksFrom(trait, text) };
+      });
+  }
+  return {
+    looksOf(text) {
+      const note = tidyNote(text.note);
+      return {
+        ...looksFrom('kind', text.kind),
+        ...looksFrom('colour', text.colour),
+        ...(note && { note: isTooLong(note) ? withSuffix(note, '…', LIMITS.carNote) : note }),
+      };
+    },
+    report: (texts) => ({
+      meanings: [...meaningsOf(texts, 'kind'), ...meaningsOf(texts, 'colour')],
+      cutNotes: texts.filter(({ note }) => isTooLong(tidyNote(note))).length,
+    }),
+  };
+}
