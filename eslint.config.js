@@ -49,7 +49,7 @@ const KNOW_THE_LEAD = [
   'storage/documents/layout-documents.ts',
   'puzzles/ready-made.ts',
   'parts/layout-form/{basics.tsx,draft.ts}',
-  'screens/layout-editor/rows.tsx',
+  'screens/layout-editor/track-row.tsx',
 ];
 const OF_THE_LEAD = [
   'Identifier[name=/^(LEAD|leadLength|connected|holdOnLead|countLocoOnLead)$/]',

@@ -22,6 +22,7 @@ import info from '@lucide/icons/icons/info';
 import lightbulb from '@lucide/icons/icons/lightbulb';
 import listOrdered from '@lucide/icons/icons/list-ordered';
 import minus from '@lucide/icons/icons/minus';
+import paint from '@lucide/icons/icons/palette';
 import pause from '@lucide/icons/icons/pause';
 import pencil from '@lucide/icons/icons/pencil';
 import play from '@lucide/icons/icons/play';
@@ -76,6 +77,7 @@ export const ICONS = {
   more: ellipsis,
   next: fastForward,
   open: circle,
+  paint,
   pause,
   plans: listOrdered,
   play,

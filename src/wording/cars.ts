@@ -1,4 +1,4 @@
-import type { CarColour, CarKind, CarLooks } from '@/yard/car-looks';
+import type { CarColour, CarKind, CarLooks, Trait } from '@/yard/car-looks';
 import { carOf, type CarId, type Layout } from '@/yard/layout';
 import { carLabel } from './names';
 
@@ -17,7 +17,7 @@ const KIND_WORDS: Record<CarKind, string> = {
 };
 
 /** For a list to choose from, in the words of both sides of the Atlantic. */
-export const KIND_NAMES: Record<CarKind, string> = {
+const KIND_NAMES: Record<CarKind, string> = {
   boxcar: 'Boxcar or van',
   refrigerator: 'Refrigerator',
   stock: 'Stock car',
@@ -33,9 +33,13 @@ export const KIND_NAMES: Record<CarKind, string> = {
 
 const colourWords = (colour: CarColour): string => colour.replace('-', ' ');
 
-/** "Oxide red" */
-export const colourName = (colour: CarColour): string =>
-  colourWords(colour).replace(/^./, (first) => first.toUpperCase());
+export const TRAIT_NAMES: Record<Trait, string> = { kind: 'Kind', colour: 'Colour' };
+
+/** "Boxcar or van", "Oxide red" or "No colour". */
+export function nameOfTrait({ kind, colour }: CarLooks, trait: Trait): string {
+  if (trait === 'kind') return kind ? KIND_NAMES[kind] : 'No kind';
+  return colour ? colourWords(colour).replace(/^./, (first) => first.toUpperCase()) : 'No colour';
+}
 
 /** "black tank", "tank", "black car", or nothing for a plain car. */
 export function describeLooks({ kind, colour }: CarLooks): string {

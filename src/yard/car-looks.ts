@@ -40,6 +40,8 @@ export interface CarLooks {
 export const TRAITS = ['kind', 'colour'] as const;
 export type Trait = (typeof TRAITS)[number];
 
+export const CHOICES: Record<Trait, readonly string[]> = { kind: CAR_KINDS, colour: CAR_COLOURS };
+
 /** A note is kept on one line. */
 export const tidyNote = (text: string): string =>
   text

@@ -97,7 +97,7 @@ test('each value is listed with its count, and can be corrected', () => {
     ['Tank', 2, 'tank'],
     ['Van', 1, 'boxcar'],
   ]);
-  const corrections = { [meanings[0].key]: 'gondola', [meanings[1].key]: '' };
+  const corrections = { [meanings[0].id]: 'gondola', [meanings[1].id]: '' };
   expect(looksIn(text, { corrections })).toEqual(['', '', 'gondola', '', 'boxcar']);
 });
 

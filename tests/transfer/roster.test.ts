@@ -197,6 +197,11 @@ test('a file that came with no size is held to the limit too', async () => {
   expect((await readFiles([{ name: 'a.csv', size: 0, bytes }])).fault.kind).toBe('too-large');
 });
 
+test('a plain car among others with kinds is no total', () => {
+  const text = 'Label,Length (cm),Clearance (cm),Kind\nA,10,1,Tank\nB,10,1,Flat\nTotal,12,1,';
+  expect(read(text)[2]).toEqual(['Total', 120, 10]);
+});
+
 const looks = fc.record(
   {
     kind: fc.constantFrom(...CAR_KINDS),

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { shallow } from 'zustand/vanilla/shallow';
 import { describeLengthFault, describeNameFault } from '@/wording/faults';
 import { formatLength } from '@/wording/numbers';
+import { CAR_COLOURS, CAR_KINDS, tidyNote } from '@/yard/car-looks';
 import { SCALES, type Scale } from '@/yard/convert';
 import type { Car, Layout, Stamp, TrackId } from '@/yard/layout';
 import { CLEARANCE_RANGE, LENGTH_RANGE, parseLength } from '@/yard/length';
@@ -23,6 +24,9 @@ const CarDraft = v.object({
   length: v.string(),
   clearance: v.string(),
   fullName: v.optional(v.string()),
+  kind: v.optional(v.picklist(CAR_KINDS)),
+  colour: v.optional(v.picklist(CAR_COLOURS)),
+  note: v.optional(v.string()),
 });
 
 /** A layout as typed. */
@@ -44,6 +48,12 @@ export const fieldKey = (rowId: string, field: string): string => `${rowId}.${fi
 /** The key of the field for the length of a track or the lead. */
 export const lengthField = (trackId: TrackId): string =>
   trackId === LEAD ? 'lead' : fieldKey(trackId, 'length');
+
+/** A field that the change sets to undefined goes altogether, as it does in storage. */
+export const changed = <Row extends object>(row: Row, change: Partial<NoInfer<Row>>): Row =>
+  Object.fromEntries(
+    Object.entries({ ...row, ...change }).filter(([, value]) => value !== undefined),
+  ) as Row;
 
 export const carDraftOf = (car: Car): CarDraft => ({
   ...car,
@@ -100,6 +110,11 @@ export function readDraft(draft: Draft, isNameTaken?: (key: string) => boolean):
     if (!result.ok) errors.set(key, describeNameFault(result.fault, noun));
     return result.ok ? result.value : '';
   }
+  function noteIn(key: string, text: string): string {
+    const result = parseName(tidyNote(text), LIMITS.carNote);
+    if (!result.ok) errors.set(key, describeNameFault(result.fault));
+    return result.ok ? result.value : '';
+  }
   const isTrackTwice = repeatedAmong(draft.tracks.map((track) => trackNameKey(track.name)));
   const isLabelTwice = repeatedAmong(draft.cars.map((car) => nameKey(car.label)));
   const measured = {
@@ -112,8 +127,9 @@ export function readDraft(draft: Draft, isNameTaken?: (key: string) => boolean):
       name: name(fieldKey(track.id, 'name'), parseTrackName(track.name, isTrackTwice)),
       length: length(fieldKey(track.id, 'length'), track.length),
     })),
-    cars: draft.cars.map((car) => ({
+    cars: draft.cars.map(({ note, ...car }) => ({
       ...car,
+      ...(note?.trim() && { note: noteIn(fieldKey(car.id, 'note'), note) }),
       label: name(
         fieldKey(car.id, 'label'),
         parseName(car.label, LIMITS.carLabel, isLabelTwice),

@@ -7,6 +7,7 @@ import { Button } from '@/ui/button';
 import { Card, Fill, Grid, Row } from '@/ui/card';
 import { Select } from '@/ui/select';
 import { Text } from '@/ui/text';
+import { TRAIT_NAMES } from '@/wording/cars';
 import { listOf } from '@/wording/names';
 import { scaleOptions, unitOptions } from './measure-choice';
 import type { Preview } from './use-preview';
@@ -17,6 +18,8 @@ const ROLE_NAMES = {
   number: 'Number',
   length: 'Length',
   clearance: 'Clearance',
+  ...TRAIT_NAMES,
+  note: 'Note',
 } satisfies Partial<Record<Role, string>>;
 const UNIT_LABELS = { length: 'Unit', clearance: 'Clearance unit' };
 const SUBJECTS = [
@@ -39,11 +42,15 @@ function summaryOf({ roster, settled }: Table): string {
     const unstated = unit && unit !== column?.unit ? `, ${UNIT_NAMES[unit].toLowerCase()}` : '';
     return column ? `${ROLE_NAMES[role]}: ${column.title}${unstated}` : [];
   });
+  const looks = (['kind', 'colour', 'note'] as const).flatMap((role) =>
+    columns[role] ? `${ROLE_NAMES[role]}: ${columns[role].title}` : [],
+  );
   const scales = new Set(isScaled ? roster.body.flatMap((row) => scaleOf(row) ?? []) : []);
   return [
     `Label: ${[columns.label?.title, columns.number?.title].filter(Boolean).join(' + ')}`,
     ...measured,
     ...(scales.size > 0 ? [`Scale: ${listOf([...scales].map(scaleName))}`] : []),
+    ...(looks.length > 0 ? [looks.join(' · ')] : []),
   ].join('\n');
 }
 
@@ -52,7 +59,7 @@ function Choices({ preview, table }: { preview: Preview; table: Table }): ReactE
   const { subject, columns, units, isScaled, scaleOf } = table.settled;
   const options = columnOptions(table);
   const roles = (Object.keys(ROLE_NAMES) as (keyof typeof ROLE_NAMES)[]).filter(
-    (role) => subject === 'car' || role !== 'clearance',
+    (role) => subject === 'car' || ['label', 'number', 'length'].includes(role),
   );
   // What is on show stays as it is, but for the one that is changed.
   const shown: Answers = Object.fromEntries(

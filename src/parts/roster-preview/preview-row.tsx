@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { CarPicture } from '@/board/car-picture';
 import type { Subject } from '@/transfer/roster/answers';
 import type { PreviewRow } from '@/transfer/roster/preview';
 import { Fill } from '@/ui/card';
@@ -7,7 +8,8 @@ import { Column } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE, TOUCH } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { carMeasurements } from '@/wording/names';
+import { describeLooks } from '@/wording/cars';
+import { carMeasurements, quoted } from '@/wording/names';
 import { cm } from '@/wording/numbers';
 
 const FIELD_NAMES = { label: 'Label: ', length: 'Length: ', clearance: 'Clearance: ', row: '' };
@@ -22,9 +24,14 @@ function wordsFor(item: PreviewRow, subject: Subject): [title: string, detail: s
     case 'known':
       return [item.car.label, 'Already in the layout'];
     case 'added': {
-      const { label, length, fullName } = item.car;
-      const size = subject === 'car' ? carMeasurements(item.car) : cm(length);
-      return [label, fullName ? `${size} · shortened from ${fullName.slice(0, 60)}` : size];
+      const { label, length, fullName, note } = item.car;
+      const details = [
+        describeLooks(item.car),
+        subject === 'car' ? carMeasurements(item.car) : cm(length),
+        fullName && `shortened from ${fullName.slice(0, 60)}`,
+        note && quoted(note),
+      ];
+      return [label, details.filter(Boolean).join(' · ')];
     }
     case 'bad': {
       const causes = Object.entries(item.faults).map(
@@ -38,10 +45,12 @@ function wordsFor(item: PreviewRow, subject: Subject): [title: string, detail: s
 interface RowItemProps {
   item: PreviewRow;
   subject: Subject;
+  /** The file gives kinds or colours. */
+  hasPicture: boolean;
   onPress: () => void;
 }
 
-export function RowItem({ item, subject, onPress }: RowItemProps): ReactElement {
+export function RowItem({ item, subject, hasPicture, onPress }: RowItemProps): ReactElement {
   const styles = useStyles();
   const [title, detail] = wordsFor(item, subject);
   const isBad = item.fate === 'bad';
@@ -56,6 +65,7 @@ export function RowItem({ item, subject, onPress }: RowItemProps): ReactElement 
         <Text variant="small" tone="muted" style={styles.number}>
           {item.row.number}
         </Text>
+        {item.fate === 'added' && hasPicture && <CarPicture car={item.car} width={44} />}
         <Fill>
           <Text
             variant={item.fate === 'added' ? 'strong' : 'body'}

@@ -1,9 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
+import { MeaningsCard } from '@/parts/car-looks/meanings-card';
+import type { Corrections } from '@/transfer/looks/looks';
 import type { PreviewRow } from '@/transfer/roster/preview';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/screen';
 import { SPACE } from '@/ui/theme';
+import { TRAITS } from '@/yard/car-looks';
 import { ScaleContext } from '@/parts/layout-form/convert';
 import { RefusalBanner } from '@/parts/files/refusal-banner';
 import { ColumnChoices } from './column-choices';
@@ -40,6 +43,10 @@ export function RosterPreview({ preview, notice, children }: RosterPreviewProps)
   const answered = question ? undefined : table;
   const isListed = answered && !answered.lacksLengths;
   const hasLengths = Boolean(table?.settled.columns.length);
+  const meanings = table?.looks.meanings ?? [];
+  const hasLooks = meanings.length > 0;
+  const correct = (correction: Corrections): void =>
+    preview.answer({ corrections: { ...preview.answers.corrections, ...correction } });
   const typedLengths = answered && answered.unmeasured.length > 0 && (
     <TypedLengths preview={preview} table={answered} />
   );
@@ -80,9 +87,19 @@ export function RosterPreview({ preview, notice, children }: RosterPreviewProps)
         keyExtractor={(item) => (item === FORM ? FORM : String(item.row.number))}
         renderItem={({ item }) =>
           item === FORM ? (
-            <Column style={children ? { paddingBottom: SPACE.m } : null}>{children}</Column>
+            <Column style={children || hasLooks ? { gap: SPACE.m, paddingBottom: SPACE.m } : null}>
+              {children}
+              {TRAITS.map((trait) => (
+                <MeaningsCard key={trait} trait={trait} meanings={meanings} onCorrect={correct} />
+              ))}
+            </Column>
           ) : (
-            <RowItem item={item} subject={subject} onPress={() => setMending(item)} />
+            <RowItem
+              item={item}
+              subject={subject}
+              hasPicture={hasLooks}
+              onPress={() => setMending(item)}
+            />
           )
         }
         // Android would take the focus from a field that scrolls out of sight.

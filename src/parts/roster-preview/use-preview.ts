@@ -9,7 +9,8 @@ import { keepDraft, loadDraft } from '@/parts/drafts/drafts';
 const KEY = 'roster-answers';
 /** Answers with typing in them are kept for one source, and come back when it is chosen again. */
 const Kept = v.object({ source: v.string(), answers: Answers });
-const hasTyping = ({ lengths, mends }: Answers): boolean => Boolean(lengths ?? mends);
+const hasTyping = ({ lengths, mends, corrections }: Answers): boolean =>
+  Boolean(lengths ?? mends ?? corrections);
 
 export interface Source {
   /** The same for the same file, or the same pasted rows. */

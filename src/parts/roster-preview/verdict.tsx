@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { describeCutNotes } from '@/transfer/looks/looks';
 import { isLikely } from '@/transfer/roster/lengths';
 import type { Table } from '@/transfer/roster/outcome';
 import { isRepeat, leavingBadRowsOut, numberingRepeats } from '@/transfer/roster/remedies';
@@ -58,6 +59,7 @@ export function Verdict({ preview, table }: { preview: Preview; table: Table }):
     odd > 0 && `${countOf(odd, subject)} of an odd size: check the unit.`,
     known > 0 && `${countOf(known, subject)} already in the layout.`,
     shortened > 0 && `${countOf(shortened, 'label')} shortened, with the full name kept.`,
+    describeCutNotes(table.looks),
     leftOut > 0 && `${countOf(leftOut, 'row')} left out, as marked below.`,
   ];
   return (

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { newStamp } from '@/device/stamp';
+import { MeaningsCard } from '@/parts/car-looks/meanings-card';
 import { BasicFields } from '@/parts/layout-form/basics';
 import { ScaleContext } from '@/parts/layout-form/convert';
 import { readDraft } from '@/parts/layout-form/draft';
@@ -22,6 +23,7 @@ import { Text } from '@/ui/text';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
 import { listOf } from '@/wording/names';
 import { countOf } from '@/wording/numbers';
+import { TRAITS } from '@/yard/car-looks';
 import { LIMITS } from '@/yard/limits';
 import { isAmong, unusedName } from '@/yard/names';
 import { newPlan } from '@/yard/plan';
@@ -60,7 +62,8 @@ export function JmriImport(props: JmriImportProps): ReactElement {
   const { unit, scale } = measure;
   const location = locations.find(({ name }) => name === locationName || locations.length === 1);
   const [typed, setTyped] = useTyped(`JMRI ${location?.name}`);
-  const reading = location && unit && scale ? jmriYard(railway, location, { unit, scale }) : null;
+  const reading =
+    location && unit && scale ? jmriYard(railway, location, { unit, scale }, typed) : null;
   const yard = reading?.ok ? reading.value : undefined;
   const names = layouts.map(({ name }) => name);
   const draft = jmriDraft(unusedName(location?.name ?? '', names, LIMITS.layoutName), yard, typed);
@@ -146,6 +149,14 @@ export function JmriImport(props: JmriImportProps): ReactElement {
               wanted={wanted}
               onType={(key, text) => setTyped({ ...typed, [key]: text })}
             />
+            {TRAITS.map((trait) => (
+              <MeaningsCard
+                key={trait}
+                trait={trait}
+                meanings={yard.looks.meanings}
+                onCorrect={(correction) => setTyped({ ...typed, ...correction })}
+              />
+            ))}
           </ScaleContext>
         )}
       </FormScroll>

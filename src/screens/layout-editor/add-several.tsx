@@ -1,22 +1,27 @@
 import { useState, type ReactElement } from 'react';
+import { LooksPicker } from '@/parts/car-looks/looks-picker';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 import { Field } from '@/ui/field';
+import { TRAITS, type CarLooks } from '@/yard/car-looks';
 
 interface AddSeveralProps {
   /** How many more cars the layout can hold. */
   room: number;
-  onAdd: (count: number) => void;
+  /** The last car's, which the new ones take unless others are picked. */
+  like: CarLooks;
+  onAdd: (count: number, looks: CarLooks) => void;
   onClose: () => void;
 }
 
-export function AddSeveral({ room, onAdd, onClose }: AddSeveralProps): ReactElement {
+export function AddSeveral({ room, like, onAdd, onClose }: AddSeveralProps): ReactElement {
   const [text, setText] = useState('5');
+  const [looks, setLooks] = useState<CarLooks>({ kind: like.kind, colour: like.colour });
   const count = /^\d+$/.test(text.trim()) ? Number(text) : 0;
   const isValid = count >= 1 && count <= room;
   function add(): void {
     if (!isValid) return;
-    onAdd(count);
+    onAdd(count, looks);
     onClose();
   }
   return (
@@ -35,6 +40,14 @@ export function AddSeveral({ room, onAdd, onClose }: AddSeveralProps): ReactElem
         onChangeText={setText}
         onSubmitEditing={add}
       />
+      {TRAITS.map((trait) => (
+        <LooksPicker
+          key={trait}
+          trait={trait}
+          looks={looks}
+          onChange={(change) => setLooks({ ...looks, ...change })}
+        />
+      ))}
     </Dialog>
   );
 }

@@ -55,6 +55,7 @@ function withoutSpareRow(draft: Draft, saved: Draft): Draft {
   const [before, last] = draft.cars.slice(-2);
   const isSpare =
     last?.label === '' &&
+    !(last.kind ?? last.colour ?? last.note) &&
     last.length === before?.length &&
     last.clearance === before.clearance &&
     !saved.cars.some(({ id }) => id === last.id);

@@ -127,7 +127,7 @@ export function FromSpreadsheet({ onClose, ...editor }: FromSpreadsheetProps): R
       {read?.sheets.ok === false && <RefusalBanner refusal={read.sheets.fault} />}
       <Text>
         Choose an Excel or CSV file, or paste rows. Each needs a label, or a road and a number, and
-        may have a length and a clearance.
+        may have a length, a clearance, a type, a colour and a note.
       </Text>
       <Field
         label="Pasted rows"

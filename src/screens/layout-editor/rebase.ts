@@ -1,10 +1,10 @@
-import type { Draft } from '@/parts/layout-form/draft';
+import { changed, type Draft } from '@/parts/layout-form/draft';
 
 function rebaseFields<Fields extends object>(base: Fields, mine: Fields, saved: Fields): Fields {
-  const typed = Object.entries(mine).filter(
-    ([name, value]) => value !== base[name as keyof Fields],
-  );
-  return { ...saved, ...Object.fromEntries(typed) };
+  // A field that was cleared is only in `base`.
+  const names = Object.keys({ ...base, ...mine }) as (keyof Fields)[];
+  const typed = names.flatMap((name) => (mine[name] === base[name] ? [] : [[name, mine[name]]]));
+  return changed(saved, Object.fromEntries(typed));
 }
 
 function rebaseRows<Row extends { id: string }>(

@@ -8,7 +8,7 @@ import { Card } from '@/ui/card';
 import { dismissToast, showProblem } from '@/ui/toast';
 import { newTrack } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
-import { TrackRow } from './rows';
+import { TrackRow } from './track-row';
 import { useRows, type ListCardProps } from './use-rows';
 
 export function TracksCard(props: ListCardProps): ReactElement {

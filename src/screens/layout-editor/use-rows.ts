@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
-import type { Draft } from '@/parts/layout-form/draft';
+import { changed, type Draft } from '@/parts/layout-form/draft';
 import type { Wanted } from '@/parts/layout-form/use-form';
 import { useLibrary } from '@/storage/hooks';
 import { deleteRow, type List } from './deleting';
@@ -11,6 +11,15 @@ export interface ListCardProps {
   store: DraftStore;
   wanted: Wanted | undefined;
   goTo(key: string): void;
+}
+
+export interface RowProps<Item> {
+  item: Item;
+  index: number;
+  nameError?: string;
+  lengthError?: string;
+  onChange: (id: string, change: Partial<Item>) => void;
+  onDelete: (id: string) => void;
 }
 
 interface Rows<Name extends List> {
@@ -34,7 +43,7 @@ export function useRows<Name extends List>(
     (id: string, change: object) =>
       edit((draft) => ({
         ...draft,
-        [list]: draft[list].map((old) => (old.id === id ? { ...old, ...change } : old)),
+        [list]: draft[list].map((old) => (old.id === id ? changed(old, change) : old)),
       })),
     [list, edit],
   );

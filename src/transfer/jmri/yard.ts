@@ -8,7 +8,7 @@ import { nameKey, unusedTrackName } from '@/yard/names';
 import { fail, succeed } from '@/yard/result';
 import type { YardState } from '@/yard/state';
 import type { Target } from '@/yard/target';
-import { looksReader, type Corrections, type LooksReport } from '../looks/looks';
+import { describeCutNotes, looksReader, type Corrections, type LooksReport } from '../looks/looks';
 import type { Reading, Refusal } from '../refusal';
 import { findRepeat } from '../repeats';
 import { shortLabels } from '../short-names';
@@ -133,5 +133,6 @@ export function jmriYard(
   for (const ids of Object.values(start)) ids.sort((a, b) => arrivals.get(b)! - arrivals.get(a)!);
   const isDated = standing.some(({ arrival }) => arrival > 0);
   const looks = report(standing.map((car) => car.looks));
+  if (looks.cutNotes > 0) notes.push(describeCutNotes(looks));
   return succeed({ tracks, cars, start, targets, isDated, notes, looks });
 }

@@ -1,11 +1,5 @@
-import {
-  CAR_COLOURS,
-  CAR_KINDS,
-  tidyNote,
-  type CarKind,
-  type CarLooks,
-  type Trait,
-} from '@/yard/car-looks';
+import { countOf } from '@/wording/numbers';
+import { CHOICES, tidyNote, type CarKind, type CarLooks, type Trait } from '@/yard/car-looks';
 import type { Car } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { withSuffix } from '@/yard/names';
@@ -16,12 +10,12 @@ import { kindInWords } from './kind-words';
 /** What a file says of a car, in its own words. */
 export type LooksText = Record<Trait | 'note', string>;
 
-/** What the user says a value means, by its `key`: a kind, a colour, or "" for none. */
+/** What the user says a value means, by its meaning's `id`: a kind, a colour, or "" for none. */
 export type Corrections = Readonly<Record<string, string>>;
 
 /** What one of a column's values has become. */
 export interface Meaning {
-  key: string;
+  id: string;
   trait: Trait;
   text: string;
   /** Holds its trait alone, or nothing where the value is not understood. */
@@ -64,6 +58,9 @@ function tally(texts: readonly LooksText[], trait: Trait): Map<string, number> {
 const isTooLong = (note: string): boolean =>
   note.length > LIMITS.carNote && Array.from(note).length > LIMITS.carNote;
 
+export const describeCutNotes = ({ cutNotes }: LooksReport): string =>
+  cutNotes > 0 ? `${countOf(cutNotes, 'note')} cut to ${LIMITS.carNote} characters.` : '';
+
 /** Reads the kinds, colours and notes of a file's cars. */
 export function looksReader(all: readonly LooksText[], corrections: Corrections = {}): LooksReader {
   const colours = [...tally(all, 'colour').keys()];
@@ -71,20 +68,19 @@ export function looksReader(all: readonly LooksText[], corrections: Corrections 
     kind: kindsCalled([...tally(all, 'kind').keys()]),
     colour: new Map(colours.map((text) => [text, colourCalled(text)])),
   };
-  const keyOf = (trait: Trait, text: string): string => `${trait} of ${text}`;
+  const idOf = (trait: Trait, text: string): string => `${trait} of ${text}`;
   function looksFrom(trait: Trait, text: string): CarLooks {
-    const said = corrections[keyOf(trait, text)] ?? understood[trait].get(text);
-    const known: readonly unknown[] = trait === 'kind' ? CAR_KINDS : CAR_COLOURS;
-    return known.includes(said) ? { [trait]: said } : {};
+    const said = corrections[idOf(trait, text)] ?? understood[trait].get(text);
+    return said && CHOICES[trait].includes(said) ? { [trait]: said } : {};
   }
   function meaningsOf(texts: readonly LooksText[], trait: Trait): Meaning[] {
     const isKnown = (text: string): number => Number(Boolean(understood[trait].get(text)));
     return [...tally(texts, trait)]
       .sort(([a, ofA], [b, ofB]) => isKnown(a) - isKnown(b) || ofB - ofA)
       .map(([text, count]) => {
-        const key = keyOf(trait, text);
-        const isCorrected = key in corrections;
-        return { key, trait, text, count, isCorrected, looks: looksFrom(trait, text) };
+        const id = idOf(trait, text);
+        const isCorrected = id in corrections;
+        return { id, trait, text, count, isCorrected, looks: looksFrom(trait, text) };
       });
   }
   return {

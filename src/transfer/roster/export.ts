@@ -1,6 +1,7 @@
 import { unparse } from 'papaparse';
-import { colourName, KIND_NAMES } from '@/wording/cars';
+import { nameOfTrait, TRAIT_NAMES } from '@/wording/cars';
 import { formatLength, formatNumber } from '@/wording/numbers';
+import { TRAITS } from '@/yard/car-looks';
 import type { Car } from '@/yard/layout';
 import { FORMULA } from './formulas';
 
@@ -9,8 +10,10 @@ const COLUMNS: { heading: string; isNumber?: boolean; cell(car: Car): string | u
   { heading: 'Length (cm)', isNumber: true, cell: ({ length }) => formatLength(length) },
   { heading: 'Clearance (cm)', isNumber: true, cell: ({ clearance }) => formatLength(clearance) },
   { heading: 'Full label', cell: ({ fullName }) => fullName },
-  { heading: 'Kind', cell: ({ kind }) => kind && KIND_NAMES[kind] },
-  { heading: 'Colour', cell: ({ colour }) => colour && colourName(colour) },
+  ...TRAITS.map((trait) => ({
+    heading: TRAIT_NAMES[trait],
+    cell: (car: Car) => car[trait] && nameOfTrait(car, trait),
+  })),
   { heading: 'Note', cell: ({ note }) => note },
 ];
 

@@ -70,12 +70,15 @@ function findHeader(rows: readonly Row[]): Row | undefined {
 export const isCalledTotal = (row: Row): boolean =>
   [TOTAL, AVERAGE].some((words) => words.test(filledCells(row)[0] ?? ''));
 
-function isTotal(row: Row, above: readonly Row[], isLast: boolean): boolean {
+/** `clearanceAt` is that column's index. A row that fills it lacks no more than a car may. */
+function isTotal(row: Row, above: readonly Row[], isLast: boolean, clearanceAt: number): boolean {
   const isAverage = AVERAGE.test(filledCells(row)[0] ?? '');
   const isCalledSo = isCalledTotal(row);
   if (above.length < 2 || !(isCalledSo || isLast)) return false;
   const isNamed = ({ cells }: Row): boolean => cells.some((c) => hasDigit(c) && !isAmount(c));
-  const isBare = filledCells(row).length < Math.min(...above.map((r) => filledCells(r).length));
+  const isBare =
+    !row.cells[clearanceAt] &&
+    filledCells(row).length < Math.min(...above.map((r) => filledCells(r).length));
   if (!isCalledSo && (isNamed(row) || !(isBare || above.every(isNamed)))) return false;
   const valueAt = ({ cells }: Row, at: number): number => parseAmount(cells[at] ?? '')?.value ?? 0;
   function sumsUp(at: number): boolean {
@@ -89,13 +92,17 @@ function isTotal(row: Row, above: readonly Row[], isLast: boolean): boolean {
 }
 
 /** A subtotal sums the rows since the last one. */
-function partTotals(rows: readonly Row[]): Pick<Frame, 'body' | 'totals'> {
+function partTotals(rows: readonly Row[], header?: Row): Pick<Frame, 'body' | 'totals'> {
+  const clearanceAt = (header?.cells ?? []).findIndex(
+    (cell) => readHeading(cell).topic === 'clearance',
+  );
   const totals: Row[] = [];
   const cars: Row[] = [];
   let group: Row[] = [];
   rows.forEach((row, at) => {
-    const isLast = at === rows.length - 1;
-    if (isTotal(row, group, isLast) || (group.length < cars.length && isTotal(row, cars, isLast))) {
+    const sumsUp = (above: readonly Row[]): boolean =>
+      isTotal(row, above, at === rows.length - 1, clearanceAt);
+    if (sumsUp(group) || (group.length < cars.length && sumsUp(cars))) {
       totals.push(row);
       group = [];
     } else {
@@ -139,7 +146,10 @@ export function frameOf(rows: readonly Row[]): Frame {
     row.cells.every((cell) => /^[-=_*:\\ ]*$/.test(cell)) ||
     (at === 0 && !isWide(row) && standsApart(row)) ||
     (isTable && !isWide(row) && (at < firstWide || !hasFigures(row)));
-  const parts = partTotals(rest.filter((row, at) => !isCaption(row, at)));
+  const parts = partTotals(
+    rest.filter((row, at) => !isCaption(row, at)),
+    header,
+  );
   return {
     header: header && subheading ? joinHeadings(header, subheading) : header,
     unitsRow,

@@ -1,83 +1,35 @@
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { CarPicture } from '@/board/car-picture';
+import { ConvertButton } from '@/parts/layout-form/convert';
+import { fieldKey, type CarDraft } from '@/parts/layout-form/draft';
+import { useFormField } from '@/parts/layout-form/form-field';
 import { IconButton } from '@/ui/button';
-import { Fill, Row } from '@/ui/card';
 import { DRAWN_IN_VIEW } from '@/ui/containment';
 import { Field, FieldNote } from '@/ui/field';
+import { Text } from '@/ui/text';
 import { makeStyles, SPACE, TOUCH, useTheme } from '@/ui/theme';
-import { Toggle } from '@/ui/toggle';
-import { fieldKey, type CarDraft, type TrackDraft } from '@/parts/layout-form/draft';
-import { ConvertButton } from '@/parts/layout-form/convert';
-import { FormField, LengthField, useFormField } from '@/parts/layout-form/form-field';
+import { Touchable } from '@/ui/touchable';
+import { describeLooks } from '@/wording/cars';
 import { CLEARANCE_RANGE } from '@/yard/length';
+import type { RowProps } from './use-rows';
 
 /** The narrowest window in which a car's fields and buttons fit on one line. */
 const ONE_LINE = 384;
 
-interface RowProps<Item> {
-  item: Item;
-  index: number;
-  isFirst?: boolean;
-  nameError?: string;
-  lengthError?: string;
+interface CarRowProps extends RowProps<CarDraft> {
+  isFirst: boolean;
   clearanceError?: string;
-  onChange: (id: string, change: Partial<Item>) => void;
-  onDelete: (id: string) => void;
+  noteError?: string;
+  /** Opens its kind, colour and note. */
+  onOpen: (id: string) => void;
   /** What Next does in the row's last field, where that is not to go on to another. */
   onNext?: () => void;
 }
 
-export const TrackRow = memo(function TrackRow(props: RowProps<TrackDraft>): ReactElement {
-  const { item, index, nameError, lengthError, onChange, onDelete } = props;
-  const { id } = item;
-  const styles = useStyles();
-  const row = `Track ${index + 1}`;
-  return (
-    <View style={[styles.track, DRAWN_IN_VIEW]}>
-      <View style={styles.row}>
-        <FormField
-          name={fieldKey(id, 'name')}
-          label={`${row} name`}
-          caption={null}
-          placeholder="Name"
-          style={styles.wide}
-          value={item.name}
-          error={nameError}
-          onChangeText={(name) => onChange(id, { name })}
-        />
-        <LengthField
-          name={fieldKey(id, 'length')}
-          label={`${row} length`}
-          caption={null}
-          placeholder="Length"
-          style={styles.converted}
-          value={item.length}
-          error={lengthError}
-          onChangeText={(length) => onChange(id, { length })}
-        />
-      </View>
-      <Row>
-        <Fill>
-          <Toggle
-            label={`${row} connected to lead`}
-            caption="Connected to lead"
-            value={item.connected}
-            onChange={(connected) => onChange(id, { connected })}
-          />
-        </Fill>
-        <IconButton
-          icon="delete"
-          label={`Delete track ${index + 1}`}
-          onPress={() => onDelete(id)}
-        />
-      </Row>
-    </View>
-  );
-});
-
-export const CarRow = memo(function CarRow(props: RowProps<CarDraft>): ReactElement {
-  const { item, index, isFirst, nameError, lengthError, clearanceError, onChange, onDelete } =
-    props;
+export const CarRow = memo(function CarRow(props: CarRowProps): ReactElement {
+  const { item, index, isFirst, nameError, lengthError, clearanceError, noteError } = props;
+  const { onChange, onDelete, onOpen } = props;
   const { id } = item;
   const styles = useStyles();
   const row = `Car ${index + 1}`;
@@ -108,11 +60,21 @@ export const CarRow = memo(function CarRow(props: RowProps<CarDraft>): ReactElem
     [label, ''],
     [length, 'Length: '],
     [clearance, 'Clearance: '],
+    [{ errorId: fieldKey(id, 'note'), error: noteError }, 'Note: '],
   ] as const;
   return (
     <View style={[styles.car, wraps && styles.wrapped, DRAWN_IN_VIEW]}>
       <View style={styles.row}>
-        <Field {...label} autoCapitalize="characters" style={wraps ? styles.whole : styles.wide} />
+        <View style={[styles.name, wraps ? styles.whole : styles.wide]}>
+          <Touchable
+            label={`${row} kind, colour and note: ${describeLooks(item) || 'plain'}`}
+            style={styles.picture}
+            onPress={() => onOpen(id)}
+          >
+            <CarPicture car={item} width={38} />
+          </Touchable>
+          <Field {...label} autoCapitalize="characters" style={styles.label} />
+        </View>
         <Field {...length} style={wraps ? styles.roomy : styles.length} />
         <Field {...clearance} style={wraps ? styles.roomy : styles.clearance} />
         <View style={[styles.buttons, hasCaptions && styles.belowCaptions]}>
@@ -124,6 +86,11 @@ export const CarRow = memo(function CarRow(props: RowProps<CarDraft>): ReactElem
           />
         </View>
       </View>
+      {item.note ? (
+        <Text variant="small" tone="muted" numberOfLines={1}>
+          {item.note}
+        </Text>
+      ) : null}
       {errors.map(([{ errorId = '', error }, prefix]) =>
         error ? <FieldNote key={errorId} id={errorId} text={prefix + error} isError /> : null,
       )}
@@ -132,16 +99,17 @@ export const CarRow = memo(function CarRow(props: RowProps<CarDraft>): ReactElem
 });
 
 const useStyles = makeStyles(({ colors, textScale }) => ({
-  track: { borderBottomWidth: 1, borderColor: colors.line },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACE.xs },
-  wide: { flexGrow: 3, flexBasis: 76 * textScale },
-  whole: { width: '100%' },
-  converted: { flexGrow: 1, flexBasis: 96 * textScale + TOUCH },
-  length: { width: 56 * textScale },
-  clearance: { width: 46 * textScale },
-  roomy: { width: 72 * textScale },
   car: { gap: SPACE.xs },
   wrapped: { borderBottomWidth: 1, borderColor: colors.line, paddingBottom: SPACE.m },
-  buttons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -SPACE.s },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACE.xs },
+  name: { flexDirection: 'row', alignItems: 'flex-end' },
+  picture: { width: TOUCH, height: TOUCH, marginLeft: -SPACE.s, justifyContent: 'center' },
+  label: { flex: 1 },
+  wide: { flexGrow: 3, flexBasis: 76 * textScale + TOUCH },
+  whole: { width: '100%' },
+  length: { width: 54 * textScale },
+  clearance: { width: 44 * textScale },
+  roomy: { width: 72 * textScale },
+  buttons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -SPACE.m },
   belowCaptions: { marginTop: 17 * textScale + SPACE.xs },
 }));

@@ -1,0 +1,65 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/ui/button';
+import { Fill, Row } from '@/ui/card';
+import { DRAWN_IN_VIEW } from '@/ui/containment';
+import { makeStyles, SPACE, TOUCH } from '@/ui/theme';
+import { Toggle } from '@/ui/toggle';
+import { fieldKey, type TrackDraft } from '@/parts/layout-form/draft';
+import { FormField, LengthField } from '@/parts/layout-form/form-field';
+import type { RowProps } from './use-rows';
+
+export const TrackRow = memo(function TrackRow(props: RowProps<TrackDraft>): ReactElement {
+  const { item, index, nameError, lengthError, onChange, onDelete } = props;
+  const { id } = item;
+  const styles = useStyles();
+  const row = `Track ${index + 1}`;
+  return (
+    <View style={[styles.track, DRAWN_IN_VIEW]}>
+      <View style={styles.row}>
+        <FormField
+          name={fieldKey(id, 'name')}
+          label={`${row} name`}
+          caption={null}
+          placeholder="Name"
+          style={styles.wide}
+          value={item.name}
+          error={nameError}
+          onChangeText={(name) => onChange(id, { name })}
+        />
+        <LengthField
+          name={fieldKey(id, 'length')}
+          label={`${row} length`}
+          caption={null}
+          placeholder="Length"
+          style={styles.converted}
+          value={item.length}
+          error={lengthError}
+          onChangeText={(length) => onChange(id, { length })}
+        />
+      </View>
+      <Row>
+        <Fill>
+          <Toggle
+            label={`${row} connected to lead`}
+            caption="Connected to lead"
+            value={item.connected}
+            onChange={(connected) => onChange(id, { connected })}
+          />
+        </Fill>
+        <IconButton
+          icon="delete"
+          label={`Delete track ${index + 1}`}
+          onPress={() => onDelete(id)}
+        />
+      </Row>
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ colors, textScale }) => ({
+  track: { borderBottomWidth: 1, borderColor: colors.line },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACE.xs },
+  wide: { flexGrow: 3, flexBasis: 76 * textScale },
+  converted: { flexGrow: 1, flexBasis: 96 * textScale + TOUCH },
+}));
