@@ -48,7 +48,7 @@ const KNOW_THE_LEAD = [
   'records/{layout,plan}.ts',
   'storage/documents/layout-documents.ts',
   'puzzles/ready-made.ts',
-  'parts/layout-form/{basics.tsx,draft.ts}',
+  'parts/layout-form/{basics.tsx,draft.ts,read-draft.ts}',
   'screens/layout-editor/track-row.tsx',
 ];
 const OF_THE_LEAD = [

@@ -22,7 +22,7 @@ const pale = (body: string, line: string): Paint => ({ body, line, bold: SOOT })
 type Paints = Record<CarColour | 'unpainted' | 'locomotive', Paint>;
 
 const ON_LIGHT: Paints = {
-  black: deep('#26292D', '#62686F'),
+  black: deep('#26292D', '#747B83'),
   grey: deep('#7A828B', '#484E55'),
   silver: pale('#C6CDD5', '#69727C'),
   white: pale('#FFFFFF', '#70767D'),

@@ -21,8 +21,8 @@ export const CarRecord = recordOf<Car>()({
   length: writtenAs('lengthCm', centimetres()),
   clearance: writtenAs('clearanceCm', centimetres(CLEARANCE_RANGE)),
   fullName: optional(Text),
-  kind: optional(plain(v.picklist(CAR_KINDS, 'Not a kind of car'))),
-  colour: optional(plain(v.picklist(CAR_COLOURS, 'Not one of the colours'))),
+  kind: optional(plain(v.picklist(CAR_KINDS))),
+  colour: optional(plain(v.picklist(CAR_COLOURS))),
   note: optional(name(LIMITS.carNote)),
 });
 

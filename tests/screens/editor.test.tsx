@@ -52,6 +52,43 @@ test('several cars are added like the last, and numbered', async () => {
   expect((await storedLayout()).cars[4]).toMatchObject({ label: 'Z 3', length: 145, clearance: 5 });
 });
 
+test('looks go to one car, to those added like it and to those found, and survive as a draft', async () => {
+  await edit();
+  await user.tap('Car 3 kind, colour and note: plain');
+  await user.tap('Tank', 'radio');
+  await user.fill('Note', 'x'.repeat(201));
+  await user.tap('Done');
+  await user.tap('Add several like this');
+  await user.fill('How many', '1');
+  await user.tap('Black', 'radio');
+  await user.tap('Add');
+  await user.tap('Kinds and colours');
+  for (const colour of ['Green', 'Oxide red']) {
+    await user.fill('Find cars', colour === 'Green' ? 'plain' : '');
+    await user.tap(/^Choose all/);
+    await user.tap(/^Change \d cars/);
+    await user.tap(colour, 'radio');
+    await user.tap('Apply');
+  }
+  await user.tap('Undo');
+  await settle(300);
+  await user.relaunch();
+  await user.tap(/^Mill Yard, /);
+  await user.tap('Save');
+  await user.sees('Use 200 characters at most');
+  await user.fill('Note', ' Leaks ');
+  await user.tap('Done');
+  await user.tap('Save');
+  expect((await storedLayout()).cars.map(({ kind, colour, note }) => [kind, colour, note])).toEqual(
+    [
+      [undefined, 'green', undefined],
+      [undefined, 'green', undefined],
+      ['tank', undefined, 'Leaks'],
+      ['tank', 'black', undefined],
+    ],
+  );
+});
+
 test('Convert asks for the scale once, which the layout then remembers', async () => {
   await edit();
   await user.tap('Convert Car 2 length');
@@ -138,12 +175,12 @@ test('the editor opens at a field on a later page, with a note of what to change
 test('at the limits, Next and Save turn to the right page, and no more rows are added', async () => {
   await edit(crowdedYard(100, 10).layout);
   const { focus } = TextInput.prototype;
-  await fireEvent(screen.getByLabelText('Car 40 clearance'), 'submitEditing');
-  expect(focus.mock.contexts.at(-1).props['aria-label']).toBe('Car 41 label');
-  await user.fill('Car 41 length', 'long');
+  await fireEvent(screen.getByLabelText('Car 20 clearance'), 'submitEditing');
+  expect(focus.mock.contexts.at(-1).props['aria-label']).toBe('Car 21 label');
+  await user.fill('Car 21 length', 'long');
   await user.tap('Later cars');
   await user.tap('Save');
-  await user.readsField('Car 41 length', 'long');
+  await user.readsField('Car 21 length', 'long');
   await user.tap('Add car');
   await user.sees('A layout holds 1000 cars at most');
   await user.tap('Add track');

@@ -17,3 +17,10 @@ test('a draft that was saved just before a restart adds nothing twice', () => {
   const mine = { ...base, cars: [car('Y'), car('Typed')] };
   expect(rebaseDraft(base, mine, mine)).toEqual(mine);
 });
+
+test('a colour that a draft took away stays away, beside a kind that was saved since', () => {
+  const painted = { ...base, cars: [{ ...car('X'), colour: 'red' }] };
+  const saved = { ...base, cars: [{ ...car('X'), colour: 'red', kind: 'tank' }] };
+  const { cars } = rebaseDraft(painted, { ...base, cars: [car('X')] }, saved);
+  expect(cars).toStrictEqual([{ ...car('X'), kind: 'tank' }]);
+});

@@ -97,12 +97,16 @@ export const TRANSFER_FLOWS = {
     await user.fill('Amount', '40');
     await user.tap('Fill in');
     await user.hears('First lengths: Sou Pac 4522, 7.6 cm; Unio Pac 310, 12 cm');
+    await user.tap('“Hopper”: Open hopper, 1 car');
+    await user.tap('Covered hopper', 'radio');
     await user.fill('Locomotive length', '15');
     await user.fill('Lead length', '60');
     await user.tap('Add');
     await user.readsField('Car 1 label', 'Sou Pac 4522');
     await user.relaunch();
     await user.tap(/^Stock, /);
+    await user.hears('Car 1 kind, colour and note: boxcar');
+    await user.hears('Car 2 kind, colour and note: covered hopper');
     await user.fill('Car 1 label', 'SP 4522');
     await user.tap('Cars from a spreadsheet');
     await user.fill('Pasted rows', 'Label,Length (ft)\nSouthern Pacific 4522,40\nGN 7,50');
@@ -134,6 +138,9 @@ export const TRANSFER_FLOWS = {
     await user.sees('Check the order on each track');
     await user.readsField('Short label for STL&SF 126873', 'STL&SF126873');
     await user.fill('Short label for STL&SF 126873', 'Frisco 873');
+    await user.tap('“Red”: Red, 3 cars');
+    await user.tap('Oxide red', 'radio');
+    await user.hears('“Red”: Oxide red, 3 cars');
     await user.tap('Convert Lead length');
     await user.tap('Inches', 'radio');
     await user.fill('Amount', '36 1/2');

@@ -37,6 +37,17 @@ test('any data, backed up and imported into an empty app, is identical', async (
   await fc.assert(property, { seed: 3, numRuns: 30 });
 });
 
+test('kinds, colours and notes are backed up, restored and stored', async () => {
+  const [{ layout, plans }] = FORMAT_1;
+  const looks = { kind: 'open-hopper', colour: 'oxide-red', note: '=Loose "B" end' };
+  const items = [
+    { layout: { ...layout, cars: layout.cars.map((car) => ({ ...car, ...looks })) }, plans },
+  ];
+  await (await open()).addAll(readBackup(writeBackup(items).value).value);
+  expect(await storedContents()).toEqual(items);
+  expect(arrivals(items, FORMAT_1)[0].fate).not.toBe('skipped');
+});
+
 test.each([
   [(file) => (file.version = 3), /newer version of the app/],
   [(file) => (file.format = 'other'), /not a Shunting Planner backup/],
@@ -49,6 +60,8 @@ test.each([
     (_, { cars }) => (cars[1].lengthCm = '12'),
     'In the backup, layouts 1, cars 2, lengthCm: This must be a number, without quotes, but it is the text “12”.',
   ],
+  [(_, { cars }) => (cars[1].kind = 'crane'), /cars 2, kind: This must be "boxcar" or/],
+  [(_, { cars }) => (cars[1].note = 'x'.repeat(201)), /note: Use 200 characters at most/],
   [(_, layout) => (layout.scale = 1), /scale: This must be "Z" or "N" or .*, but it is 1\./],
   [
     (_, __, plan) => (plan.holdOnLead = []),

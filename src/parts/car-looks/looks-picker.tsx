@@ -47,7 +47,7 @@ export function LooksPicker({ trait, looks, isMixed, onChange }: LooksPickerProp
                 onPress={() => onChange(change)}
               >
                 <CarPicture car={{ ...looks, ...change }} width={picture} />
-                <Text variant={isChosen ? 'barStrong' : 'bar'} style={styles.name}>
+                <Text variant="bar" style={styles.name}>
                   {name}
                 </Text>
               </Touchable>

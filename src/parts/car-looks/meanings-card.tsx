@@ -24,7 +24,7 @@ const valueOf = ({ text }: Meaning): string => quoted(text.replace(/\s+/g, ' ').
 function MeaningRow({ meaning, onPress }: { meaning: Meaning; onPress(): void }): ReactElement {
   const { trait, looks, count, isCorrected } = meaning;
   const isUnknown = !looks[trait] && !isCorrected;
-  const outcome = `${nameOfTrait(looks, trait)}${isUnknown ? ', not understood' : ''}`;
+  const outcome = isUnknown ? 'Not understood' : nameOfTrait(looks, trait);
   const cars = countOf(count, 'car');
   return (
     <Touchable

@@ -1,15 +1,10 @@
 import * as v from 'valibot';
 import { shallow } from 'zustand/vanilla/shallow';
-import { describeLengthFault, describeNameFault } from '@/wording/faults';
 import { formatLength } from '@/wording/numbers';
-import { CAR_COLOURS, CAR_KINDS, tidyNote } from '@/yard/car-looks';
+import { CAR_COLOURS, CAR_KINDS } from '@/yard/car-looks';
 import { SCALES, type Scale } from '@/yard/convert';
-import type { Car, Layout, Stamp, TrackId } from '@/yard/layout';
-import { CLEARANCE_RANGE, LENGTH_RANGE, parseLength } from '@/yard/length';
-import { LIMITS } from '@/yard/limits';
-import { nameKey, parseName, parseTrackName, trackNameKey, type NameFault } from '@/yard/names';
+import type { Car, Layout, TrackId } from '@/yard/layout';
 import { LEAD } from '@/yard/one-lead/places';
-import type { Result } from '@/yard/result';
 
 const TrackDraft = v.object({
   id: v.string(),
@@ -71,7 +66,7 @@ export const draftOf = (layout: Layout | undefined): Draft => ({
 });
 
 const sameRows = (a: readonly object[], b: readonly object[]): boolean =>
-  a.length === b.length && a.every((row, index) => shallow(row, b[index]));
+  a.length === b.length && a.every((row, index) => row === b[index] || shallow(row, b[index]));
 
 export const sameDraft = (a: Draft, b: Draft): boolean =>
   a.name === b.name &&
@@ -81,63 +76,11 @@ export const sameDraft = (a: Draft, b: Draft): boolean =>
   sameRows(a.tracks, b.tracks) &&
   sameRows(a.cars, b.cars);
 
-export interface Reading {
-  /** Sound only when there are no errors. */
-  measured: Omit<Layout, keyof Stamp | 'createdAt' | 'updatedAt'>;
-  errors: ReadonlyMap<string, string>;
-  /** Every field's key, in the order that Next visits them. */
-  order: readonly string[];
-}
+export const BASIC_FIELDS = ['name', 'loco', 'lead'];
 
-/** True of both of a pair, so that each shows the error. */
-function repeatedAmong(keys: readonly string[]): (key: string) => boolean {
-  const counts = new Map<string, number>();
-  for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
-  return (key) => (counts.get(key) ?? 0) > 1;
-}
-
-export function readDraft(draft: Draft, isNameTaken?: (key: string) => boolean): Reading {
-  const errors = new Map<string, string>();
-  const order: string[] = [];
-  function length(key: string, text: string, range = LENGTH_RANGE): number {
-    const result = parseLength(text, range);
-    order.push(key);
-    if (!result.ok) errors.set(key, describeLengthFault(result.fault));
-    return result.ok ? result.value : 0;
-  }
-  function name(key: string, result: Result<string, NameFault>, noun?: 'label'): string {
-    order.push(key);
-    if (!result.ok) errors.set(key, describeNameFault(result.fault, noun));
-    return result.ok ? result.value : '';
-  }
-  function noteIn(key: string, text: string): string {
-    const result = parseName(tidyNote(text), LIMITS.carNote);
-    if (!result.ok) errors.set(key, describeNameFault(result.fault));
-    return result.ok ? result.value : '';
-  }
-  const isTrackTwice = repeatedAmong(draft.tracks.map((track) => trackNameKey(track.name)));
-  const isLabelTwice = repeatedAmong(draft.cars.map((car) => nameKey(car.label)));
-  const measured = {
-    name: name('name', parseName(draft.name, LIMITS.layoutName, isNameTaken)),
-    locoLength: length('loco', draft.loco),
-    leadLength: length('lead', draft.lead),
-    ...(draft.scale && { scale: draft.scale }),
-    tracks: draft.tracks.map((track) => ({
-      ...track,
-      name: name(fieldKey(track.id, 'name'), parseTrackName(track.name, isTrackTwice)),
-      length: length(fieldKey(track.id, 'length'), track.length),
-    })),
-    cars: draft.cars.map(({ note, ...car }) => ({
-      ...car,
-      ...(note?.trim() && { note: noteIn(fieldKey(car.id, 'note'), note) }),
-      label: name(
-        fieldKey(car.id, 'label'),
-        parseName(car.label, LIMITS.carLabel, isLabelTwice),
-        'label',
-      ),
-      length: length(fieldKey(car.id, 'length'), car.length),
-      clearance: length(fieldKey(car.id, 'clearance'), car.clearance, CLEARANCE_RANGE),
-    })),
-  };
-  return { measured, errors, order };
-}
+/** Every field's key, in the order that Next visits them. */
+export const fieldOrder = ({ tracks, cars }: Draft): string[] => [
+  ...BASIC_FIELDS,
+  ...tracks.flatMap(({ id }) => ['name', 'length'].map((field) => fieldKey(id, field))),
+  ...cars.flatMap(({ id }) => ['label', 'length', 'clearance'].map((field) => fieldKey(id, field))),
+];

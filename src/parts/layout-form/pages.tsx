@@ -2,10 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/ui/button';
 import { Fill, Row } from '@/ui/card';
 import { Select } from '@/ui/select';
+import { Text } from '@/ui/text';
 import { fieldKey } from './draft';
 import type { Wanted } from './use-form';
 
-const PAGE = 40;
+/** Every row on the page adds to what a key press costs. */
+const PAGE = 20;
 
 interface PagesProps<Item> {
   /** "Cars" */
@@ -57,6 +59,11 @@ export function Pages<Item extends { id: string }>(props: PagesProps<Item>): Rea
         </Row>
       )}
       {items.slice(first, first + PAGE).map((item, at) => renderRow(item, first + at, at === 0))}
+      {page < count - 1 && (
+        <Text variant="small" tone="muted">
+          {items.length - first - PAGE} more. Turn the page at the top of this list.
+        </Text>
+      )}
     </>
   );
 }

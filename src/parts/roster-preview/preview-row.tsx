@@ -25,13 +25,10 @@ function wordsFor(item: PreviewRow, subject: Subject): [title: string, detail: s
       return [item.car.label, 'Already in the layout'];
     case 'added': {
       const { label, length, fullName, note } = item.car;
-      const details = [
-        describeLooks(item.car),
-        subject === 'car' ? carMeasurements(item.car) : cm(length),
-        fullName && `shortened from ${fullName.slice(0, 60)}`,
-        note && quoted(note),
-      ];
-      return [label, details.filter(Boolean).join(' · ')];
+      const size = subject === 'car' ? carMeasurements(item.car) : cm(length);
+      const looks = [describeLooks(item.car), note && quoted(note)].filter(Boolean).join(' · ');
+      const lines = [fullName ? `${size} · shortened from ${fullName.slice(0, 60)}` : size, looks];
+      return [label, lines.filter(Boolean).join('\n')];
     }
     case 'bad': {
       const causes = Object.entries(item.faults).map(

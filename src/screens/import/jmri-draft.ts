@@ -1,4 +1,4 @@
-import { carDraftOf, fieldKey, type Draft } from '@/parts/layout-form/draft';
+import { BASIC_FIELDS, carDraftOf, fieldKey, type Draft } from '@/parts/layout-form/draft';
 import type { JmriYard } from '@/transfer/jmri/yard';
 import { formatLength } from '@/wording/numbers';
 import type { Typed } from './use-typed';
@@ -22,9 +22,7 @@ export const jmriDraft = (name: string, yard: JmriYard | undefined, typed: Typed
 
 /** The fields on show, in the order that Next visits them. */
 export const askedKeys = (yard: JmriYard | undefined): string[] => [
-  'name',
-  'loco',
-  'lead',
+  ...BASIC_FIELDS,
   ...(yard?.tracks ?? []).flatMap(({ id, length }) => (length ? [] : fieldKey(id, 'length'))),
   ...(yard?.cars ?? []).flatMap(({ id, fullName }) => (fullName ? fieldKey(id, 'label') : [])),
 ];

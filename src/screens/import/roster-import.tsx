@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { newId, now } from '@/device/stamp';
 import { BasicFields } from '@/parts/layout-form/basics';
-import { readDraft } from '@/parts/layout-form/draft';
+import { BASIC_FIELDS } from '@/parts/layout-form/draft';
 import { FormContext } from '@/parts/layout-form/form-field';
+import { readDraft } from '@/parts/layout-form/read-draft';
 import { useForm } from '@/parts/layout-form/use-form';
 import { additionsOf } from '@/parts/roster-preview/additions';
 import { FirstLengths } from '@/parts/roster-preview/first-lengths';
@@ -44,12 +45,9 @@ export function RosterImport({ title, source, notice }: RosterImportProps): Reac
   const names = layouts.map(({ name }) => name);
   const name = unusedName(title.replace(/\.\w+$/, ''), names, LIMITS.layoutName);
   const basics = { name, loco: '', lead: '', ...typed };
-  const { measured, errors, order } = readDraft(
-    { ...basics, tracks: [], cars: [] },
-    isAmong(names),
-  );
+  const { measured, errors } = readDraft({ ...basics, tracks: [], cars: [] }, isAmong(names));
   const [isChecked, setChecked] = useState(false);
-  const { form, goTo } = useForm(() => order, isChecked);
+  const { form, goTo } = useForm(() => BASIC_FIELDS, isChecked);
   function forget(): void {
     setTyped(undefined);
     preview.forget();

@@ -1,27 +1,30 @@
 import { useState, type ReactElement } from 'react';
 import { LooksPicker } from '@/parts/car-looks/looks-picker';
+import type { CarDraft } from '@/parts/layout-form/draft';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 import { Field } from '@/ui/field';
 import { TRAITS, type CarLooks } from '@/yard/car-looks';
+import { LIMITS } from '@/yard/limits';
+import type { DraftStore } from './draft-store';
 
 interface AddSeveralProps {
-  /** How many more cars the layout can hold. */
-  room: number;
-  /** The last car's, which the new ones take unless others are picked. */
-  like: CarLooks;
-  onAdd: (count: number, looks: CarLooks) => void;
+  store: DraftStore;
+  onAdd: (count: number, last: CarDraft, looks: CarLooks) => void;
   onClose: () => void;
 }
 
-export function AddSeveral({ room, like, onAdd, onClose }: AddSeveralProps): ReactElement {
+export function AddSeveral({ store, onAdd, onClose }: AddSeveralProps): ReactElement {
+  const [{ cars }] = useState(() => store.getState().draft);
+  const last = cars[cars.length - 1]!;
+  const room = LIMITS.cars - cars.length;
   const [text, setText] = useState('5');
-  const [looks, setLooks] = useState<CarLooks>({ kind: like.kind, colour: like.colour });
+  const [looks, setLooks] = useState<CarLooks>({ kind: last.kind, colour: last.colour });
   const count = /^\d+$/.test(text.trim()) ? Number(text) : 0;
   const isValid = count >= 1 && count <= room;
   function add(): void {
     if (!isValid) return;
-    onAdd(count, looks);
+    onAdd(count, last, looks);
     onClose();
   }
   return (

@@ -1,22 +1,16 @@
 import type { ReactElement } from 'react';
 import { LooksPicker } from '@/parts/car-looks/looks-picker';
-import type { CarDraft } from '@/parts/layout-form/draft';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 import { Field } from '@/ui/field';
 import { isolated } from '@/wording/names';
 import { TRAITS } from '@/yard/car-looks';
-import { LIMITS } from '@/yard/limits';
-
-interface CarDialogProps {
-  car: CarDraft;
-  noteError?: string;
-  onChange: (change: Partial<CarDraft>) => void;
-  onClose: () => void;
-}
+import { useFieldError, useRow, type RowProps } from './use-rows';
 
 /** One car's kind, colour and note. Each change goes straight into the draft. */
-export function CarDialog({ car, noteError, onChange, onClose }: CarDialogProps): ReactElement {
+export function CarDialog({ onClose, ...row }: RowProps & { onClose(): void }): ReactElement {
+  const { item: car, change } = useRow(row, 'cars');
+  const noteError = useFieldError(row.store, row.id, 'note');
   return (
     <Dialog
       title={isolated(car.label.trim()) || 'New car'}
@@ -26,15 +20,14 @@ export function CarDialog({ car, noteError, onChange, onClose }: CarDialogProps)
       <Field
         label="Note"
         placeholder="Such as: loose coupler"
-        hint={`${LIMITS.carNote} characters at most.`}
         enterKeyHint="done"
         autoCorrect
         value={car.note ?? ''}
         error={noteError}
-        onChangeText={(note) => onChange({ note: note || undefined })}
+        onChangeText={(note) => change({ note: note || undefined })}
       />
       {TRAITS.map((trait) => (
-        <LooksPicker key={trait} trait={trait} looks={car} onChange={onChange} />
+        <LooksPicker key={trait} trait={trait} looks={car} onChange={change} />
       ))}
     </Dialog>
   );

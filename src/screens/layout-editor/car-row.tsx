@@ -5,56 +5,82 @@ import { ConvertButton } from '@/parts/layout-form/convert';
 import { fieldKey, type CarDraft } from '@/parts/layout-form/draft';
 import { useFormField } from '@/parts/layout-form/form-field';
 import { IconButton } from '@/ui/button';
-import { DRAWN_IN_VIEW } from '@/ui/containment';
 import { Field, FieldNote } from '@/ui/field';
 import { Text } from '@/ui/text';
 import { makeStyles, SPACE, TOUCH, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { describeLooks } from '@/wording/cars';
+import type { CarLooks } from '@/yard/car-looks';
 import { CLEARANCE_RANGE } from '@/yard/length';
-import type { RowProps } from './use-rows';
+import { useFieldError, useRow, type RowProps } from './use-rows';
 
 /** The narrowest window in which a car's fields and buttons fit on one line. */
 const ONE_LINE = 384;
 
-interface CarRowProps extends RowProps<CarDraft> {
+const CAPTIONS = { label: 'Label', length: 'Length', clearance: 'Clearance' };
+
+interface CarRowProps extends RowProps {
   isFirst: boolean;
-  clearanceError?: string;
-  noteError?: string;
   /** Opens its kind, colour and note. */
   onOpen: (id: string) => void;
-  /** What Next does in the row's last field, where that is not to go on to another. */
+  /** What Next does in the row's last field once it has a label, where no other field follows. */
   onNext?: () => void;
 }
 
+/** Takes only its own value, so that the row's other fields stay as they are while it is typed in. */
+function useCarField(
+  { store, id, index }: RowProps,
+  name: keyof typeof CAPTIONS,
+  value: string,
+  change: (change: Partial<CarDraft>) => void,
+  hasCaption: boolean,
+  onSubmitEditing?: () => void,
+) {
+  return useFormField({
+    name: fieldKey(id, name),
+    label: `Car ${index + 1} ${name}`,
+    caption: hasCaption ? CAPTIONS[name] : null,
+    errorId: fieldKey(id, name),
+    value,
+    error: useFieldError(store, id, name),
+    isLength: name !== 'label',
+    onChangeText: (text) => change({ [name]: text }),
+    onSubmitEditing,
+  });
+}
+
+type LooksButtonProps = CarLooks &
+  Pick<CarRowProps, 'id' | 'index' | 'onOpen'> & { wraps: boolean };
+
+const LooksButton = ({ id, index, onOpen, wraps, ...looks }: LooksButtonProps): ReactElement => (
+  <Touchable
+    label={`Car ${index + 1} kind, colour and note: ${describeLooks(looks) || 'plain'}`}
+    style={useStyles()[wraps ? 'roomyPicture' : 'picture']}
+    onPress={() => onOpen(id)}
+  >
+    <CarPicture car={looks} width={wraps ? 60 : 38} />
+  </Touchable>
+);
+
 export const CarRow = memo(function CarRow(props: CarRowProps): ReactElement {
-  const { item, index, isFirst, nameError, lengthError, clearanceError, noteError } = props;
-  const { onChange, onDelete, onOpen } = props;
-  const { id } = item;
+  const { store, id, index, isFirst, onOpen } = props;
+  const { item, change, remove } = useRow(props, 'cars');
+  const noteError = useFieldError(store, id, 'note');
   const styles = useStyles();
-  const row = `Car ${index + 1}`;
   // Where a row wraps, the first one's captions no longer head columns.
   const wraps = useWindowDimensions().width < ONE_LINE * useTheme().textScale;
   const hasCaptions = isFirst || wraps;
-  const field = (name: 'label' | 'length' | 'clearance', title: string, error?: string) => ({
-    name: fieldKey(id, name),
-    label: `${row} ${name}`,
-    caption: hasCaptions ? title : null,
-    errorId: fieldKey(id, name),
-    value: item[name],
-    error,
-    isLength: name !== 'label',
-    onChangeText: (text: string) => onChange(id, { [name]: text }),
-  });
-  const label = useFormField(field('label', 'Label', nameError));
-  const length = useFormField(field('length', 'Length', lengthError));
-  const clearance = useFormField({
-    ...field('clearance', 'Clearance', clearanceError),
-    onSubmitEditing: props.onNext,
-  });
+  const onNext = item.label.trim() ? props.onNext : undefined;
+  const label = useCarField(props, 'label', item.label, change, hasCaptions);
+  const length = useCarField(props, 'length', item.length, change, hasCaptions);
+  const clearance = useCarField(props, 'clearance', item.clearance, change, hasCaptions, onNext);
   const fills = [
-    { label: 'Use as clearance', range: CLEARANCE_RANGE, onFill: clearance.onChangeText },
-    { label: 'Use as length', onFill: length.onChangeText },
+    {
+      label: 'Use as clearance',
+      range: CLEARANCE_RANGE,
+      onFill: (cm: string) => change({ clearance: cm }),
+    },
+    { label: 'Use as length', onFill: (cm: string) => change({ length: cm }) },
   ];
   const errors = [
     [label, ''],
@@ -63,27 +89,17 @@ export const CarRow = memo(function CarRow(props: CarRowProps): ReactElement {
     [{ errorId: fieldKey(id, 'note'), error: noteError }, 'Note: '],
   ] as const;
   return (
-    <View style={[styles.car, wraps && styles.wrapped, DRAWN_IN_VIEW]}>
+    <View style={[styles.car, wraps && styles.wrapped]}>
       <View style={styles.row}>
         <View style={[styles.name, wraps ? styles.whole : styles.wide]}>
-          <Touchable
-            label={`${row} kind, colour and note: ${describeLooks(item) || 'plain'}`}
-            style={styles.picture}
-            onPress={() => onOpen(id)}
-          >
-            <CarPicture car={item} width={38} />
-          </Touchable>
+          <LooksButton {...{ id, index, onOpen, wraps }} kind={item.kind} colour={item.colour} />
           <Field {...label} autoCapitalize="characters" style={styles.label} />
         </View>
         <Field {...length} style={wraps ? styles.roomy : styles.length} />
         <Field {...clearance} style={wraps ? styles.roomy : styles.clearance} />
         <View style={[styles.buttons, hasCaptions && styles.belowCaptions]}>
-          <ConvertButton of={`${row} length`} fills={fills} isCompact />
-          <IconButton
-            icon="delete"
-            label={`Delete car ${index + 1}`}
-            onPress={() => onDelete(id)}
-          />
+          <ConvertButton of={`Car ${index + 1} length`} fills={fills} isCompact />
+          <IconButton icon="delete" label={`Delete car ${index + 1}`} onPress={remove} />
         </View>
       </View>
       {item.note ? (
@@ -103,13 +119,20 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
   wrapped: { borderBottomWidth: 1, borderColor: colors.line, paddingBottom: SPACE.m },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACE.xs },
   name: { flexDirection: 'row', alignItems: 'flex-end' },
-  picture: { width: TOUCH, height: TOUCH, marginLeft: -SPACE.s, justifyContent: 'center' },
+  picture: {
+    width: TOUCH,
+    height: TOUCH,
+    marginLeft: -SPACE.m,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  roomyPicture: { height: TOUCH, paddingRight: SPACE.s, justifyContent: 'center' },
   label: { flex: 1 },
   wide: { flexGrow: 3, flexBasis: 76 * textScale + TOUCH },
   whole: { width: '100%' },
-  length: { width: 54 * textScale },
-  clearance: { width: 44 * textScale },
-  roomy: { width: 72 * textScale },
-  buttons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -SPACE.m },
+  length: { width: 52 * textScale },
+  clearance: { width: TOUCH * textScale },
+  roomy: { flexGrow: 1, flexBasis: 56 * textScale, maxWidth: 80 * textScale },
+  buttons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -SPACE.m - 2 },
   belowCaptions: { marginTop: 17 * textScale + SPACE.xs },
 }));

@@ -16,26 +16,33 @@ import { CarRow } from './car-row';
 import { ChooseCars } from './choose-cars';
 import { FromSpreadsheet } from './from-spreadsheet';
 import { labelsAfter } from './labels-after';
-import { useRows, type ListCardProps } from './use-rows';
+import { useRowIds, type ListCardProps } from './use-rows';
+
+const likeCar = (car: CarDraft | undefined, label: string): CarDraft => ({
+  id: newId(),
+  label,
+  length: car?.length ?? '',
+  clearance: car?.clearance ?? '0',
+});
 
 export function CarsCard(props: ListCardProps & { onExport(): void }): ReactElement {
-  const { wanted, goTo, onExport } = props;
-  const { items, errors, edit, ...handlers } = useRows(props, 'cars');
+  const { layoutId, store, wanted, goTo, onExport } = props;
+  const rows = useRowIds(store, 'cars');
+  const room = LIMITS.cars - rows.length;
   const [dialog, setDialog] = useState<'several' | 'spreadsheet' | 'looks'>();
+  const close = (): void => setDialog(undefined);
   const [openId, setOpenId] = useState<string>();
   const [followed, setFollowed] = useState(wanted);
   // A note's field is in its car's dialog, so that is where Save shows a mistake in it.
   if (wanted !== followed) {
     setFollowed(wanted);
-    setOpenId(items.find(({ id }) => wanted?.key === fieldKey(id, 'note'))?.id);
+    setOpenId(rows.find(({ id }) => wanted?.key === fieldKey(id, 'note'))?.id);
   }
-  const open = items.find(({ id }) => id === openId);
-  const close = (): void => setDialog(undefined);
-  const last = items[items.length - 1];
-  const room = LIMITS.cars - items.length;
+  const openIndex = rows.findIndex(({ id }) => id === openId);
 
   function add(cars: readonly CarDraft[]): void {
     if (cars.length > room) return showProblem(`A layout holds ${LIMITS.cars} cars at most`);
+    const { edit } = store.getState();
     edit((draft) => ({ ...draft, cars: [...draft.cars, ...cars] }));
     const ids = new Set(cars.map(({ id }) => id));
     const remove = (): void =>
@@ -46,20 +53,10 @@ export function CarsCard(props: ListCardProps & { onExport(): void }): ReactElem
     const { id, label } = cars[cars.length - 1]!;
     goTo(fieldKey(id, label ? '' : 'label'));
   }
-  const likeLast = (label: string): CarDraft => ({
-    id: newId(),
-    label,
-    length: last?.length ?? '',
-    clearance: last?.clearance ?? '0',
-  });
-  const addOne = (): void => add([likeLast('')]);
-  function addSeveral(count: number, looks: CarLooks): void {
-    const labels = labelsAfter(
-      last!.label,
-      count,
-      items.map(({ label }) => label),
-    );
-    add(labels.map((label) => changed(likeLast(label), looks)));
+  const addOne = (): void => add([likeCar(store.getState().draft.cars[rows.length - 1], '')]);
+  function addSeveral(count: number, last: CarDraft, looks: CarLooks): void {
+    const taken = store.getState().draft.cars.map(({ label }) => label);
+    add(labelsAfter(last.label, count, taken).map((label) => changed(likeCar(last, label), looks)));
   }
 
   return (
@@ -70,32 +67,32 @@ export function CarsCard(props: ListCardProps & { onExport(): void }): ReactElem
       />
       <Pages
         noun="Cars"
-        items={items}
+        items={rows}
         wanted={wanted}
-        renderRow={(item, index, isFirst) => (
+        renderRow={({ id }, index, isFirst) => (
           <CarRow
-            key={item.id}
-            item={item}
-            index={index}
-            isFirst={isFirst}
-            nameError={errors.get(fieldKey(item.id, 'label'))}
-            lengthError={errors.get(fieldKey(item.id, 'length'))}
-            clearanceError={errors.get(fieldKey(item.id, 'clearance'))}
-            noteError={errors.get(fieldKey(item.id, 'note'))}
+            key={id}
+            {...{ layoutId, store, id, index, isFirst }}
             onOpen={setOpenId}
-            onNext={item === last && item.label.trim() && room > 0 ? addOne : undefined}
-            {...handlers}
+            onNext={index === rows.length - 1 && room > 0 ? addOne : undefined}
           />
         )}
       />
       <ButtonRow>
         <Button label="Add car" icon="add" grow={1} onPress={addOne} />
-        {last && room > 0 && (
+        {rows.length > 0 && room > 0 && (
           <Button label="Add several like this" grow={1} onPress={() => setDialog('several')} />
         )}
       </ButtonRow>
       <ButtonRow>
-        {items.length > 1 && (
+        <Button
+          label="Cars from a spreadsheet"
+          icon="table"
+          kind="quiet"
+          grow={1}
+          onPress={() => setDialog('spreadsheet')}
+        />
+        {rows.length > 1 && (
           <Button
             label="Kinds and colours"
             icon="paint"
@@ -104,29 +101,18 @@ export function CarsCard(props: ListCardProps & { onExport(): void }): ReactElem
             onPress={() => setDialog('looks')}
           />
         )}
-        <Button
-          label="Cars from a spreadsheet"
-          icon="table"
-          kind="quiet"
-          grow={1}
-          onPress={() => setDialog('spreadsheet')}
-        />
-        {last && (
+        {rows.length > 0 && (
           <Button label="Export CSV" icon="share" kind="quiet" grow={1} onPress={onExport} />
         )}
       </ButtonRow>
-      {dialog === 'several' && last && (
-        <AddSeveral room={room} like={last} onAdd={addSeveral} onClose={close} />
-      )}
-      {dialog === 'spreadsheet' && (
-        <FromSpreadsheet store={props.store} goTo={goTo} onClose={close} />
-      )}
-      {dialog === 'looks' && <ChooseCars cars={items} edit={edit} onClose={close} />}
-      {open && (
+      {dialog === 'several' && <AddSeveral store={store} onAdd={addSeveral} onClose={close} />}
+      {dialog === 'spreadsheet' && <FromSpreadsheet store={store} goTo={goTo} onClose={close} />}
+      {dialog === 'looks' && <ChooseCars store={store} onClose={close} />}
+      {openId && openIndex >= 0 && (
         <CarDialog
-          car={open}
-          noteError={errors.get(fieldKey(open.id, 'note'))}
-          onChange={(change) => handlers.onChange(open.id, change)}
+          {...{ layoutId, store }}
+          id={openId}
+          index={openIndex}
           onClose={() => setOpenId(undefined)}
         />
       )}

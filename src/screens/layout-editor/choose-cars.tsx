@@ -1,5 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
+import { useStore } from 'zustand';
 import { CarPicture } from '@/board/car-picture';
 import type { CarDraft } from '@/parts/layout-form/draft';
 import { Button } from '@/ui/button';
@@ -15,7 +16,7 @@ import { describeLooks } from '@/wording/cars';
 import { isolated } from '@/wording/names';
 import { countOf } from '@/wording/numbers';
 import { nameKey } from '@/yard/names';
-import type { Edit } from './draft-store';
+import type { DraftStore } from './draft-store';
 import { giveLooks } from './give-looks';
 import { SharedLooksDialog } from './shared-looks-dialog';
 
@@ -66,18 +67,22 @@ const CarChoice = memo(function CarChoice({
 });
 
 interface ChooseCarsProps {
-  cars: readonly CarDraft[];
-  edit: Edit;
+  store: DraftStore;
   onClose: () => void;
 }
 
 /** Gives several cars a kind or a colour. It stays open, since a roster is done group by group. */
-export function ChooseCars({ cars, edit, onClose }: ChooseCarsProps): ReactElement {
+export function ChooseCars({ store, onClose }: ChooseCarsProps): ReactElement {
+  const {
+    draft: { cars },
+    edit,
+  } = useStore(store);
   const styles = useStyles();
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<ReadonlySet<string>>(new Set());
   const [isPicking, setPicking] = useState(false);
   const shown = carsMatching(cars, search);
+  const chosenCars = cars.filter(({ id }) => chosen.has(id));
   const toggle = (id: string): void =>
     setChosen(
       (old) => new Set(old.has(id) ? [...old].filter((each) => each !== id) : [...old, id]),
@@ -87,7 +92,7 @@ export function ChooseCars({ cars, edit, onClose }: ChooseCarsProps): ReactEleme
       <Field
         label="Find cars"
         caption={null}
-        placeholder="Find by label, kind, colour or note"
+        placeholder="Find by label, kind or colour"
         autoCapitalize="none"
         enterKeyHint="search"
         value={search}
@@ -140,15 +145,11 @@ export function ChooseCars({ cars, edit, onClose }: ChooseCarsProps): ReactEleme
       />
       {isPicking && (
         <SharedLooksDialog
-          cars={cars.filter(({ id }) => chosen.has(id))}
+          cars={chosenCars}
           onApply={(change) => {
             setPicking(false);
             setChosen(new Set());
-            giveLooks(
-              edit,
-              cars.filter(({ id }) => chosen.has(id)),
-              change,
-            );
+            giveLooks(edit, chosenCars, change);
           }}
           onClose={() => setPicking(false)}
         />

@@ -2,7 +2,8 @@ import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { keepDraft, loadDraft } from '@/parts/drafts/drafts';
-import { Draft, readDraft, sameDraft, type Reading } from '@/parts/layout-form/draft';
+import { Draft, sameDraft } from '@/parts/layout-form/draft';
+import { readDraft, type Reading } from '@/parts/layout-form/read-draft';
 import { dismissToast } from '@/ui/toast';
 import { rebaseDraft } from './rebase';
 
@@ -18,7 +19,7 @@ interface DraftState extends Reading {
   forget(): void;
 }
 
-/** Each card follows its own part of this, so that a key press draws no other card again. */
+/** Each row follows its own part of this, so that a key press draws nothing else again. */
 export type DraftStore = StoreApi<DraftState>;
 
 const Kept = v.object({ base: Draft, draft: Draft });
@@ -41,10 +42,10 @@ export function makeDraftStore(
       const old = get();
       const draft = change(old.draft);
       const hasChanges = !sameDraft(draft, base);
-      const { errors, ...reading } = readDraft(draft, isNameTaken);
+      const { errors, measured } = readDraft(draft, isNameTaken);
       keepDraft(key, hasChanges ? { base, draft } : undefined);
       set({
-        ...reading,
+        measured,
         draft,
         hasChanges,
         isRestored: old.isRestored && hasChanges,

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { newStamp, now } from '@/device/stamp';
@@ -7,7 +7,7 @@ import { RestoredBanner } from '@/parts/drafts/draft-banner';
 import { draftKeys } from '@/parts/drafts/drafts';
 import { BasicFields, warningOn } from '@/parts/layout-form/basics';
 import { ScaleContext } from '@/parts/layout-form/convert';
-import { draftOf, fieldKey, type Draft } from '@/parts/layout-form/draft';
+import { draftOf, fieldKey, fieldOrder, type Draft } from '@/parts/layout-form/draft';
 import { FormScroll } from '@/parts/layout-form/form-scroll';
 import { useForm } from '@/parts/layout-form/use-form';
 import { HelpButton } from '@/parts/navigation/help';
@@ -84,8 +84,13 @@ function Editor({ id }: { id: string }): ReactElement {
     })),
   );
   const [isChecked, setChecked] = useState(false);
-  const { form, wanted, goTo } = useForm(() => store.getState().order, isChecked, field);
-  const release = useLeaveGuard(hasChanges, forget);
+  const { form, wanted, goTo } = useForm(
+    () => fieldOrder(store.getState().draft),
+    isChecked,
+    field,
+  );
+  // The guard draws the navigator again, which need not hold up the key that set it.
+  const release = useLeaveGuard(useDeferredValue(hasChanges), forget);
   useEffect(
     () => void keepUsedRows({ library, layoutId: id, store }, saved),
     [library, id, store, saved],

@@ -2,20 +2,21 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/ui/button';
 import { Fill, Row } from '@/ui/card';
-import { DRAWN_IN_VIEW } from '@/ui/containment';
 import { makeStyles, SPACE, TOUCH } from '@/ui/theme';
 import { Toggle } from '@/ui/toggle';
-import { fieldKey, type TrackDraft } from '@/parts/layout-form/draft';
+import { fieldKey } from '@/parts/layout-form/draft';
 import { FormField, LengthField } from '@/parts/layout-form/form-field';
-import type { RowProps } from './use-rows';
+import { useFieldError, useRow, type RowProps } from './use-rows';
 
-export const TrackRow = memo(function TrackRow(props: RowProps<TrackDraft>): ReactElement {
-  const { item, index, nameError, lengthError, onChange, onDelete } = props;
-  const { id } = item;
+export const TrackRow = memo(function TrackRow(props: RowProps): ReactElement {
+  const { store, id, index } = props;
+  const { item, change, remove } = useRow(props, 'tracks');
+  const nameError = useFieldError(store, id, 'name');
+  const lengthError = useFieldError(store, id, 'length');
   const styles = useStyles();
   const row = `Track ${index + 1}`;
   return (
-    <View style={[styles.track, DRAWN_IN_VIEW]}>
+    <View style={styles.track}>
       <View style={styles.row}>
         <FormField
           name={fieldKey(id, 'name')}
@@ -25,7 +26,7 @@ export const TrackRow = memo(function TrackRow(props: RowProps<TrackDraft>): Rea
           style={styles.wide}
           value={item.name}
           error={nameError}
-          onChangeText={(name) => onChange(id, { name })}
+          onChangeText={(name) => change({ name })}
         />
         <LengthField
           name={fieldKey(id, 'length')}
@@ -35,7 +36,7 @@ export const TrackRow = memo(function TrackRow(props: RowProps<TrackDraft>): Rea
           style={styles.converted}
           value={item.length}
           error={lengthError}
-          onChangeText={(length) => onChange(id, { length })}
+          onChangeText={(length) => change({ length })}
         />
       </View>
       <Row>
@@ -44,14 +45,10 @@ export const TrackRow = memo(function TrackRow(props: RowProps<TrackDraft>): Rea
             label={`${row} connected to lead`}
             caption="Connected to lead"
             value={item.connected}
-            onChange={(connected) => onChange(id, { connected })}
+            onChange={(connected) => change({ connected })}
           />
         </Fill>
-        <IconButton
-          icon="delete"
-          label={`Delete track ${index + 1}`}
-          onPress={() => onDelete(id)}
-        />
+        <IconButton icon="delete" label={`Delete track ${index + 1}`} onPress={remove} />
       </Row>
     </View>
   );

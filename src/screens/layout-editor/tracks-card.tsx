@@ -9,17 +9,17 @@ import { dismissToast, showProblem } from '@/ui/toast';
 import { newTrack } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { TrackRow } from './track-row';
-import { useRows, type ListCardProps } from './use-rows';
+import { useRowIds, type ListCardProps } from './use-rows';
 
 export function TracksCard(props: ListCardProps): ReactElement {
-  const { wanted, goTo } = props;
-  const { items, errors, edit, ...handlers } = useRows(props, 'tracks');
+  const { layoutId, store, wanted, goTo } = props;
+  const rows = useRowIds(store, 'tracks');
   function add(): void {
-    if (items.length >= LIMITS.tracks) {
+    if (rows.length >= LIMITS.tracks) {
       return showProblem(`A layout holds ${LIMITS.tracks} tracks at most`);
     }
     const track = newTrack(newId(), '', '');
-    edit((draft) => ({ ...draft, tracks: [...draft.tracks, track] }));
+    store.getState().edit((draft) => ({ ...draft, tracks: [...draft.tracks, track] }));
     dismissToast();
     goTo(fieldKey(track.id, 'name'));
   }
@@ -31,18 +31,9 @@ export function TracksCard(props: ListCardProps): ReactElement {
       />
       <Pages
         noun="Tracks"
-        items={items}
+        items={rows}
         wanted={wanted}
-        renderRow={(item, index) => (
-          <TrackRow
-            key={item.id}
-            item={item}
-            index={index}
-            nameError={errors.get(fieldKey(item.id, 'name'))}
-            lengthError={errors.get(fieldKey(item.id, 'length'))}
-            {...handlers}
-          />
-        )}
+        renderRow={({ id }, index) => <TrackRow key={id} {...{ layoutId, store, id, index }} />}
       />
       <Button label="Add track" icon="add" onPress={add} />
     </Card>

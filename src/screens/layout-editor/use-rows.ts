@@ -1,55 +1,56 @@
-import { useCallback } from 'react';
 import { useStore } from 'zustand';
-import { changed, type Draft } from '@/parts/layout-form/draft';
+import { useShallow } from 'zustand/react/shallow';
+import { changed, fieldKey, type Draft } from '@/parts/layout-form/draft';
 import type { Wanted } from '@/parts/layout-form/use-form';
 import { useLibrary } from '@/storage/hooks';
 import { deleteRow, type List } from './deleting';
-import type { DraftStore, Edit } from './draft-store';
+import type { DraftStore } from './draft-store';
 
-export interface ListCardProps {
+interface InLayout {
   layoutId: string;
   store: DraftStore;
+}
+
+export interface ListCardProps extends InLayout {
   wanted: Wanted | undefined;
   goTo(key: string): void;
 }
 
-export interface RowProps<Item> {
-  item: Item;
+export interface RowProps extends InLayout {
+  id: string;
   index: number;
-  nameError?: string;
-  lengthError?: string;
-  onChange: (id: string, change: Partial<Item>) => void;
-  onDelete: (id: string) => void;
 }
 
-interface Rows<Name extends List> {
-  items: Draft[Name];
-  errors: ReadonlyMap<string, string>;
-  edit: Edit;
-  onChange(id: string, change: Partial<Draft[Name][number]>): void;
-  onDelete(id: string): void;
+/** All that a card follows, so that typing in one of its rows draws only that row again. */
+export function useRowIds(store: DraftStore, list: List): { id: string }[] {
+  const ids = useStore(
+    store,
+    useShallow(({ draft }) => draft[list].map(({ id }) => id)),
+  );
+  return ids.map((id) => ({ id }));
 }
 
-/** Its handlers never change, so that a key press redraws one field. */
-export function useRows<Name extends List>(
-  { layoutId, store }: ListCardProps,
+export const useFieldError = (store: DraftStore, id: string, field: string): string | undefined =>
+  useStore(store, ({ errors }) => errors.get(fieldKey(id, field)));
+
+interface Row<Item> {
+  item: Item;
+  change(change: Partial<Item>): void;
+  remove(): void;
+}
+
+export function useRow<Name extends List>(
+  { layoutId, store, id, index }: RowProps,
   list: Name,
-): Rows<Name> {
-  const items = useStore(store, ({ draft }) => draft[list]);
-  const errors = useStore(store, (state) => state.errors);
-  const edit = useStore(store, (state) => state.edit);
+): Row<Draft[Name][number]> {
   const library = useLibrary();
-  const onChange = useCallback(
-    (id: string, change: object) =>
-      edit((draft) => ({
+  return {
+    item: useStore(store, ({ draft }) => draft[list][index]!),
+    change: (change) =>
+      store.getState().edit((draft) => ({
         ...draft,
         [list]: draft[list].map((old) => (old.id === id ? changed(old, change) : old)),
       })),
-    [list, edit],
-  );
-  const onDelete = useCallback(
-    (id: string) => void deleteRow({ library, layoutId, store }, list, id),
-    [library, layoutId, store, list],
-  );
-  return { items, errors, edit, onChange, onDelete };
+    remove: () => void deleteRow({ library, layoutId, store }, list, id),
+  };
 }
