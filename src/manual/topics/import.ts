@@ -12,7 +12,7 @@ export const IMPORT_TOPIC: Topic = {
         '**Import** on the home screen adds the rows to a new layout, or to one that you have. It also takes JMRI’s files and backups.',
         '**Cars from a spreadsheet** in a layout’s editor takes a file, or rows that you paste.',
         'Excel (.xlsx), CSV and TSV files work. Save any other kind as one of these first.',
-        'Each row is one car. It needs a label, or a road and a number, and may have a length and a clearance.',
+        'Each row is one car. It needs a label, or a road and a number, and may have a length, a clearance, a type, a colour and a note.',
         'For tracks, head the columns “Track” and “Length (cm)”.',
       ],
     },
@@ -34,6 +34,14 @@ export const IMPORT_TOPIC: Topic = {
         '**Number the repeated labels** tells like-named cars apart. **Round them all** rounds lengths to the millimetre.',
         'A car that the layout has already is skipped. If its length differs, it is a bad row.',
         'A long label is shortened, and the full name is kept with the car.',
+      ],
+    },
+    {
+      heading: 'Check the kinds and colours',
+      text: 'Types may be words, such as “Reefer” or “Kesselwagen”, or codes, such as XM or Eaos.',
+      points: [
+        '**Kinds** and **Colours** show what each of the file’s values became. Tap one to change it for all its cars.',
+        'A value marked **Not understood** gives no kind or colour, unless you pick one.',
       ],
     },
   ],

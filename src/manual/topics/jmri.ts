@@ -20,6 +20,7 @@ export const JMRI_TOPIC: Topic = {
       points: [
         'The location’s tracks, each taken to be connected to the lead.',
         'The cars that stand there, with JMRI’s coupler allowance as their clearance.',
+        'Each car’s type, colour and comment. **Kinds** and **Colours** show what they became: tap one to change it.',
         'A target for each car whose destination is a track at that location.',
         '**Changed on the way** lists any name or length that had to change.',
       ],

@@ -26,8 +26,17 @@ export const LAYOUT_TOPIC: Topic = {
         '**Cars from a spreadsheet** reads a file or pasted rows. **Export CSV** writes the cars to a file.',
         'Turn off **Connected to lead** for a track that the locomotive cannot reach.',
         'The bin deletes a row, unless a plan uses that track or car.',
-        'A long list shows 40 rows to a page.',
+        'A long list shows 20 rows to a page.',
         '**Save** keeps your changes. **Plans** saves them too, and opens the layout’s plans.',
+      ],
+    },
+    {
+      heading: 'Kinds, colours and notes',
+      text: 'A car with a kind and a colour is drawn like the one on the rails, and orders call it “black tank UTLX 77412”. A car with neither is a plain block.',
+      points: [
+        `Tap a car’s picture for its **Kind**, its **Colour** and a **Note** of up to ${LIMITS.carNote} characters.`,
+        '**Kinds and colours** changes several cars at once. Tick them, or find them by label, kind, colour or note and choose them all. Find “plain” for those still to do.',
+        '**Add several like this** gives the new cars the last one’s kind and colour, or those that you pick.',
       ],
     },
     {
