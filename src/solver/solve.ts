@@ -1,7 +1,7 @@
 import { applyMove, type Move } from '@/yard/rules';
 import { countMet, type Job } from '@/yard/target';
 import type { Answer } from './answer';
-import { during } from './during';
+import { during } from './searches/slices';
 import type { JobModel } from './layout-solver';
 import type { Progress } from './searches/progress';
 import { search } from './searches/search';
@@ -26,7 +26,7 @@ function* replay(job: Job, model: JobModel, plan: Progress['plan']): Generator<v
   return moves;
 }
 
-/** Searches in short slices, yielding the best answer so far after each, until it is proven. */
+/** Searches in short slices, yielding the best answer so far after each. It ends soon after a proof. */
 export function* solve(job: Job): Generator<Answer, Answer, void> {
   const { findObstacles, makeModel } = solverFor(job.layout);
   const obstacles = findObstacles(job);
@@ -36,20 +36,24 @@ export function* solve(job: Job): Generator<Answer, Answer, void> {
 
   const model = yield* during(makeModel(job), answer);
   const work = search(model);
-  for (let shown = Infinity, slices = 1; ; slices++) {
-    const { plan, lowerBound, upperBound } = work.next().value;
-    if (upperBound < shown) {
+  let shown: Progress['plan'] | undefined;
+  for (let slices = 1; ; slices++) {
+    const { done, value } = work.next();
+    const { plan, lowerBound, upperBound } = value;
+    if (upperBound < Infinity && plan !== shown) {
       const moves = yield* during(replay(job, model, plan), answer);
       answer = { ...answer, status: 'found', moves };
-      shown = upperBound;
+      shown = plan;
     }
     if (lowerBound === Infinity || (upperBound === Infinity && slices === SLICES_BEFORE_DOUBT)) {
       const hidden = yield* during(model.findHiddenObstacles(), answer);
       if (lowerBound === Infinity || hidden.length > 0)
         return { ...answer, status: 'impossible', obstacles: hidden };
     }
-    if (lowerBound >= upperBound) return { ...answer, status: 'shortest', lowerBound: upperBound };
-    if (lowerBound !== answer.lowerBound) answer = { ...answer, lowerBound };
+    const status = lowerBound === upperBound ? 'shortest' : answer.status;
+    if (lowerBound !== answer.lowerBound || status !== answer.status)
+      answer = { ...answer, status, lowerBound };
+    if (done) return answer;
     yield answer;
   }
 }

@@ -67,7 +67,7 @@ const freeOn = ({ layout, rules, state }, id) =>
 const roomOffTrack = (job, trackId) =>
   placesOf(job).reduce((sum, id) => sum + (id === trackId ? 0 : freeOn(job, id)), 0);
 
-/** However these cars and those on the other places are shared out there, one place is overfull. */
+/** However these cars and the others that ever move are shared among the other places, one is overfull. */
 function expectNoPacking(job, trackId, carIds) {
   const others = placesOf(job).filter((id) => id !== trackId);
   const fits = ([carId, ...rest], rooms) =>
@@ -76,8 +76,11 @@ function expectNoPacking(job, trackId, carIds) {
       const left = room - lengthOfCars(job.layout, [carId]);
       return left >= 0 && fits(rest, rooms.with(chosen, left));
     });
-  const rooms = others.map((id) => freeOn(job, id) + usedLength(job.layout, job.state, id));
-  expect(fits([...carIds, ...others.flatMap((id) => carsOn(job.state, id))], rooms)).toBe(false);
+  const states = [...walk(job)].map(({ state }) => state);
+  const movingOn = (id) =>
+    carsOn(job.state, id).filter((car) => states.some((state) => !carsOn(state, id).includes(car)));
+  const rooms = others.map((id) => freeOn(job, id) + lengthOfCars(job.layout, movingOn(id)));
+  expect(fits([...carIds, ...others.flatMap(movingOn)], rooms)).toBe(false);
 }
 
 const CLAIMS = {

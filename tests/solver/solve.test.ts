@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { FAMILIES, OUTSIZE_FAMILIES } from '../../bench/solver/families';
 import { drawYards } from '../../bench/solver/yards';
-import { finish, shortestLength, smallJobs, stepsFrom } from '../support/search';
+import { fewestCarsMoved, finish, shortestLength, smallJobs, stepsFrom } from '../support/search';
 import { crowdedYard, makeLayout, target } from '../support/yards';
 import { toJob } from '../../tools/solve-problem';
 import { makeModel } from '@/solver/one-lead/model';
@@ -100,5 +100,80 @@ test('the same work gives the same answer', () => {
 test.each(['huge', 'hold-huge'])('gives a first plan for %s yards after little work', (name) => {
   for (const job of drawYards(name, OUTSIZE_FAMILIES[name], 7).map(toJob)) {
     expect(answerAfter(job, 300).moves.length).toBeGreaterThan(0);
+  }
+});
+
+test('cars that can never move are no help in digging out another', () => {
+  // Z could stand on B if W went to C, but W is too long for the lead.
+  const jobWith = (lead) => ({
+    layout: makeLayout({
+      lead,
+      tracks: { A: 25, B: 25, C: 24 },
+      cars: { W: [21, 0], X: [12.5, 0], Z: [12.5, 0] },
+    }),
+    rules: { countLocoOnLead: false, holdOnLead: false },
+    state: { A: ['X', 'Z'], B: ['W'] },
+    targets: [target('Z', 'C')],
+  });
+  const hiddenIn = (job) => finish(finish(makeModel(job)).findHiddenObstacles());
+  expect(hiddenIn(jobWith(20))).toMatchObject([{ kind: 'no-room', carIds: ['X', 'Z'] }]);
+  expect(hiddenIn(jobWith(21))).toEqual([]);
+});
+
+test('crowded yards whose cars fit only when packed just so get a plan after little work', () => {
+  const yards = drawYards('tight', { ...FAMILIES.tight, count: 112 }, 1);
+  for (const index of [0, 31, 111]) {
+    expect(answerAfter(toJob(yards[index]), 150).status).toBe('found');
+  }
+});
+
+describe('long trains', () => {
+  function trainOf(count, tracks, trackId, holdOnLead = false) {
+    const labels = Array.from({ length: count }, (_, at) => `C${at + 1}`);
+    const cars = Object.fromEntries(labels.map((label) => [label, [12, 1]]));
+    return {
+      layout: makeLayout({ lead: 52, tracks, cars }),
+      rules: { countLocoOnLead: false, holdOnLead },
+      state: { A: labels },
+      targets: labels.map((label, at) => target(label, trackId, count - at)),
+    };
+  }
+
+  test.each([
+    [false, 60],
+    [true, 120],
+  ])(
+    '40 cars are turned round with no room to spare: waiting %s, %i moves at most',
+    (waits, most) => {
+      const { status, moves } = answerAfter(
+        trainOf(40, { A: 520, B: 260, C: 260 }, 'A', waits),
+        30,
+      );
+      expect(status).toBe('found');
+      expect(moves.length).toBeLessThanOrEqual(most);
+    },
+  );
+
+  test('fresh ones all get a plan at once', () => {
+    for (const yard of drawYards('long-train', { shape: 'long-train', count: 16 }, 3)) {
+      expect(answerAfter(toJob(yard), 50).status).toBe('found');
+    }
+  });
+
+  test('24 cars are put in order on two tracks, and the first plan is then shortened', () => {
+    const job = trainOf(24, { A: 312, B: 312 }, 'B');
+    const mixed = { ...job, state: { A: job.state.A.map((_, at, all) => all[(at * 7) % 24]) } };
+    const [first, later] = [30, 600].map((slices) => answerAfter(mixed, slices).moves.length);
+    expect(later).toBeGreaterThan(0);
+    expect(later).toBeLessThan(0.95 * first);
+  });
+});
+
+test('of the shortest plans, one that handles the fewest cars is given', () => {
+  const shape = { ...FAMILIES.small.shape, cars: [5, 6], tracks: [3, 3], fill: [0.3, 0.5] };
+  for (const job of drawYards('small', { shape, count: 16 }, 9).map(toJob)) {
+    const { status, moves } = finish(solve(job));
+    if (status !== 'shortest') continue;
+    expect(moves.flatMap(({ carIds }) => carIds).length).toBe(fewestCarsMoved(job));
   }
 });

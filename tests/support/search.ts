@@ -32,12 +32,15 @@ export function* walk({ layout, rules, state }) {
     placesOf(layout)
       .map((id) => carsOn(each, id).join(''))
       .join();
-  const found = new Map([[keyOf(state), { state, depth: 0 }]]);
+  const found = new Map([[keyOf(state), { state, depth: 0, carsMoved: 0 }]]);
   for (const position of found.values()) {
     yield position;
-    for (const { after } of stepsFrom(layout, rules, position.state)) {
+    for (const { after, carIds } of stepsFrom(layout, rules, position.state)) {
       const key = keyOf(after);
-      if (!found.has(key)) found.set(key, { state: after, depth: position.depth + 1 });
+      const [depth, carsMoved] = [position.depth + 1, position.carsMoved + carIds.length];
+      const known = found.get(key);
+      if (!known) found.set(key, { state: after, depth, carsMoved });
+      else if (known.depth === depth) known.carsMoved = Math.min(known.carsMoved, carsMoved);
     }
   }
 }
@@ -48,6 +51,17 @@ export function shortestLength(job) {
     if (countMet(state, job.targets) === job.targets.length) return depth;
   }
   return Infinity;
+}
+
+/** The fewest cars that a shortest plan moves. */
+export function fewestCarsMoved(job) {
+  let best = { depth: Infinity, carsMoved: Infinity };
+  for (const position of walk(job)) {
+    if (position.depth > best.depth) break;
+    const isFinished = countMet(position.state, job.targets) === job.targets.length;
+    if (isFinished && position.carsMoved < best.carsMoved) best = position;
+  }
+  return best.carsMoved;
 }
 
 const TRACKS = ['A', 'B', 'C'];

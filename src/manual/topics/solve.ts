@@ -23,6 +23,7 @@ export const SOLVE_TOPIC: Topic = {
       heading: 'While it searches',
       points: [
         '**Shortest possible** means that no plan has fewer moves. Until then, you are told the fewest that there could be.',
+        'Among plans with equally few moves, Solve prefers one that handles fewer cars and leaves alone those already in place.',
         '**Stop** pauses the search, which also rests after 30 seconds. **Keep looking** carries on.',
       ],
     },

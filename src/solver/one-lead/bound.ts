@@ -5,9 +5,16 @@ import type { SettledCars, Pile } from './pile';
  * Never more than the moves that are really needed, and 0 only when every target is met. The terms
  * are sums over the places. Every move parts exactly one coupling, and is a pull, a push or both.
  */
-export function boundOf(yard: Yard, runs: number, pulls: number, pushes: number): number {
+export function boundOf(
+  yard: Yard,
+  runs: number,
+  falseStarts: number,
+  pulls: number,
+  pushes: number,
+): number {
+  const partings = runs && runs + falseStarts;
   const trips = yard.holdOnLead ? pulls + pushes : pushes;
-  return runs > trips ? runs : trips;
+  return partings > trips ? partings : trips;
 }
 
 export const mayStandAt = ({ isClaimed }: Place, order: number, position: number): boolean =>
@@ -103,6 +110,7 @@ const settledPile = (settled: SettledCars, below: Pile | null, car: CarClass | n
   car,
   settled,
   pulls: 0,
+  falseStarts: 0,
   load: 0,
   position: 0,
   runCars: 0,
@@ -115,7 +123,11 @@ const settledPile = (settled: SettledCars, below: Pile | null, car: CarClass | n
 export function emptyPile(yard: Yard, place: Place): Pile {
   const { wanted, wantedLength, spareCars, spareLength } = place;
   const settled = makeSettledCars(yard, place, 0, wanted, wantedLength, spareCars, spareLength);
-  return settledPile(settled, null, null);
+  const pile = settledPile(settled, null, null);
+  // A free car may stay on the lead, and pulling a car of order 1 is counted at its track.
+  if (yard.holdOnLead && place === yard.lead && yard.freeCars === 0)
+    pile.falseStarts = yard.places.some(({ isClaimed }) => isClaimed[1]) ? 0 : 1;
+  return pile;
 }
 
 /** The pile with one more car. Growing each run as far as it goes gives the fewest runs. */
@@ -135,6 +147,7 @@ export function pileWith(yard: Yard, below: Pile, car: CarClass): Pile {
     if (car.target === NO_TARGET) pile.runFreeLength = car.length;
   }
   if (settled.place === yard.lead) return pile;
+  if (yard.holdOnLead && car.order === 1) pile.falseStarts = 1;
   const isSameTrip = runs > 0 && below.load + car.length <= yard.lead.capacity;
   pile.pulls = isSameTrip ? below.pulls : below.pulls + 1;
   pile.load = isSameTrip ? below.load + car.length : car.length;

@@ -1,5 +1,5 @@
 import { NO_MOVE, type Move, type Visitor } from '../searches/model';
-import { WORK_A_SLICE } from '../searches/work-counter';
+import { WORK_A_SLICE } from '../searches/slices';
 import { boundOf } from './bound';
 import { NO_TARGET, type Yard } from './yard';
 import { fromOf, toOf } from './move';
@@ -50,6 +50,11 @@ export function makeExpand(
     const bound = boundOf(
       yard,
       position.runs + left.runs + made.runs - source.runs - there.runs,
+      position.falseStarts +
+        left.falseStarts +
+        made.falseStarts -
+        source.falseStarts -
+        there.falseStarts,
       position.pulls + left.pulls + made.pulls - source.pulls - there.pulls,
       position.pushes +
         (left.settled.pushes + made.settled.pushes) -
@@ -63,11 +68,17 @@ export function makeExpand(
     const capacity = capacities[to]!;
     let left = position.piles[from]!;
     let made = position.piles[to]!;
+    const { runs } = made;
+    // A step whose first car joins no run leaves as many runs or more, wherever it parts the train.
+    // It seldom lowers the cost either.
+    const kept = position.runs + position.falseStarts - left.falseStarts - made.falseStarts;
+    const mustJoin = kept >= visitor.boundCeiling || position.cost >= visitor.costCeiling;
     let count = 0;
     for (let car = left.car; car && made.length + car.length <= capacity; car = left.car) {
       left = left.below!;
       made = stack(made, car);
-      consider(position, from, to, ++count, left, made);
+      if (++count === 1 && mustJoin && made.runs > runs) break;
+      consider(position, from, to, count, left, made);
     }
     counter.work += 3 * count + 2;
   }

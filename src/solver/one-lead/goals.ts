@@ -1,4 +1,4 @@
-import { endsSlice } from '../searches/work-counter';
+import { endsSlice } from '../searches/slices';
 import type { CarClass, Yard } from './yard';
 import type { Pile } from './pile';
 import type { PileStore } from './pile-store';

@@ -1,9 +1,10 @@
 import type { BeamSpace, Guide, Visitor } from '../searches/model';
 import type { Random } from '../searches/random';
+import { rankByClearing } from './clearing';
 import { makeExpand, type OnMove } from './expand';
 import { makeMove } from './move';
 import { makePileStore } from './pile-store';
-import { play, positionAfter, type Position } from './position';
+import { handlingOf, play, positionAfter, type Position } from './position';
 import { makeRanking, type Ranking } from './ranking';
 import { drawWeights } from './weights';
 import type { Yard } from './yard';
@@ -46,19 +47,26 @@ function makeBeamSpace(
       return expand(position, last);
     },
     positionAfter: (opening) => positionAfter(yard, store, opening),
+    handlingOf,
     play: (position, move) => play(yard, store, position, move),
   };
 }
 
-/** After each stall, one of the places that were left unfinished counts for more. */
+/**
+ * After a stall the next beam only clears a hard track, if there is one. Otherwise, and after that,
+ * one of the places that were left unfinished counts for more.
+ */
 export function makeGuide(yard: Yard, random: Random): Guide<Position> {
   let emphasis: number[] | undefined;
+  let clearing: Ranking | null = null;
   return {
     makeSpace(visitor, width) {
-      const ranking = makeRanking(yard, drawWeights(yard, random), emphasis);
+      const ranking = clearing ?? makeRanking(yard, drawWeights(yard, random), emphasis);
       return makeBeamSpace(yard, ranking, visitor, width);
     },
-    learnFrom({ piles }) {
+    *learnFrom({ piles }) {
+      clearing = clearing ? null : yield* rankByClearing(yard, piles, random);
+      if (clearing) return;
       const unfinished = piles.filter(({ runs, settled }) => runs + settled.missing > 0);
       const { place } = unfinished[Math.floor(random() * unfinished.length)]!.settled;
       emphasis ??= piles.map(() => 1);

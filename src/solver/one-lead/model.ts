@@ -6,32 +6,35 @@ import type { Proof } from '../searches/model';
 import { boundOf } from './bound';
 import { makeGuide } from './guide';
 import { countOf, fromOf, toOf } from './move';
-import { findBoxedIn } from './packing';
+import { findBoxedIn } from './boxed-in';
 import { makePileStore } from './pile-store';
 import { positionAfter } from './position';
 import { makeProofSpace } from './proof-space';
-import { finishTrackByTrack } from './track-by-track';
+import { finishByRecipe } from './recipe';
 import { reduceJob } from './yard';
 
-/** The more cars, the less likely a proof. Only small yards have few enough finished positions to list. */
-const EFFORTS: { mostCars: number; proofs: Proof[]; proofShare: number }[] = [
-  { mostCars: 10, proofs: ['both-ends', 'best-first'], proofShare: 0.85 },
-  { mostCars: 16, proofs: ['best-first', 'both-ends'], proofShare: 0.4 },
-  { mostCars: 40, proofs: ['best-first'], proofShare: 0.15 },
-  { mostCars: Infinity, proofs: ['best-first'], proofShare: 0.04 },
+/**
+ * A proof is likelier with fewer cars, and with a smaller gap: `shares` are for gaps of 1, 2 and so on.
+ * Only small yards have few enough finished positions to list.
+ */
+const EFFORTS: { mostCars: number; proofs: Proof[]; shares: number[] }[] = [
+  { mostCars: 10, proofs: ['both-ends', 'best-first'], shares: [0.85] },
+  { mostCars: 16, proofs: ['best-first', 'both-ends'], shares: [0.4] },
+  { mostCars: 40, proofs: ['best-first'], shares: [0.7, 0.5, 0.25, 0.04] },
+  { mostCars: Infinity, proofs: ['best-first'], shares: [0.04] },
 ];
 
 export function* makeModel(job: Job): Generator<void, JobModel> {
   const yard = yield* reduceJob(job);
-  const { runs, pulls, pushes } = yield* positionAfter(yard, makePileStore(yard), []);
-  const { proofs, proofShare } = EFFORTS.find(({ mostCars }) => yard.carCount <= mostCars)!;
+  const { runs, pulls, pushes, falseStarts } = yield* positionAfter(yard, makePileStore(yard), []);
+  const { proofs, shares } = EFFORTS.find(({ mostCars }) => yard.carCount <= mostCars)!;
   return {
-    bound: boundOf(yard, runs, pulls, pushes),
+    bound: boundOf(yard, runs, falseStarts, pulls, pushes),
     proofs,
-    proofShare,
+    proofShare: (gap) => shares[gap - 1] ?? shares[shares.length - 1]!,
     makeProofSpace: (visitor) => makeProofSpace(yard, visitor),
     makeGuide: (random) => makeGuide(yard, random),
-    finishByRecipe: (opening, toBeat) => finishTrackByTrack(yard, opening, toBeat),
+    recipe: (opening, toBeat) => finishByRecipe(yard, opening, toBeat),
     findHiddenObstacles: () => findBoxedIn(yard, job.state),
     readMove(move, state) {
       const [from, to] = [yard.places[fromOf(move)]!.id, yard.places[toOf(move)]!.id];

@@ -1,70 +1,75 @@
 import type { Millimetres } from '@/yard/length';
-import type { Obstacle } from '@/yard/rules';
-import { carsOn, type YardState } from '@/yard/state';
-import { endsSlice, type WorkCounter } from '../searches/work-counter';
-import { sum, type Yard } from './yard';
-import { makePileStore } from './pile-store';
-import { positionAfter } from './position';
+import type { Random } from '../searches/random';
+import { endsSlice, type WorkCounter } from '../searches/slices';
+import { sum } from './yard';
 
-/** A larger yard has too many arrangements to rule out. */
-const MOST_PLACES = 12;
-const MOST_ARRANGEMENTS = 100_000;
+/** A larger yard has too many arrangements to go through. */
+export const MOST_PLACES = 12;
+const MOST_TRIES = 100_000;
 
-const longestFirst = (a: Millimetres, b: Millimetres): number => b - a;
+/** The lengths of the cars in each room. */
+export type Packing = Millimetres[][];
 
-/** False only when no way of sharing the cars among the rooms fits. */
-function* mayHold(
-  empty: Millimetres[],
-  cars: Millimetres[],
-  counter: WorkCounter,
-): Generator<void, boolean> {
-  cars.sort(longestFirst);
-  const shortest = cars[cars.length - 1]!;
-  const seen = new Set<string>();
-  const pending = [{ placed: 0, rooms: empty }];
-  for (let next = pending.pop(); next; next = pending.pop()) {
-    const { placed, rooms } = next;
-    const length = cars[placed];
-    if (length === undefined || seen.size > MOST_ARRANGEMENTS) return true;
-    const stillToPlace = sum(cars.slice(placed + 1));
-    rooms.forEach((room, chosen) => {
-      if (room < length) return;
-      const left = rooms
-        .map((each, index) => (index === chosen ? each - length : each))
-        .filter((each) => each >= shortest)
-        .sort(longestFirst);
-      const key = `${placed} ${left.join()}`;
-      if (!seen.has(key) && sum(left) >= stillToPlace)
-        pending.push({ placed: placed + 1, rooms: left });
-      seen.add(key);
-      counter.work += 10 * rooms.length;
-    });
-    if (endsSlice(counter)) yield;
+/** The rooms before `room` are closed, and it may take more cars of the sizes from `size` on. */
+interface Draft {
+  room: number;
+  size: number;
+  free: Millimetres;
+  /** How much more may be left empty. */
+  spare: Millimetres;
+  /** Cars, by size. */
+  unplaced: number[];
+  before: Draft | null;
+}
+
+function packingOf(last: Draft, sizes: Millimetres[]): Packing {
+  const packing: Packing = Array.from({ length: last.room }, () => []);
+  for (let draft = last; draft.before; draft = draft.before) {
+    if (draft.room === draft.before.room) packing[draft.room]!.push(sizes[draft.size]!);
   }
-  return false;
+  return packing;
 }
 
 /**
- * Finds cars that can never be dug out, though the yard may have enough room in total. When the
- * deepest car that must leave a track has just left it, all but those behind it stand elsewhere.
+ * Shares cars among rooms. It fills one room after another, and turns back as soon as more is left
+ * empty than can be spared. `random` varies which packing is found.
  */
-export function* findBoxedIn(yard: Yard, state: YardState): Generator<void, Obstacle[]> {
-  const { places, lead, holdOnLead } = yard;
-  if (places.length > MOST_PLACES) return [];
-  const store = makePileStore(yard);
-  const { piles } = yield* positionAfter(yard, store, []);
-  for (const track of places.slice(0, -1)) {
-    let leaving = 0;
-    for (let pile = piles[track.index]!; pile.runs > 0; pile = pile.below!) leaving++;
-    if (leaving === 0) continue;
-    const others = places.filter((place) => place !== track && (holdOnLead || place !== lead));
-    const rooms = others.map(({ capacity, index }) => Math.max(capacity, piles[index]!.length));
-    const cars = [...track.start.slice(-leaving), ...others.flatMap(({ start }) => start)];
-    const lengths = cars.map(({ length }) => length);
-    if (yield* mayHold(rooms, lengths, store.counter)) continue;
-    const carIds = carsOn(state, track.id).slice(0, leaving);
-    const free = sum(rooms) - sum(others.map(({ index }) => piles[index]!.length));
-    return [{ kind: 'no-room', trackId: track.id, carIds, free }];
+export function* findPacking(
+  rooms: Millimetres[],
+  cars: Millimetres[],
+  counter: WorkCounter,
+  random: Random = () => 0,
+): Generator<void, Packing | 'impossible' | 'unknown'> {
+  const sizes = [...new Set(cars)]
+    .map((length) => ({ length, rank: random() }))
+    .sort((a, b) => a.rank - b.rank || b.length - a.length)
+    .map(({ length }) => length);
+  const opened = new Set<string>();
+  const pending: Draft[] = [];
+
+  function open(room: number, spare: Millimetres, unplaced: number[], before: Draft | null): void {
+    if (spare < 0) return;
+    const key = `${room} ${unplaced.join()}`;
+    if (!opened.has(key))
+      pending.push({ room, size: 0, free: rooms[room] ?? 0, spare, unplaced, before });
+    opened.add(key);
   }
-  return [];
+
+  const counts = sizes.map((size) => cars.filter((length) => length === size).length);
+  open(0, sum(rooms) - sum(cars), counts, null);
+  for (let tries = 0; pending.length > 0; tries++) {
+    if (tries > MOST_TRIES) return 'unknown';
+    const before = pending.pop()!;
+    const { room, free, spare } = before;
+    if (room === rooms.length) return packingOf(before, sizes);
+    open(room + 1, spare - free, before.unplaced, before);
+    for (let size = sizes.length - 1; size >= before.size; size--) {
+      if (before.unplaced[size] === 0 || sizes[size]! > free) continue;
+      const unplaced = before.unplaced.slice();
+      unplaced[size]!--;
+      pending.push({ room, size, free: free - sizes[size]!, spare, unplaced, before });
+    }
+    if (endsSlice(counter, 10 + 3 * sizes.length)) yield;
+  }
+  return 'impossible';
 }

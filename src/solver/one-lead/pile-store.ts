@@ -1,5 +1,5 @@
 import { scramble } from '../searches/random';
-import type { WorkCounter } from '../searches/work-counter';
+import type { WorkCounter } from '../searches/slices';
 import { emptyPile, pileWith } from './bound';
 import type { CarClass, Yard } from './yard';
 import type { Pile } from './pile';

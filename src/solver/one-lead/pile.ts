@@ -28,6 +28,11 @@ export interface Pile {
   cost: number;
   /** The runs of cars that must leave. The coupling under each must be parted. */
   runs: number;
+  /**
+   * With cars waiting on the lead, each step makes a coupling as well as parting one. This is 1 when
+   * the next one made here must be parted again: to a car of order 1, or to the bare locomotive.
+   */
+  falseStarts: number;
   /** Where the outermost run, or else the settled cars, must end. */
   target: number;
   hash: number;
@@ -46,4 +51,17 @@ export interface Pile {
   /** Its number in its store, and the next pile in its bucket there. */
   id: number;
   next: Pile | undefined;
+}
+
+/** From the buffer or the locomotive outwards. */
+export function carsOf(pile: Pile): CarClass[] {
+  const cars: CarClass[] = [];
+  for (let rest = pile; rest.car; rest = rest.below!) cars.push(rest.car);
+  return cars.reverse();
+}
+
+/** The pile without the cars that must leave it. */
+export function settledPartOf(pile: Pile): Pile {
+  while (pile.runs > 0) pile = pile.below!;
+  return pile;
 }

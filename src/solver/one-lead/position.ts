@@ -1,5 +1,5 @@
 import type { Move } from '../searches/model';
-import { endsSlice, type WorkCounter } from '../searches/work-counter';
+import { endsSlice, type WorkCounter } from '../searches/slices';
 import type { CarClass, Yard } from './yard';
 import { countOf, fromOf, toOf } from './move';
 import type { Pile } from './pile';
@@ -10,6 +10,7 @@ export interface Position {
   piles: Pile[];
   runs: number;
   pulls: number;
+  falseStarts: number;
   pushes: number;
   freeCarsUsed: number;
   cost: number;
@@ -19,6 +20,7 @@ export interface Position {
 export function positionOf(piles: Pile[]): Position {
   let runs = 0;
   let pulls = 0;
+  let falseStarts = 0;
   let pushes = 0;
   let freeCarsUsed = 0;
   let cost = 0;
@@ -28,12 +30,13 @@ export function positionOf(piles: Pile[]): Position {
     const { settled } = pile;
     runs += pile.runs;
     pulls += pile.pulls;
+    falseStarts += pile.falseStarts;
     pushes += settled.pushes;
     freeCarsUsed += settled.freeCarsUsed;
     cost += pile.cost;
     hash ^= pile.hash;
   }
-  return { piles, runs, pulls, pushes, freeCarsUsed, cost, hash };
+  return { piles, runs, pulls, falseStarts, pushes, freeCarsUsed, cost, hash };
 }
 
 export function play(yard: Yard, { stack }: PileStore, position: Position, move: Move): Position {
@@ -49,6 +52,16 @@ export function play(yard: Yard, { stack }: PileStore, position: Position, move:
   if (fromOf(move) !== lead) transfer(fromOf(move), lead);
   if (toOf(move) !== lead) transfer(lead, toOf(move));
   return positionOf(piles);
+}
+
+/** Each car of the cut counts, and twice if it could have stayed where it was for good. */
+export function handlingOf({ piles }: Position, move: Move): number {
+  let handling = 0;
+  for (let pile = piles[fromOf(move)]!, count = countOf(move); count > 0; count--) {
+    handling += pile.runs === 0 ? 2 : 1;
+    pile = pile.below!;
+  }
+  return handling;
 }
 
 /** The cars on each place after `moves`, from the buffer or the locomotive outwards. */

@@ -5,13 +5,12 @@ import { makeMove, undo } from './move';
 import type { Pile } from './pile';
 import { makePileStore } from './pile-store';
 import { positionAfter, positionOf } from './position';
-import { sum, type Place, type Yard } from './yard';
+import { lengthOf, type Place, type Yard } from './yard';
 
 const BYTES_A_PILE = 500;
 
 const keyOf = (piles: Pile[]): Key => piles.map(({ id }) => id);
-const isOverfull = ({ start, capacity }: Place): boolean =>
-  sum(start.map(({ length }) => length)) > Math.max(0, capacity);
+const isOverfull = ({ start, capacity }: Place): boolean => lengthOf(start) > Math.max(0, capacity);
 
 /** A position's key is the ids of its piles. */
 export function makeProofSpace(yard: Yard, visitor: Visitor): ProofSpace {

@@ -58,6 +58,8 @@ const MOST_SIZES = 8;
 const LONGEST_STRETCH = 1000;
 
 export const sum = (numbers: readonly number[]): number => numbers.reduce((a, b) => a + b, 0);
+export const lengthOf = (cars: readonly CarClass[]): Millimetres =>
+  cars.reduce((total, { length }) => total + length, 0);
 export const gapsOf = ({ lastOrder, wanted }: Place): number => Math.max(0, lastOrder - wanted);
 
 function findWastes(lengths: readonly Millimetres[]): Millimetres[] {

@@ -1,6 +1,6 @@
 import type { Remedy } from '@/yard/rules';
 import type { Job } from '@/yard/target';
-import { during } from '../during';
+import { during } from '../searches/slices';
 import type { Candidate } from './candidate';
 import { listCandidates, type Candidates } from './candidates';
 import { inOrderOfOffer, MOST_OF_A_KIND } from './order';

@@ -1,12 +1,7 @@
 import { NO_MOVE, type Guide, type Move, type Visitor } from './model';
+import { movesOf, type Path } from './path';
 import { offerPlan, type Progress } from './progress';
 import { shortlist } from './shortlist';
-
-/** The moves so far, last first. It holds no positions, so those behind it can be freed. */
-interface Path {
-  move: Move;
-  before: Path | null;
-}
 
 /** A move whose position is built only if it makes the next beam. */
 interface Candidate<Position> {
@@ -15,7 +10,7 @@ interface Candidate<Position> {
   from: Position;
 }
 
-export interface BeamSettings {
+interface BeamSettings {
   /** The moves to make before the search begins. */
   opening: readonly Move[];
   width: number;
@@ -23,8 +18,8 @@ export interface BeamSettings {
   patience: number;
 }
 
-/** The cheapest position that a beam reached, and the way there. */
-export interface Closest<Position> {
+/** The cheapest position that a beam reached before it lost its way, and the moves to there. */
+interface Stall<Position> {
   moves: Move[];
   position: Position;
 }
@@ -33,18 +28,15 @@ const LAST_SLOT = 0xffff;
 /** A smaller drop in cost is noise. */
 const LEAST_PROGRESS = 0.05;
 
-function movesOf(opening: readonly Move[], last: Path | null): Move[] {
-  const moves: Move[] = [];
-  for (let path = last; path; path = path.before) moves.push(path.move);
-  return opening.concat(moves.reverse());
-}
-
-/** Keeps the `width` cheapest positions at each depth, looking only for a plan that beats the best. */
+/**
+ * Keeps the `width` cheapest positions at each depth, looking only for a plan that beats the best.
+ * Returns null when it ends for want of moves that could.
+ */
 export function* searchByBeam<Position>(
   guide: Guide<Position>,
   progress: Progress,
   { opening, width, patience }: BeamSettings,
-): Generator<void, Closest<Position>> {
+): Generator<void, Stall<Position> | null> {
   const visitor: Visitor = { boundCeiling: Infinity, costCeiling: Infinity, visit };
   const space = guide.makeSpace(visitor, width);
   const { counter } = space;
@@ -56,7 +48,7 @@ export function* searchByBeam<Position>(
   let next: Candidate<Position>[] = [];
 
   function visit(move: Move, hash: number, bound: number, cost: number): void {
-    if (bound === 0) return offerPlan(progress, movesOf(opening, { move, before }));
+    if (bound === 0) return offerPlan(progress, opening.concat(movesOf({ move, before })));
     const mark = seen[hash & LAST_SLOT];
     if (mark === hash || mark === (hash ^ depth)) return;
     seen[hash & LAST_SLOT] = hash ^ depth;
@@ -87,5 +79,7 @@ export function* searchByBeam<Position>(
       yield* expand();
     }
   }
-  return { moves: movesOf(opening, closest.path), position: closest.position };
+  const hasStalled = depth > closest.depth + patience || progress.upperBound === Infinity;
+  if (!hasStalled) return null;
+  return { moves: opening.concat(movesOf(closest.path)), position: closest.position };
 }

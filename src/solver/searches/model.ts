@@ -1,5 +1,5 @@
 import type { Random } from './random';
-import type { WorkCounter } from './work-counter';
+import type { WorkCounter } from './slices';
 
 /** A 32-bit number that only its model can read. */
 export type Move = number;
@@ -16,13 +16,14 @@ export interface Model<Position = unknown> {
    * from it, and is 0 only when it is finished. It may be Infinity where there is no way on.
    */
   bound: number;
-  /** The proofs to try, in turn, and their share of the work. The beams have the rest. */
+  /** The proofs to try, in turn. */
   proofs: readonly Proof[];
-  proofShare: number;
+  /** Their share of the work while the best plan is `gap` over the lower bound. Beams have the rest. */
+  proofShare(gap: number): number;
   makeProofSpace(visitor: Visitor): ProofSpace;
   makeGuide(random: Random): Guide<Position>;
   /** Finishes a plan without searching, if it knows a way in fewer than `toBeat` moves in all. */
-  finishByRecipe?(opening: readonly Move[], toBeat: number): Generator<void, Move[] | null>;
+  recipe?: (opening: readonly Move[], toBeat: number) => Generator<void, Move[] | null>;
 }
 
 export type Proof = 'best-first' | 'both-ends';
@@ -66,6 +67,8 @@ export interface ProofSpace extends Space<Key> {
 export interface BeamSpace<Position> extends Space<Position> {
   positionAfter(opening: readonly Move[]): Generator<void, Position>;
   play(position: Position, move: Move): Position;
+  /** The labour of a move. Of two plans with equally few moves, the one with less is better. */
+  handlingOf(position: Position, move: Move): number;
 }
 
 /** Steers a beam, and those that carry on where it stalled. */
@@ -73,5 +76,5 @@ export interface Guide<Position> {
   /** Each space guesses a little differently, so that no two beams make the same mistakes. */
   makeSpace(visitor: Visitor, width: number): BeamSpace<Position>;
   /** Turns the later spaces towards what is still unfinished here. */
-  learnFrom(stalled: Position): void;
+  learnFrom(stalled: Position): Generator<void, void>;
 }
