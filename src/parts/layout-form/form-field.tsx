@@ -35,11 +35,12 @@ type FormFieldProps = FieldProps & {
 export function useFormField(
   props: FormFieldProps & { isLength?: boolean },
 ): Omit<FormFieldProps, 'name'> {
-  const { name, isLength, error, ...field } = props;
   const form = use(FormContext);
   const [wasTypedIn, setTypedIn] = useState(false);
-  const isUnfinished = Boolean(error) && UNFINISHED.test(field.value);
-  const hasPaused = useHasPaused(field.value, isUnfinished);
+  const isUnfinished = Boolean(props.error) && UNFINISHED.test(props.value);
+  const hasPaused = useHasPaused(props.value, isUnfinished);
+  // After the hooks, so that the compiler keeps the result while the props stay the same.
+  const { name, isLength, error, ...field } = props;
   const isDue = isUnfinished ? hasPaused : wasTypedIn || field.value !== '';
   return {
     ...field,

@@ -36,13 +36,14 @@ function useCarField(
   hasCaption: boolean,
   onSubmitEditing?: () => void,
 ) {
+  const error = useFieldError(store, id, name);
   return useFormField({
     name: fieldKey(id, name),
     label: `Car ${index + 1} ${name}`,
     caption: hasCaption ? CAPTIONS[name] : null,
     errorId: fieldKey(id, name),
     value,
-    error: useFieldError(store, id, name),
+    error,
     isLength: name !== 'label',
     onChangeText: (text) => change({ [name]: text }),
     onSubmitEditing,

@@ -44,8 +44,9 @@ export function useRow<Name extends List>(
   list: Name,
 ): Row<Draft[Name][number]> {
   const library = useLibrary();
+  const item = useStore(store, ({ draft }) => draft[list][index]!);
   return {
-    item: useStore(store, ({ draft }) => draft[list][index]!),
+    item,
     change: (change) =>
       store.getState().edit((draft) => ({
         ...draft,
