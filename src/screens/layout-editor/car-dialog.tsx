@@ -11,6 +11,8 @@ import { useFieldError, useRow, type RowProps } from './use-rows';
 export function CarDialog({ onClose, ...row }: RowProps & { onClose(): void }): ReactElement {
   const { item: car, change } = useRow(row, 'cars');
   const noteError = useFieldError(row.store, row.id, 'note');
+  // Without the note, so that typing it draws no picture again.
+  const looks = { kind: car.kind, colour: car.colour };
   return (
     <Dialog
       title={isolated(car.label.trim()) || 'New car'}
@@ -27,7 +29,7 @@ export function CarDialog({ onClose, ...row }: RowProps & { onClose(): void }): 
         onChangeText={(note) => change({ note: note || undefined })}
       />
       {TRAITS.map((trait) => (
-        <LooksPicker key={trait} trait={trait} looks={car} onChange={change} />
+        <LooksPicker key={trait} trait={trait} looks={looks} onChange={change} />
       ))}
     </Dialog>
   );

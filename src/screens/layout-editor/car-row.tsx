@@ -59,7 +59,7 @@ const LooksButton = ({ id, index, onOpen, wraps, ...looks }: LooksButtonProps): 
     style={useStyles()[wraps ? 'roomyPicture' : 'picture']}
     onPress={() => onOpen(id)}
   >
-    <CarPicture car={looks} width={wraps ? 60 : 38} />
+    <CarPicture car={looks} width={wraps ? 60 : 34} />
   </Touchable>
 );
 
@@ -120,20 +120,22 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
   wrapped: { borderBottomWidth: 1, borderColor: colors.line, paddingBottom: SPACE.m },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACE.xs },
   name: { flexDirection: 'row', alignItems: 'flex-end' },
+  // The picture and the buttons reach into the card's margins, so that the longest label fits.
   picture: {
     width: TOUCH,
     height: TOUCH,
-    marginLeft: -SPACE.m,
-    alignItems: 'center',
+    marginLeft: -SPACE.l,
+    paddingRight: 2,
+    alignItems: 'flex-end',
     justifyContent: 'center',
   },
   roomyPicture: { height: TOUCH, paddingRight: SPACE.s, justifyContent: 'center' },
   label: { flex: 1 },
   wide: { flexGrow: 3, flexBasis: 76 * textScale + TOUCH },
   whole: { width: '100%' },
-  length: { width: 52 * textScale },
+  length: { width: 49 * textScale },
   clearance: { width: TOUCH * textScale },
   roomy: { flexGrow: 1, flexBasis: 56 * textScale, maxWidth: 80 * textScale },
-  buttons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -SPACE.m - 2 },
+  buttons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -SPACE.l - 2 },
   belowCaptions: { marginTop: 17 * textScale + SPACE.xs },
 }));

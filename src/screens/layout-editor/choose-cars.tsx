@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
 import { CarPicture } from '@/board/car-picture';
@@ -81,7 +81,7 @@ export function ChooseCars({ store, onClose }: ChooseCarsProps): ReactElement {
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<ReadonlySet<string>>(new Set());
   const [isPicking, setPicking] = useState(false);
-  const shown = carsMatching(cars, search);
+  const shown = carsMatching(cars, useDeferredValue(search));
   const chosenCars = cars.filter(({ id }) => chosen.has(id));
   const toggle = (id: string): void =>
     setChosen(
@@ -141,7 +141,7 @@ export function ChooseCars({ store, onClose }: ChooseCarsProps): ReactElement {
         // Android would take the focus from the field when it scrolls out of sight.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
-        windowSize={5}
+        windowSize={3}
       />
       {isPicking && (
         <SharedLooksDialog
