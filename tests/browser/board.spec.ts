@@ -74,7 +74,7 @@ test('a large yard zooms and pans, and keeps the move in view', async ({ page, u
   await user.tap(track('Spur 24'));
   await expect(named(page, car(label))).toBeInViewport({ ratio: 1 });
   await user.tap('Undo');
-  await expect(named(page, new RegExp(`^Car ${label}, Track Arrival`))).toBeInViewport({
+  await expect(named(page, new RegExp(`^Car ${label}, Arrival`))).toBeInViewport({
     ratio: 1,
   });
 });
