@@ -44,10 +44,10 @@ const Lettering = memo(function Lettering(props: LetteringProps): ReactElement {
       )}
       <Text
         style={[type.caption, { fontSize: captionSize }]}
-        numberOfLines={1}
+
         allowFontScaling={false}
       >
-        {caption}
+        {caption.replace(/ /g, '\u00a0')}
       </Text>
     </>
   );

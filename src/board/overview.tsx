@@ -11,7 +11,7 @@ import { placeOf } from '@/yard/rules';
 import type { Yard } from '@/yard/state';
 import type { Step } from '@/yard/step';
 import { Layers } from './layers';
-import { paintStep } from './painted-yard';
+import { paintStep } from './painted-rails';
 import { useScene } from './scene';
 
 const TALLEST_ROW = 44;

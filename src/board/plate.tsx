@@ -50,17 +50,13 @@ export const Plate = memo(function Plate(props: PlateProps): ReactElement {
     sizes,
   );
   const figuresText = (
-    <Text
-      style={[type.figures, plateLines > 1 ? styles.secondLine : styles.fill]}
-      numberOfLines={1}
-      allowFontScaling={false}
-    >
+    <Text style={[type.figures, plateLines > 1 && styles.secondLine]} allowFontScaling={false}>
       {figures}
     </Text>
   );
 
   const words = isBrief ? (
-    <Text style={type.figures} numberOfLines={1} allowFontScaling={false}>
+    <Text style={type.figures} allowFontScaling={false}>
       {name}
     </Text>
   ) : (

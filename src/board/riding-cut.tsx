@@ -9,6 +9,7 @@ import Animated, {
 import { boxOfCars } from '@/drawing/cars';
 import { paintVehicles } from '@/drawing/layers';
 import type { Ride } from '@/drawing/ride';
+import type { CarId } from '@/yard/layout';
 import { Layers } from './layers';
 import { placeAt } from './place';
 import { useScene } from './scene';
@@ -16,7 +17,13 @@ import { useScene } from './scene';
 const RIDE_MS = 260;
 
 /** The picture of the cars that last moved, which slides along the rails and stays where it stops. */
-export function RidingCut({ ride }: { ride: Ride }): ReactElement {
+export function RidingCut({
+  ride,
+  lifted,
+}: {
+  ride: Ride;
+  lifted: readonly CarId[];
+}): ReactElement {
   const { sizes, ground } = useScene();
   const { cars, xs, ys, shares } = ride;
   const progress = useSharedValue(0);
@@ -33,7 +40,13 @@ export function RidingCut({ ride }: { ride: Ride }): ReactElement {
   const box = boxOfCars(cars, sizes);
   return (
     <Animated.View style={[styles.cut, placeAt(box), slide]}>
-      <Layers layers={paintVehicles(cars, ground)} box={box} />
+      <Layers
+        layers={paintVehicles(
+          cars.filter(({ id }) => !lifted.includes(id)),
+          ground,
+        )}
+        box={box}
+      />
     </Animated.View>
   );
 }

@@ -63,7 +63,7 @@ export function makeScene(
       minWidth: badgeSize,
       paddingHorizontal: 2,
       borderRadius: badgeSize / 2,
-      overflow: 'hidden',
+
       fontFamily: FONT.bold,
       fontSize: FONT_SIZE.badge * text,
       lineHeight: badgeSize,

@@ -10,7 +10,7 @@ import { countOf } from '@/wording/numbers';
 import type { CarId } from '@/yard/layout';
 import { TRAY } from './board-types';
 import { Cars } from './cars';
-import { Layers } from './layers';
+import { PaintedAt } from './layers';
 import { Backdrop } from './plate';
 import { Rings } from './rings';
 import { GesturesContext, makeScene, SceneContext, useScene } from './scene';
@@ -35,7 +35,7 @@ export function Tray(props: TrayProps): ReactElement {
     <SceneContext value={scene}>
       <View style={[styles.tray, { height: area.height, backgroundColor: theme.colors.surface }]}>
         <Rings cars={cars} chosen={chosen} />
-        <Layers layers={paintVehicles(standing, scene.ground)} box={area} style={styles.paint} />
+        <PaintedAt layers={paintVehicles(standing, scene.ground)} box={area} />
         <Backdrop trackId={TRAY} />
         <Row style={styles.heading}>
           <Touchable
@@ -86,5 +86,4 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.s,
   },
   fill: { flex: 1 },
-  paint: { position: 'absolute' },
 });

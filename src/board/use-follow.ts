@@ -10,7 +10,7 @@ import { cornerToShow, type Viewport } from './use-viewport';
 function boxToShow(drawing: Drawing, cars: readonly DrawnCar[], view: Size, step?: Step): Box {
   const { tracks, sizes } = drawing;
   const { area } = tracks.find((track) => track.cars.includes(cars[0]!))!;
-  const { x, width } = grown(boxOfCars(cars, sizes), 2 * sizes.leastCarWidth);
+  const { x, width } = grown(boxOfCars(cars, sizes), 3 * sizes.leastCarWidth);
   const cut = { ...area, x, width };
   const ends = tracks.filter(({ id }) => id === step?.from || id === step?.to);
   const all = around([cut, ...ends.map((end) => ({ ...end.area, x, width }))]);
@@ -27,10 +27,10 @@ export function useFollow(
 ): void {
   const show = useEffectEvent((cars: readonly DrawnCar[]) => {
     if (cars.length === 0 || (fitsIn(drawing, view) && viewport.corner().y === 0)) return;
-    viewport.panTo(
-      cornerToShow(boxToShow(drawing, cars, view, follow), view, viewport.corner()),
-      true,
-    );
+    const from = viewport.corner();
+    const to = cornerToShow(boxToShow(drawing, cars, view, follow), view, from);
+    // A long way would be a blur of tracks, each drawn only to be dropped.
+    viewport.panTo(to, Math.hypot(to.x - from.x, to.y - from.y) < view.height);
   });
   const showStep = useEffectEvent((step: Step) => show(findCars(drawing, step.carIds)));
   useEffect(() => follow && showStep(follow), [follow, view.height]);

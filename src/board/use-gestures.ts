@@ -21,7 +21,7 @@ interface Pointer {
 interface Latest {
   input: BoardInput | undefined;
   map: BoardMap;
-  panBy(by: Point): void;
+  panTo(corner: Point, animated: boolean): void;
 }
 
 /** Where the finger is, and what it is over, in the board's own frame. */
@@ -58,7 +58,8 @@ function makeGestures(initial: Latest, onCarry: (carId: CarId | undefined) => vo
     const { x, y } = edgeAt(latest.map, finger);
     framesAtEdge = x || y ? framesAtEdge + 1 : 0;
     if (framesAtEdge > FRAMES_AT_EDGE) {
-      latest.panBy({ x: x * PAN_STEP, y: y * PAN_STEP });
+      const from = latest.map.corner();
+      latest.panTo({ x: from.x + x * PAN_STEP, y: from.y + y * PAN_STEP }, false);
       drawMarks();
     }
     frame = requestAnimationFrame(panNearEdges);

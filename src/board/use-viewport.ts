@@ -1,4 +1,4 @@
-import { useState, type RefObject, useRef } from 'react';
+import { startTransition, useMemo, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollViewInstance } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { clamp, type Box, type Point, type Size } from '@/drawing/box';
@@ -14,8 +14,7 @@ export interface Viewport {
   down: RefObject<ScrollViewInstance | null>;
   onScrollAcross: OnScroll;
   onScrollDown: OnScroll;
-  /** The corner of what is in view, rounded to a stride. */
-  roughCorner: Point;
+
   scrollX: SharedValue<number>;
   corner(): Point;
   panTo(corner: Point, animated: boolean): void;
@@ -23,33 +22,38 @@ export interface Viewport {
 
 const roughly = (offset: number): number => Math.round(offset / STRIDE) * STRIDE;
 
-export function useViewport(): Viewport {
+/** Gives the viewport, which never changes, and the corner of what is in view, rounded to a stride. */
+export function useViewport(): [Viewport, Point] {
   const across = useRef<ScrollViewInstance>(null);
   const down = useRef<ScrollViewInstance>(null);
   const corner = useRef({ x: 0, y: 0 });
   const scrollX = useSharedValue(0);
   const [x, setX] = useState(0);
   const [y, setY] = useState(0);
-  return {
-    across,
-    down,
-    scrollX,
-    roughCorner: { x, y },
-    corner: () => corner.current,
-    onScrollAcross: ({ nativeEvent: { contentOffset } }) => {
-      corner.current = { ...corner.current, x: contentOffset.x };
-      scrollX.set(contentOffset.x);
-      setX(roughly(contentOffset.x));
-    },
-    onScrollDown: ({ nativeEvent: { contentOffset } }) => {
-      corner.current = { ...corner.current, y: contentOffset.y };
-      setY(roughly(contentOffset.y));
-    },
-    panTo: (to, animated) => {
-      if (to.x !== corner.current.x) across.current?.scrollTo({ x: Math.max(0, to.x), animated });
-      if (to.y !== corner.current.y) down.current?.scrollTo({ y: Math.max(0, to.y), animated });
-    },
-  };
+  const viewport = useMemo(
+    (): Viewport => ({
+      across,
+      down,
+      scrollX,
+      corner: () => corner.current,
+      // What comes into view is drawn between frames, so that it never holds up the finger.
+      onScrollAcross: ({ nativeEvent: { contentOffset } }) => {
+        corner.current = { ...corner.current, x: contentOffset.x };
+        scrollX.set(contentOffset.x);
+        startTransition(() => setX(roughly(contentOffset.x)));
+      },
+      onScrollDown: ({ nativeEvent: { contentOffset } }) => {
+        corner.current = { ...corner.current, y: contentOffset.y };
+        startTransition(() => setY(roughly(contentOffset.y)));
+      },
+      panTo: (to, animated) => {
+        if (to.x !== corner.current.x) across.current?.scrollTo({ x: Math.max(0, to.x), animated });
+        if (to.y !== corner.current.y) down.current?.scrollTo({ y: Math.max(0, to.y), animated });
+      },
+    }),
+    [scrollX],
+  );
+  return [viewport, { x, y }];
 }
 
 /** The nearest corner from which `box` is in a view of this size. Of a larger box, its far end is. */

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { clamp, type Point, type Size } from '@/drawing/box';
 import type { Viewport } from './use-viewport';
 
@@ -12,10 +12,11 @@ const SNAP = 0.12;
 export interface Zoom {
   zoom: number;
   isOverview: boolean;
+  anchor?: Anchor;
 }
 
 /** The place, as shares of the drawing's width and height, to bring to `at` in the view. */
-export interface Anchor {
+interface Anchor {
   share: Point;
   at: Point;
 }
@@ -32,11 +33,6 @@ export function zoomedBy({ zoom, isOverview }: Zoom, factor: number, isWhole: bo
 }
 
 export const ZOOM_FACTOR = { in: STEP, out: 1 / STEP };
-
-export function useZoom(): [Zoom & { anchor?: Anchor }, (zoom: Zoom, anchor: Anchor) => void] {
-  const [zoom, setZoom] = useState<Zoom & { anchor?: Anchor }>(NATURAL);
-  return [zoom, (next, anchor) => setZoom({ ...next, anchor })];
-}
 
 /**
  * Pans to a zoom's anchor. A scroll view may learn its new size only after this render, so call

@@ -1,26 +1,32 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { grown, overlap, within, type Size } from '@/drawing/box';
+import type { SharedValue } from 'react-native-reanimated';
+import { grown, overlap, within, type Box } from '@/drawing/box';
 import type { Drawing } from '@/drawing/drawing';
+import { carsOf } from '@/drawing/paint-yard';
 import type { Ride } from '@/drawing/ride';
 import type { CarId, TrackId } from '@/yard/layout';
 import type { Yard } from '@/yard/state';
 import type { Step } from '@/yard/step';
 import { NONE, type Verdict } from './board-types';
-import { PaintedYard } from './painted-yard';
+import { PaintedCars } from './painted-cars';
+import { PaintedRails } from './painted-rails';
+import { Rings } from './rings';
 import { TrackView } from './track-view';
 import { wordsFor } from './track-words';
-import { STRIDE, type Viewport } from './use-viewport';
+import { STRIDE } from './use-viewport';
 
 /** A drawing up to this many views high or wide is drawn whole, and a larger one only near the view. */
 const VIEWS_DRAWN = 2;
 const LEAST_DRAWN = 900;
+const MARGIN = 1.5 * STRIDE;
 
 interface YardViewProps {
   yard: Yard;
   drawing: Drawing;
-  view: Size;
-  viewport: Viewport;
+  /** What is in view, to within a stride. */
+  view: Box;
+  scrollX: SharedValue<number>;
   step: Step | undefined;
   ride: Ride | undefined;
   chosen: readonly CarId[];
@@ -31,25 +37,31 @@ interface YardViewProps {
 
 /** The drawing at full size: its paint, and over that each track's words and buttons. */
 export function YardView(props: YardViewProps): ReactElement {
-  const { yard, drawing, view, viewport, step, ride, chosen, carried, lifted, verdictFor } = props;
+  const { yard, drawing, view, scrollX, step, ride, chosen, carried, lifted, verdictFor } = props;
   const { width, height } = drawing;
   const isLarge = (length: number, room: number): boolean =>
     length > Math.max(LEAST_DRAWN, VIEWS_DRAWN * room);
   const [isLong, isTall] = [isLarge(width, view.width), isLarge(height, view.height)];
-  // What comes into view is drawn between frames, so that it never holds up the finger.
-  const x = useDeferredValue(isLong ? viewport.roughCorner.x : 0);
-  const y = useDeferredValue(isTall ? viewport.roughCorner.y : 0);
-  const near = useMemo(
-    () => grown({ x, y: 0, width: view.width, height: Number.MAX_SAFE_INTEGER }, 1.5 * STRIDE),
-    [x, view.width],
+  const [x, shownWidth] = isLong ? [view.x, view.width] : [0, width];
+  const [y, shownHeight] = isTall ? [view.y, view.height] : [0, height];
+  const box = useMemo(
+    () =>
+      within(grown({ x, y, width: shownWidth, height: shownHeight }, MARGIN), {
+        x: 0,
+        y: 0,
+        width,
+        height,
+      }),
+    [x, y, shownWidth, shownHeight, width, height],
   );
-  const inView = {
-    x,
-    y,
-    width: isLong ? view.width : width,
-    height: isTall ? view.height : height,
-  };
-  const box = within(grown(inView, 1.5 * STRIDE), { x: 0, y: 0, width, height });
+  const near = useMemo(
+    () => grown({ x, y: 0, width: shownWidth, height }, MARGIN),
+    [x, shownWidth, height],
+  );
+  // The cars answer a tap at once. Every track's words and colour may change too, and follow them.
+  const now = useMemo(() => ({ yard, step, verdictFor, chosen }), [yard, step, verdictFor, chosen]);
+  const deferred = useDeferredValue(now);
+  const later = deferred.yard.layout === yard.layout ? deferred : now;
 
   const chosenIds = new Set(chosen);
   const fitting: TrackId[] = [];
@@ -57,7 +69,7 @@ export function YardView(props: YardViewProps): ReactElement {
     // The track that a drag began on has to stay, or the gesture would end with it.
     const holdsCarried = track.cars.some(({ id }) => id === carried);
     if (!overlap(track.area, box) && !holdsCarried) return null;
-    const verdict = verdictFor?.(track.id);
+    const verdict = later.verdictFor?.(track.id);
     if (verdict?.fits) fitting.push(track.id);
     return (
       <TrackView
@@ -66,23 +78,26 @@ export function YardView(props: YardViewProps): ReactElement {
         chosen={track.cars.some(({ id }) => chosenIds.has(id)) ? chosen : NONE}
         near={isLong ? near : undefined}
         carried={holdsCarried ? carried : undefined}
-        scrollX={width > view.width ? viewport.scrollX : undefined}
-        {...wordsFor(yard, track.id, verdict)}
+        scrollX={width > view.width ? scrollX : undefined}
+        {...wordsFor(later.yard, track.id, verdict)}
       />
     );
   });
   return (
     <View style={{ width, height }}>
-      <PaintedYard
-        drawing={drawing}
-        state={yard.state}
-        box={box}
-        step={step}
-        ride={ride}
+      <Rings
+        cars={carsOf(drawing)}
         chosen={chosen}
-        lifted={lifted}
+        moved={step?.after === yard.state && later.chosen.length === 0 ? step.carIds : undefined}
+      />
+      <PaintedRails
+        drawing={drawing}
+        box={box}
+        state={later.yard.state}
+        step={later.step}
         fitting={fitting}
       />
+      <PaintedCars drawing={drawing} box={box} ride={ride} lifted={lifted} />
       {tracks}
     </View>
   );

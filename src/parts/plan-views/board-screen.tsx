@@ -1,4 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useDeferredValue,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Board, type BoardProps } from '@/board/board';
 import { Card } from '@/ui/card';
@@ -15,13 +22,30 @@ interface BoardScreenProps extends Omit<ScreenProps, 'footer' | 'children'> {
   controls: ReactNode;
   /** On a wide screen the controls take all the height, for a list among them. */
   fillsPanel?: boolean;
+  /** The board answers a tap at once, and all else a frame or two later. */
+  isBoardFirst?: boolean;
 }
 
 export const panelWidthIn = (windowWidth: number): number =>
   Math.min(400, Math.max(310, 0.44 * windowWidth));
 
+const BoardContext = createContext<BoardProps | null>(null);
+
+const LatestBoard = ({ children }: { children: ReactNode }): ReactElement => (
+  <Board {...use(BoardContext)!}>{children}</Board>
+);
+
 export function BoardScreen(props: BoardScreenProps): ReactElement {
-  const { board, notice, cards, controls, fillsPanel, ...screen } = props;
+  const deferred = useDeferredValue(props);
+  return (
+    <BoardContext value={props.board}>
+      <Surround shown={props.isBoardFirst ? deferred : props} />
+    </BoardContext>
+  );
+}
+
+const Surround = memo(function Surround({ shown }: { shown: BoardScreenProps }): ReactElement {
+  const { board, isBoardFirst, notice, cards, controls, fillsPanel, ...screen } = shown;
   const styles = useStyles();
   const isWide = useIsWide();
   const width = panelWidthIn(useWindowDimensions().width);
@@ -30,7 +54,7 @@ export function BoardScreen(props: BoardScreenProps): ReactElement {
       <View style={styles.columns}>
         <View style={styles.main}>
           {notice ? <View style={styles.notice}>{notice}</View> : null}
-          <Board {...board}>{!isWide && cards}</Board>
+          <LatestBoard>{!isWide && cards}</LatestBoard>
         </View>
         {isWide && (
           <View style={[styles.side, { width }]}>
@@ -45,7 +69,7 @@ export function BoardScreen(props: BoardScreenProps): ReactElement {
       </View>
     </Screen>
   );
-}
+});
 
 const useStyles = makeStyles(() => ({
   columns: { flex: 1, flexDirection: 'row' },

@@ -149,6 +149,7 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
         )
       }
       fillsPanel={isSolving}
+      isBoardFirst={!isSolving}
       controls={
         isSolving ? (
           solvePanel

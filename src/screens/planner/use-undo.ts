@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { now } from '@/device/stamp';
+import { useLatest } from '@/ui/use-latest';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { leadsOnAlike, redoStep, undoStep, type Undone } from '@/yard/undo';
@@ -26,12 +27,14 @@ export function useUndo(
     save(next, outcome);
   }
 
-  return {
-    undo() {
-      const undone = undoStep(plan, now());
-      retrace(undone.after, [undone, ...redoable], `Undid step ${count}`);
-    },
-    redo:
-      latest && (() => retrace(redoStep(plan, latest, now()), earlier, `Redid step ${count + 1}`)),
-  };
+  // The buttons may be a frame behind the plan, and must still act on it as it is now.
+  const undo = useLatest(() => {
+    if (count === 0) return;
+    const undone = undoStep(plan, now());
+    retrace(undone.after, [undone, ...redoable], `Undid step ${count}`);
+  });
+  const redo = useLatest(
+    () => latest && retrace(redoStep(plan, latest, now()), earlier, `Redid step ${count + 1}`),
+  );
+  return { undo, redo: latest && redo };
 }
