@@ -7,19 +7,17 @@ import {
   type ReactNode,
 } from 'react';
 import { View } from 'react-native';
-import { CarPicture } from '@/board/car-picture';
 import { Button } from '@/ui/button';
 import { Card, Row } from '@/ui/card';
 import { Badge } from '@/ui/notice';
 import { Heading, Text } from '@/ui/text';
 import { makeStyles, SPACE } from '@/ui/theme';
 import { describeTarget, targetStatus } from '@/wording/targets';
-import { carOf, type Car, type Layout } from '@/yard/layout';
+import type { Layout } from '@/yard/layout';
 import type { YardState } from '@/yard/state';
 import { allMet, inYardOrder, isMet, type Target } from '@/yard/target';
 
 const SHOWN_AT_FIRST = 30;
-const PICTURE_WIDTH = 34;
 
 interface TargetsProps {
   state: YardState;
@@ -37,18 +35,15 @@ export function TargetsBadge({ state, targets, needsReview }: TargetsProps): Rea
 
 type Standing = 'met' | 'remaining' | 'not checked';
 
-const TargetLine = memo(function TargetLine(props: { text: string; car: Car; standing: Standing }) {
-  const { text, car, standing } = props;
-  const styles = useStyles();
+const TargetLine = memo(function TargetLine(props: { text: string; standing: Standing }) {
+  const { text, standing } = props;
   const isDone = standing === 'met';
   return (
-    <View accessible role="listitem" aria-label={`${text}, ${standing}`} style={styles.line}>
-      <Text
-        tone={isDone ? 'good' : 'ink'}
-        style={styles.words}
-      >{`${isDone ? '✓' : '○'}  ${text}`}</Text>
-      {(car.kind || car.colour) && <CarPicture car={car} width={PICTURE_WIDTH} />}
-    </View>
+    <Text
+      role="listitem"
+      aria-label={`${text}, ${standing}`}
+      tone={isDone ? 'good' : 'ink'}
+    >{`${isDone ? '✓' : '○'}  ${text}`}</Text>
   );
 });
 
@@ -89,7 +84,6 @@ function TargetList(props: TargetsCardProps): ReactElement {
           {shown.map((target, index) => (
             <TargetLine
               key={target.carId}
-              car={carOf(layout, target.carId)}
               text={describeTarget(layout, target)}
               standing={
                 needsReview ? 'not checked' : index < remaining.length ? 'remaining' : 'met'
@@ -107,7 +101,5 @@ function TargetList(props: TargetsCardProps): ReactElement {
 
 const useStyles = makeStyles(() => ({
   header: { justifyContent: 'space-between', flexWrap: 'wrap' },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-  words: { flex: 1 },
   list: { gap: SPACE.xs + 2 },
 }));
