@@ -64,7 +64,7 @@ export function Board(props: BoardProps): ReactElement {
   const trayTop = height - (tray?.zone.area.height ?? 0);
   const room = { width, height: tray ? trayTop - MARGIN : height };
   const [zoom, setZoom] = useState(NATURAL);
-  const drawing = useDrawing(yard, room, zoom.zoom);
+  const drawing = useDrawing(yard, room, zoom.zoom, input !== undefined);
   const { sizes } = drawing;
   const scene = useMemo(
     () => makeScene(layout, targets, needsReview, sizes, theme),

@@ -14,9 +14,9 @@ import { Gauge, type GaugeProps } from './gauge';
 import { Layers } from './layers';
 import { groundOf } from './scene';
 
-const CAR = { height: 31, leastWidth: 58, mostWidth: 110 };
+const CAR = { height: 31, leastWidth: 58 };
 const LOCO_WIDTH = 56;
-const TEXT = { size: 11, mostScale: 1.4, gap: 6 };
+const TEXT = { size: 11, mostScale: 1.4, gap: 6, mostEms: 10 };
 /** Of a longer train, the cars nearest the locomotive are only counted. */
 const MOST_SHOWN = 16;
 
@@ -71,7 +71,8 @@ export function CutStrip(props: CutStripProps): ReactElement {
     const target = targets.find(({ carId }) => carId === id);
     const order = target?.order ? ` · ${target.order}` : '';
     const name = target ? trackName(layout, target.trackId) : 'no target';
-    const bound = shortenToFit(name, fontSize, CAR.mostWidth - textWidth(order, fontSize)) + order;
+    const bound =
+      shortenToFit(name, fontSize, TEXT.mostEms * fontSize - textWidth(order, fontSize)) + order;
     const words = Math.max(textWidth(label, fontSize), 0.9 * textWidth(bound, fontSize));
     const carWidth = Math.ceil(Math.max(CAR.leastWidth, words + TEXT.gap));
     cars.push({ ...loco, id, label, bound, kind, colour, x: width, width: carWidth });

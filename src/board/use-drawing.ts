@@ -1,33 +1,60 @@
 import { useMemo, useState } from 'react';
 import { fitsIn, type Size } from '@/drawing/box';
 import type { Drawing } from '@/drawing/drawing';
-import { fittingPitch } from '@/drawing/fit';
+import { fittingPitch, fittingZoom, type Room } from '@/drawing/fit';
 import { letteredSizes } from '@/drawing/sizes';
 import { drawYard } from '@/drawing/yard';
 import { useTheme } from '@/ui/theme';
+import type { Layout } from '@/yard/layout';
 import type { Yard } from '@/yard/state';
 
 /** Large text takes no more of a narrow board than leaves a name and a few cars in view. */
 const WIDTH_FOR_TEXT = 225;
+/** A line of words that comes and goes gives the board less than this, and rescales nothing. */
+const MUCH_TALLER = 100;
 
-/** The yard as large as fits the room. Its cars only ever shrink, so that moves seldom rescale it. */
-export function useDrawing({ layout, rules, state }: Yard, room: Size, zoom: number): Drawing {
-  const { width, height } = room;
+/** The sizes chosen, and what they were chosen for. */
+interface Fit {
+  pitch: number;
+  zoom: number;
+  layout: Layout;
+  room: Room;
+  isTouched: boolean;
+}
+
+/** Cars that nobody will tap may be smaller than a finger, if the whole yard then shows. */
+function fitOf(yard: Yard, room: Room, isTouched: boolean, last?: Fit): Fit {
+  const pitch = fittingPitch(yard, room, last?.pitch);
+  const zoom = isTouched ? 1 : fittingZoom(yard, room, pitch);
+  return { pitch, zoom, layout: yard.layout, room, isTouched };
+}
+
+/** The yard as large as fits the room. It shrinks when it must and stays so, so moves seldom rescale it. */
+export function useDrawing(yard: Yard, size: Size, userZoom: number, isTouched: boolean): Drawing {
+  const { layout } = yard;
+  const { width, height } = size;
   const text = Math.min(useTheme().textScale, Math.max(1, width / WIDTH_FOR_TEXT));
-  const yard = useMemo(() => ({ layout, rules, state }), [layout, rules, state]);
-  const fitTo = (most?: number): number => fittingPitch(yard, { width, height, text }, most);
-
-  const [fitted, setFitted] = useState(() => ({ layout, width, text, pitch: fitTo() }));
-  const { pitch } = fitted;
+  const room = { width, height, text };
+  const [fit, setFit] = useState(() => fitOf(yard, room, isTouched));
+  const { pitch } = fit;
+  const zoom = fit.zoom * userZoom;
   const sizes = useMemo(
     () => letteredSizes(layout.cars, { width, pitch, text, zoom }),
     [layout, width, pitch, text, zoom],
   );
   const drawing = useMemo(() => drawYard(yard, sizes), [yard, sizes]);
 
-  const isAnotherBoard = fitted.layout !== layout || fitted.width !== width || fitted.text !== text;
-  const isOutgrown = zoom === 1 && !fitsIn(drawing, room);
-  const best = isAnotherBoard ? fitTo() : isOutgrown ? fitTo(pitch) : pitch;
-  if (isAnotherBoard || best !== pitch) setFitted({ layout, width, text, pitch: best });
+  const isSameBoard =
+    fit.layout === layout &&
+    fit.isTouched === isTouched &&
+    fit.room.width === width &&
+    fit.room.text === text &&
+    height < fit.room.height + MUCH_TALLER;
+  const isOutgrown = userZoom === 1 && !fitsIn(drawing, room);
+  const next = useMemo(() => {
+    if (isSameBoard && !isOutgrown) return fit;
+    return fitOf(yard, { width, height, text }, isTouched, isSameBoard ? fit : undefined);
+  }, [isSameBoard, isOutgrown, fit, yard, width, height, text, isTouched]);
+  if (!isSameBoard || next.pitch !== pitch || next.zoom !== fit.zoom) setFit(next);
   return drawing;
 }

@@ -31,6 +31,12 @@ export function fittingPitch(subject: Subject, room: Room, most = Infinity): num
   return (mayFit && pitches.find(fits)) || PANNED_PITCH * text;
 }
 
+/** A little less than 1 where that shows the whole yard, and otherwise 1. */
+export const fittingZoom = (subject: Subject, room: Room, pitch: number): number =>
+  [1, 0.9, 0.8].find((zoom) =>
+    fitsIn(drawYard(subject, letteredSizes(subject.layout.cars, { ...room, pitch, zoom })), room),
+  ) ?? 1;
+
 /** In rows' heights. */
 const WIDEST_PITCH = 1.6;
 const LEAST_SIZE = 0.05;

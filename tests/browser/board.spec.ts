@@ -7,16 +7,21 @@ const named = (page, name) => page.getByLabel(name).filter({ visible: true });
 const widthOf = async (page, name) => (await named(page, name).boundingBox()).width;
 
 /** The cars of which all four corners can be seen and touched. */
-const carsInSight = (page) =>
+const carsInSight = (page, least = { width: 24, height: 44 }) =>
   named(page, /^Car /).evaluateAll(
-    (cars) =>
+    (cars, finger) =>
       cars.filter((each) => {
         const { left, right, top, bottom, width, height } = each.getBoundingClientRect();
         const corners = [left + 2, right - 2].flatMap((x) =>
           [top + 2, bottom - 2].map((y) => document.elementFromPoint(x, y)),
         );
-        return width >= 24 && height >= 44 && corners.every((corner) => each.contains(corner));
+        return (
+          width >= finger.width &&
+          height >= finger.height &&
+          corners.every((corner) => each.contains(corner))
+        );
       }).length,
+    least,
   );
 
 test.beforeEach(({ page }) => page.goto('/'));
@@ -45,6 +50,9 @@ test('a phone shows all thirty cars in the Planner and in Run', async ({ page, u
   await user.tap('Done, next');
   await user.sees(/^Uncouple between green flat car DRGW.619950 and white coach B&O.627869$/);
   await expect.poll(() => carsInSight(page)).toBe(30);
+  // What is left between an iPhone's status bar and its home bar.
+  await page.setViewportSize({ width: 390, height: 763 });
+  await expect.poll(() => carsInSight(page, { width: 0, height: 0 })).toBe(30);
 });
 
 test('a large yard zooms and pans, and keeps the move in view', async ({ page, user }) => {
