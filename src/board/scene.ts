@@ -29,7 +29,7 @@ export interface Scene {
   type: Record<'name' | 'figures' | 'caption' | 'badge', TextStyle>;
 }
 
-export function trackBadges({ tracks }: Layout): Map<TrackId, Badge> {
+function trackBadges({ tracks }: Layout): Map<TrackId, Badge> {
   const marks = badgesOf(tracks);
   return new Map(
     tracks.map(({ id }, index) => [id, { mark: marks.get(id)!, colour: liveryFor(index) }]),

@@ -6,7 +6,7 @@ import { clamp } from './box';
 export const FONT_SIZE = { name: 13, figures: 12, caption: 10.5, leastCaption: 9, badge: 9.5 };
 
 /** A finger needs this much of a car. */
-export const LEAST_CAR_WIDTH = 24;
+const LEAST_CAR_WIDTH = 24;
 
 /** Every size is worked out and never measured, so that a drawing needs no layout pass. */
 export interface Sizes {
