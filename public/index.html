@@ -34,6 +34,10 @@
       #root {
         display: flex;
       }
+      button,
+      [aria-checked] {
+        touch-action: manipulation;
+      }
       .touched :not(input, textarea):focus-visible {
         outline: none;
       }

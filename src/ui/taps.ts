@@ -1,15 +1,27 @@
+/** Follows the finger on a control. Only one control has a finger at a time. */
 import type { GestureResponderEvent } from 'react-native';
-import type { Tap, Touch } from './presses';
+import { claimLift } from './clicks';
+import { isWithinAFinger, type Tap, type Touch } from './presses';
 
+/** Where the finger came down, for as long as it may still be tapping. */
 let finger: Touch | undefined;
+let hasSlipped = false;
 
-export function notePressIn({ nativeEvent }: GestureResponderEvent): void {
+export function beginTap({ nativeEvent }: GestureResponderEvent): void {
   finger = { x: nativeEvent.pageX, y: nativeEvent.pageY, downAt: nativeEvent.timestamp };
+  hasSlipped = false;
 }
 
-/** The tap that made this press, unless a screen reader or a key made it. */
-export function tapBehind(press: GestureResponderEvent): Tap | undefined {
-  const tap = finger && { ...finger, upAt: press.nativeEvent.timestamp };
-  finger = undefined;
-  return tap;
+/** Whether it is still a tap: one finger, which has slipped by no more than its width. */
+export function followTap({ nativeEvent }: GestureResponderEvent): boolean {
+  const { pageX, pageY, touches } = nativeEvent;
+  if (touches.length > 1 || (finger && !isWithinAFinger(finger, pageX, pageY))) finger = undefined;
+  hasSlipped = true;
+  return finger !== undefined;
 }
+
+/** A scroll takes only a finger that has moved, so one that the app makes itself spoils no tap. */
+export const mayGiveUpTap = (): boolean => hasSlipped;
+
+export const endTap = ({ nativeEvent }: GestureResponderEvent): Tap | undefined =>
+  finger && claimLift(hasSlipped) ? { ...finger, upAt: nativeEvent.timestamp } : undefined;

@@ -54,3 +54,17 @@ test('typing after Next replaces the lengths that a new car came with', async ({
   await user.readsField('Car 2 length', '16');
   await user.readsField('Car 2 clearance', '1');
 });
+
+test('a mouse dims a button while it is down, and its double click is one press', async ({
+  page,
+}) => {
+  await page.goto('/layout');
+  await page.getByRole('button', { name: 'Add track' }).press('Enter');
+  const toggle = page.getByRole('switch');
+  await toggle.dblclick();
+  await expect(toggle).not.toBeChecked();
+  await page.mouse.down();
+  await expect(toggle).toHaveCSS('opacity', '0.65');
+  await page.mouse.up();
+  await expect(toggle).toHaveCSS('opacity', '1');
+});

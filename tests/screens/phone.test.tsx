@@ -15,7 +15,7 @@ import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller
 import { getAnimatedStyle, makeMutable } from 'react-native-reanimated';
 import { failWrites } from '../storage/expo-sqlite';
 import { backupOf, car, move, seeCars, track } from '../support/drivers';
-import { renderApp, seed, settle } from '../support/jest/app';
+import { renderApp, seed, settle, touch } from '../support/jest/app';
 import { phone, setWindow } from '../support/jest/phone';
 import { user } from '../support/jest/user';
 import { crowdedYard, makeLayout, makePlan, move as step } from '../support/yards';
@@ -83,22 +83,18 @@ describe('dialogs', () => {
 
   test('the second of a double tap neither closes a dialog nor starts typing in it', async () => {
     const at = (timestamp) => ({ nativeEvent: { pageX: 300, pageY: 400, timestamp } });
-    async function touch(element, time) {
-      await fireEvent(element, 'pressIn', at(time));
-      await fireEvent(element, 'press', at(time + 10));
-    }
     await openOn(EDITOR);
-    await touch(await button('Convert Lead length'), 1000);
+    const time = await touch(await button('Convert Lead length'));
     const field = await screen.findByLabelText('Amount');
     const dismiss = jest.spyOn(Keyboard, 'dismiss');
-    await fireEvent(field, 'pressIn', at(1150));
+    await fireEvent(field, 'pressIn', at(time + 150));
     await fireEvent(field, 'focus');
     expect(dismiss).toHaveBeenCalledTimes(1);
     const scrim = ancestorsOf(field).find(({ props }) => props.onAccessibilityEscape).parent
       .children[1];
-    await touch(scrim, 1150);
+    await touch(scrim, time + 150);
     screen.getByLabelText('Amount');
-    await touch(scrim, 2000);
+    await touch(scrim);
     expect(screen.queryByLabelText('Amount')).toBeNull();
   });
 });
@@ -193,6 +189,13 @@ describe('gestures', () => {
 });
 
 describe('outcomes', () => {
+  test('VoiceOver and TalkBack press a control with no touch', async () => {
+    await openOn(PLANNER);
+    await fireEvent(await button(car('X')), 'accessibilityTap');
+    await fireEvent(await button(track('B')), 'click', { nativeEvent: {} });
+    await user.hears(/^Car X, Track B/);
+  });
+
   test('a screen reader hears a choice, a block and a move', async () => {
     await openOn(PLANNER, TIGHT);
     const { mock } = AccessibilityInfo.announceForAccessibility.mockClear();
@@ -220,7 +223,7 @@ describe('outcomes', () => {
     const slide = async () =>
       now(ancestorsOf(await button(/^Car X, Track B/)).filter(isAnimated), 'translateX');
     await openOn(PLANNER);
-    await fireEvent.press(await button(car('X')));
+    await touch(await button(car('X')));
     expect(band()[0]).toBeLessThan(1);
     await settle(300);
     expect(band()).toEqual([1]);

@@ -11,7 +11,6 @@ import type { PlanEntry } from '@/storage/library-types';
 import { confirm } from '@/ui/confirm';
 import { Icon } from '@/ui/icon';
 import { Badge } from '@/ui/notice';
-import { Column } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE, TOUCH } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
@@ -84,53 +83,49 @@ const PlanCard = memo(function PlanCard(props: PlanRowProps & { plan: Plan | und
   const styles = useStyles();
   const { status, review, run } = plan ? summarise(layout, plan) : { status: '…' };
   return (
-    <Column style={styles.item}>
-      <View style={styles.card}>
-        <Touchable
-          role="checkbox"
-          label={`Select ${entry.name}`}
-          aria-checked={isTicked}
-          style={styles.side}
-          onPress={() => onTick(entry.id)}
-        >
-          <Icon
-            name={isTicked ? 'ticked' : 'unticked'}
-            tone={isTicked ? 'ink' : 'muted'}
-            size={22}
-          />
-        </Touchable>
-        <Touchable
-          label={[entry.name, status, review, run].filter(Boolean).join(', ')}
-          style={styles.main}
-          onPress={() => router.push(routes.planner(entry.id))}
-        >
-          <Text variant="strong">{entry.name}</Text>
-          <Text variant="small" tone="muted">
-            {status}
-          </Text>
+    <View style={styles.card}>
+      <Touchable
+        role="checkbox"
+        label={`Select ${entry.name}`}
+        aria-checked={isTicked}
+        style={styles.side}
+        onPress={() => onTick(entry.id)}
+      >
+        <Icon name={isTicked ? 'ticked' : 'unticked'} tone={isTicked ? 'ink' : 'muted'} size={22} />
+      </Touchable>
+      <Touchable
+        label={[entry.name, status, review, run].filter(Boolean).join(', ')}
+        style={styles.main}
+        onPress={() => router.push(routes.planner(entry.id))}
+      >
+        <Text variant="strong">{entry.name}</Text>
+        <Text variant="small" tone="muted">
+          {status}
+        </Text>
+        {(review || run) && (
           <View style={styles.badges}>
             {review && <Badge label={review} mood="caution" />}
             {run && <Badge label={run} />}
           </View>
-        </Touchable>
-        {plan && plan.moves.length > 0 && (
-          <Touchable
-            label={`Run ${entry.name}`}
-            style={styles.side}
-            onPress={() => router.push(routes.run(entry.id))}
-          >
-            <Icon name="play" />
-          </Touchable>
         )}
-        {plan && <RowMenu plan={plan} />}
-      </View>
-    </Column>
+      </Touchable>
+      {plan && plan.moves.length > 0 && (
+        <Touchable
+          label={`Run ${entry.name}`}
+          style={styles.side}
+          onPress={() => router.push(routes.run(entry.id))}
+        >
+          <Icon name="play" />
+        </Touchable>
+      )}
+      {plan && <RowMenu plan={plan} />}
+    </View>
   );
 });
 
 const useStyles = makeStyles(({ colors, textScale }) => ({
-  item: { paddingBottom: SPACE.s },
   card: {
+    marginBottom: SPACE.s,
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     flexDirection: 'row',
@@ -150,7 +145,7 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
     flexShrink: 1,
     flexBasis: 110 * textScale,
     paddingTop: SPACE.m,
-    paddingBottom: SPACE.s + 2,
+    paddingBottom: SPACE.m,
     gap: 2,
   },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },

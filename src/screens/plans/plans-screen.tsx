@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { DraftNotice } from '@/parts/drafts/draft-notice';
 import { draftKeys } from '@/parts/drafts/drafts';
 import { HelpButton } from '@/parts/navigation/help';
@@ -10,6 +10,7 @@ import { useLayout, usePlanEntries } from '@/storage/hooks';
 import { Button, ButtonRow, IconButton, ToolButton } from '@/ui/button';
 import { EmptyState } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
+import { COLUMN, SPACE } from '@/ui/theme';
 import { showProblem } from '@/ui/toast';
 import type { Layout } from '@/yard/layout';
 import { PlanRow } from './plan-row';
@@ -71,6 +72,8 @@ function Plans({ layout }: { layout: Layout }): ReactElement {
         data={entries}
         extraData={ticked}
         windowSize={3}
+        contentContainerStyle={styles.column}
+        ListHeaderComponentStyle={styles.notice}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <PlanRow
@@ -97,3 +100,9 @@ export function PlansScreen(): ReactElement {
   const layout = useLayout(useLocalSearchParams<{ layout?: string }>().layout);
   return layout ? <Plans layout={layout} /> : <Missing what="layout" />;
 }
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center', paddingHorizontal: SPACE.m },
+  // It has margins of its own.
+  notice: { marginHorizontal: -SPACE.m },
+});

@@ -40,9 +40,19 @@ export const runningLibrary = () => opened.at(-1);
 export const settle = (milliseconds = 100) =>
   act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
+let clock = 0;
+
+/** A finger's tap on a control. Unless `time` says otherwise, it is long after the last. */
+export async function touch(control, time = (clock += 10_000)) {
+  const at = (timestamp) => ({ nativeEvent: { pageX: 300, pageY: 400, timestamp } });
+  await fireEvent(control, 'responderGrant', at(time));
+  await fireEvent(control, 'responderRelease', at(time + 10));
+  return time;
+}
+
 /** Presses what has this accessible name, once it is there. */
 export async function press(name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
+  await touch(await screen.findByRole(role, { name }));
   await settle();
 }
 
