@@ -14,7 +14,6 @@ export const useVariants = makeStyles(({ textScale }) => ({
   display: font(FONT.bold, 24, textScale, 1.4),
   title: font(FONT.bold, 19, textScale, 1.5),
   heading: font(FONT.bold, 16, textScale),
-  lead: font(FONT.regular, 19, textScale, 1.6),
   body: font(FONT.regular, 16, textScale),
   strong: font(FONT.strong, 16, textScale),
   small: font(FONT.regular, 13, textScale),
