@@ -16,7 +16,8 @@ interface Clearing {
   next: CarClass | undefined;
 }
 
-// Margins are the room that is left in the whole yard when a track is cleared, in mean cars.
+// A margin is the room left in the whole yard when a track is cleared, in mean cars. Where cars may
+// wait on the lead, the room for one to pass does not count.
 const HARD_MARGIN = 1.5;
 const AS_HARD = 0.5;
 /** A car is left out of the packing if digging it out has a smaller margin. They are tried in turn. */
@@ -46,7 +47,7 @@ function* planClearing(
   const pick = <Item>(items: Item[]): Item | undefined =>
     items[Math.floor(random() * items.length)];
   const marginOf = ({ settled, length }: Pile): number =>
-    (yard.room - settled.place.capacity + length) / yard.meanCar;
+    (yard.room - settled.place.capacity + length) / yard.meanCar - (holdOnLead ? 1 : 0);
 
   const bases = piles
     .filter(({ runs, settled }) => runs + settled.missing > 0 && settled.place !== lead)
@@ -65,10 +66,13 @@ function* planClearing(
     const loose = piles.flatMap((pile, index) => carsOf(pile).slice(carsOf(kept[index]!).length));
     const next = pick(loose.filter((car) => pileWith(yard, base, car).runs === 0));
     if (!next && base.settled.missing > 0) continue;
+    // The lead keeps room for the last car out and the next car in.
+    const last = carsOf(piles[base.settled.place.index]!)[carsOf(base).length];
+    const passing = Math.max(last?.length ?? 0, next?.length ?? 0);
     const rooms = kept.map((pile) => {
       const { place } = pile.settled;
-      const isClosed = pile === base || (place === lead && !holdOnLead);
-      return isClosed ? 0 : Math.max(0, place.capacity - pile.length);
+      if (pile === base || (place === lead && !holdOnLead)) return 0;
+      return Math.max(0, place.capacity - (place === lead ? passing : pile.length));
     });
     const added = yield* findPacking(rooms, lengthsOf(loose), counter, random);
     if (typeof added === 'string') continue;
@@ -80,6 +84,7 @@ function* planClearing(
 
 /** Ranks by lengths alone, and by whether the next car will be within one pull of the lead. */
 function rankingOf({ lead, holdOnLead }: Yard, { base, packing, next }: Clearing): Ranking {
+  const reach = lead.capacity - sum(packing[lead.index]!);
   const baseCars = carsOf(base).length;
 
   function costOfClearing(pile: Pile): number {
@@ -97,7 +102,7 @@ function rankingOf({ lead, holdOnLead }: Yard, { base, packing, next }: Clearing
       const at = wanted.indexOf(cars[placed]!.length);
       if (at < 0) return cost + COSTS.misplacedTrack + COSTS.misplacedCar * (cars.length - placed);
       if (cars[placed] === next)
-        cost += sum(wanted) <= lead.capacity ? COSTS.nextInReach : COSTS.nextOutOfReach;
+        cost += sum(wanted) <= reach ? COSTS.nextInReach : COSTS.nextOutOfReach;
       wanted.splice(at, 1);
     }
     return cost;

@@ -70,9 +70,8 @@ export function makeExpand(
     let made = position.piles[to]!;
     const { runs } = made;
     // A step whose first car joins no run leaves as many runs or more, wherever it parts the train.
-    // It seldom lowers the cost either.
     const kept = position.runs + position.falseStarts - left.falseStarts - made.falseStarts;
-    const mustJoin = kept >= visitor.boundCeiling || position.cost >= visitor.costCeiling;
+    const mustJoin = kept >= visitor.boundCeiling;
     let count = 0;
     for (let car = left.car; car && made.length + car.length <= capacity; car = left.car) {
       left = left.below!;
