@@ -23,6 +23,8 @@ function makeBeamSpace(
   const store = makePileStore(yard, ranking.costOf, MOST_PILES);
   const { counter } = store;
   const { visit } = visitor;
+  const { costOfNextStep } = ranking;
+  const lead = yard.lead.index;
 
   const onMove: OnMove = (position, from, to, count, left, made, bound) => {
     const source = position.piles[from]!;
@@ -32,11 +34,15 @@ function makeBeamSpace(
     const shortage = position.freeCarsUsed + usedNow - usedBefore - yard.freeCars;
     let cost = position.cost + left.cost + made.cost - source.cost - there.cost;
     if (shortage > 0) cost += shortage * ranking.shortage;
+    if (costOfNextStep && cost < visitor.costCeiling) {
+      cost += costOfNextStep(from === lead ? left : made, position.piles, from + to - lead);
+      counter.work += 1 + (lead >> 1);
+    }
     if (cost >= visitor.costCeiling) return;
     const hash = position.hash ^ source.hash ^ there.hash ^ left.hash ^ made.hash;
     visit(makeMove(from, to, count), hash, bound, cost);
   };
-  const stride = Math.ceil(yard.lead.index / (DESTINATIONS + 2 * width));
+  const stride = Math.ceil(lead / (DESTINATIONS + 2 * width));
   const expand = makeExpand(yard, store, visitor, onMove, stride);
 
   return {
