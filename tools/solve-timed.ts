@@ -12,7 +12,13 @@ export interface TimedAnswer extends Pick<Answer, 'status' | 'lowerBound'> {
   ms: number;
 }
 
-function solveWithin(problem: Problem, budgetMs: number): TimedAnswer {
+interface Budget {
+  ms: number;
+  /** Stops at the first plan, and looks for no shorter one. */
+  untilPlan?: boolean;
+}
+
+function solveWithin(problem: Problem, budget: Budget): TimedAnswer {
   const start = Date.now();
   const search = solve(toJob(problem));
   let firstPlanMs: number | null = null;
@@ -26,7 +32,8 @@ function solveWithin(problem: Problem, budgetMs: number): TimedAnswer {
     slices++;
     const { status, lowerBound } = value;
     if (status === 'found' || status === 'shortest') firstPlanMs ??= ms;
-    if (!done && ms < budgetMs) continue;
+    const isEnough = budget.untilPlan && firstPlanMs !== null;
+    if (!done && !isEnough && ms < budget.ms) continue;
     const moves = value.moves.map(({ from, to, carIds }) => ({ from, to, count: carIds.length }));
     return {
       name: problem.name,
@@ -42,6 +49,6 @@ function solveWithin(problem: Problem, budgetMs: number): TimedAnswer {
 }
 
 /** Runs inside the engine that is being timed. */
-export function main(input: { problems: Problem[]; ms: number }, print: (line: string) => void) {
-  for (const problem of input.problems) print(JSON.stringify(solveWithin(problem, input.ms)));
+export function main(input: Budget & { problems: Problem[] }, print: (line: string) => void) {
+  for (const problem of input.problems) print(JSON.stringify(solveWithin(problem, input)));
 }
