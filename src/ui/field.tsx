@@ -6,7 +6,6 @@ import {
   type ViewStyle,
   type TextInputInstance,
 } from 'react-native';
-import { AROUND_SEALED, SEALED } from './containment';
 import { FONT } from './fonts';
 import { Input } from './input';
 import { font, Text } from './text';
@@ -48,25 +47,22 @@ export function Field(props: FieldProps): ReactElement {
       )}
       <View style={styles.line}>
         <View style={[styles.box, error ? styles.invalid : null]}>
-          <View style={[styles.room, AROUND_SEALED]}>
-            <Input
-              aria-label={label}
-              aria-invalid={Boolean(error)}
-              aria-describedby={note ? noteId : undefined}
-              accessibilityHint={note}
-              allowFontScaling={false}
-              autoCorrect={false}
-              autoComplete="off"
-              placeholderTextColor={useTheme().colors.muted}
-              style={[
-                styles.input,
-                SEALED,
-                input.multiline && styles.lines,
-                errorId !== undefined && styles.tight,
-              ]}
-              {...input}
-            />
-          </View>
+          <Input
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            aria-describedby={note ? noteId : undefined}
+            accessibilityHint={note}
+            allowFontScaling={false}
+            autoCorrect={false}
+            autoComplete="off"
+            placeholderTextColor={useTheme().colors.muted}
+            style={[
+              styles.input,
+              input.multiline && styles.lines,
+              errorId !== undefined && styles.tight,
+            ]}
+            {...input}
+          />
           {unit ? (
             <Text variant="small" tone="muted" style={styles.unit} aria-hidden>
               {unit}
@@ -95,11 +91,12 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
     backgroundColor: colors.surface,
   },
   invalid: { borderColor: colors.bad, backgroundColor: colors.badWash },
-  room: { flex: 1 },
   input: {
     ...font(FONT.regular, 16, textScale),
     // A line height makes iOS draw a single-line input's text too low.
     lineHeight: undefined,
+    flex: 1,
+    minWidth: 0,
     width: '100%',
     height: Math.max(TOUCH, 26 * textScale),
     paddingVertical: 0,

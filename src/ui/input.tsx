@@ -1,5 +1,6 @@
 import { startTransition, useOptimistic, useRef, type ReactElement, type Ref } from 'react';
 import { Keyboard, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import { isDialogOpen } from './dialog';
 import { followsLastPress } from './presses';
 
 /** A controlled `TextInput` that is safe in a dialog, and takes no focus from a double tap. */
@@ -12,7 +13,7 @@ export function Input(props: TextInputProps & { ref?: Ref<TextInputInstance> }):
       {...props}
       value={text}
       onChangeText={(typed) => {
-        startTransition(() => showTyped(typed));
+        if (isDialogOpen()) startTransition(() => showTyped(typed));
         props.onChangeText?.(typed);
       }}
       onPressIn={({ nativeEvent: { pageX, pageY, timestamp } }) => {
