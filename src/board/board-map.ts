@@ -6,6 +6,8 @@ import type { CarId, TrackId } from '@/yard/layout';
 import type { Position } from '@/yard/state';
 
 const EDGE = 36;
+/** A flick pans this many times as far as the finger went. */
+const GLIDE = 2.5;
 
 /** A track, or the tray. */
 export type Zone = Pick<DrawnTrack, 'id' | 'area' | 'cars' | 'carsLeft'>;
@@ -17,7 +19,7 @@ export interface BoardMap {
   /** How far the drawing has been panned. */
   corner(): Point;
   /** Below the view, from `top` down. */
-  tray?: { zone: Zone; sizes: Sizes; top: number };
+  tray?: { zone: Zone; sizes: Sizes; top: number; pageCount: number; turnBy(pages: number): void };
 }
 
 export interface Drop {
@@ -83,4 +85,16 @@ export function edgeAt({ drawing, view, corner, tray }: BoardMap, point: Point):
     x: along(point.x, view.width, corner().x, drawing.width),
     y: along(point.y, view.height, corner().y, drawing.height),
   };
+}
+
+/** What a flick asks for, where there is more to see that way: a corner to pan to, or a page. */
+export function flickOf(map: BoardMap, from: Point, to: Point): Point | { pages: number } | null {
+  const { drawing, view, tray } = map;
+  const by = { x: from.x - to.x, y: from.y - to.y };
+  const isAcross = Math.abs(by.x) > Math.abs(by.y);
+  if (tray && from.y >= tray.top)
+    return isAcross && tray.pageCount > 1 ? { pages: Math.sign(by.x) } : null;
+  const { x, y } = map.corner();
+  if (isAcross) return drawing.width > view.width ? { x: x + GLIDE * by.x, y } : null;
+  return drawing.height > view.height ? { x, y: y + GLIDE * by.y } : null;
 }

@@ -17,7 +17,8 @@ export interface Verdict {
 export interface BoardInput {
   onTapCar(carId: CarId, trackId: TrackId): void;
   onTapTrack(trackId: TrackId): void;
-  onPickUp(carId: CarId): void;
+  /** Returns what takes that back, should the drag turn out to be a pinch or a flick. */
+  onPickUp(carId: CarId): (() => void) | void;
   /** `index` counts the cars that the drop lies beyond, the dragged ones included. */
   onDrop(position: Position, carId: CarId): void;
 }

@@ -17,7 +17,7 @@ import { useGestures } from './use-gestures';
 import { useRide } from './use-ride';
 import { useTray } from './use-tray';
 import { useViewport } from './use-viewport';
-import { NATURAL } from './use-zoom';
+import { NATURAL, zoomTo } from './use-zoom';
 import { CONTROLS_HEIGHT } from './view-controls';
 import { YardView } from './yard-view';
 
@@ -89,7 +89,8 @@ export function Board(props: BoardProps): ReactElement {
       yard={yard}
       view={view}
       step={step}
-      onTap={(share, at) => setZoom({ ...NATURAL, anchor: { share, at } })}
+      chosen={chosen}
+      onTap={(position) => setZoom(zoomTo(drawing, view, position))}
     />
   ) : (
     <YardView

@@ -7,7 +7,7 @@ import type { DrawnCar } from '@/drawing/drawing';
 import type { CarId, TrackId } from '@/yard/layout';
 import { CarButton } from './car-button';
 import { placeAt } from './place';
-import { GesturesContext, useScene } from './scene';
+import { GesturesContext, PinchContext, useScene } from './scene';
 import type { Gestures } from './use-gestures';
 
 /** Less than a scroll view needs, so that a touch that starts on a car never scrolls. */
@@ -24,6 +24,7 @@ function Draggable({ gestures, trackId, children }: DraggableProps): ReactElemen
     testID: `drag ${trackId}`,
     disableReanimated: true,
     maxPointers: 1,
+    simultaneousWith: use(PinchContext),
     minDistance: CLAIM_AFTER,
     // The car's own button goes on listening, in case this is only a tap that slips.
     cancelsJSResponder: false,

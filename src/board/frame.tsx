@@ -1,10 +1,10 @@
 import { createContext, memo, use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { centreOf, type Point } from '@/drawing/box';
+import { CORNER, type Point } from '@/drawing/box';
 import { makeStyles, RADIUS, SPACE } from '@/ui/theme';
 import { PanAndPinch } from './pan-and-pinch';
 import type { Viewport } from './use-viewport';
-import { MOST_ZOOM, useAnchor, ZOOM_FACTOR, zoomedBy, type Zoom } from './use-zoom';
+import { MOST_ZOOM, useAnchor, ZOOM_FACTOR, zoomedBy, type Anchor, type Zoom } from './use-zoom';
 import { CONTROLS_HEIGHT, ViewControls } from './view-controls';
 
 /** The share of the view that a button pans by. */
@@ -34,15 +34,25 @@ interface FrameProps {
 export const Frame = memo(function Frame(props: FrameProps): ReactElement {
   const { viewport, viewWidth, viewHeight, width, height, zoom, onZoom, isDocked } = props;
   const styles = useStyles();
-  const onResize = useAnchor(zoom.anchor, { width, height }, viewport);
+  const onResize = useAnchor(zoom, { width, height }, viewport);
   const [pansAcross, pansDown] = [width > viewWidth, height > viewHeight];
   const isWhole = !pansAcross && !pansDown;
-  const middle = centreOf({ x: 0, y: 0, width: viewWidth, height: viewHeight });
 
-  function zoomBy(factor: number, from: Point, at: Point): void {
+  function anchorOf(from: Point, at: Point): Anchor {
     const corner = viewport.corner();
-    const share = { x: (corner.x + from.x) / width, y: (corner.y + from.y) / height };
-    onZoom({ ...zoomedBy(zoom, factor, isWhole), anchor: { share, at } });
+    return { share: { x: (corner.x + from.x) / width, y: (corner.y + from.y) / height }, at };
+  }
+
+  // The overview's rails are drawn at another scale, so only how far down it was pinched tells.
+  function pinch(factor: number, from: Point, to: Point): void {
+    const anchor = anchorOf(zoom.isOverview ? { ...from, x: 0 } : from, to);
+    onZoom({ ...zoomedBy(zoom, factor, isWhole), anchor });
+  }
+
+  // Buttons hold the view's corner still, so that out and in again is where it began.
+  function zoomBy(factor: number): void {
+    const anchor = zoom.isOverview ? zoom.anchor : anchorOf(CORNER, CORNER);
+    onZoom({ ...zoomedBy(zoom, factor, isWhole), anchor });
   }
 
   function pan({ x, y }: Point): void {
@@ -56,10 +66,8 @@ export const Frame = memo(function Frame(props: FrameProps): ReactElement {
       pansDown={pansDown}
       hasZoomOut={isDocked}
       onPan={pan}
-      onZoomIn={zoom.zoom < MOST_ZOOM ? () => zoomBy(ZOOM_FACTOR.in, middle, middle) : undefined}
-      onZoomOut={
-        zoom.zoom > 1 || !isWhole ? () => zoomBy(ZOOM_FACTOR.out, middle, middle) : undefined
-      }
+      onZoomIn={zoom.zoom < MOST_ZOOM ? () => zoomBy(ZOOM_FACTOR.in) : undefined}
+      onZoomOut={zoom.zoom > 1 || !isWhole ? () => zoomBy(ZOOM_FACTOR.out) : undefined}
     />
   );
   const cards = !zoom.isOverview && props.children;
@@ -71,7 +79,7 @@ export const Frame = memo(function Frame(props: FrameProps): ReactElement {
         zoom={zoom}
         pansAcross={pansAcross}
         isFocusable={props.isFocusable}
-        onPinch={zoomBy}
+        onPinch={pinch}
         onResize={onResize}
         below={
           <>

@@ -1,8 +1,9 @@
-import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePinchGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { clamp, type Point } from '@/drawing/box';
+import { GesturesContext, PinchContext } from './scene';
 import type { Viewport } from './use-viewport';
 
 const STILL = { scale: 1, x: 0, y: 0 };
@@ -27,7 +28,12 @@ interface PanAndPinchProps {
 export function PanAndPinch(props: PanAndPinchProps): ReactElement {
   const { viewport, zoom, pansAcross, isFocusable, onPinch, onResize, children, below } = props;
   const { across, down, onScrollAcross, onScrollDown } = viewport;
-  const [isPinching, setPinching] = useState(false);
+  const gestures = use(GesturesContext);
+  const [isPinching, setIsPinching] = useState(false);
+  function setPinching(now: boolean): void {
+    setIsPinching(now);
+    gestures?.setPinching(now);
+  }
   const fingers = useRef({ from: { x: 0, y: 0 }, to: { x: 0, y: 0 } });
   const stretch = useSharedValue(STILL);
   useLayoutEffect(() => stretch.set(STILL), [zoom, stretch]);
@@ -82,7 +88,9 @@ export function PanAndPinch(props: PanAndPinchProps): ReactElement {
             keyboardShouldPersistTaps="handled"
             tabIndex={isFocusable && pansAcross ? 0 : undefined}
           >
-            <Animated.View style={[styles.picture, stretched]}>{children}</Animated.View>
+            <Animated.View style={[styles.picture, stretched]}>
+              <PinchContext value={pinch}>{children}</PinchContext>
+            </Animated.View>
           </ScrollView>
           {below}
         </ScrollView>

@@ -1,7 +1,5 @@
 import type { ViewStyle } from 'react-native';
-import type { Box, Point } from '@/drawing/box';
-
-const CORNER: Point = { x: 0, y: 0 };
+import { CORNER, type Box } from '@/drawing/box';
 
 /** The style that puts an absolute view over `box`, in a parent whose corner is at `origin`. */
 export const placeAt = ({ x, y, width, height }: Box, origin = CORNER): ViewStyle => ({

@@ -13,6 +13,7 @@ export interface PlateWords {
   /** In centimetres, with no unit. */
   used: string;
   free: string;
+  isOverfull: boolean;
   verdict?: string;
   fits?: boolean;
 }
@@ -50,7 +51,14 @@ export const Plate = memo(function Plate(props: PlateProps): ReactElement {
     sizes,
   );
   const figuresText = (
-    <Text style={[type.figures, plateLines > 1 && styles.secondLine]} allowFontScaling={false}>
+    <Text
+      style={[
+        type.figures,
+        plateLines > 1 && styles.secondLine,
+        props.isOverfull && { color: colors.bad },
+      ]}
+      allowFontScaling={false}
+    >
       {figures}
     </Text>
   );

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
+import type { PinchGesture } from 'react-native-gesture-handler';
 import { FONT_SIZE, type Sizes } from '@/drawing/sizes';
 import type { Ground } from '@/drawing/paints';
 import { FONT } from '@/ui/fonts';
@@ -10,6 +11,8 @@ import { badgesOf } from '@/wording/badges';
 import type { CarId, Layout, TrackId } from '@/yard/layout';
 import type { Target } from '@/yard/target';
 import type { Gestures } from './use-gestures';
+
+const BADGE_SIZE = 13;
 
 /** What stands for a track: on its plate, and over each car that is bound for it. */
 export interface Badge {
@@ -46,8 +49,8 @@ export function makeScene(
   theme: Theme,
 ): Scene {
   const { colors } = theme;
-  const { text, badgeHeight, captionHeight } = sizes;
-  const badgeSize = badgeHeight - 2;
+  const { text, captionHeight } = sizes;
+  const badgeSize = Math.round(BADGE_SIZE * text);
   const type = StyleSheet.create({
     name: { ...font(FONT.bold, FONT_SIZE.name, text), color: colors.ink },
     figures: { ...font(FONT.regular, FONT_SIZE.figures, text), color: colors.muted },
@@ -86,6 +89,9 @@ export function makeScene(
 export const SceneContext = createContext<Scene | null>(null);
 /** Null on a board that is only for looking at. */
 export const GesturesContext = createContext<Gestures | null>(null);
+
+/** A drag on a car must not shut out the pinch that it may turn out to be half of. */
+export const PinchContext = createContext<PinchGesture | undefined>(undefined);
 
 export function useScene(): Scene {
   const scene = use(SceneContext);

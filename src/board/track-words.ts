@@ -21,5 +21,13 @@ export function wordsFor(yard: Yard, trackId: TrackId, given: Verdict | undefine
     free,
   ].join(', ');
   const unreached = isInReach(layout, trackId) ? undefined : termsFor(layout).outOfReach;
-  return { label, name, used, free, verdict: given?.text ?? unreached, fits: given?.fits };
+  return {
+    label,
+    name,
+    used,
+    free,
+    isOverfull: room < 0,
+    verdict: given?.text ?? unreached,
+    fits: given?.fits,
+  };
 }

@@ -1,5 +1,5 @@
 import { use, useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { paintVehicles } from '@/drawing/layers';
 import { IconButton } from '@/ui/button';
 import { Row } from '@/ui/card';
@@ -23,7 +23,7 @@ interface TrayProps extends TrayPage {
 
 /** The cars that are not in the yard, a page at a time, under the thumb. */
 export function Tray(props: TrayProps): ReactElement {
-  const { zone, sizes, carCount, page, pageCount, turnTo, chosen, lifted } = props;
+  const { zone, sizes, carCount, page, pageCount, turnBy, chosen, lifted } = props;
   const { area, cars } = zone;
   const theme = useTheme();
   const { layout } = useScene();
@@ -36,6 +36,29 @@ export function Tray(props: TrayProps): ReactElement {
       <View style={[styles.tray, { height: area.height, backgroundColor: theme.colors.surface }]}>
         <Rings cars={cars} chosen={chosen} />
         <PaintedAt layers={paintVehicles(standing, scene.ground)} box={area} />
+        {chosen.length > 1 &&
+          cars.map(
+            ({ id, x, y, height }) =>
+              chosen.includes(id) && (
+                <NativeText
+                  key={id}
+                  aria-hidden
+                  allowFontScaling={false}
+                  style={[
+                    scene.type.badge,
+                    styles.order,
+                    {
+                      left: x,
+                      top: y - height - 3,
+                      color: theme.colors.onSignal,
+                      backgroundColor: theme.colors.signal,
+                    },
+                  ]}
+                >
+                  {chosen.indexOf(id) + 1}
+                </NativeText>
+              ),
+          )}
         <Backdrop trackId={TRAY} />
         <Row style={styles.heading}>
           <Touchable
@@ -55,7 +78,7 @@ export function Tray(props: TrayProps): ReactElement {
                 icon="back"
                 repeats
                 disabled={page === 0}
-                onPress={() => turnTo(page - 1)}
+                onPress={() => turnBy(-1)}
               />
               <Text variant="bar" tone="muted">{`${page + 1}/${pageCount}`}</Text>
               <IconButton
@@ -63,7 +86,7 @@ export function Tray(props: TrayProps): ReactElement {
                 icon="forward"
                 repeats
                 disabled={page === pageCount - 1}
-                onPress={() => turnTo(page + 1)}
+                onPress={() => turnBy(1)}
               />
             </>
           )}
@@ -86,4 +109,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.s,
   },
   fill: { flex: 1 },
+  order: { position: 'absolute' },
 });

@@ -3,13 +3,23 @@ import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import type { Point } from '@/drawing/box';
 import type { CarId, TrackId } from '@/yard/layout';
 import type { BoardInput } from './board-types';
-import { carAt, dropAt, edgeAt, cornerOfCars, type BoardMap, type Drop } from './board-map';
+import {
+  carAt,
+  dropAt,
+  edgeAt,
+  cornerOfCars,
+  flickOf,
+  type BoardMap,
+  type Drop,
+} from './board-map';
 
 const PAN_STEP = 10;
 /** A finger that only crosses an edge, as on its way up from the tray, pans nothing. */
 const FRAMES_AT_EDGE = 10;
 /** A finger that moves less than this has slipped, and is still tapping. */
 const SLIP = 20;
+/** Nobody carries cars to a track and sets them down this quickly. */
+const FLICK_MS = 250;
 /** A drag also ends the press on its car, which must not count as a tap. */
 const CLICK_AFTER_DRAG_MS = 60;
 
@@ -17,6 +27,8 @@ interface Pointer {
   absoluteX: number;
   absoluteY: number;
 }
+
+type Lift = Pointer & { canceled: boolean };
 
 interface Latest {
   input: BoardInput | undefined;
@@ -35,7 +47,9 @@ export interface Gestures {
   /** `x` and `y` are from the corner of that track's cars. */
   touch(trackId: TrackId, event: Pointer & Point): void;
   carry(event: Pointer): void;
-  release(event: Pointer & { canceled: boolean }): void;
+  release(event: Lift): void;
+  /** While two fingers are down, neither carries a car. */
+  setPinching(isPinching: boolean): void;
   update(latest: Latest): void;
   stop(): void;
 }
@@ -51,6 +65,9 @@ function makeGestures(initial: Latest, onCarry: (carId: CarId | undefined) => vo
   let frame = 0;
   let framesAtEdge = 0;
   let ignoreTapsUntil = 0;
+  let touchedAt = 0;
+  let isPinching = false;
+  let takeBack: (() => void) | void;
 
   const drawMarks = (): void => marks.set({ ...finger, over: dropAt(latest.map, finger) });
 
@@ -68,15 +85,40 @@ function makeGestures(initial: Latest, onCarry: (carId: CarId | undefined) => vo
   function pickUp(picked: CarId): void {
     isCarrying = true;
     onCarry(picked);
-    latest.input?.onPickUp(picked);
+    takeBack = latest.input?.onPickUp(picked);
     frame = requestAnimationFrame(panNearEdges);
   }
 
   function carry({ absoluteX, absoluteY }: Pointer): void {
     finger = { x: absoluteX - boardOnScreen.x, y: absoluteY - boardOnScreen.y };
+
     drawMarks();
     const isFar = Math.hypot(finger.x - downAt.x, finger.y - downAt.y) > SLIP;
     if (!isCarrying && isFar && carId !== undefined) pickUp(carId);
+  }
+
+  function letGo(): void {
+    isCarrying = false;
+    carId = undefined;
+    cancelAnimationFrame(frame);
+    ignoreTapsUntil = Date.now() + CLICK_AFTER_DRAG_MS;
+    onCarry(undefined);
+  }
+
+  function release(event: Lift): void {
+    carry(event);
+    const dropped = carId;
+    if (!isCarrying || dropped === undefined) return;
+    letGo();
+    if (event.canceled) return takeBack?.();
+    const { map, input } = latest;
+    const flick = Date.now() - touchedAt < FLICK_MS && flickOf(map, downAt, finger);
+    if (flick) {
+      takeBack?.();
+      return 'pages' in flick ? map.tray?.turnBy(flick.pages) : latest.panTo(flick, true);
+    }
+    const drop = dropAt(map, finger);
+    if (drop && carAt(map, finger) !== dropped) input?.onDrop(drop.position, dropped);
   }
 
   const hearsTaps = (): boolean => !isCarrying && Date.now() >= ignoreTapsUntil;
@@ -88,21 +130,19 @@ function makeGestures(initial: Latest, onCarry: (carId: CarId | undefined) => vo
     tapTrack: (trackId) => void (hearsTaps() && latest.input?.onTapTrack(trackId)),
     // The touch's place among the cars tells where the board is on the screen, with no measuring.
     touch(trackId, { x, y, absoluteX, absoluteY }) {
-      if (isCarrying) return;
+      if (isCarrying || isPinching) return;
+      touchedAt = Date.now();
       const corner = cornerOfCars(latest.map, trackId);
       downAt = { x: corner.x + x, y: corner.y + y };
       boardOnScreen = { x: absoluteX - downAt.x, y: absoluteY - downAt.y };
       carId = carAt(latest.map, downAt);
     },
-    release(event) {
-      carry(event);
-      if (!isCarrying || carId === undefined) return;
-      isCarrying = false;
-      cancelAnimationFrame(frame);
-      ignoreTapsUntil = Date.now() + CLICK_AFTER_DRAG_MS;
-      onCarry(undefined);
-      const drop = event.canceled ? null : dropAt(latest.map, finger);
-      if (drop && carAt(latest.map, finger) !== carId) latest.input?.onDrop(drop.position, carId);
+    release,
+    setPinching(now) {
+      isPinching = now;
+      if (!now) return;
+      if (isCarrying) takeBack?.();
+      letGo();
     },
     update: (next) => void (latest = next),
     stop: () => cancelAnimationFrame(frame),

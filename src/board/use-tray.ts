@@ -22,7 +22,7 @@ export interface TrayPage {
   carCount: number;
   page: number;
   pageCount: number;
-  turnTo(page: number): void;
+  turnBy(pages: number): void;
 }
 
 function fillPages(
@@ -71,5 +71,12 @@ export function useTray(
     height: lowest ? lowest.y + sizes.captionHeight + ROW_GAP : TOUCH,
   };
   const zone = { id: TRAY, area, cars: pages[page] ?? [], carsLeft: sizes.margin };
-  return { zone, sizes, carCount: carIds.length, page, pageCount: pages.length, turnTo };
+  return {
+    zone,
+    sizes,
+    carCount: carIds.length,
+    page,
+    pageCount: pages.length,
+    turnBy: (by) => turnTo(page + by),
+  };
 }

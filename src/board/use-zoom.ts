@@ -1,5 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
-import { clamp, type Point, type Size } from '@/drawing/box';
+import { centreOf, clamp, CORNER, type Point, type Size } from '@/drawing/box';
+import type { Drawing } from '@/drawing/drawing';
+import type { Position } from '@/yard/state';
 import type { Viewport } from './use-viewport';
 
 const STEP = 1.5;
@@ -16,7 +18,7 @@ export interface Zoom {
 }
 
 /** The place, as shares of the drawing's width and height, to bring to `at` in the view. */
-interface Anchor {
+export interface Anchor {
   share: Point;
   at: Point;
 }
@@ -32,20 +34,29 @@ export function zoomedBy({ zoom, isOverview }: Zoom, factor: number, isWhole: bo
   return { zoom: clamp(wanted, LEAST_ZOOM, MOST_ZOOM), isOverview: wanted < LEAST_ZOOM - SNAP };
 }
 
+/** The yard at its own size, with a place on a track in the middle of the view. */
+export function zoomTo(drawing: Drawing, view: Size, { trackId, index }: Position): Zoom {
+  const { rail, cars } = drawing.tracks.find(({ id }) => id === trackId)!;
+  const x = cars[Math.min(index, cars.length - 1)]?.x ?? rail.left;
+  const share = { x: x / drawing.width, y: rail.y / drawing.height };
+  return { ...NATURAL, anchor: { share, at: centreOf({ ...CORNER, ...view }) } };
+}
+
 export const ZOOM_FACTOR = { in: STEP, out: 1 / STEP };
 
 /**
  * Pans to a zoom's anchor. A scroll view may learn its new size only after this render, so call
  * what this returns then too.
  */
-export function useAnchor(anchor: Anchor | undefined, size: Size, viewport: Viewport): () => void {
+export function useAnchor(zoom: Zoom, size: Size, viewport: Viewport): () => void {
   const pending = useRef<Point>(undefined);
-  const done = useRef(anchor);
+  const done = useRef(zoom);
   useLayoutEffect(() => {
-    if (!anchor || anchor === done.current) return void (pending.current = undefined);
-    const { share, at } = (done.current = anchor);
+    if (!zoom.anchor || zoom === done.current) return void (pending.current = undefined);
+    done.current = zoom;
+    const { share, at } = zoom.anchor;
     pending.current = { x: share.x * size.width - at.x, y: share.y * size.height - at.y };
     viewport.panTo(pending.current, false);
-  }, [anchor, size, viewport]);
+  }, [zoom, size, viewport]);
   return () => pending.current && viewport.panTo(pending.current, false);
 }

@@ -19,7 +19,7 @@ import { STRIDE } from './use-viewport';
 /** A drawing up to this many views high or wide is drawn whole, and a larger one only near the view. */
 const VIEWS_DRAWN = 2;
 const LEAST_DRAWN = 900;
-const MARGIN = 1.5 * STRIDE;
+const MARGIN = 1.25 * STRIDE;
 
 interface YardViewProps {
   yard: Yard;
@@ -43,7 +43,9 @@ export function YardView(props: YardViewProps): ReactElement {
     length > Math.max(LEAST_DRAWN, VIEWS_DRAWN * room);
   const [isLong, isTall] = [isLarge(width, view.width), isLarge(height, view.height)];
   const [x, shownWidth] = isLong ? [view.x, view.width] : [0, width];
-  const [y, shownHeight] = isTall ? [view.y, view.height] : [0, height];
+  const [y, shownHeight] = isTall
+    ? [view.y, Math.round(view.height / STRIDE) * STRIDE]
+    : [0, height];
   const box = useMemo(
     () =>
       within(grown({ x, y, width: shownWidth, height: shownHeight }, MARGIN), {

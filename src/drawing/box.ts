@@ -10,6 +10,8 @@ export interface Size {
 
 export type Box = Point & Size;
 
+export const CORNER: Point = { x: 0, y: 0 };
+
 export const clamp = (value: number, least: number, most: number): number =>
   Math.max(least, Math.min(most, value));
 

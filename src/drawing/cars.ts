@@ -7,6 +7,8 @@ import { sizeToFit, textWidth } from './text-width';
 
 /** Keeps neighbours' captions apart. */
 const CAPTION_GAP = 3;
+/** A label is shown whole only where it can be read with ease. */
+const WHOLE_LABEL_SIZE = 9;
 /** A length that was mistyped must not push every other car out of sight. */
 const WIDEST_CAR = 320;
 
@@ -23,7 +25,7 @@ export function drawCar(layout: Layout, id: CarId, { x, y }: Point, sizes: Sizes
   const least = FONT_SIZE.leastCaption * text;
   const width = Math.round(Math.max(leastCarWidth, scaled, textWidth(ending, least) + CAPTION_GAP));
   const room = width - CAPTION_GAP;
-  const caption = textWidth(label, least) <= room ? label : ending;
+  const caption = textWidth(label, WHOLE_LABEL_SIZE * text) <= room ? label : ending;
   const captionSize = sizeToFit(caption, FONT_SIZE.caption * text, room);
   return { id, x, y, width, height, kind, colour, caption, captionSize };
 }

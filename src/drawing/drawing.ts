@@ -23,7 +23,8 @@ export interface DrawnTrack {
   area: Box;
   /** Where its name and figures go. A brief one has room for a short name alone. */
   plate: Box & { isBrief?: boolean };
-  rail: { left: number; right: number; y: number };
+  /** A shortened rail has more free length than is drawn. */
+  rail: { left: number; right: number; y: number; isShortened: boolean };
   /** The ends that lead nowhere. */
   buffers: readonly ('left' | 'right')[];
   /** From left to right. */

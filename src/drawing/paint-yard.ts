@@ -23,13 +23,20 @@ function pathOfLink({ corners }: DrawnLink, radius: number): string {
   return parts.join('');
 }
 
-function pathOfTrack({ rail, buffers }: DrawnTrack, railWidth: number): string {
-  const { left, right, y } = rail;
+/** A rail that is drawn short is broken before its end, or else runs on with no buffer. */
+function pathOfTrack({ rail, buffers, cars }: DrawnTrack, railWidth: number): string {
+  const { left, right, y, isShortened } = rail;
+  const last = cars[cars.length - 1];
+  const dash = 2 * railWidth;
+  const hasBreak = isShortened && right - 4 * dash >= (last ? last.x + last.width : left);
   const stops = buffers.map((end) => {
+    if (end === 'right' && isShortened && !hasBreak) return '';
     const x = end === 'left' ? left - railWidth / 2 : right + railWidth / 2;
     return `M${pair({ x, y: y + 1.2 * railWidth })}v${round(-4.4 * railWidth)}`;
   });
-  return `M${pair({ x: left, y })}H${round(right)}${stops.join('')}`;
+  const dashes = `m${round(dash)} 0h${round(dash)}`.repeat(2);
+  const line = hasBreak ? `H${round(right - 4 * dash)}${dashes}` : `H${round(right)}`;
+  return `M${pair({ x: left, y })}${line}${stops.join('')}`;
 }
 
 /** The links by which a train runs over these tracks, in order. */

@@ -3,7 +3,7 @@ import type { Millimetres } from '@/yard/length';
 import { clamp } from './box';
 
 /** At the usual text size. */
-export const FONT_SIZE = { name: 13, figures: 12, caption: 10.5, leastCaption: 9, badge: 9.5 };
+export const FONT_SIZE = { name: 13, figures: 12, caption: 10.5, leastCaption: 8.5, badge: 9.5 };
 
 /** A finger needs this much of a car. */
 const LEAST_CAR_WIDTH = 24;

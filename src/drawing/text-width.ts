@@ -25,9 +25,11 @@ export const sizeToFit = (text: string, fontSize: number, width: number): number
 /** Cuts from the middle, since the end is where "Freight 1" and "Freight 2" differ. */
 export function shortenToFit(text: string, fontSize: number, width: number): string {
   const characters = Array.from(text);
+  const end = / (\S{1,5})$/.exec(text)?.[1] ?? characters.slice(-3).join('');
   let shown = text;
-  for (let kept = characters.length - 5; kept > 0 && textWidth(shown, fontSize) > width; kept--) {
-    shown = `${characters.slice(0, kept).join('').trim()}…${characters.slice(-3).join('').trim()}`;
+  for (let kept = characters.length - end.length - 2; kept > 0; kept--) {
+    if (textWidth(shown, fontSize) <= width) break;
+    shown = `${characters.slice(0, kept).join('').trim()}…${end.trim()}`;
   }
   return shown;
 }

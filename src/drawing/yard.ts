@@ -60,6 +60,7 @@ export function drawYard(subject: Subject, sizes: Sizes): Drawing {
     left: row.left,
     right: Math.min(row.carsRight + row.freeWidth, width - endRoom(row)),
     y: row.y,
+    isShortened: row.carsRight + row.freeWidth > width - endRoom(row) + 2 * curve,
   });
 
   function drawRow(row: Row, buffers: DrawnTrack['buffers']): DrawnTrack {

@@ -1,6 +1,6 @@
 import type { CarColour, CarKind, CarLooks, Trait } from '@/yard/car-looks';
 import { carOf, type CarId, type Layout } from '@/yard/layout';
-import { carLabel } from './names';
+import { carLabel, isolated } from './names';
 
 const KIND_WORDS: Record<CarKind, string> = {
   boxcar: 'boxcar',
@@ -53,3 +53,10 @@ export const describeCar = (
   carId: CarId,
   label = carLabel(layout, carId),
 ): string => `${describeLooks(carOf(layout, carId))} ${label}`.trimStart();
+
+/** "UTLX 77412: Sticky coupler", for each of these cars that has a note. */
+export const notesOn = (layout: Layout, carIds: readonly CarId[]): string[] =>
+  carIds.flatMap((id) => {
+    const { note } = carOf(layout, id);
+    return note ? `${carLabel(layout, id)}: ${isolated(note)}` : [];
+  });

@@ -1,10 +1,11 @@
-import type { Layout } from '@/yard/layout';
+import { lengthOfCars, type Layout } from '@/yard/layout';
 import type { Par } from '@/yard/plan';
 import type { RunPlace } from '@/yard/run-place';
-import type { Step } from '@/yard/step';
+import type { Cut, Step, Train } from '@/yard/step';
+import { notesOn } from './cars';
 import { carLabels } from './names';
-import { countOf } from './numbers';
-import { phrasesFor } from './rules';
+import { cm, countOf } from './numbers';
+import { phrasesFor, trackInSentence } from './rules';
 import { phrasesOfStep } from './steps';
 
 const LONGEST_LIST = 26;
@@ -19,6 +20,14 @@ export function describeFinish(moveCount: number, par: Par | null): string {
   const over = moveCount - par.moves;
   if (over === 0) return `${finish}: on par${par.proven ? ', the shortest possible' : ''}`;
   return `${finish}: ${Math.abs(over)} ${over > 0 ? 'over' : 'under'} par`;
+}
+
+/** What has been chosen, and then the most pressing of: a refusal to come, a note, what to do next. */
+export function describeChoice(layout: Layout, { carIds }: Cut, train: Train): string {
+  const chosen = `${countOf(carIds.length, 'car')} chosen, ${cm(lengthOfCars(layout, carIds))}.`;
+  if (train.used > train.room)
+    return `${chosen} Too long for ${trackInSentence(layout, train.trackId)}.`;
+  return `${chosen} ${notesOn(layout, carIds).pop() ?? 'Now choose a track.'}`;
 }
 
 /** A long cut is counted and not listed, since the board shows it and the tracks matter more. */

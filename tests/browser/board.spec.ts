@@ -1,5 +1,5 @@
 import { expect, test } from '../support/browser/test';
-import { pinch, tapAt } from '../support/browser/touch';
+import { pinch, slip, tapAt } from '../support/browser/touch';
 import { car, importPlan, track } from '../support/drivers';
 import { freightYard } from '../support/freight-yard';
 
@@ -45,6 +45,10 @@ test('a phone shows all thirty cars in the Planner and in Run', async ({ page, u
   await expect.poll(() => carsInSight(page)).toBe(30);
   await user.tap(track('Departure'));
 
+  await user.tap('3/15 met, show targets');
+  await expect(page.getByRole('dialog').getByRole('listitem')).toHaveCount(15);
+  await user.tap('Close');
+
   await user.tap('More');
   await user.tap('Run');
   await user.tap('Done, next');
@@ -60,16 +64,19 @@ test('a large yard zooms and pans, and keeps the move in view', async ({ page, u
   const { label } = yard.layout.cars[0];
   await importPlan(user, yard);
   const natural = await widthOf(page, car(label));
-  await pinch(page, { x: 25, y: 200 }, 80, 200);
-  await expect.poll(() => widthOf(page, car(label))).toBeGreaterThan(1.3 * natural);
-  await pinch(page, { x: 25, y: 300 }, 400, 40);
+  const { x, y: top } = await named(page, car(label)).boundingBox();
+  // The upper finger is on a car, which it must not carry off.
+  await pinch(page, { x: x + 10, y: top + 220 }, 400, 40);
   await user.hears(/^The whole yard/);
   await user.tap('Zoom in');
-  await expect(named(page, track('Spur 12'))).toBeInViewport();
-  await user.tap('Zoom out');
-  await user.tap('Zoom out');
-  await tapAt(page, { x: 90, y: 66 });
   await expect.poll(() => widthOf(page, car(label))).toBe(natural);
+  await pinch(page, { x: 25, y: 200 }, 80, 200);
+  await expect.poll(() => widthOf(page, car(label))).toBeGreaterThan(1.3 * natural);
+  await user.tap('Zoom out');
+  await user.tap('Zoom out');
+  await user.tap('Zoom out');
+  await tapAt(page, { x: 110, y: 66 });
+  await expect(named(page, track('Arrival'))).toBeInViewport({ ratio: 1 });
 
   await user.tap(car(label));
   await user.tap('Pan right');
@@ -85,4 +92,11 @@ test('a large yard zooms and pans, and keeps the move in view', async ({ page, u
   await expect(named(page, new RegExp(`^Car ${label}, Arrival`))).toBeInViewport({
     ratio: 1,
   });
+
+  // With the clock stopped, a drag is a flick however busy the machine.
+  await page.clock.setFixedTime(Date.now());
+  await slip(page, named(page, /^Car .*, Freight 2 position 1,/), { x: 0, y: -140 });
+  await expect(named(page, track('Departure'))).not.toBeInViewport();
+  await user.sees(/^Step 0 · /);
+  await user.sees(/^Check couplers/);
 });

@@ -61,7 +61,9 @@ test('a double tap is one action, except on Undo', async ({ page, user }) => {
   expect((await printedSheet(page)).text).toMatch(/Starting positions/i);
   await twice('Hint');
   await user.sees(/^Hint: /);
-  await user.tap('Cancel');
+  await twice('Move as hinted');
+  await user.sees(/^Step 1 · /);
+  await user.tap('Undo');
   await twice('Solve');
   await user.sees('Shortest possible');
   await twice('Save as branch');

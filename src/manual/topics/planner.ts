@@ -19,6 +19,7 @@ export const PLANNER_TOPIC: Topic = {
       points: [
         'Drag the car onto the track, to do it all at once.',
         'The strip at the bottom shows the cut behind the locomotive. If you missed by a car, tap its + or −.',
+        'Where cars may wait on the lead, tap the lead to pull a cut onto it. Tap a car there to push it, with those beyond it.',
         'To let go of a cut, tap the car again, or **Cancel**.',
       ],
     },
@@ -35,16 +36,16 @@ export const PLANNER_TOPIC: Topic = {
       heading: 'Read the yard',
       points: [
         'Each track shows its used and its free length.',
-        'The lead’s gauge shows what stands on it, and the peak so far.',
+        'The lead’s gauge shows what stands on it, with the locomotive if it counts, and the peak so far.',
         'Under a car is its label or, where that is too wide, an ending that no other car has.',
-        'Over a car is the badge of its target track: B·2 is track B, second from the lead. A tick means that it is there. **Targets** lists those that remain and those that are met.',
-        'The last move stays marked. Cars share one scale, but empty rail may be drawn short.',
+        'Over a car is the badge of its target track: B·2 is track B, second from the lead. A tick means that it is there. **Targets** lists those that remain and those that are met, and so does a tap on their count.',
+        'The last move stays marked. Cars share one scale, unless a finger or a label needs one wider. A broken rail has more room than is drawn.',
       ],
     },
     {
       heading: 'A large yard',
       points: [
-        'Swipe between the cars to pan, and pinch to zoom. The arrows and magnifiers under the yard do the same.',
+        'Swipe between the cars to pan, or flick anywhere, and pinch to zoom. The arrows and magnifiers under the yard do the same.',
         'Zoom right out for a map of the whole yard, and tap it to go there.',
         'Drag a car near an edge, and the yard pans that way.',
       ],

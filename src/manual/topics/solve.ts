@@ -9,7 +9,7 @@ export const SOLVE_TOPIC: Topic = {
   sections: [
     {
       heading: 'One move',
-      text: '**Hint** chooses the next cut, and marks its track **Move here**. Tap that track to make the move.',
+      text: '**Hint** chooses the next cut, and marks its track **Move here**. Tap that track, or **Move**, to make the move.',
     },
     {
       heading: 'All the moves',

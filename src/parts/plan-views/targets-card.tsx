@@ -15,7 +15,7 @@ import { makeStyles, SPACE } from '@/ui/theme';
 import { describeTarget, targetStatus } from '@/wording/targets';
 import type { Layout } from '@/yard/layout';
 import type { YardState } from '@/yard/state';
-import { allMet, inYardOrder, isMet, type Target } from '@/yard/target';
+import { allMet, countMet, inYardOrder, isMet, type Target } from '@/yard/target';
 
 const SHOWN_AT_FIRST = 30;
 
@@ -50,52 +50,61 @@ const TargetLine = memo(function TargetLine(props: { text: string; standing: Sta
 type TargetsCardProps = TargetsProps & { layout: Layout; children?: ReactNode };
 
 /**
- * Lists the remaining targets and then those met. Its children show when there are none. It is
+ * Its children show when there are no targets. It is
  * drawn just after the board, so that it holds up neither a tap nor the opening of a screen.
  */
 export function TargetsCard(props: TargetsCardProps): ReactElement | null {
-  const deferred = useDeferredValue<TargetsCardProps | null>(props, null);
-  return deferred && <TargetList {...deferred} />;
-}
-
-function TargetList(props: TargetsCardProps): ReactElement {
-  const { layout, state, targets, needsReview, children } = props;
   const styles = useStyles();
-  const [showsAll, setShowsAll] = useState(false);
-  const ordered = useMemo(() => inYardOrder(layout, targets), [layout, targets]);
-  const isDone = (target: Target): boolean => !needsReview && isMet(state, target);
-  const met = ordered.filter(isDone);
-  const remaining = ordered.filter((target) => !isDone(target));
-  const shown = [...remaining, ...met].slice(0, showsAll ? undefined : SHOWN_AT_FIRST);
+  const deferred = useDeferredValue<TargetsCardProps | null>(props, null);
+  if (!deferred) return null;
+  const { state, targets, needsReview, children } = deferred;
+  const met = countMet(state, targets);
   return (
     <Card>
       <Row style={styles.header}>
         <Heading>Targets</Heading>
         {targets.length > 0 && (
           <Text variant="small" tone="muted">
-            {needsReview ? 'Not checked' : `${remaining.length} remaining · ${met.length} met`}
+            {needsReview ? 'Not checked' : `${targets.length - met} remaining · ${met} met`}
           </Text>
         )}
       </Row>
-      {targets.length === 0 ? (
-        children
-      ) : (
-        <View role="list" aria-label="Targets" style={styles.list}>
-          {shown.map((target, index) => (
-            <TargetLine
-              key={target.carId}
-              text={describeTarget(layout, target)}
-              standing={
-                needsReview ? 'not checked' : index < remaining.length ? 'remaining' : 'met'
-              }
-            />
-          ))}
-        </View>
-      )}
+      {targets.length === 0 ? children : <TargetList {...deferred} />}
+    </Card>
+  );
+}
+
+/** The remaining targets, and then those met. */
+export function TargetList({
+  layout,
+  state,
+  targets,
+  needsReview,
+}: TargetsCardProps): ReactElement {
+  const styles = useStyles();
+  const [showsAll, setShowsAll] = useState(false);
+  const ordered = useMemo(() => inYardOrder(layout, targets), [layout, targets]);
+  const isDone = (target: Target): boolean => !needsReview && isMet(state, target);
+  const remaining = ordered.filter((target) => !isDone(target));
+  const shown = [...remaining, ...ordered.filter(isDone)].slice(
+    0,
+    showsAll ? undefined : SHOWN_AT_FIRST,
+  );
+  return (
+    <>
+      <View role="list" aria-label="Targets" style={styles.list}>
+        {shown.map((target, index) => (
+          <TargetLine
+            key={target.carId}
+            text={describeTarget(layout, target)}
+            standing={needsReview ? 'not checked' : index < remaining.length ? 'remaining' : 'met'}
+          />
+        ))}
+      </View>
       {shown.length < targets.length && (
         <Button label={`Show all ${targets.length}`} onPress={() => setShowsAll(true)} />
       )}
-    </Card>
+    </>
   );
 }
 

@@ -10,17 +10,17 @@ import { PlanMenu } from '@/parts/plan-views/plan-menu';
 import { ReviewBanner } from '@/parts/plan-views/review-banner';
 import { helpItem } from '@/parts/navigation/help';
 import { routes } from '@/parts/navigation/routes';
-import { TargetsBadge, TargetsCard } from '@/parts/plan-views/targets-card';
+import { TargetsCard } from '@/parts/plan-views/targets-card';
 import { announce } from '@/ui/announce';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
 import { dismissToast } from '@/ui/toast';
-import { cm, countOf } from '@/wording/numbers';
-import { describeFinish, describeHint, describePar } from '@/wording/progress';
+
+import { describeChoice, describeFinish, describeHint, describePar } from '@/wording/progress';
 import { describeHowToMove } from '@/wording/rules';
 import { describeMove, REAL_LAYOUT_REMINDER } from '@/wording/steps';
-import { lengthOfCars } from '@/yard/layout';
+
 import { longestTrain } from '@/yard/metrics';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
@@ -30,6 +30,7 @@ import { allMet } from '@/yard/target';
 import { AdvicePanel } from './advice-panel';
 import { LatestSteps } from './latest-steps';
 import { SolvePanel } from './solve-panel';
+import { TargetsButton } from './targets-button';
 import { Toolbar } from './toolbar';
 import { useHint } from './use-hint';
 import { usePlanner } from './use-planner';
@@ -45,6 +46,7 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
   const job = useMemo(() => ({ layout, rules, state, targets }), [layout, rules, state, targets]);
   const planner = usePlanner(plan, job);
   const { cut } = planner;
+  const train = trainOf(job, cut?.carIds);
   const { height } = useWindowDimensions();
   // A phone on its side has room for the targets alone.
   const isRoomy = useIsWide() && height >= 600;
@@ -78,7 +80,7 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
       return isFinished
         ? `${describeFinish(steps.length, plan.par)}. ${REAL_LAYOUT_REMINDER}`
         : undefined;
-    return `${countOf(cut.carIds.length, 'car')} chosen, ${cm(lengthOfCars(layout, cut.carIds))}. Now choose a track.`;
+    return describeChoice(layout, cut, train);
   }
 
   const board: BoardProps = isSolving
@@ -105,13 +107,19 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
   return (
     <BoardScreen
       title={plan.name}
-      subtitle={[`Step ${steps.length}`, plan.par && describePar(plan.par), layout.name]
+      subtitle={[
+        isSolving && previewedStep
+          ? `Preview of step ${steps.length + solving.previewed}`
+          : `Step ${steps.length}`,
+        plan.par && describePar(plan.par),
+        layout.name,
+      ]
         .filter(Boolean)
         .join(' · ')}
       parent={routes.plans(layout.id)}
       actions={
         <>
-          {!fault && <TargetsBadge state={board.state} targets={targets} />}
+          {!fault && <TargetsButton layout={layout} state={board.state} targets={targets} />}
           <PlanMenu
             label="More"
             plan={plan}
@@ -157,7 +165,7 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
           <>
             <CutStrip
               layout={layout}
-              train={trainOf(job, cut?.carIds)}
+              train={train}
               peak={longestTrain(layout, plan)}
               chosen={cut?.carIds ?? NONE}
               targets={targets}
@@ -174,6 +182,7 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
               fault={fault}
               isThinking={hints.isThinking}
               onHint={hints.ask}
+              onTakeHint={hint && (() => planner.input.onTapTrack(hint.to))}
               onSolve={() => setSolvedFor(plan)}
             />
           </>

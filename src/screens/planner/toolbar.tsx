@@ -21,12 +21,14 @@ interface ToolbarProps extends PlanProps {
   fault: PlanFault | null;
   isThinking: boolean;
   onHint: () => void;
+  /** Makes the hinted move, whose track may be far out of view. */
+  onTakeHint: (() => void) | undefined;
   onSolve: () => void;
 }
 
 export function Toolbar(props: ToolbarProps): ReactElement {
   const { layout, plan, planner, status, hasWorkLeft, fault } = props;
-  const { isThinking, onHint, onSolve } = props;
+  const { isThinking, onHint, onTakeHint, onSolve } = props;
   const { id } = plan;
   const { exportPdf, isBusy } = useExportPdf(layout, plan);
   return (
@@ -36,11 +38,14 @@ export function Toolbar(props: ToolbarProps): ReactElement {
           <Text
             variant={status ? 'barStrong' : 'bar'}
             tone={status ? 'ink' : 'muted'}
-            numberOfLines={status ? undefined : 4}
+            numberOfLines={4}
           >
             {status ?? REAL_LAYOUT_REMINDER}
           </Text>
         </View>
+        {onTakeHint && (
+          <Button label="Move" name="Move as hinted" kind="quiet" onPress={onTakeHint} />
+        )}
         {planner.cut ? (
           <Button label="Cancel" kind="quiet" onPress={() => planner.choose(null)} />
         ) : fault ? (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { BoardInput, Verdict } from '@/board/board-types';
 import { feelBlock, feelMove } from '@/device/haptics';
 import { now } from '@/device/stamp';
@@ -49,13 +49,19 @@ export function usePlanner(plan: Plan, yard: Yard): Planner {
   const [choice, setChoice] = useState<{ cut: Cut | null; state: YardState }>();
   const cut = choice?.state === state ? choice.cut : null;
 
+  const wasRefused = useRef(false);
+
   function choose(chosen: Cut | null): void {
+    // A refusal is about the cut that was chosen before.
+    if (wasRefused.current) dismissToast();
+    wasRefused.current = false;
     setChoice({ cut: chosen, state });
     announce(chosen ? `${carLabels(layout, chosen.carIds)} chosen` : 'Nothing chosen');
   }
 
   function send(sent: Cut, to: TrackId): void {
     const moves = sendCut(yard, sent, to);
+    wasRefused.current = !moves.ok;
     if (!moves.ok) {
       feelBlock();
       return showProblem(describeBlocked(layout, moves.fault));
@@ -93,7 +99,10 @@ export function usePlanner(plan: Plan, yard: Yard): Planner {
     input: {
       onTapCar: tapCar,
       onTapTrack: (trackId) => cut && (cut.from === trackId ? choose(null) : send(cut, trackId)),
-      onPickUp: (carId) => choose(cutAt(yard, carId)),
+      onPickUp(carId) {
+        choose(cutAt(yard, carId));
+        return () => choose(cut);
+      },
       onDrop({ trackId }, carId) {
         const dropped = cutAt(yard, carId);
         if (dropped && dropped.from !== trackId) send(dropped, trackId);

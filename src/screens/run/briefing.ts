@@ -1,9 +1,9 @@
 import { describePlanFault } from '@/wording/faults';
-import { carLabel, isolated } from '@/wording/names';
+import { notesOn } from '@/wording/cars';
 import { describeTrainLength } from '@/wording/rules';
 import { describeTightFit, instructionsFor, REAL_LAYOUT_REMINDER } from '@/wording/steps';
 import { finalStatus } from '@/wording/targets';
-import { carOf, type CarId, type Layout } from '@/yard/layout';
+import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
 import { tightFits } from '@/yard/rules';
@@ -20,20 +20,16 @@ export interface Order {
 export interface Briefing {
   cautions: string[];
   orders: Order[];
-  /** The owner's notes on the cars to move, and the room that they need. */
+  /** The owner's notes on the cars to move. */
   notes?: string[];
+  /** The room that the step needs. */
+  room?: string;
 }
 
 const plainly = (action: string, detail: string): Briefing => ({
   cautions: [],
   orders: [{ action, detail }],
 });
-
-const notesOn = (layout: Layout, carIds: readonly CarId[]): string[] =>
-  carIds.flatMap((id) => {
-    const { note } = carOf(layout, id);
-    return note ? `${carLabel(layout, id)}: ${isolated(note)}` : [];
-  });
 
 function ordersAt(layout: Layout, plan: Plan, place: RunPlace): Briefing {
   const replay = replayPlan(layout, plan);
@@ -58,7 +54,8 @@ function ordersAt(layout: Layout, plan: Plan, place: RunPlace): Briefing {
           detail: uncouple,
           parts: step.legs[leg]?.uncouplings[0],
         })),
-        notes: [...notesOn(layout, step.carIds), describeTrainLength(layout, step)],
+        notes: notesOn(layout, step.carIds),
+        room: describeTrainLength(layout, step),
       };
     }
   }

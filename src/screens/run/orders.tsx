@@ -14,14 +14,16 @@ const MOST_TEXT_BESIDE_PICTURE = 1.3;
 
 /** What to do next, to be read at arm's length. */
 export function Orders(props: Briefing & { layout: Layout }): ReactElement {
-  const { layout, cautions, orders, notes = [] } = props;
+  const { layout, cautions, orders, notes = [], room } = props;
   const isTall = useIsTall();
   const hasPictures = useTheme().textScale <= MOST_TEXT_BESIDE_PICTURE;
   // Above the board, a phone would stretch a growing view to the most that it may take.
   const flexGrow = useIsWide() ? 1 : 0;
-  const words = [...cautions, ...orders.flatMap(({ action, detail }) => [action, detail])].join(
-    '. ',
-  );
+  const words = [
+    ...cautions,
+    ...orders.flatMap(({ action, detail }) => [action, detail]),
+    ...notes,
+  ].join('. ');
   useEffect(() => announce(words), [words]);
   return (
     <ScrollView
@@ -55,10 +57,15 @@ export function Orders(props: Briefing & { layout: Layout }): ReactElement {
         </View>
       ))}
       {notes.map((note) => (
-        <Text key={note} variant="small" tone="muted">
+        <Text key={note} variant="smallStrong">
           {note}
         </Text>
       ))}
+      {room && (
+        <Text variant="small" tone="muted">
+          {room}
+        </Text>
+      )}
     </ScrollView>
   );
 }

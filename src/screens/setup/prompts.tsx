@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useLibrary, usePlanEntries } from '@/storage/hooks';
 import { Button } from '@/ui/button';
 import { Fill, Row } from '@/ui/card';
+import { Icon } from '@/ui/icon';
 import { Menu } from '@/ui/menu';
 import { Text } from '@/ui/text';
 import { TOUCH } from '@/ui/theme';
@@ -13,16 +14,20 @@ import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import type { Targeting } from './use-targeting';
 
-export const Prompt = ({
-  text,
-  children,
-}: {
+interface PromptProps {
   text: string;
-  children?: React.ReactNode;
-}): ReactElement => (
+  /** Takes the text's place, so that the tray above does not jump from under the thumb. */
+  warning?: string;
+  children?: ReactNode;
+}
+
+export const Prompt = ({ text, warning, children }: PromptProps): ReactElement => (
   <Row style={{ minHeight: TOUCH }}>
-    <Fill>
-      <Text variant="bar">{text}</Text>
+    {warning && <Icon name="alert" tone="bad" size={18} />}
+    <Fill role={warning ? 'alert' : undefined}>
+      <Text variant={warning ? 'barStrong' : 'bar'} tone={warning ? 'bad' : 'ink'}>
+        {warning ?? text}
+      </Text>
     </Fill>
     {children}
   </Row>

@@ -91,12 +91,14 @@ export function SetupForm({ layout, begin, draftName }: SetupFormProps): ReactEl
   const placingPrompt =
     placing.chosen.length > 0 ? (
       <Prompt
+        warning={warning}
         text={`${countOf(placing.chosen.length, 'car')} chosen. Tap a track, or the car to stand in front of.`}
       >
         <Button label="Cancel" kind="quiet" onPress={() => placing.choose([])} />
       </Prompt>
     ) : (
       <Prompt
+        warning={warning}
         text={
           layout.cars.length
             ? `Tap cars in order from ${termsFor(layout).firstEnd}, then their track. Or drag them.`
@@ -115,7 +117,9 @@ export function SetupForm({ layout, begin, draftName }: SetupFormProps): ReactEl
   };
   const controls = (
     <>
-      {warning && <Banner mood={overfull.length ? 'bad' : 'caution'} title={warning} />}
+      {warning && tab !== 'Cars' && (
+        <Banner mood={overfull.length ? 'bad' : 'caution'} title={warning} />
+      )}
       {tab === 'Cars' && placingPrompt}
       {tab === 'Targets' && <TargetingPrompt layout={layout} targeting={targeting} />}
       <Choice label="What to set up" caption={null} options={TABS} value={tab} onChange={setTab} />

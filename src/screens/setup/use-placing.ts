@@ -61,7 +61,10 @@ export function usePlacing(
     onTapTrack(trackId) {
       if (chosen.length > 0) place(chosen, { trackId, index: carsOn(start, trackId).length });
     },
-    onPickUp: (carId) => choose(chosen.includes(carId) ? chosen : [carId]),
+    onPickUp(carId) {
+      choose(chosen.includes(carId) ? chosen : [carId]);
+      return () => choose(chosen);
+    },
     onDrop(position, carId) {
       // A drag along one row may have been meant to scroll it, so what it did is said.
       const isAlongRow = positionOf(start, carId)?.trackId === position.trackId;
