@@ -9,7 +9,7 @@ import { replayPlan } from '@/yard/replay';
 import { tightFits } from '@/yard/rules';
 import type { Step } from '@/yard/step';
 import { markup, type Html } from './html';
-import { masthead, REMINDER, TICK_BOX } from './parts';
+import { masthead, REMINDER, TICK_BOX, unbroken } from './parts';
 import { END_COLUMN, TEXT_WIDTH } from './style';
 
 const STEPS_A_PAGE = 30;
@@ -31,8 +31,8 @@ function columnsFor({ tracks }: Layout): Columns {
   return { track, cars: TEXT_WIDTH - 2 * (track + END_COLUMN) };
 }
 
-const cell = (text: string, width: number): Html =>
-  markup`<td class="${textWidth(`${text} `, TYPE.usual) > width ? 'small' : ''}">${text}</td>`;
+const cell = (column: 'from' | 'cut' | 'to', text: string, width: number): Html =>
+  markup`<td class="${column} ${textWidth(`${text} `, TYPE.usual) > width ? 'small' : ''}">${unbroken(text)}</td>`;
 
 /** A cut too long to list is named by its two ends, and failing that by their labels alone. */
 function describeCars(layout: Layout, carIds: readonly CarId[], width: number): string {
@@ -52,9 +52,9 @@ function noteOn(layout: Layout, step: Step): string {
 }
 
 const row = (layout: Layout, step: Step, number: number, { track, cars }: Columns): Html =>
-  markup`<tr><th>${TICK_BOX}${number}</th>${cell(trackName(layout, step.from), track)}
-${cell(describeCars(layout, step.carIds, cars), cars)}${cell(trackName(layout, step.to), track)}
-<td class="small"><b>${noteOn(layout, step)}</b></td></tr>`;
+  markup`<tr><th>${TICK_BOX}${number}</th>${cell('from', trackName(layout, step.from), track)}
+${cell('cut', describeCars(layout, step.carIds, cars), cars)}${cell('to', trackName(layout, step.to), track)}
+<td class="note small"><b>${noteOn(layout, step)}</b></td></tr>`;
 
 /** Each page stands alone on a clipboard, with its own heading. */
 export function compactSheet(layout: Layout, plan: Plan): Html[] {
@@ -67,7 +67,7 @@ export function compactSheet(layout: Layout, plan: Plan): Html[] {
   return Array.from(
     { length: Math.max(1, Math.ceil(rows.length / STEPS_A_PAGE)) },
     (_, page) => markup`<div class="compact"><h2>Switch list</h2>${masthead(layout, plan)}
-<table><thead><tr><th>Step</th>${trackHeading('From')}<th>Cars, from the locomotive</th>${trackHeading('To')}<th>Note</th></tr></thead>
+<table><thead><tr><th>Step</th>${trackHeading('From')}<th class="cut">Cars, from the locomotive</th>${trackHeading('To')}<th>Note</th></tr></thead>
 ${rows.slice(page * STEPS_A_PAGE, (page + 1) * STEPS_A_PAGE)}</table>${REMINDER}</div>`,
   );
 }

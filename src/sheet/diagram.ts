@@ -13,11 +13,11 @@ import { freeOn, placeOf } from '@/yard/rules';
 import type { Yard } from '@/yard/state';
 import { markup, type Html } from './html';
 import { path, type Stencils } from './stencils';
-import { stripsOf, type TrackPiece } from './strips';
+import { stripsOf } from './strips';
+import { wrapped, type TrackLine } from './wrap';
 
-const PLATE_HEIGHT = 21;
 /** A step seldom changes the far end of a very long track, which would fill pages. */
-const PIECES_IN_A_STEP = 3;
+const CARS_IN_A_STEP = 30;
 const TYPE = { name: 11, figures: 10, caption: 10 };
 
 /** In CSS pixels, as is all of a diagram. */
@@ -27,6 +27,7 @@ export interface DiagramRoom {
   pitch: number;
   /** The most for any car. */
   carHeight: number;
+  plateHeight: number;
 }
 
 /** One size of car, at which all of these yards fit the room if any does. */
@@ -36,23 +37,23 @@ export function sizesFor(yards: readonly [Yard, ...Yard[]], most: DiagramRoom): 
   const sizes = letteredSizes(yards[0].layout.cars, { ...room, pitch });
   const carHeight = Math.min(sizes.carHeight, most.carHeight);
   // Nothing on paper has to be large enough for a finger.
-  return { ...sizes, carHeight, plateHeight: PLATE_HEIGHT, railWidth: 1.5 };
+  return { ...sizes, carHeight, plateHeight: most.plateHeight, railWidth: 1.5 };
 }
 
-function figuresOf(yard: Yard, { id, plate, isContinued, goesOn, leftOut }: TrackPiece): string {
+function figuresOf(yard: Yard, { id, plate, isContinued, leftOut }: TrackLine): string {
   if (leftOut > 0) return `with ${countOf(leftOut, 'more car')} beyond`;
   if (plate.isBrief || isContinued) return '';
   const free = freeOn(yard, id);
-  return `${cm(Math.abs(free))} ${free < 0 ? 'over' : 'free'}${goesOn ? ', continued below' : ''}`;
+  return `${cm(Math.abs(free))} ${free < 0 ? 'over' : 'free'}`;
 }
 
-function plateOf(yard: Yard, track: TrackPiece): Html {
+function plateOf(yard: Yard, track: TrackLine): Html {
   const { id, plate, isContinued } = track;
   const suffix = isContinued ? ', continued' : '';
   const figures = figuresOf(yard, track);
   const spare = plate.width - textWidth(`${suffix}  ${figures}`, TYPE.name);
   const name = shortenToFit(placeOf(yard.layout, id).name, TYPE.name, spare);
-  return markup`<text class="plate" x="${plate.x}" y="${plate.y + plate.height - 6}"><tspan font-size="${TYPE.name}" font-weight="bold">${isolated(name)}${suffix}</tspan><tspan dx="7" font-size="${TYPE.figures}">${figures}</tspan></text>`;
+  return markup`<text class="plate" x="${plate.x}" y="${plate.y + plate.height - 5}"><tspan font-size="${TYPE.name}" font-weight="bold">${isolated(name)}${suffix}</tspan><tspan dx="7" font-size="${TYPE.figures}">${figures}</tspan></text>`;
 }
 
 const captionOf = ({ x, y, width, caption, captionSize }: DrawnCar): Html =>
@@ -70,9 +71,11 @@ export function diagram(
   stencils: Stencils,
   moved?: readonly CarId[],
 ): Html[] {
-  const drawing = drawYard(subject, sizes);
+  // Rails are drawn whole, since a track's last line may have room for them.
+  const whole = drawYard(subject, { ...sizes, spare: Infinity });
+  const drawing = wrapped(whole, moved ? CARS_IN_A_STEP : Infinity);
   const movedIds = new Set(moved);
-  return stripsOf(drawing, sizes.width, moved ? PIECES_IN_A_STEP : Infinity).map((strip) => {
+  return stripsOf(drawing).map((strip) => {
     const { x, y, width, height } = strip.box;
     const tracks = strip.tracks.map((track) => [
       plateOf(subject, track),
@@ -80,6 +83,6 @@ export function diagram(
       runsOf(track.cars, movedIds).map((run) => outlineOf(run, sizes)),
     ]);
     const hasLocomotive = contains(strip.box, drawing.locomotive);
-    return markup`<svg class="yard" width="${width}" viewBox="${x} ${y} ${width} ${height}">${path(paintRails(drawing, '#555', strip))}${hasLocomotive && stencils.draw(drawing.locomotive)}${tracks}</svg>`;
+    return markup`<svg class="yard" width="${width}" viewBox="${x} ${y} ${width} ${height}">${path(paintRails(drawing, '#555', { ...drawing, ...strip }))}${hasLocomotive && stencils.draw(drawing.locomotive)}${tracks}</svg>`;
   });
 }

@@ -13,7 +13,7 @@ import { inYardOrder, isMet } from '@/yard/target';
 import { diagram, sizesFor } from './diagram';
 import { markup, type Html } from './html';
 import { measurements } from './measurements';
-import { entry, masthead, REMINDER, TICK_BOX } from './parts';
+import { entry, masthead, REMINDER, TICK_BOX, unbroken } from './parts';
 import { makeStencils } from './stencils';
 import { BESIDE_ORDERS, WHOLE_WIDTH } from './style';
 
@@ -24,10 +24,10 @@ const cautions = (layout: Layout, step: Step): string[] =>
 
 function stepBlock(layout: Layout, step: Step, number: number, after: Html[]): Html {
   const orders = instructionsFor(layout, step).map(
-    ({ action, uncouple }) => markup`<p>${action}</p><p class="uncouple">${uncouple}</p>`,
+    ({ action, uncouple }) => markup`<p>${unbroken(action)}</p><p class="uncouple">${uncouple}</p>`,
   );
-  return markup`<div class="step"><h3>${TICK_BOX}${describeStep(layout, number, step)}</h3>
-<div class="orders">${orders}<p>${describeTrainLength(layout, step)}</p>${cautions(layout, step).map((text) => markup`<p class="warning">${text}</p>`)}</div>
+  return markup`<div class="step"><h3>${TICK_BOX}${unbroken(describeStep(layout, number, step))}</h3>
+<div class="orders">${orders}<p>${describeTrainLength(layout, step)}</p>${cautions(layout, step).map((text) => markup`<p class="warning">${unbroken(text)}</p>`)}</div>
 <div class="after">${after}</div></div>`;
 }
 
@@ -46,24 +46,29 @@ const targetEntries = (layout: Layout, plan: Plan, { end, fault }: Replay): Html
     ),
   );
 
-export function fullSheet(layout: Layout, plan: Plan): Html {
+/** No diagram is wider than `width`, in CSS pixels. */
+export function fullSheet(layout: Layout, plan: Plan, width: number): Html {
   const replay = replayPlan(layout, plan);
   const { steps, start, end, fault } = replay;
   const yardAt = (state: YardState): Yard => ({ layout, rules: plan, state });
   const stencils = makeStencils();
-  const large = sizesFor([yardAt(start), yardAt(end)], WHOLE_WIDTH);
-  const small = sizesFor([yardAt(start), yardAt(mostCrowded(replay))], BESIDE_ORDERS);
+  const large = sizesFor([yardAt(start), yardAt(end)], { ...WHOLE_WIDTH, width });
+  const small = sizesFor([yardAt(start), yardAt(mostCrowded(replay))], {
+    ...BESIDE_ORDERS,
+    width: Math.min(width, BESIDE_ORDERS.width),
+  });
   const showsEveryTrack = layout.tracks.length <= 4 && layout.cars.length <= 16;
   const blocks = steps.map((step, index) => {
     const only = showsEveryTrack ? undefined : step.legs.flatMap(({ tracks }) => tracks);
     const after = diagram({ ...yardAt(step.after), only }, small, stencils, step.carIds);
     return stepBlock(layout, step, index + 1, after);
   });
-  const whole = (state: YardState): Html =>
-    markup`<div class="whole" tabindex="0">${diagram(yardAt(state), large, stencils)}</div>`;
+  const isTall = showsEveryTrack && layout.tracks.length > 2;
+  const whole = (state: YardState): Html[] => diagram(yardAt(state), large, stencils);
   return markup`${masthead(layout, plan)}${measurements(layout, plan)}
 <h2>Starting positions <small>${termsFor(layout).bearings} Not to scale.</small></h2>${whole(start)}
-<h2>Steps <small>${steps.length ? 'An outline marks the cars just moved.' : 'None yet.'}</small></h2>${blocks}
+<h2>Steps <small>${steps.length ? 'An outline marks the cars just moved.' : 'None yet.'}</small></h2>
+<div class="${isTall ? 'tall' : ''}">${blocks}</div>
 <h2>Final positions ${fault && markup`<small>Not reached until the plan is mended.</small>`}</h2>${whole(end)}
 <section><h2>Targets <small>${finalStatus(replay, plan.targets)}</small></h2>
 <div class="list targets">${targetEntries(layout, plan, replay)}</div>${REMINDER}</section>

@@ -7,7 +7,7 @@ import type { Plan } from '@/yard/plan';
 import { placesOf } from '@/yard/rules';
 import { carsOn } from '@/yard/state';
 import { markup, type Html } from './html';
-import { entry } from './parts';
+import { entry, unbroken } from './parts';
 
 /** The colour is in words too, so that a sheet printed in grey loses nothing. */
 const carEntry = (car: Car): Html =>
@@ -22,7 +22,7 @@ export function measurements(layout: Layout, plan: Plan): Html {
     const entries = carsOn(plan.start, trackId).map((id) => carEntry(carOf(layout, id)));
     return (
       entries.length > 0 &&
-      markup`<div class="cars"><h4>${trackTitle(layout, trackId)}</h4><div class="list">${entries}</div></div>`
+      markup`<div class="cars"><h4>${unbroken(trackTitle(layout, trackId))}</h4><div class="list">${entries}</div></div>`
     );
   });
   return markup`<h2>Measurements</h2>

@@ -10,10 +10,14 @@ import { markup, type Html } from './html';
 export const TICK_BOX = markup`<span class="box"></span>`;
 export const REMINDER = markup`<p class="reminder">${REAL_LAYOUT_REMINDER}</p>`;
 
+/** Keeps "Freight 2", "Track A" and "ATSF 142857" each on one line. */
+export const unbroken = (text: string): string =>
+  text.replace(/([^\s,.:+]) (?=#?\d|[A-Z]\d*(?:[\s,.]|$))/g, '$1\u00a0');
+
 /** A line of a list, with any details in small type below it. */
 export function entry(name: string, value: string, details: readonly string[] = []): Html {
   const below = details.filter(Boolean).map((detail) => markup`<small>${detail}</small>`);
-  return markup`<p><b>${name}</b> <span>${value}</span>${below}</p>`;
+  return markup`<p><b>${unbroken(name)}</b> <span>${value}</span>${below}</p>`;
 }
 
 export function masthead(layout: Layout, plan: Plan): Html {

@@ -3,9 +3,22 @@ import type { Plan } from '@/yard/plan';
 import { compactSheet } from './compact';
 import { fullSheet } from './full';
 import { markup } from './html';
-import { MARGIN, styleFor, type Paper } from './style';
+import { MARGIN, pageStyle, roomOnScreen, STYLE, WHOLE_WIDTH, type Paper } from './style';
 
 export type SheetKind = 'full' | 'compact';
+
+const documentOf = (
+  layout: Layout,
+  plan: Plan,
+  kind: SheetKind,
+  style: string,
+  width: number,
+): string =>
+  markup`<!doctype html><html lang="en"><head><meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${layout.name} - ${plan.name}</title><style>${{ markup: style }}</style></head>
+<body>${kind === 'full' ? fullSheet(layout, plan, width) : compactSheet(layout, plan)}</body></html>`
+    .markup;
 
 export const sheetHtml = (
   layout: Layout,
@@ -13,9 +26,12 @@ export const sheetHtml = (
   kind: SheetKind,
   paper: Paper,
   margin = MARGIN,
-): string =>
-  markup`<!doctype html><html lang="en"><head><meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${layout.name} - ${plan.name}</title><style>${{ markup: styleFor(paper, margin) }}</style></head>
-<body>${kind === 'full' ? fullSheet(layout, plan) : compactSheet(layout, plan)}</body></html>`
-    .markup;
+): string => documentOf(layout, plan, kind, pageStyle(paper, margin) + STYLE, WHOLE_WIDTH.width);
+
+/** The same words and cars, laid out for a screen that may be narrower than paper. */
+export const previewHtml = (
+  layout: Layout,
+  plan: Plan,
+  kind: SheetKind,
+  screenWidth: number,
+): string => documentOf(layout, plan, kind, STYLE, roomOnScreen(screenWidth));

@@ -14,8 +14,16 @@ export const WHOLE_WIDTH = {
   width: Math.floor(TEXT_WIDTH * PIXELS_A_POINT),
   pitch: 52,
   carHeight: 26,
+  plateHeight: 21,
 };
-export const BESIDE_ORDERS = { width: 396, pitch: 45, carHeight: 20 };
+export const BESIDE_ORDERS = { width: 396, pitch: 45, carHeight: 20, plateHeight: 18 };
+
+const SCREEN_MARGIN = 12;
+const WIDEST_SCREEN = WHOLE_WIDTH.width + 2 * SCREEN_MARGIN;
+
+/** Between the margins of a preview, in CSS pixels. */
+export const roomOnScreen = (width: number): number =>
+  Math.floor(Math.min(width, WIDEST_SCREEN)) - 2 * SCREEN_MARGIN;
 
 /** The compact sheet's first and last, in points. */
 export const END_COLUMN = 48;
@@ -32,8 +40,8 @@ section, .warning, .reminder { break-inside: avoid }
 .box { display: inline-block; flex: none; width: 12pt; height: 12pt; margin-right: 6pt; border: 1.2pt solid; vertical-align: -2.5pt }`;
 
 const FULL = `
-h2 { margin: 13pt 0 4pt; padding-bottom: 2pt; border-bottom: 1.5pt solid; font-size: 11.5pt; break-after: avoid }
-h2 small { margin-left: 4pt; font-size: 8.5pt; font-weight: normal }
+h2 { display: flex; flex-wrap: wrap; align-items: baseline; column-gap: 8pt; margin: 13pt 0 4pt; padding-bottom: 2pt; border-bottom: 1.5pt solid; font-size: 11.5pt; break-after: avoid }
+h2 small { font-size: 8.5pt; font-weight: normal }
 h3 { margin: 7pt 0 2pt; font-size: 9pt; font-weight: normal; break-after: avoid }
 .list { display: grid; grid-template-columns: repeat(auto-fill, minmax(135pt, 1fr)); column-gap: 16pt }
 .targets { grid-template-columns: repeat(auto-fill, minmax(200pt, 1fr)) }
@@ -41,15 +49,16 @@ h3 { margin: 7pt 0 2pt; font-size: 9pt; font-weight: normal; break-after: avoid 
 .list span { max-width: 100pt; text-align: right }
 .list small { grid-column: 1 / -1; font-size: 7.5pt }
 .cars { display: flex; flex-wrap: wrap; column-gap: 6pt; border-top: 0.5pt solid; break-inside: avoid }
-.cars h4 { width: 60pt; margin: 1.5pt 0; font-size: 8.5pt }
-.cars .list { flex: 1 1 280pt }
+.cars h4 { margin: 1.5pt 0 0; font-size: 8.5pt }
+.cars .list { width: calc(100% - 66pt); margin-left: auto }
 .cars p { grid-template-columns: fit-content(70%) 1fr; border: 0 }
 .cars span { text-align: left }
-.step { display: flex; flex-wrap: wrap; column-gap: 10pt; padding: 6pt 0; border-bottom: 0.5pt solid #777; break-inside: avoid }
-.step h3 { display: flex; width: 100%; margin: 0 0 2pt; font-size: 9.5pt; font-weight: bold }
-.orders { flex: 1 1 180pt; padding-left: 18pt; font-size: 8.5pt }
+.step { display: grid; grid-template: auto 1fr / minmax(0, 1fr) auto; column-gap: 10pt; padding: 4pt 0; border-bottom: 0.5pt solid #777; break-inside: avoid }
+.step h3 { display: flex; grid-column: 1 / -1; margin: 0 0 2pt; font-size: 9.5pt; font-weight: bold }
+.orders { padding-left: 18pt; font-size: 8.5pt }
 .uncouple { padding-left: 8pt; font-style: italic }
-.after { width: ${BESIDE_ORDERS.width}px; max-width: 100% }`;
+.tall h3 { grid-column: 1 }
+.tall .after { grid-area: 1 / 2 / 3 }`;
 
 const DIAGRAM = `
 .stencils { position: absolute; top: 0; width: 0; height: 0 }
@@ -69,10 +78,24 @@ thead th:first-child, thead th:last-child { width: ${END_COLUMN}pt }
 tr:nth-child(5n) > * { border-bottom: 1pt solid }
 .small { font-size: 7pt; line-height: 1.15; white-space: pre-line }`;
 
-export const styleFor = (paper: Paper, margin: number): string => `
+// A phone has no room for columns: a diagram goes under its orders, and a step's cars under its tracks.
+const NARROW = `
+.step { display: block }
+.cars .list { width: 100%; grid-template-columns: repeat(auto-fill, minmax(125pt, 1fr)) }
+table, thead, tbody { display: block }
+tr { display: flex; flex-wrap: wrap; column-gap: 4pt; position: relative; padding: 5pt 0 5pt ${END_COLUMN}pt; border-bottom: 0.5pt solid #777 }
+table tr:nth-child(n) > * { height: auto; padding: 0; border: 0; font-size: 10pt; line-height: 1.35; white-space: normal }
+tbody th { position: absolute; left: 0 }
+thead tr { border-bottom: 1.5pt solid }
+thead th:not(.cut) { display: none }
+.from, .to { font-weight: bold }
+.to::before { content: 'to '; font-weight: normal }
+.cut, .note { order: 1; width: 100% }`;
+
+export const STYLE = `${SHARED}${FULL}${DIAGRAM}${COMPACT}
+@media screen { body { max-width: ${WIDEST_SCREEN}px; margin: auto; padding: ${SCREEN_MARGIN}px } .compact { margin-bottom: 18pt } }
+@media screen and (max-width: ${WIDEST_SCREEN - 1}px) { ${NARROW} }`;
+
+export const pageStyle = (paper: Paper, margin: number): string => `
 @page { size: ${paper}; margin: ${margin}pt }
-@page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt system-ui, sans-serif } }
-${SHARED}${FULL}${DIAGRAM}${COMPACT}
-@media screen { body { padding: 12px } .compact { margin-bottom: 18pt } }
-@media screen { .whole { overflow-x: auto } .whole .yard { max-width: none } }
-`;
+@page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt system-ui, sans-serif } }`;

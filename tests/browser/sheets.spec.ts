@@ -1,6 +1,7 @@
 import { extractText } from 'unpdf';
-import { sheetHtml } from '../../src/sheet/sheet';
+import { previewHtml, sheetHtml } from '../../src/sheet/sheet';
 import { expect, test } from '../support/browser/test';
+import { freightYard } from '../support/freight-yard';
 import { makeLayout, makePlan, move } from '../support/yards';
 
 const [A, B] = ['W'.repeat(30), 'M'.repeat(30)];
@@ -35,3 +36,65 @@ for (const paper of ['A4', 'Letter']) {
     expect(pages.map((text) => count(text, /B&O\s12, <b>1/g))).toEqual([30, 10]);
   });
 }
+
+/** A real-looking yard, in which a car goes to and fro between Arrival and `trackId`. */
+function shuttle(counts, trackId, steps) {
+  const { layout, plans } = freightYard(counts);
+  const tracks = layout.tracks.map((track) =>
+    track.name === 'Fuel' ? { ...track, name: 'Consolidated Grain Elevator #2' } : track,
+  );
+  const moves = Array.from({ length: steps }, (_, step) =>
+    step % 2 ? move(trackId, 't0', 'c0') : move('t0', trackId, 'c0'),
+  );
+  return [
+    { ...layout, tracks },
+    { ...plans[0], moves },
+  ];
+}
+
+/** Words, with any number after them, that are split over lines or lie outside the page or a drawing. */
+function spoiltWords() {
+  const spoilt = [];
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    const node = texts.currentNode;
+    const room = node.parentElement.closest('svg, td, body').getBoundingClientRect();
+    for (const { 0: word, index } of node.textContent.matchAll(
+      /(Freight|Elevator|ATSF)\s#?\d+|\w+/g,
+    )) {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const boxes = [...range.getClientRects()];
+      const right = Math.min(room.right, innerWidth);
+      if (boxes.some((box) => box.top !== boxes[0].top || box.right > right)) spoilt.push(word);
+    }
+  }
+  return spoilt;
+}
+
+test.describe('with no phone to shrink a page that is too wide', () => {
+  test.use({ isMobile: false });
+
+  test('every word is whole and in sight, on a phone and at the width of paper', async ({
+    page,
+  }) => {
+    for (const trackId of ['t3', 't4']) {
+      const yard = shuttle([12, 0, 6, 5, 4, 3], trackId, 2);
+      for (const width of [320, 390, 710]) {
+        await page.setViewportSize({ width, height: 800 });
+        for (const kind of ['full', 'compact']) {
+          await page.setContent(previewHtml(...yard, kind, width));
+          expect(await page.evaluate(spoiltWords), `${kind} at ${width}`).toEqual([]);
+        }
+      }
+    }
+  });
+});
+
+test('a yard of four tracks has four steps to a page', async ({ page }) => {
+  await page.setContent(sheetHtml(...shuttle([4, 2, 3, 3], 't3', 8), 'full', 'Letter'));
+  const pdf = await page.pdf({ preferCSSPageSize: true });
+  const { text: pages } = await extractText(new Uint8Array(pdf));
+  expect(count(pages[1], /Step\s\d+:/g)).toBe(4);
+});

@@ -1,7 +1,7 @@
 import { fileName } from '@/wording/file-name';
 import { freightYard } from '../support/freight-yard';
 import { makeLayout, makePlan, move } from '../support/yards';
-import { sheetHtml } from '@/sheet/sheet';
+import { previewHtml, sheetHtml } from '@/sheet/sheet';
 
 const plan = makePlan({ moves: [move('A', 'B', 'X', 'Y')] });
 
@@ -88,6 +88,28 @@ test.each([[[3, 0]], [[70, 0, ...Array(20).fill(4)]]])(
     expect([places.length, new Set(places).size]).toEqual([vehicles, vehicles]);
   },
 );
+
+test('a long track is continued directly below itself', () => {
+  const html = freightSheet('full', [20, 0], 1);
+  const step = html.slice(html.indexOf('<h2>Steps'), html.indexOf('Final positions'));
+  const plates = [...step.matchAll(/class="plate" x="\S+" y="(\S+)"><tspan[^>]*>([^<]*)/g)];
+  expect(plates.map(([, y, name]) => [name, y - plates[0][1]])).toEqual([
+    ['Lead', 0],
+    ['Arrival', 0],
+    ['Arrival, continued', expect.any(Number)],
+    ['Departure', 2 * (plates[2][1] - plates[0][1])],
+  ]);
+  expect(plates[2][1] - plates[0][1]).toBeGreaterThan(40);
+});
+
+test('a phone’s preview draws the cars that the paper does', () => {
+  const { layout, plans } = freightYard([40, 0, 6]);
+  const moved = { ...plans[0], moves: [move('t0', 't1', 'c0')] };
+  const carsIn = (html) => html.match(/<use /g).length;
+  expect(carsIn(previewHtml(layout, moved, 'full', 320))).toBe(
+    carsIn(sheetHtml(layout, moved, 'full', 'A4')),
+  );
+});
 
 test('a step counts the cars at the far end of a very long track', () => {
   const html = freightSheet('full', [70, 0], 1);

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { devicePaper } from '@/device/locale';
+import { useWindowDimensions } from 'react-native';
 import { PlanGate, type PlanProps } from '@/parts/plan-views/plan-gate';
 import { HelpButton } from '@/parts/navigation/help';
 import { routes } from '@/parts/navigation/routes';
 import { useExportPdf } from '@/parts/plan-views/use-export-pdf';
-import { sheetHtml, type SheetKind } from '@/sheet/sheet';
+import { previewHtml, type SheetKind } from '@/sheet/sheet';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Screen } from '@/ui/screen';
@@ -18,6 +18,7 @@ const KINDS: { value: SheetKind; label: string }[] = [
 function Sheets({ layout, plan }: PlanProps): ReactElement {
   const [kind, setKind] = useState<SheetKind>('full');
   const { exportPdf, isBusy } = useExportPdf(layout, plan);
+  const { width } = useWindowDimensions();
   const footer = (
     <>
       <Choice label="Sheet" caption={null} options={KINDS} value={kind} onChange={setKind} />
@@ -38,7 +39,7 @@ function Sheets({ layout, plan }: PlanProps): ReactElement {
       actions={<HelpButton topic="sheets" />}
       footer={footer}
     >
-      <SheetView html={sheetHtml(layout, plan, kind, devicePaper())} />
+      <SheetView html={previewHtml(layout, plan, kind, width)} />
     </Screen>
   );
 }
