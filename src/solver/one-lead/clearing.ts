@@ -23,6 +23,9 @@ const AS_HARD = 0.5;
 /** A car is left out of the packing if digging it out has a smaller margin. They are tried in turn. */
 const EASY_MARGINS = [2.5, 1.8, 1.2, 0.6, 0];
 
+/** With fewer cars, the proofs find a plan sooner. */
+const FEWEST_CARS = 11;
+
 const COSTS = {
   carToClear: 1,
   settledCarLost: 10,
@@ -125,7 +128,7 @@ export function* rankByClearing(
   piles: Pile[],
   random: Random,
 ): Generator<void, Ranking | null> {
-  const clearing =
-    yard.places.length > MOST_PLACES ? null : yield* planClearing(yard, piles, random);
+  if (yard.carCount < FEWEST_CARS || yard.places.length > MOST_PLACES) return null;
+  const clearing = yield* planClearing(yard, piles, random);
   return clearing && rankingOf(yard, clearing);
 }

@@ -35,7 +35,7 @@ export function makeExpand(
   const { stack, counter } = store;
   const capacities = yard.places.map(({ capacity }) => capacity);
 
-  function consider(
+  function weigh(
     position: Position,
     from: number,
     to: number,
@@ -63,6 +63,9 @@ export function makeExpand(
     if (bound < visitor.boundCeiling) onMove(position, from, to, count, left, made, bound);
   }
 
+  /** Its last argument is the bound that an exhaustive search is told, and does not read. */
+  const consider: OnMove = visitor.isExhaustive ? onMove : weigh;
+
   /** Between a track and the lead, each longer cut is the one before with one more car. */
   function transfer(position: Position, from: number, to: number): void {
     const capacity = capacities[to]!;
@@ -77,7 +80,7 @@ export function makeExpand(
       left = left.below!;
       made = stack(made, car);
       if (++count === 1 && mustJoin && made.runs > runs) break;
-      consider(position, from, to, count, left, made);
+      consider(position, from, to, count, left, made, 0);
     }
     counter.work += 3 * count + 2;
   }
@@ -124,7 +127,7 @@ export function makeExpand(
         continue;
       if (to === from || made.length + length > capacities[to]!) continue;
       for (let rest = cut; rest.car; rest = rest.below!) made = stack(made, rest.car);
-      consider(position, from, to, count, left, made);
+      consider(position, from, to, count, left, made, 0);
       if ((counter.work += count + 2) >= WORK_A_SLICE) return to + 1;
     }
     return tracks;

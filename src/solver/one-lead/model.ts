@@ -18,20 +18,25 @@ import { reduceJob } from './yard';
  * Only small yards have few enough finished positions to list.
  */
 const EFFORTS: { mostCars: number; proofs: Proof[]; shares: number[] }[] = [
-  { mostCars: 10, proofs: ['both-ends', 'best-first'], shares: [0.85] },
+  { mostCars: 10, proofs: ['both-ends', 'best-first'], shares: [0.95] },
   { mostCars: 16, proofs: ['best-first', 'both-ends'], shares: [0.4] },
   { mostCars: 40, proofs: ['best-first'], shares: [0.7, 0.5, 0.25, 0.04] },
   { mostCars: Infinity, proofs: ['best-first'], shares: [0.04] },
 ];
 
+/** Until there is a plan to show, the beams keep the rest. */
+const MOST_BEFORE_A_PLAN = 0.85;
+
 export function* makeModel(job: Job): Generator<void, JobModel> {
   const yard = yield* reduceJob(job);
   const { runs, pulls, pushes, falseStarts } = yield* positionAfter(yard, makePileStore(yard), []);
   const { proofs, shares } = EFFORTS.find(({ mostCars }) => yard.carCount <= mostCars)!;
+  const last = shares[shares.length - 1]!;
   return {
     bound: boundOf(yard, runs, falseStarts, pulls, pushes),
     proofs,
-    proofShare: (gap) => shares[gap - 1] ?? shares[shares.length - 1]!,
+    proofShare: (gap) =>
+      gap === Infinity ? Math.min(MOST_BEFORE_A_PLAN, last) : (shares[gap - 1] ?? last),
     makeProofSpace: (visitor) => makeProofSpace(yard, visitor),
     makeGuide: (random) => makeGuide(yard, random),
     recipe: (opening, toBeat) => finishByRecipe(yard, opening, toBeat),

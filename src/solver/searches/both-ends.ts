@@ -10,7 +10,8 @@ const FROM_GOAL = 1;
  * its memory is spent. It settles small problems whose plans are far longer than the bound.
  */
 export function* searchFromBothEnds(model: Model, progress: Progress): Generator<void, void> {
-  const space = model.makeProofSpace({ boundCeiling: Infinity, costCeiling: Infinity, visit });
+  const visitor = { boundCeiling: Infinity, costCeiling: Infinity, isExhaustive: true, visit };
+  const space = model.makeProofSpace(visitor);
   if (!space.backwards) return;
   const { undo } = space.backwards;
   const start = yield* space.start();

@@ -32,6 +32,8 @@ export type Proof = 'best-first' | 'both-ends';
 export interface Visitor {
   boundCeiling: number;
   costCeiling: number;
+  /** It wants every move, and reads no bound or cost, so the space need not work them out. */
+  isExhaustive?: boolean;
   /** All but the move are of the position after it. Equal positions have equal hashes. */
   visit(move: Move, hash: number, bound: number, cost: number): void;
 }

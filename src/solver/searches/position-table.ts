@@ -109,7 +109,7 @@ export function makePositionTable(space: ProofSpace, keyLength: number): Positio
     expand,
     find,
     add,
-    markOf: (entry) => get(entry, MARK),
+    markOf: (entry) => pages[entry >> PAGE_BITS]![(entry & IN_PAGE) * stride + MARK]!,
     setMark,
     movesTo,
   };
