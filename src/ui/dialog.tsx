@@ -24,7 +24,6 @@ interface DialogProps {
 
 const useOpenCount = create(() => 0);
 
-export const isDialogOpen = (): boolean => useOpenCount.getState() > 0;
 export const useIsDialogOpen = (): boolean => useOpenCount((count) => count > 0);
 
 /** A sheet that rises from the bottom. Render it only while it is open. */

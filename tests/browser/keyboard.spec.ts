@@ -68,3 +68,18 @@ test('a mouse dims a button while it is down, and its double click is one press'
   await page.mouse.up();
   await expect(toggle).toHaveCSS('opacity', '1');
 });
+
+test('no key is lost at any speed, on a screen or in a dialog', async ({ page, user }) => {
+  const text = 'Cajon Junction and Western';
+  async function typeInto(name, delay) {
+    await page.getByRole('textbox', { name, exact: true }).fill('');
+    await page.keyboard.type(text, { delay });
+    await user.readsField(name, text);
+  }
+  const delays = [0, 2, 5];
+  await page.goto('/layout');
+  for (const delay of delays) await typeInto('Layout name', delay);
+  await page.getByRole('button', { name: 'Add car' }).press('Enter');
+  await page.getByRole('button', { name: /^Car 1 kind/ }).press('Enter');
+  for (const delay of delays) await typeInto('Note', delay);
+});
