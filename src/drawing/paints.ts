@@ -40,14 +40,15 @@ const ON_LIGHT: Paints = {
 
 const ON_DARK: Paints = {
   ...ON_LIGHT,
-  black: deep('#0E1012', '#9AA2AB'),
+  // Lighter than the ground, or it would be an outline with nothing in it.
+  black: deep('#3F444B', '#8A929B'),
   'oxide-red': deep('#A4462B', '#D27C60'),
   maroon: deep('#74193A', '#C0688A'),
   brown: deep('#6E4A2B', '#B08A64'),
   green: deep('#2C7D4E', '#62B585'),
   blue: deep('#2B6AC0', '#70A3EA'),
   red: deep('#D62F2A', '#F5837C'),
-  grey: deep('#6F7780', '#A9B1BA'),
+  grey: deep('#858D96', '#B7BEC6'),
   unpainted: pale('#BFB294', '#7C7054'),
   locomotive: { body: '#F3F1EC', line: '#9AA0A7', bold: '#BD7800' },
 };

@@ -83,8 +83,9 @@ const COW: Point[] = [
 ];
 
 export const SILHOUETTES: Record<CarKind | 'locomotive' | 'plain', (sketch: Sketch) => void> = {
+  /** Its ends lean in, as no kind's do. */
   plain({ body, end }) {
-    body.box(0, 2 * end, FLOOR + 0.3, 16.4, 1.3);
+    body.symmetric([end, FLOOR + 0.3, 0.6], [end - 3.2, 15, 2.6]);
   },
 
   boxcar(sketch) {
@@ -153,20 +154,19 @@ export const SILHOUETTES: Record<CarKind | 'locomotive' | 'plain', (sketch: Sket
   },
 
   gondola({ body, shade, bold, end }) {
-    const rim = 11;
-    body.symmetric([end - 1, FLOOR], [end - 0.3, rim]);
-    body.box(0, 2 * end, rim, rim + 1.4);
-    shade.box(0, 2 * end, rim, rim + 1.4);
-    for (const x of bays(end - 0.4, fitting(end, 4.8))) bold.line([x, FLOOR + 0.3], [x, rim - 0.3]);
+    const rim = 12.6;
+    body.symmetric([end - 1.2, FLOOR], [end, rim]);
+    for (const x of posts(end, fitting(end, 4.8))) shade.box(x, 1.1, FLOOR, rim);
+    bold.line([0.8 - end, rim - 1.5], [end - 0.8, rim - 1.5]);
   },
 
+  /** Open between its end stakes: a row of them would pass for a gondola's side. */
   flat({ body, shade, end }) {
     const deck = 7.8;
     const belly = Math.max(end - 8.6, 2.6);
     body.symmetric([belly - 1.6, 2.4], [belly + 0.6, FLOOR], [end, FLOOR], [end, deck]);
     shade.box(0, 2 * end, deck - 0.9, deck);
-    const count = fitting(end, 7) + 1;
-    for (const x of bays(((end - 1.6) * count) / (count - 1), count)) body.box(x, 0.9, deck, 13.4);
+    for (const side of SIDES) body.box(side * (end - 1), 1.2, deck, 12);
   },
 
   tank({ body, shade, bold, gear, end }) {
@@ -179,19 +179,21 @@ export const SILHOUETTES: Record<CarKind | 'locomotive' | 'plain', (sketch: Sket
       bold.line([side * end * 0.52, bottom + 0.3], [side * end * 0.52, top - 0.3]);
   },
 
-  /** Two boxes, one on the other: a single one would pass for a boxcar. */
+  /** One box on two: a single one would pass for a boxcar. */
   container({ body, shade, bold, gear, end }) {
+    const half = (end - 1.2) / 2;
     gear.box(0, 2 * end, FLOOR - 0.2, 5.6);
-    for (const [bottom, reach] of [
-      [5.4, end - 2.8],
-      [12.9, end - 0.6],
+    for (const [middle, reach, bottom] of [
+      [-half - 0.6, half, 5.4],
+      [half + 0.6, half, 5.4],
+      [0, end * 0.68, 13.1],
     ] as const) {
       const top = bottom + 6.5;
-      body.box(0, 2 * reach, bottom, top);
-      for (const x of posts(reach, fitting(reach, 1.9))) body.line([x, bottom + 1], [x, top - 1]);
-      bold.box(4.2 - reach, 3.6, bottom + 3.2, top - 2.2);
+      body.box(middle, 2 * reach, bottom, top);
+      for (const x of posts(reach, fitting(reach, 2.4)))
+        shade.box(middle + x, 1, bottom + 0.8, top - 0.8);
     }
-    shade.box(0, 2 * end - 5.6, 5.4, 6.4);
+    bold.box(0, 3.6, 15.8, 16.9);
   },
 
   coach({ body, shade, bold, end }) {
