@@ -60,6 +60,7 @@ export function Field(props: FieldProps): ReactElement {
               styles.input,
               input.multiline && styles.lines,
               errorId !== undefined && styles.tight,
+              unit ? styles.beforeUnit : null,
             ]}
             {...input}
           />
@@ -104,7 +105,9 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
     borderRadius: RADIUS.control - 3,
     color: colors.ink,
   },
-  tight: { paddingRight: 2 },
+  tight: { paddingLeft: 5, paddingRight: 0 },
   lines: { height: 132, paddingVertical: SPACE.s, textAlignVertical: 'top' },
-  unit: { paddingRight: 10, paddingLeft: SPACE.xs },
+  // The unit lies over the input, so that the focus ring and a tap take in the whole box.
+  beforeUnit: { paddingRight: 14 + 24 * textScale },
+  unit: { position: 'absolute', right: 10, pointerEvents: 'none' },
 }));

@@ -8,7 +8,7 @@ import { IconButton } from './button';
 import { useIsDialogOpen } from './dialog';
 import { Text } from './text';
 import { COLUMN, makeStyles, SPACE, useTheme } from './theme';
-import { ToastRoom } from './toast-room';
+import { ToastRoom, UNDER_TOAST } from './toast-room';
 
 /** Goes back, or to `parent` when the screen was opened by a link and has nothing behind it. */
 export function goBack(parent: Href = '/'): void {
@@ -141,5 +141,5 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: SPACE.s,
   },
   column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center', paddingHorizontal: SPACE.m },
-  cards: { gap: SPACE.m, paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
+  cards: { gap: SPACE.m, paddingTop: SPACE.xs, paddingBottom: UNDER_TOAST },
 }));

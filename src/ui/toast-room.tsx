@@ -1,6 +1,10 @@
 import { useEffect, useId, useRef, type ReactElement } from 'react';
 import { View, type ViewInstance } from 'react-native';
 import { create } from 'zustand';
+import { SPACE, TOUCH } from './theme';
+
+/** Left free at the end of a page that scrolls, so that a toast need not cover its last control. */
+export const UNDER_TOAST = TOUCH + SPACE.s + SPACE.xl;
 
 interface Room {
   left: number;

@@ -12,6 +12,7 @@ import { useLayouts, useLibrary } from '@/storage/hooks';
 import { Button, ButtonRow, ToolButton } from '@/ui/button';
 import { EmptyState } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
+import { UNDER_TOAST } from '@/ui/toast-room';
 import { backUp } from './back-up';
 import { DamageBanner } from './damage-banner';
 import { KeepingNotice } from './keeping-notice';
@@ -63,6 +64,7 @@ export function HomeScreen(): ReactElement {
     >
       <FlatList
         data={layouts}
+        contentContainerStyle={{ paddingBottom: UNDER_TOAST }}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <LayoutRow layout={item} />}
         ListHeaderComponent={

@@ -59,7 +59,7 @@ const LooksButton = ({ id, index, onOpen, wraps, ...looks }: LooksButtonProps): 
     style={useStyles()[wraps ? 'roomyPicture' : 'picture']}
     onPress={() => onOpen(id)}
   >
-    <CarPicture car={looks} width={wraps ? 60 : 34} />
+    <CarPicture car={looks} width={wraps ? 60 : 32} />
   </Touchable>
 );
 
@@ -118,13 +118,13 @@ export const CarRow = memo(function CarRow(props: CarRowProps): ReactElement {
 const useStyles = makeStyles(({ colors, textScale }) => ({
   car: { gap: SPACE.xs },
   wrapped: { borderBottomWidth: 1, borderColor: colors.line, paddingBottom: SPACE.m },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACE.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 3 },
   name: { flexDirection: 'row', alignItems: 'flex-end' },
-  // The picture and the buttons reach into the card's margins, so that the longest label fits.
+  // Only the blank edges of the picture's and the bin's buttons reach into the card's margins.
   picture: {
     width: TOUCH,
     height: TOUCH,
-    marginLeft: -SPACE.l,
+    marginLeft: -10,
     paddingRight: 2,
     alignItems: 'flex-end',
     justifyContent: 'center',
@@ -133,9 +133,9 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
   label: { flex: 1 },
   wide: { flexGrow: 3, flexBasis: 76 * textScale + TOUCH },
   whole: { width: '100%' },
-  length: { width: 49 * textScale },
+  length: { width: 50 * textScale },
   clearance: { width: TOUCH * textScale },
   roomy: { flexGrow: 1, flexBasis: 56 * textScale, maxWidth: 80 * textScale },
-  buttons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -SPACE.l - 2 },
+  buttons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -SPACE.m - 2 },
   belowCaptions: { marginTop: 17 * textScale + SPACE.xs },
 }));

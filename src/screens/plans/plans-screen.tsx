@@ -12,6 +12,7 @@ import { EmptyState } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { COLUMN, SPACE } from '@/ui/theme';
 import { showProblem } from '@/ui/toast';
+import { UNDER_TOAST } from '@/ui/toast-room';
 import type { Layout } from '@/yard/layout';
 import { PlanRow } from './plan-row';
 
@@ -72,7 +73,7 @@ function Plans({ layout }: { layout: Layout }): ReactElement {
         data={entries}
         extraData={ticked}
         windowSize={3}
-        contentContainerStyle={styles.column}
+        contentContainerStyle={[styles.column, { paddingBottom: UNDER_TOAST }]}
         ListHeaderComponentStyle={styles.notice}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
