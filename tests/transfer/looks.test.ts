@@ -1,6 +1,6 @@
 import { readPasted } from '@/transfer/files';
 import { colourCalled } from '@/transfer/looks/colour-words';
-import { kindsCalled } from '@/transfer/looks/looks';
+import { describeLosses, kindsCalled } from '@/transfer/looks/looks';
 import { outcomeOf } from '@/transfer/roster/outcome';
 import { describeLooks } from '@/wording/cars';
 import { LIMITS } from '@/yard/limits';
@@ -13,8 +13,9 @@ const looksIn = (...args) => outcome(...args).added.map(describeLooks);
 test.each(
   Object.entries({
     boxcar:
-      "Boxcar - Hi-Cube; 40' Box; 12T Vent Van; Grain boxcar; Gedeckter Güterwagen; Couvert; XM; Xm; Gbs 254; Gs; Hbbillns; VAA",
-    refrigerator: 'Reefer; ReefMech; Refrigerated van; Kühlwagen; Koelwagen; RS; RBL; Ibbhs',
+      "Boxcar - Hi-Cube; 40' Box; Plug door; 50 ft double door; 12T Vent Van; Grain boxcar; Gedeckter Güterwagen; Couvert; XM; Xm; Gbs 254; Gs; Hbbillns; VAA",
+    refrigerator:
+      'Reefer; Plug door reefer; ReefMech; Refrigerated van; Kühlwagen; Koelwagen; RS; RBL; Ibbhs',
     stock: "Stock; 36' Stock Car; Cattle van; Verschlagwagen; SM",
     'open-hopper':
       'Hopper; HopCoal; Ore car; Selbstentladewagen; Wagon trémie; HM; HF-coal; Fcs; HAA',
@@ -22,7 +23,7 @@ test.each(
       'HopGrain; Hopper, covered; Covered 2-bay hopper; Airslide; Silowagen; LO; Tds; TAGNPPS',
     gondola:
       'Gon-scrap; Covered gondola; 7 Plank; 16t Mineral; Offener Güterwagen; Open wagen; GS; Eaos 106; E',
-    flat: 'Flatcar; FlatBHWood; Flat car with tank; Bogie bolster; Rungenwagen; FM; Res; Rs 680; Kbs',
+    flat: 'Flatcar; Pulpwood; FlatBHWood; Flat car with tank; Bogie bolster; Rungenwagen; FM; Res; Rs 680; Kbs',
     tank: 'Tank Oil; Milk tanker; Kesselwagen mit Bremserhaus; Wagon-citerne; TM; Zacns; Z',
     container: "Container flat; Tank container; 48' Well car; Containertragwagen; Sgns; Lgjs",
     coach: 'Passenger; Baggage; Mk1 Brake Third; Personenwagen; Slaaprijtuig; PA; ABm',
@@ -113,4 +114,25 @@ test('a note is put on one line, and one over the limit is cut and counted', () 
   const { added, table } = outcome(text);
   expect(added.map(({ note }) => note)).toEqual(['Loose coupler', long, `${long.slice(2)}…`]);
   expect(table.looks.cutNotes).toBe(1);
+});
+
+describe('words that are not understood', () => {
+  const text =
+    'Label,Length (cm),Type,Colour,Note\nA 1,14,Autorack,Pink,old\nB 2,14,Autorack,Red,\nC 3,14,Crane,Red,';
+  const losses = (answers) => describeLosses(outcome(text, answers).table.looks);
+
+  test('are counted, until they are given a meaning', () => {
+    expect(losses({})).toEqual([expect.stringMatching(/^2 kinds and 1 colour not understood/)]);
+    const corrections = { 'kind of Autorack': 'flat', 'kind of Crane': '' };
+    expect(losses({ corrections, mends: { 2: { colour: 'red' } } })).toEqual([]);
+  });
+
+  test('give way to what is chosen for one row', () => {
+    const mends = { 2: { kind: 'flat', note: '' }, 3: { colour: null, note: 'new' } };
+    expect(outcome(text, { mends }).added).toEqual([
+      { label: 'A 1', length: 140, clearance: 0, kind: 'flat' },
+      { label: 'B 2', length: 140, clearance: 0, note: 'new' },
+      { label: 'C 3', length: 140, clearance: 0, colour: 'red' },
+    ]);
+  });
 });

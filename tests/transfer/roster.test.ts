@@ -238,3 +238,37 @@ test.each(['.', ','])(
     fc.assert(property, { seed: 6, numRuns: Number(process.env.RUNS ?? 300) });
   },
 );
+
+describe('a road number that a spreadsheet took for an amount', () => {
+  const withNumber = (number) => `Road;Number;Length (cm)\nSP;4522;16\nATSF;${number};14`;
+
+  test.each([
+    ['142857.0', '142857'],
+    ['142857,00', '142857'],
+    ['12.0', '12'],
+    ['1.42857E+05', '142857'],
+    ['1,428500e+05', '142850'],
+    ['142.000', '142.000'],
+    ['142857.5', '142857.5'],
+    ['2E5', '2E5'],
+  ])('%s is %s', (cell, number) => {
+    expect(preview(withNumber(cell)).added[1].label.replace(' ', '')).toBe(`ATSF${number}`);
+  });
+
+  test.each([
+    ['Label,Length (cm)\n142857.0,14\n1.0,16', ['142857', '1.0']],
+    ['ATSF,142857.0,14 cm\nSP,4522.0,16 cm', ['ATSF 142857', 'SP 4522']],
+  ])('is read in %j too', (text, labels) => {
+    expect(preview(text).added.map(({ label }) => label)).toEqual(labels);
+  });
+
+  test('is held back with the cause once digits are lost, until it is typed', () => {
+    const text = `${withNumber('1.43E+05')}\nATSF;1.43E+05;15`;
+    const bad = preview(text).table.rows.filter(({ fate }) => fate === 'bad');
+    const cause = expect.stringMatching(/^The spreadsheet rounded the number to 1\.43E\+05/);
+    const held = { faults: { label: cause }, isRepeat: false };
+    expect(bad).toMatchObject([held, held]);
+    const mends = { 3: { label: 'ATSF 142857' }, 4: { isLeftOut: true } };
+    expect(read(text, { mends })[1]).toEqual(['ATSF 142857', 140, 0]);
+  });
+});

@@ -29,7 +29,8 @@ export const IMPORT_TOPIC: Topic = {
       heading: 'Check the rows',
       text: 'Every row is shown as it will be stored. Nothing changes until you tap **Add**.',
       points: [
-        'Tap a row to change it or leave it out.',
+        'Tap a row to change its label, lengths, kind, colour or note, or to leave it out.',
+        'A number saved as “142857.0” or “1.42857E+05” becomes 142857. One that the spreadsheet rounded, such as “1.43E+05”, must be typed in full.',
         'Rows that cannot be read come first, with the cause. Mend them, or tap **Leave bad rows out**.',
         '**Number the repeated labels** tells like-named cars apart. **Round them all** rounds lengths to the millimetre.',
         'A car that the layout has already is skipped. If its length differs, it is a bad row.',

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { CarPicture } from '@/board/car-picture';
 import { Section } from '@/parts/layout-form/form-scroll';
 import { Pages } from '@/parts/layout-form/pages';
-import type { Corrections, Meaning } from '@/transfer/looks/looks';
+import { isUnknown, type Corrections, type Meaning } from '@/transfer/looks/looks';
 import { Button } from '@/ui/button';
 import { Card, Fill } from '@/ui/card';
 import { Dialog } from '@/ui/dialog';
@@ -22,9 +22,8 @@ const SHOWN_AT_FIRST = 6;
 const valueOf = ({ text }: Meaning): string => quoted(text.replace(/\s+/g, ' ').slice(0, 60));
 
 function MeaningRow({ meaning, onPress }: { meaning: Meaning; onPress(): void }): ReactElement {
-  const { trait, looks, count, isCorrected } = meaning;
-  const isUnknown = !looks[trait] && !isCorrected;
-  const outcome = isUnknown ? 'Not understood' : nameOfTrait(looks, trait);
+  const { trait, looks, count } = meaning;
+  const outcome = isUnknown(meaning) ? 'Not understood' : nameOfTrait(looks, trait);
   const cars = countOf(count, 'car');
   return (
     <Touchable
@@ -37,7 +36,7 @@ function MeaningRow({ meaning, onPress }: { meaning: Meaning; onPress(): void })
         <Text variant="strong" numberOfLines={2}>
           {valueOf(meaning)}
         </Text>
-        <Text variant="small" tone={isUnknown ? 'caution' : 'muted'}>
+        <Text variant="small" tone={isUnknown(meaning) ? 'caution' : 'muted'}>
           {outcome} · {cars}
         </Text>
       </Fill>

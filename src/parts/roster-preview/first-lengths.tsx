@@ -15,10 +15,13 @@ export function FirstLengths({ cars }: { cars: readonly NewCar[] }): ReactElemen
   const words = first.map(({ label, length }) => `${isolated(label)}, ${cm(length)}`).join('; ');
   return (
     <View role="group" accessible aria-label={`First lengths: ${words}`} style={{ width: '100%' }}>
+      <Text variant="bar" tone="muted" numberOfLines={1} style={{ textAlign: 'center' }}>
+        Do the first lengths look right?
+      </Text>
       <Row>
         {first.map(({ label, length }, index) => (
           <Fill key={index} style={{ alignItems: 'center' }}>
-            <Text variant="bar" tone="muted" numberOfLines={1}>
+            <Text variant="bar" numberOfLines={1}>
               {label}
             </Text>
             <Text variant="button" numberOfLines={1}>

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { LooksFields } from '@/parts/car-looks/looks-fields';
 import type { Mend } from '@/transfer/roster/answers';
 import type { CarText, PreviewRow } from '@/transfer/roster/preview';
 import type { Settled } from '@/transfer/roster/settle';
@@ -7,6 +8,7 @@ import { confirmDiscard } from '@/ui/confirm';
 import { Dialog } from '@/ui/dialog';
 import { Field } from '@/ui/field';
 import { Text } from '@/ui/text';
+import type { CarLooks } from '@/yard/car-looks';
 import { parseAmount } from '@/yard/convert';
 import type { Preview } from './use-preview';
 
@@ -26,6 +28,12 @@ export function MendDialog({ preview, settled, item, onClose }: MendProps): Reac
   const { answers, answer } = preview;
   const { number, cells } = item.row;
   const [typed, setTyped] = useState<Partial<CarText>>({});
+  const [chosen, setChosen] = useState<Pick<Mend, 'kind' | 'colour' | 'note'>>({});
+  const looks = { ...item.looks, ...chosen };
+  function choose(change: CarLooks): void {
+    const choices = Object.entries(change).map(([trait, value]) => [trait, value ?? null]);
+    setChosen((old) => ({ ...old, ...Object.fromEntries(choices) }));
+  }
   const unitOf = (name: keyof CarText): string | undefined =>
     name === 'label' ? undefined : (settled.units[name] ?? 'cm').replace('prototype ', '');
   function mend(change: Mend): void {
@@ -38,10 +46,10 @@ export function MendDialog({ preview, settled, item, onClose }: MendProps): Reac
       const isBare = name !== 'label' && parseAmount(text) && !parseAmount(text)?.unit;
       return [name, isBare ? `${text.trim()} ${unitOf(name)}` : text.trim()];
     });
-    mend({ ...Object.fromEntries(changes), isLeftOut: false });
+    mend({ ...Object.fromEntries(changes), ...chosen, isLeftOut: false });
   }
   async function close(): Promise<void> {
-    if (Object.keys(typed).length === 0 || (await confirmDiscard())) onClose();
+    if (Object.keys({ ...typed, ...chosen }).length === 0 || (await confirmDiscard())) onClose();
   }
   const actions = (
     <>
@@ -69,6 +77,15 @@ export function MendDialog({ preview, settled, item, onClose }: MendProps): Reac
             />
           );
         },
+      )}
+      {settled.subject === 'car' && (
+        <LooksFields
+          kind={looks.kind ?? undefined}
+          colour={looks.colour ?? undefined}
+          note={looks.note}
+          onNote={(note) => setChosen((old) => ({ ...old, note }))}
+          onLooks={choose}
+        />
       )}
     </Dialog>
   );

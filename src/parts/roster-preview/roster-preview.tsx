@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { MeaningsCard } from '@/parts/car-looks/meanings-card';
 import type { Corrections } from '@/transfer/looks/looks';
 import type { PreviewRow } from '@/transfer/roster/preview';
@@ -8,6 +8,7 @@ import { Column } from '@/ui/screen';
 import { SPACE } from '@/ui/theme';
 import { TRAITS } from '@/yard/car-looks';
 import { ScaleContext } from '@/parts/layout-form/convert';
+import { Section } from '@/parts/layout-form/form-scroll';
 import { RefusalBanner } from '@/parts/files/refusal-banner';
 import { ColumnChoices } from './column-choices';
 import { MendDialog } from './mend-dialog';
@@ -44,7 +45,7 @@ export function RosterPreview({ preview, notice, children }: RosterPreviewProps)
   const isListed = answered && !answered.lacksLengths;
   const hasLengths = Boolean(table?.settled.columns.length);
   const meanings = table?.looks.meanings ?? [];
-  const hasLooks = meanings.length > 0;
+  const hasLooks = meanings.length > 0 || preview.added.some((car) => car.kind ?? car.colour);
   const correct = (correction: Corrections): void =>
     preview.answer({ corrections: { ...preview.answers.corrections, ...correction } });
   const typedLengths = answered && answered.unmeasured.length > 0 && (
@@ -87,11 +88,14 @@ export function RosterPreview({ preview, notice, children }: RosterPreviewProps)
         keyExtractor={(item) => (item === FORM ? FORM : String(item.row.number))}
         renderItem={({ item }) =>
           item === FORM ? (
-            <Column style={children || hasLooks ? { gap: SPACE.m, paddingBottom: SPACE.m } : null}>
+            <Column style={{ gap: SPACE.m, paddingBottom: SPACE.s }}>
               {children}
               {TRAITS.map((trait) => (
                 <MeaningsCard key={trait} trait={trait} meanings={meanings} onCorrect={correct} />
               ))}
+              <View style={{ paddingHorizontal: SPACE.m }}>
+                <Section title="Rows" advice="Numbered as in the file. Tap one to change it." />
+              </View>
             </Column>
           ) : (
             <RowItem

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { describeCutNotes } from '@/transfer/looks/looks';
+import { describeLosses } from '@/transfer/looks/looks';
 import { isLikely } from '@/transfer/roster/lengths';
 import type { Table } from '@/transfer/roster/outcome';
 import { isRepeat, leavingBadRowsOut, numberingRepeats } from '@/transfer/roster/remedies';
@@ -55,16 +55,17 @@ export function Verdict({ preview, table }: { preview: Preview; table: Table }):
   const [known, leftOut] = [countWith('known'), countWith('left-out')];
   const odd = added.filter(({ length }) => !isLikely(length, subject)).length;
   const shortened = added.filter(({ fullName }) => fullName).length;
+  const losses = describeLosses(table.looks);
   const details = [
     odd > 0 && `${countOf(odd, subject)} of an odd size: check the unit.`,
     known > 0 && `${countOf(known, subject)} already in the layout.`,
     shortened > 0 && `${countOf(shortened, 'label')} shortened, with the full name kept.`,
-    describeCutNotes(table.looks),
+    ...losses,
     leftOut > 0 && `${countOf(leftOut, 'row')} left out, as marked below.`,
   ];
   return (
     <Banner
-      mood={odd > 0 ? 'caution' : added.length > 0 ? 'good' : 'muted'}
+      mood={odd + losses.length > 0 ? 'caution' : added.length > 0 ? 'good' : 'muted'}
       title={added.length > 0 ? `${countOf(added.length, subject)} found` : 'Nothing new to add'}
       detail={details.filter(Boolean).join(' ')}
     />

@@ -1,4 +1,5 @@
 import { nameKey } from '@/yard/names';
+import { roadNumber } from '../road-numbers';
 import { readHeading } from '../roster/headings';
 import type { Row } from '../roster/table';
 import {
@@ -84,7 +85,7 @@ export function readJmriTable(
     .filter(({ cells }) => /\d/.test(`${cells[number]}${cells[length] ?? ''}`) && cells.length > 1)
     .filter(({ cells }) => !isCloneNumber(cells[number]!))
     .map((row) => ({
-      label: carLabel(row.cells[road]!, row.cells[number]!),
+      label: carLabel(row.cells[road]!, roadNumber(row.cells[number]!)),
       looks: {
         kind: row.cells[type] ?? '',
         colour: row.cells[color] ?? '',

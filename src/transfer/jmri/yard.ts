@@ -8,9 +8,10 @@ import { nameKey, unusedTrackName } from '@/yard/names';
 import { fail, succeed } from '@/yard/result';
 import type { YardState } from '@/yard/state';
 import type { Target } from '@/yard/target';
-import { describeCutNotes, looksReader, type Corrections, type LooksReport } from '../looks/looks';
+import { describeLosses, looksReader, type Corrections, type LooksReport } from '../looks/looks';
 import type { Reading, Refusal } from '../refusal';
 import { findRepeat } from '../repeats';
+import { describeLostDigits } from '../road-numbers';
 import { shortLabels } from '../short-names';
 import {
   carsAt,
@@ -133,6 +134,7 @@ export function jmriYard(
   for (const ids of Object.values(start)) ids.sort((a, b) => arrivals.get(b)! - arrivals.get(a)!);
   const isDated = standing.some(({ arrival }) => arrival > 0);
   const looks = report(standing.map((car) => car.looks));
-  if (looks.cutNotes > 0) notes.push(describeCutNotes(looks));
+  const lostDigits = standing.flatMap(({ label }) => describeLostDigits(label) ?? []);
+  notes.push(...describeLosses(looks), ...new Set(lostDigits.map((cause) => `${cause}.`)));
   return succeed({ tracks, cars, start, targets, isDated, notes, looks });
 }

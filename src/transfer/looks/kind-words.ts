@@ -5,7 +5,8 @@ const HOPPER = '(hop(per)?(car)?|hooper|tremie|tolva|tramoggia)';
 const DRY_LOAD = `(grain|cement|cmnt|chem(ical)?|plastic|pellet|flour|sugar|sand|salt|potash|soda|lime|cereal|carbon|cov(ered)?|cvd|cvrd|cyl(indrical)?)`;
 
 const TERMS: Record<CarKind, RegExp> = {
-  boxcar: anyTerm(`box_car~ box mow_box van (hi|high)_cube (auto|furniture)_box automobile_car
+  boxcar:
+    anyTerm(`box_car~ box mow_box van (hi|high)_cube (auto|furniture)_box automobile_car ^(\\d+_(ft)?_)?(plug|double)_door(_car)?$
     (covered|goods|ventilated|sliding_wall)_(van|wagon) vanfit vanwide palvan shocvan
     ~gedeckt~ ~schiebewand~ couvert ferme gesloten schuifwand~ chiuso cerrado tancat lukket tackt kryty`),
   refrigerator:
@@ -25,7 +26,7 @@ const TERMS: Record<CarKind, RegExp> = {
     (\\d|one|three|five|seven)_plank (\\d+_t|ton)_mineral ^offen~ offener? hochbord~ niederbord~
     tombereau open_(goederen|bak)?wag[eo]n hogeboord~ aperto (alte|basse)_sponde abierto bordes aben`),
   flat: anyTerm(`flat flat_(car|bed|wagon)~ bulk_head cent(er|re)_beam depressed_cent(er|re) bolster
-    lowmac (pulp_wood|log|logging|timber|stake)_(car|wagon) ~flachwagen ~rungen~ drehschemel~ schwerlast~ tieflade~
+    ^pulp_wood$ lowmac (pulp_wood|log|logging|timber|stake)_(car|wagon) ~flachwagen ~rungen~ drehschemel~ schwerlast~ tieflade~
     plat plate_forme ranchers platte rongen~ pianale plataforma flad~`),
   tank: anyTerm(
     `tank tank_(car|wag|vogn|vagn)~ tanker ~kessel~ citerne ketel~ cisterna cistern~ zistern~`,

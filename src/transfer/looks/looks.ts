@@ -1,5 +1,12 @@
 import { countOf } from '@/wording/numbers';
-import { CHOICES, tidyNote, type CarKind, type CarLooks, type Trait } from '@/yard/car-looks';
+import {
+  CHOICES,
+  tidyNote,
+  TRAITS,
+  type CarKind,
+  type CarLooks,
+  type Trait,
+} from '@/yard/car-looks';
 import type { Car } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { withSuffix } from '@/yard/names';
@@ -58,8 +65,20 @@ function tally(texts: readonly LooksText[], trait: Trait): Map<string, number> {
 const isTooLong = (note: string): boolean =>
   note.length > LIMITS.carNote && Array.from(note).length > LIMITS.carNote;
 
-export const describeCutNotes = ({ cutNotes }: LooksReport): string =>
-  cutNotes > 0 ? `${countOf(cutNotes, 'note')} cut to ${LIMITS.carNote} characters.` : '';
+export const isUnknown = ({ trait, looks, isCorrected }: Meaning): boolean =>
+  !looks[trait] && !isCorrected;
+
+/** A sentence for each way in which the cars have less than the file said. */
+export function describeLosses({ meanings, cutNotes }: LooksReport): string[] {
+  const unknown = TRAITS.flatMap((trait) => {
+    const { length } = meanings.filter((each) => each.trait === trait && isUnknown(each));
+    return length > 0 ? countOf(length, trait) : [];
+  }).join(' and ');
+  return [
+    ...(unknown ? [`${unknown} not understood, and left plain unless you choose below.`] : []),
+    ...(cutNotes > 0 ? [`${countOf(cutNotes, 'note')} cut to ${LIMITS.carNote} characters.`] : []),
+  ];
+}
 
 /** Reads the kinds, colours and notes of a file's cars. */
 export function looksReader(all: readonly LooksText[], corrections: Corrections = {}): LooksReader {

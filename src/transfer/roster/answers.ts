@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { CAR_COLOURS, CAR_KINDS } from '@/yard/car-looks';
 import { SCALES, type Scale } from '@/yard/convert';
 
 /**
@@ -27,6 +28,10 @@ const Mend = v.object({
   label: Text,
   length: Text,
   clearance: Text,
+  /** Null for none, whatever the file says. */
+  kind: v.nullish(v.picklist(CAR_KINDS)),
+  colour: v.nullish(v.picklist(CAR_COLOURS)),
+  note: Text,
 });
 /** What the user has changed in one row. All else in it still follows the columns. */
 export type Mend = v.InferOutput<typeof Mend>;

@@ -1,4 +1,5 @@
 import { fail, succeed, type Result } from '@/yard/result';
+import { describeLostDigits, roadNumber } from '../road-numbers';
 import type { Subject } from './answers';
 import { about, isMost, onlyOne, type Column } from './columns';
 
@@ -12,11 +13,15 @@ const MOST_OFFERED = 6;
 
 const alone = (label: Column): Naming => ({ label, number: null });
 
+/** "14.5" or "25.00", but not a road number that was saved as "4522.0". */
+const isFraction = (cell: string): boolean =>
+  /[.,/]/.test(cell) && !/^\d{4,}$/.test(roadNumber(cell)) && !describeLostDigits(cell);
+
 /** "4522" or "SP 4522", as against a price or a count. */
 const mayIdentify = ({ hasFigures, isDistinct, isNumeric, cells }: Column): boolean =>
   hasFigures &&
   isDistinct &&
-  (!isNumeric || (cells.every((cell) => !/[.,/]/.test(cell)) && cells.some((c) => c.length > 1)));
+  (!isNumeric || (!cells.some(isFraction) && cells.some((c) => c.length > 1)));
 
 const isWhole = ({ cells }: Column): boolean => cells.every((cell) => /^\d+$/.test(cell));
 

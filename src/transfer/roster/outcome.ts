@@ -73,7 +73,7 @@ export function outcomeOf(
   const settled = settle(roster, answers, destination.scale);
   const question = questionFor(roster, settled, answers, scales);
   const textsOf = (some: readonly Row[]): LooksText[] =>
-    some.map((row) => looksTextOf(row, settled));
+    some.map((row) => looksTextOf(row, settled, answers.mends?.[row.number]));
   const looks = looksReader(textsOf(question ? [] : roster.body), answers.corrections);
   const rows = question ? [] : previewRoster(roster, settled, answers, destination, looks);
   const unmeasured = rows.filter(

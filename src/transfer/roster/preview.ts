@@ -8,8 +8,9 @@ import { nameKey, parseName, parseTrackName, trackNameKey } from '@/yard/names';
 import { succeed } from '@/yard/result';
 import { couplerAllowance } from '../jmri/railway';
 import type { LooksReader } from '../looks/looks';
+import { describeLostDigits, roadNumber } from '../road-numbers';
 import { shortLabels } from '../short-names';
-import { lengthKey, ROLES, type Answers, type Mend } from './answers';
+import { lengthKey, ROLES, type Answers } from './answers';
 import type { Column } from './columns';
 import { isLikely, readLength } from './lengths';
 import type { Roster } from './roster';
@@ -18,7 +19,7 @@ import { cellOf, lacksRoad, looksTextOf, type Settled } from './settle';
 import type { Row } from './table';
 
 export type NewCar = Omit<Car, 'id'>;
-export type CarText = Record<Exclude<keyof Mend, 'isLeftOut'>, string>;
+export type CarText = Record<'label' | 'length' | 'clearance', string>;
 type Faults = Partial<Record<keyof CarText | 'row', string>>;
 
 /** What the layout has already. */
@@ -27,7 +28,7 @@ export interface Existing {
   tracks: readonly Pick<Track, 'name' | 'length'>[];
 }
 
-export type PreviewRow = { row: Row; text: CarText } & (
+export type PreviewRow = { row: Row; text: CarText; looks: ReturnType<LooksReader['looksOf']> } & (
   | { fate: 'heading' | 'left-out' }
   /** A track has its name as the label, and no clearance. */
   | { fate: 'added' | 'known'; car: NewCar }
@@ -35,7 +36,10 @@ export type PreviewRow = { row: Row; text: CarText } & (
 );
 
 export function labelOf(row: Row, columns: Record<'label' | 'number', Column | null>): string {
-  const [label, number] = [cellOf(row, columns.label), cellOf(row, columns.number)];
+  const name = cellOf(row, columns.label);
+  // A name as short as "1.0" is likelier meant than a road number.
+  const label = name.length > 4 ? roadNumber(name) : name;
+  const number = roadNumber(cellOf(row, columns.number));
   return number.startsWith(`${label} `) ? number : `${label} ${number}`.trim();
 }
 
@@ -106,7 +110,9 @@ export function previewRoster(
   const mendedLabels = Object.values(answers.mends ?? {}).flatMap(({ label }) => label ?? []);
   // A car stored with no full name may be one of these, so its label is not avoided.
   const short = shortLabels(
-    names.filter((_, at) => isOfCars && !isLeftOut(roster.rows[at]!)),
+    names.filter(
+      (name, at) => isOfCars && !isLeftOut(roster.rows[at]!) && !describeLostDigits(name),
+    ),
     [...present.flatMap((car) => (car.fullName ? car.label : [])), ...mendedLabels],
   );
   const seen = new Set<string>();
@@ -119,8 +125,13 @@ export function previewRoster(
       length: mend?.length ?? cellOf(row, columns.length),
       clearance: mend?.clearance ?? cellOf(row, columns.clearance),
     };
-    if (isLeftOut(row))
-      return { row, text, fate: roster.headings.has(row) ? 'heading' : 'left-out' };
+    const looks = {
+      ...looksOf(looksTextOf(row, settled, mend)),
+      ...(mend?.kind && { kind: mend.kind }),
+      ...(mend?.colour && { colour: mend.colour }),
+    };
+    const read = { row, text, looks };
+    if (isLeftOut(row)) return { ...read, fate: roster.headings.has(row) ? 'heading' : 'left-out' };
 
     const fullName = short.has(name) ? name : cellOf(row, columns.fullLabel) || undefined;
     const isRepeat = (key: string): boolean => seen.size === seen.add(key).size;
@@ -132,6 +143,8 @@ export function previewRoster(
     if (!label.ok) faults.label = describeNameFault(label.fault, isOfCars ? 'label' : 'name');
     if (`${text.label}${fullName ?? ''}`.includes('\n') && !mend?.label)
       faults.label = 'Take out the line break';
+    const lostDigits = describeLostDigits(text.label);
+    if (lostDigits) faults.label = lostDigits;
     if (!length.ok) faults.length = describeLengthFault(length.fault);
     if (!clearance.ok) faults.clearance = describeLengthFault(clearance.fault);
     const doubt = mend ? undefined : doubtAbout(row);
@@ -140,15 +153,13 @@ export function previewRoster(
     // A row with no length of its own has nothing to differ in.
     const twin = label.ok && (mend?.label ? find(label.value) : find(label.value, fullName));
     if (twin && (!text.length || (length.ok && length.value === twin.length))) {
-      return { row, text, fate: 'known', car: twin };
+      return { ...read, fate: 'known', car: twin };
     }
     if (twin && length.ok) faults.label = `The layout has it already, but ${cm(twin.length)} long`;
     if (label.ok && length.ok && clearance.ok && Object.keys(faults).length === 0) {
-      const looks = looksOf(looksTextOf(row, settled));
       const sizes = { length: length.value, clearance: clearance.value };
       return {
-        row,
-        text,
+        ...read,
         fate: 'added',
         car: { label: label.value, ...sizes, ...(fullName && { fullName }), ...looks },
       };
@@ -160,12 +171,11 @@ export function previewRoster(
       rounded.length.ok &&
       isLikely(rounded.length.value, subject);
     return {
-      row,
-      text,
+      ...read,
       fate: 'bad',
       faults,
       mayRound,
-      isRepeat: !label.ok && label.fault.kind === 'taken',
+      isRepeat: !lostDigits && !label.ok && label.fault.kind === 'taken',
     };
   });
 }

@@ -2,7 +2,7 @@ import { parseAmount, type Scale } from '@/yard/convert';
 import type { Result } from '@/yard/result';
 import type { LooksText } from '../looks/looks';
 import { scaleCalled } from '../words';
-import type { Answers, ColumnUnit, Role, Subject } from './answers';
+import type { Answers, ColumnUnit, Mend, Role, Subject } from './answers';
 import { about, onlyOne, type Column } from './columns';
 import { areLikely, needsScale, unitOf } from './lengths';
 import { clearanceUnit, findClearance, findLength, statedUnit } from './measures';
@@ -36,10 +36,11 @@ export interface Settled {
 export const cellOf = ({ cells }: Row, column: Column | null): string =>
   cells[column?.index ?? -1] ?? '';
 
-export const looksTextOf = (row: Row, { columns }: Settled): LooksText => ({
-  kind: cellOf(row, columns.kind),
-  colour: cellOf(row, columns.colour),
-  note: cellOf(row, columns.note),
+/** A kind or colour that is chosen for the row leaves the file's word for it unread. */
+export const looksTextOf = (row: Row, { columns }: Settled, mend: Mend = {}): LooksText => ({
+  kind: mend.kind === undefined ? cellOf(row, columns.kind) : '',
+  colour: mend.colour === undefined ? cellOf(row, columns.colour) : '',
+  note: mend.note ?? cellOf(row, columns.note),
 });
 
 export const lacksRoad = (row: Row, columns: Record<'label' | 'number', Column | null>): boolean =>
