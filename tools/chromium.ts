@@ -5,12 +5,27 @@ import { chromium } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
+const FEATURES_OFF = [
+  // The address bar's hidden pages take seconds of processor time in each new window.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, so it repeats what the tests need of that.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
 export const CHROMIUM_FLAGS = [
-  // Keeps the browser itself off the network: no other name or address resolves, even by proxy.
+  // A request to any other name or address fails before it is sent, and no proxy can carry it. This
+  // is no firewall: sockets that need no resolving, such as WebRTC's, are not covered.
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
   '--no-proxy-server',
   '--disable-quic',
   '--disable-gpu',
+  `--disable-features=${FEATURES_OFF.join(',')}`,
 ];
 
 function findChromium(): string | undefined {

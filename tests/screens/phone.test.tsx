@@ -137,7 +137,7 @@ describe('gestures', () => {
   test('swiping a layout to the left asks to delete it', async () => {
     // Nothing is laid out under Jest, and the row measures how far it may open.
     jest
-      .spyOn(require('react-native-reanimated/lib/module/platformFunctions/measure'), 'measure')
+      .spyOn(require('react-native-reanimated/src/platformFunctions/measure'), 'measure')
       .mockReturnValue({ pageX: 0 });
     await openOn('/');
     const row = ancestorsOf(await button(/^Mill Yard, /));
