@@ -30,7 +30,7 @@ const MAY_IMPORT = {
   ...BELOW_SCREENS,
   parts: Object.keys(BELOW_SCREENS),
   ...Object.fromEntries(SCREENS),
-  app: ['screens', 'storage', 'ui', 'device', 'wording'],
+  app: ['screens', 'parts', 'storage', 'ui', 'device', 'wording'],
 };
 
 const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
