@@ -1,8 +1,9 @@
-import { memo, use, type ReactElement } from 'react';
+import { memo, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { FONT_SIZE } from '@/drawing/sizes';
 import { sizeToFit } from '@/drawing/text-width';
 import { Touchable } from '@/ui/touchable';
+import { useIsFirstFrame } from '@/ui/use-first-frame';
 import { describeLooks } from '@/wording/cars';
 import { trackTitle } from '@/wording/names';
 import { cm } from '@/wording/numbers';
@@ -23,9 +24,10 @@ interface LetteringProps {
 }
 
 /** Over the car, where it is bound ("B", "B·2") or a tick. Under it, its caption. */
-const Lettering = memo(function Lettering(props: LetteringProps): ReactElement {
+const Lettering = memo(function Lettering(props: LetteringProps): ReactNode {
   const { id, width, caption, captionSize, isMet } = props;
   const { targets, badges, sizes, type, colors } = useScene();
+  if (useIsFirstFrame()) return null;
   const target = targets.get(id);
   const badge = target && badges.get(target.trackId);
   const bound = badge ? badge.mark + (target.order === null ? '' : `·${target.order}`) : '';

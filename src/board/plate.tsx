@@ -3,6 +3,7 @@ import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-na
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { fitPlate, PLATE_GAP } from '@/drawing/plate';
 import { Touchable } from '@/ui/touchable';
+import { useIsFirstFrame } from '@/ui/use-first-frame';
 import type { TrackId } from '@/yard/layout';
 import { GesturesContext, useScene } from './scene';
 
@@ -120,7 +121,7 @@ export const Plate = memo(function Plate(props: PlateProps): ReactElement {
 /** Makes the blank parts of a track's area answer to a tap as its plate does. */
 export const Backdrop = memo(function Backdrop({ trackId }: { trackId: TrackId }): ReactNode {
   const gestures = use(GesturesContext);
-  if (!gestures) return null;
+  if (useIsFirstFrame() || !gestures) return null;
   const onPress = (): void => gestures.tapTrack(trackId);
   return <Touchable label="" aria-hidden tabIndex={-1} style={styles.backdrop} onPress={onPress} />;
 });

@@ -71,7 +71,11 @@ function* draw(
 function* findPar(yard: Yard, { targets, par }: Deal): Generator<void, Par> {
   const search = solve({ ...yard, targets });
   let latest = search.next();
-  for (let slices = 1; !latest.done && slices < SLICES_A_DRAW; slices++) {
+  for (
+    let slices = 1;
+    !latest.done && latest.value.status !== 'shortest' && slices < SLICES_A_DRAW;
+    slices++
+  ) {
     yield;
     latest = search.next();
   }

@@ -18,7 +18,8 @@ export function claimLift(hasSlipped: boolean): boolean {
   if (!lift || lift.eventPhase === Event.NONE || !(lift.cancelable || hasSlipped)) return false;
   if (lift.cancelable) lift.preventDefault();
   root.classList.add(TOUCHED);
-  document.querySelector<HTMLElement>('input:focus, textarea:focus')?.blur();
+  const focused = document.activeElement as HTMLElement | null;
+  if (focused?.matches('input, textarea')) focused.blur();
   return true;
 }
 

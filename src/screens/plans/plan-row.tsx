@@ -15,6 +15,7 @@ import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE, TOUCH } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 import { Touchable } from '@/ui/touchable';
+import { useIsFirstFrame } from '@/ui/use-first-frame';
 import { quoted } from '@/wording/names';
 import { countOf } from '@/wording/numbers';
 import { describeRunPlace } from '@/wording/progress';
@@ -81,6 +82,7 @@ export const PlanRow = memo(function PlanRow(props: PlanRowProps) {
 const PlanCard = memo(function PlanCard(props: PlanRowProps & { plan: Plan | undefined }) {
   const { layout, entry, plan, isTicked, onTick } = props;
   const styles = useStyles();
+  const isFirstFrame = useIsFirstFrame();
   const { status, review, run } = plan ? summarise(layout, plan) : { status: '…' };
   return (
     <View style={styles.card}>
@@ -109,7 +111,7 @@ const PlanCard = memo(function PlanCard(props: PlanRowProps & { plan: Plan | und
           </View>
         )}
       </Touchable>
-      {plan && plan.moves.length > 0 && (
+      {plan && !isFirstFrame && plan.moves.length > 0 && (
         <Touchable
           label={`Run ${entry.name}`}
           style={styles.side}
@@ -118,7 +120,7 @@ const PlanCard = memo(function PlanCard(props: PlanRowProps & { plan: Plan | und
           <Icon name="play" />
         </Touchable>
       )}
-      {plan && <RowMenu plan={plan} />}
+      {plan && !isFirstFrame && <RowMenu plan={plan} />}
     </View>
   );
 });
