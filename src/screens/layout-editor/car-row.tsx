@@ -98,7 +98,7 @@ export const CarRow = memo(function CarRow(props: CarRowProps): ReactElement {
         </View>
         <Field {...length} style={wraps ? styles.roomy : styles.length} />
         <Field {...clearance} style={wraps ? styles.roomy : styles.clearance} />
-        <View style={[styles.buttons, hasCaptions && styles.belowCaptions]}>
+        <View style={[styles.buttons, wraps && styles.atEnd, hasCaptions && styles.belowCaptions]}>
           <ConvertButton of={`Car ${index + 1} length`} fills={fills} isCompact />
           <IconButton icon="delete" label={`Delete car ${index + 1}`} onPress={remove} />
         </View>
@@ -118,7 +118,7 @@ export const CarRow = memo(function CarRow(props: CarRowProps): ReactElement {
 const useStyles = makeStyles(({ colors, textScale }) => ({
   car: { gap: SPACE.xs },
   wrapped: { borderBottomWidth: 1, borderColor: colors.line, paddingBottom: SPACE.m },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 3 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 2 },
   name: { flexDirection: 'row', alignItems: 'flex-end' },
   // Only the blank edges of the picture's and the bin's buttons reach into the card's margins.
   picture: {
@@ -136,6 +136,7 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
   length: { width: 50 * textScale },
   clearance: { width: TOUCH * textScale },
   roomy: { flexGrow: 1, flexBasis: 56 * textScale, maxWidth: 80 * textScale },
-  buttons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -SPACE.m - 2 },
+  buttons: { flexDirection: 'row', marginLeft: -2, marginRight: -SPACE.m - 2 },
+  atEnd: { marginLeft: 'auto' },
   belowCaptions: { marginTop: 17 * textScale + SPACE.xs },
 }));
