@@ -147,6 +147,7 @@ test('arrows reach every car of a full tray, and one is dragged out aslant', asy
   await user.tap('Add');
   await user.tap('Plans for Mill Yard');
   await user.tap('New plan');
+  await user.hears(/^Car C1, not in the yard/);
   const inTray = () =>
     button(page, /^Car /).evaluateAll((all) => all.map((each) => each.ariaLabel));
   const seen = await inTray();
