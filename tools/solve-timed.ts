@@ -1,10 +1,10 @@
 import type { Answer } from '@/solver/answer';
 import { solve } from '@/solver/solve';
-import { toJob, type Problem } from './solve-problem';
+import { printable, toJob, type Problem } from './solve-problem';
 
 export interface TimedAnswer extends Pick<Answer, 'status' | 'lowerBound'> {
   name: string;
-  moves: { from: string; to: string; count: number }[];
+  moves: ReturnType<typeof printable>[];
   firstPlanMs: number | null;
   /** The longest that the solver ran without yielding. */
   longestStepMs: number;
@@ -34,7 +34,7 @@ function solveWithin(problem: Problem, budget: Budget): TimedAnswer {
     if (status === 'found' || status === 'shortest') firstPlanMs ??= ms;
     const isEnough = budget.untilPlan && firstPlanMs !== null;
     if (!done && !isEnough && ms < budget.ms) continue;
-    const moves = value.moves.map(({ from, to, carIds }) => ({ from, to, count: carIds.length }));
+    const moves = value.moves.map(printable);
     return {
       name: problem.name,
       status,

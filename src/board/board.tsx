@@ -67,8 +67,8 @@ export function Board(props: BoardProps): ReactElement {
   const drawing = useDrawing(yard, room, zoom.zoom, input !== undefined);
   const { sizes } = drawing;
   const scene = useMemo(
-    () => makeScene(layout, targets, needsReview, sizes, theme),
-    [layout, targets, needsReview, sizes, theme],
+    () => makeScene(layout, targets, sizes, theme),
+    [layout, targets, sizes, theme],
   );
 
   const isDocked = zoom.isOverview || zoom.zoom !== 1 || !fitsIn(drawing, room);
@@ -95,6 +95,7 @@ export function Board(props: BoardProps): ReactElement {
   ) : (
     <YardView
       yard={yard}
+      targets={needsReview ? [] : targets}
       drawing={drawing}
       view={{ ...view, ...roughCorner }}
       scrollX={viewport.scrollX}

@@ -9,7 +9,7 @@ import { trackTitle } from '@/wording/names';
 import { cm } from '@/wording/numbers';
 import { describeDestination } from '@/wording/targets';
 import { carOf, type CarId, type TrackId } from '@/yard/layout';
-import { isMetAt } from '@/yard/target';
+
 import { TRAY } from './board-types';
 import { GesturesContext, useScene, type Scene } from './scene';
 
@@ -55,7 +55,7 @@ const Lettering = memo(function Lettering(props: LetteringProps): ReactNode {
   );
 });
 
-interface CarButtonProps extends Omit<LetteringProps, 'isMet'> {
+interface CarButtonProps extends LetteringProps {
   trackId: TrackId;
   index: number;
   left: number;
@@ -63,7 +63,7 @@ interface CarButtonProps extends Omit<LetteringProps, 'isMet'> {
   isChosen: boolean;
 }
 
-function nameOf(scene: Scene, { id, trackId, index }: CarButtonProps, isMet: boolean): string {
+function nameOf(scene: Scene, { id, trackId, index, isMet }: CarButtonProps): string {
   const { layout, targets } = scene;
   const car = carOf(layout, id);
   const target = targets.get(id);
@@ -79,13 +79,11 @@ function nameOf(scene: Scene, { id, trackId, index }: CarButtonProps, isMet: boo
 
 /** What is touched, written and heard of a car. Its picture is painted beneath, with the others'. */
 export const CarButton = memo(function CarButton(props: CarButtonProps): ReactElement {
-  const { id, trackId, index, left, top, width, caption, captionSize, isChosen } = props;
+  const { id, trackId, left, top, width, caption, captionSize, isChosen, isMet } = props;
   const scene = useScene();
   const gestures = use(GesturesContext);
   const { badgeHeight, carHeight, captionHeight } = scene.sizes;
-  const target = scene.targets.get(id);
-  const isMet = target !== undefined && !scene.needsReview && isMetAt(target, { trackId, index });
-  const name = nameOf(scene, props, isMet);
+  const name = nameOf(scene, props);
   const style = [styles.car, { left, top, width, height: badgeHeight + carHeight + captionHeight }];
   const lettering = (
     <Lettering id={id} width={width} caption={caption} captionSize={captionSize} isMet={isMet} />

@@ -46,17 +46,21 @@ interface CarsProps {
   /** The parent's corner. */
   origin?: Point;
   chosen: readonly CarId[];
+  /** The cars that stand where their targets say. */
+  met?: readonly CarId[];
   /** Cars outside this are not drawn, but for the one that a drag began on. */
   near?: Box;
   carried?: CarId;
 }
 
 /** The buttons of one track's cars, or of the tray's. */
-export function Cars({ trackId, cars, origin, chosen, near, carried }: CarsProps): ReactElement {
+export function Cars(props: CarsProps): ReactElement {
+  const { trackId, cars, origin, chosen, met, near, carried } = props;
   const { sizes } = useScene();
   const gestures = use(GesturesContext);
   const box = boxOfCars(cars, sizes);
   const chosenIds = new Set(chosen);
+  const metIds = new Set(met);
   const buttons = (
     <View collapsable={false} style={[styles.cars, placeAt(box, origin)]}>
       {cars.map(
@@ -73,6 +77,7 @@ export function Cars({ trackId, cars, origin, chosen, near, carried }: CarsProps
               caption={car.caption}
               captionSize={car.captionSize}
               isChosen={chosenIds.has(car.id)}
+              isMet={metIds.has(car.id)}
             />
           ),
       )}

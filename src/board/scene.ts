@@ -9,7 +9,7 @@ import { font } from '@/ui/text';
 import type { Theme } from '@/ui/theme';
 import { badgesOf } from '@/wording/badges';
 import type { CarId, Layout, TrackId } from '@/yard/layout';
-import type { Target } from '@/yard/target';
+import { targetsByCar, type Target } from '@/yard/target';
 import type { Gestures } from './use-gestures';
 
 const BADGE_SIZE = 13;
@@ -25,7 +25,7 @@ export interface Scene {
   layout: Layout;
   targets: ReadonlyMap<CarId, Target>;
   badges: ReadonlyMap<TrackId, Badge>;
-  needsReview: boolean;
+
   sizes: Sizes;
   colors: Palette;
   ground: Ground;
@@ -44,7 +44,7 @@ export const groundOf = ({ isDark }: Theme): Ground => (isDark ? 'dark' : 'light
 export function makeScene(
   layout: Layout,
   targets: readonly Target[],
-  needsReview: boolean,
+
   sizes: Sizes,
   theme: Theme,
 ): Scene {
@@ -76,9 +76,9 @@ export function makeScene(
   });
   return {
     layout,
-    targets: new Map(targets.map((target) => [target.carId, target])),
+    targets: targetsByCar(targets),
     badges: trackBadges(layout),
-    needsReview,
+
     sizes,
     colors,
     ground: groundOf(theme),

@@ -4,6 +4,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { sameBox, type Box } from '@/drawing/box';
 import type { DrawnTrack } from '@/drawing/drawing';
 import type { CarId } from '@/yard/layout';
+import { sameCars } from '@/yard/state';
 import { Cars } from './cars';
 import { placeAt } from './place';
 import { Backdrop, Plate, type PlateWords } from './plate';
@@ -11,6 +12,7 @@ import { Backdrop, Plate, type PlateWords } from './plate';
 interface TrackViewProps extends PlateWords {
   track: DrawnTrack;
   chosen: readonly CarId[];
+  met: readonly CarId[];
   near: Box | undefined;
   carried: CarId | undefined;
   scrollX: SharedValue<number> | undefined;
@@ -28,13 +30,14 @@ const looksSame = (a: DrawnTrack, b: DrawnTrack): boolean =>
   });
 
 const isUnchanged = (a: TrackViewProps, b: TrackViewProps): boolean =>
-  (Object.keys({ ...a, ...b }) as (keyof TrackViewProps)[]).every((key) =>
-    key === 'track' ? looksSame(a.track, b.track) : a[key] === b[key],
-  );
+  (Object.keys({ ...a, ...b }) as (keyof TrackViewProps)[]).every((key) => {
+    if (key === 'track') return looksSame(a.track, b.track);
+    return key === 'met' ? sameCars(a.met, b.met) : a[key] === b[key];
+  });
 
 /** A track's words and buttons, over the painted yard. */
 export const TrackView = memo(function TrackView(props: TrackViewProps): ReactElement {
-  const { track, chosen, near, carried, ...words } = props;
+  const { track, chosen, met, near, carried, ...words } = props;
   const { id, area, plate, cars } = track;
   return (
     <View style={[styles.track, placeAt(area)]}>
@@ -52,6 +55,7 @@ export const TrackView = memo(function TrackView(props: TrackViewProps): ReactEl
           cars={cars}
           origin={area}
           chosen={chosen}
+          met={met}
           near={near}
           carried={carried}
         />

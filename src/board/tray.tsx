@@ -28,7 +28,7 @@ export function Tray(props: TrayProps): ReactElement {
   const theme = useTheme();
   const { layout } = useScene();
   const gestures = use(GesturesContext);
-  const scene = useMemo(() => makeScene(layout, [], false, sizes, theme), [layout, sizes, theme]);
+  const scene = useMemo(() => makeScene(layout, [], sizes, theme), [layout, sizes, theme]);
   const count = countOf(carCount, 'car');
   const standing = cars.filter(({ id }) => !lifted.includes(id));
   return (

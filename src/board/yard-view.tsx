@@ -8,6 +8,7 @@ import type { Ride } from '@/drawing/ride';
 import type { CarId, TrackId } from '@/yard/layout';
 import type { Yard } from '@/yard/state';
 import type { Step } from '@/yard/step';
+import { isMet, targetsByCar, type Target } from '@/yard/target';
 import { NONE, type Verdict } from './board-types';
 import { PaintedCars } from './painted-cars';
 import { PaintedRails } from './painted-rails';
@@ -23,6 +24,8 @@ const MARGIN = 1.25 * STRIDE;
 
 interface YardViewProps {
   yard: Yard;
+  /** Those that can count as met. */
+  targets: readonly Target[];
   drawing: Drawing;
   /** What is in view, to within a stride. */
   view: Box;
@@ -65,6 +68,11 @@ export function YardView(props: YardViewProps): ReactElement {
   const deferred = useDeferredValue(now);
   const later = deferred.yard.layout === yard.layout ? deferred : now;
 
+  const aim = { ...yard, targets: props.targets };
+  const isPlaced = (carId: CarId): boolean => {
+    const target = targetsByCar(aim.targets).get(carId);
+    return target !== undefined && isMet(aim, target);
+  };
   const chosenIds = new Set(chosen);
   const fitting: TrackId[] = [];
   const tracks = drawing.tracks.map((track) => {
@@ -78,6 +86,7 @@ export function YardView(props: YardViewProps): ReactElement {
         key={track.id}
         track={track}
         chosen={track.cars.some(({ id }) => chosenIds.has(id)) ? chosen : NONE}
+        met={track.cars.map(({ id }) => id).filter(isPlaced)}
         near={isLong ? near : undefined}
         carried={holdsCarried ? carried : undefined}
         scrollX={width > view.width ? scrollX : undefined}

@@ -59,7 +59,7 @@ function* draw(
   let best: Deal | null = null;
   for (const { state, moves } of stops.reverse()) {
     const targets = targetsAt(yard, state, kind, trainSize);
-    if (targets.length > (best?.targets.length ?? 0) && !allMet(yard.state, targets)) {
+    if (targets.length > (best?.targets.length ?? 0) && !allMet({ ...yard, targets })) {
       best = { targets, par: { moves, proven: false } };
       if (targets.length >= enough) break;
     }

@@ -1,18 +1,25 @@
 import * as v from 'valibot';
 import { CAR_COLOURS, CAR_KINDS } from '@/yard/car-looks';
 import { SCALES, type Scale } from '@/yard/convert';
-import type { Car, Layout, Track } from '@/yard/layout';
-import { CLEARANCE_RANGE } from '@/yard/length';
+import type { Car, Join, Layout, Spot, Track } from '@/yard/layout';
+import { CLEARANCE_RANGE, LENGTH_RANGE } from '@/yard/length';
 import { LIMITS } from '@/yard/limits';
 import { LEAD } from '@/yard/one-lead/places';
 import { list, optional, plain, recordOf, writtenAs } from './field';
-import { centimetres, Flag, Id, name, Text, Time } from './values';
+import { centimetres, Flag, Id, name, Tick, Text, Time } from './values';
 
 export const TrackRecord = recordOf<Track>()({
   id: plain(v.pipe(Id.schema, v.notValue(LEAD, 'This id belongs to the lead'))),
   name: name(LIMITS.trackName),
   length: writtenAs('lengthCm', centimetres()),
   connected: writtenAs('connectedToLead', Flag),
+  keepClear: Tick,
+  spots: optional(list(recordOf<Spot>()({ id: Id, name: name(LIMITS.trackName) }))),
+});
+
+const JoinRecord = recordOf<Join>()({
+  left: writtenAs('leftTrackId', Text),
+  right: writtenAs('rightTrackId', Text),
 });
 
 export const CarRecord = recordOf<Car>()({
@@ -30,10 +37,12 @@ export const LayoutRecord = recordOf<Layout>()({
   id: Id,
   name: name(LIMITS.layoutName),
   locoLength: writtenAs('locoLengthCm', centimetres()),
-  leadLength: writtenAs('leadLengthCm', centimetres()),
+  leadLength: writtenAs('leadLengthCm', centimetres({ ...LENGTH_RANGE, min: 0 })),
   scale: optional(plain(v.picklist(Object.keys(SCALES) as Scale[]))),
   createdAt: Time,
   updatedAt: Time,
   tracks: list(TrackRecord),
+  joins: optional(list(JoinRecord)),
+  isFlipped: Tick,
   cars: list(CarRecord),
 });

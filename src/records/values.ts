@@ -10,7 +10,7 @@ import {
 } from '@/yard/length';
 import { parseName } from '@/yard/names';
 import type { Result } from '@/yard/result';
-import { plain, type Field } from './field';
+import { optional, plain, type Field } from './field';
 
 /** Holds a value to the same rule, in the same words, as the field where it is typed. */
 const asTyped = <Input, Fault>(
@@ -64,4 +64,6 @@ export const Id = plain(
 
 export const Text = plain(v.string());
 export const Flag = plain(v.boolean());
+/** True, or left out. */
+export const Tick = optional(plain(v.literal(true)));
 export const Time = plain(v.pipe(v.string(), v.isoTimestamp('Not a date and time')));

@@ -42,7 +42,11 @@ const targetEntries = (layout: Layout, plan: Plan, { end, fault }: Replay): Html
   inYardOrder(layout, plan.targets).map((target) =>
     entry(
       `${describeCar(layout, target.carId)} to ${describeDestination(layout, target)}`,
-      fault ? 'Not checked' : isMet(end, target) ? 'Met' : 'Remaining',
+      fault
+        ? 'Not checked'
+        : isMet({ layout, state: end, targets: plan.targets }, target)
+          ? 'Met'
+          : 'Remaining',
     ),
   );
 
@@ -70,7 +74,7 @@ export function fullSheet(layout: Layout, plan: Plan, width: number): Html {
 <h2>Steps <small>${steps.length ? 'An outline marks the cars just moved.' : 'None yet.'}</small></h2>
 <div class="${isTall ? 'tall' : ''}">${blocks}</div>
 <h2>Final positions ${fault && markup`<small>Not reached until the plan is mended.</small>`}</h2>${whole(end)}
-<section><h2>Targets <small>${finalStatus(replay, plan.targets)}</small></h2>
+<section><h2>Targets <small>${finalStatus(layout, replay, plan.targets)}</small></h2>
 <div class="list targets">${targetEntries(layout, plan, replay)}</div>${REMINDER}</section>
 ${stencils.definitions()}`;
 }

@@ -1,5 +1,5 @@
 import { applyMove, type Move } from '@/yard/rules';
-import { countMet, type Job } from '@/yard/target';
+import { isSolved, type Job } from '@/yard/target';
 import type { Answer } from './answer';
 import { during } from './searches/slices';
 import type { JobModel } from './layout-solver';
@@ -21,8 +21,7 @@ function* replay(job: Job, model: JobModel, plan: Progress['plan']): Generator<v
     state = step.after;
     if (moves.push(step.move) % MOVES_A_SLICE === 0) yield;
   }
-  if (countMet(state, job.targets) < job.targets.length)
-    throw new Error('The solver missed a target');
+  if (!isSolved({ ...job, state })) throw new Error('The solver missed a target');
   return moves;
 }
 

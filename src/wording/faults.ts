@@ -7,6 +7,7 @@ import { trackTitle } from './names';
 import { cm, formatLength } from './numbers';
 import { describeLeadBlock, LEAD_HAS_NAME, LEAD_VERDICTS } from './one-lead';
 import { trackAsSubject, trackInSentence } from './rules';
+import { describeDriveBlock } from './track-plan';
 
 export function describeBlocked(layout: Layout, blocked: Blocked | Overfull): string {
   const { trackId } = blocked;
@@ -19,8 +20,13 @@ export function describeBlocked(layout: Layout, blocked: Blocked | Overfull): st
       return `${trackAsSubject(layout, trackId)} lacks ${cm(blocked.lacks)}`;
     case 'overfull':
       return `${trackAsSubject(layout, trackId)} overfull by ${cm(blocked.by)}`;
-    default:
+    case 'lead-must-empty':
+    case 'must-use-lead':
+    case 'not-connected':
+    case 'lead-too-short':
       return describeLeadBlock(layout, blocked);
+    default:
+      return describeDriveBlock(layout, blocked);
   }
 }
 

@@ -1,5 +1,6 @@
 /** Every sentence about the lead. The rest of this folder chooses among them. */
 import type { Layout, Track, TrackId } from '@/yard/layout';
+import type { LeadBlocked } from '@/yard/one-lead/move';
 import { LEAD } from '@/yard/one-lead/places';
 import type { Blocked, Change, Obstacle, RuleOption, Rules } from '@/yard/rules';
 import type { Leg, Step } from '@/yard/step';
@@ -30,7 +31,7 @@ export function trackAsSubject(layout: Layout, trackId: TrackId): string {
   return trackId === LEAD || /\btrack\b/i.test(title) ? title : `Track ${title}`;
 }
 
-type LeadBlock = Exclude<Blocked, { kind: 'same-track' | 'cars-not-there' | 'track-lacks' }>;
+type LeadBlock = Exclude<LeadBlocked, { kind: 'same-track' | 'cars-not-there' | 'track-lacks' }>;
 
 export function describeLeadBlock(layout: Layout, blocked: LeadBlock): string {
   switch (blocked.kind) {

@@ -1,7 +1,7 @@
 import type { Layout } from '@/yard/layout';
 import type { Replay } from '@/yard/replay';
-import type { YardState } from '@/yard/state';
-import { countMet, type Target } from '@/yard/target';
+
+import { countMet, type Aim, type Target } from '@/yard/target';
 import { carLabel, trackTitle } from './names';
 
 /** "Track B, position 1" */
@@ -13,9 +13,15 @@ export const describeTarget = (layout: Layout, target: Target): string =>
   `${carLabel(layout, target.carId)} to ${describeDestination(layout, target)}`;
 
 /** "7/9 met" */
-export const targetStatus = (state: YardState, targets: readonly Target[]): string =>
-  targets.length === 0 ? 'No targets' : `${countMet(state, targets)}/${targets.length} met`;
+export const targetStatus = (aim: Aim): string =>
+  aim.targets.length === 0 ? 'No targets' : `${countMet(aim)}/${aim.targets.length} met`;
 
 /** As `targetStatus` at a plan's end, which a plan that needs review never reaches. */
-export const finalStatus = ({ end, fault }: Replay, targets: readonly Target[]): string =>
-  fault && targets.length > 0 ? 'Targets not checked' : targetStatus(end, targets);
+export const finalStatus = (
+  layout: Layout,
+  { end, fault }: Replay,
+  targets: readonly Target[],
+): string =>
+  fault && targets.length > 0
+    ? 'Targets not checked'
+    : targetStatus({ layout, state: end, targets });

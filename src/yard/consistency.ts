@@ -1,8 +1,8 @@
-import { hasTrack, type CarId, type Layout, type TrackId } from './layout';
+import { isTrackPlan, LOCO, type CarId, type Layout, type TrackId } from './layout';
 import type { Plan } from './plan';
 import { replayPlan } from './replay';
 import { isCuredByEditing, placesOf, tracksOfMove, whyNotAStart, type Blocked } from './rules';
-import { carsOn, placedCars } from './state';
+import { carsOn } from './state';
 
 /** What makes a plan meaningless on a layout, as against one that merely no longer fits. */
 export type Inconsistency =
@@ -12,20 +12,23 @@ export type Inconsistency =
   | { kind: 'impossible-start'; blocked: Blocked }
   | { kind: 'impossible-step'; step: number; blocked: Blocked };
 
-function findBadReference(layout: Layout, plan: Plan): Inconsistency | null {
+function findUnknownTrack(layout: Layout, trackIds: readonly TrackId[]): Inconsistency | null {
   const places = new Set(placesOf(layout));
-  const stops = [
+  const trackId = trackIds.find((id) => !places.has(id));
+  return trackId === undefined ? null : { kind: 'unknown-track', trackId };
+}
+
+function findBadSetup(layout: Layout, plan: Plan): Inconsistency | null {
+  const unknownTrack = findUnknownTrack(layout, [
     ...Object.keys(plan.start).filter((id) => carsOn(plan.start, id).length > 0),
-    ...plan.moves.flatMap(tracksOfMove),
-  ];
-  const trackId =
-    stops.find((id) => !places.has(id)) ??
-    plan.targets.find((target) => !hasTrack(layout, target.trackId))?.trackId;
-  if (trackId !== undefined) return { kind: 'unknown-track', trackId };
+    ...plan.targets.map(({ trackId }) => trackId),
+  ]);
+  if (unknownTrack) return unknownTrack;
 
   const carIds = new Set(layout.cars.map(({ id }) => id));
+  if (isTrackPlan(layout)) carIds.add(LOCO);
   const placed = new Set<CarId>();
-  for (const carId of placedCars(plan.start)) {
+  for (const carId of Object.values(plan.start).flat()) {
     if (!carIds.has(carId)) return { kind: 'unknown-car', carId };
     if (placed.has(carId)) return { kind: 'car-placed-twice', carId };
     placed.add(carId);
@@ -36,14 +39,14 @@ function findBadReference(layout: Layout, plan: Plan): Inconsistency | null {
     if (targeted.has(carId)) return { kind: 'two-targets', carId };
     targeted.add(carId);
   }
-  return null;
+  const blocked = whyNotAStart({ layout, rules: plan, state: plan.start });
+  return blocked && { kind: 'impossible-start', blocked };
 }
 
-export function findInconsistency(layout: Layout, plan: Plan): Inconsistency | null {
-  const badReference = findBadReference(layout, plan);
-  if (badReference) return badReference;
-  const badStart = whyNotAStart({ layout, rules: plan, state: plan.start });
-  if (badStart) return { kind: 'impossible-start', blocked: badStart };
+/** Takes the start on trust, so it may be a state from the middle of a plan. */
+export function findBadStep(layout: Layout, plan: Plan): Inconsistency | null {
+  const unknownTrack = findUnknownTrack(layout, plan.moves.flatMap(tracksOfMove));
+  if (unknownTrack) return unknownTrack;
   for (const [index, { blocked }] of replayPlan(layout, plan).steps.entries()) {
     if (blocked && !isCuredByEditing(blocked)) {
       return { kind: 'impossible-step', step: index + 1, blocked };
@@ -51,3 +54,6 @@ export function findInconsistency(layout: Layout, plan: Plan): Inconsistency | n
   }
   return null;
 }
+
+export const findInconsistency = (layout: Layout, plan: Plan): Inconsistency | null =>
+  findBadSetup(layout, plan) ?? findBadStep(layout, plan);

@@ -6,11 +6,31 @@ import type { Millimetres } from './length';
 export type TrackId = string;
 export type CarId = string;
 
+/** As stored. A flipped layout is drawn and spoken of the other way round: see `asSeen`. */
+export type Side = 'left' | 'right';
+
+/** A place on a track that takes one car, such as "Door 1". */
+export interface Spot {
+  id: string;
+  name: string;
+}
+
 export interface Track {
   id: TrackId;
   name: string;
   length: Millimetres;
+  /** To the lead. On a track plan the joins say it instead. */
   connected: boolean;
+  /** On a track plan: it may be run over and stopped on, but no car may be left there. */
+  keepClear?: true;
+  /** In the order in which a state lists the track's cars. */
+  spots?: readonly Spot[];
+}
+
+/** A train can pass between the right end of `left` and the left end of `right`. */
+export interface Join {
+  left: TrackId;
+  right: TrackId;
 }
 
 export interface Car extends CarLooks {
@@ -28,9 +48,14 @@ export interface Layout {
   id: string;
   name: string;
   locoLength: Millimetres;
+  /** 0 on a track plan, which has no lead. */
   leadLength: Millimetres;
   /** The yard tracks, without the lead. */
   tracks: readonly Track[];
+  /** Only a track plan has these, even if it is an empty list. */
+  joins?: readonly Join[];
+  /** The user stands on the far side. No stored left or right changes with this. */
+  isFlipped?: true;
   cars: readonly Car[];
   /** The scale last used to convert a prototype length. */
   scale?: Scale;
@@ -58,7 +83,23 @@ function byId<Item>(index: Map<string, Item>, id: string): Item {
   return item;
 }
 
-export const carOf = (layout: Layout, id: CarId): Car => byId(indexOf(layout.cars), id);
+export const isTrackPlan = (layout: Layout): boolean => layout.joins !== undefined;
+
+export const opposite = (side: Side): Side => (side === 'left' ? 'right' : 'left');
+
+/** A stored side as the user sees it, or the other way about. */
+export const asSeen = (layout: Layout, side: Side): Side =>
+  layout.isFlipped ? opposite(side) : side;
+
+/** On a track plan the locomotive stands among the cars, under an id that no car can have. */
+export const LOCO: CarId = '(loco)';
+
+export const withoutLoco = (ids: readonly CarId[]): CarId[] => ids.filter((id) => id !== LOCO);
+
+export const carOf = (layout: Layout, id: CarId): Car =>
+  id === LOCO
+    ? { id, label: 'Locomotive', length: layout.locoLength, clearance: 0 }
+    : byId(indexOf(layout.cars), id);
 export const trackOf = (layout: Layout, id: TrackId): Track => byId(indexOf(layout.tracks), id);
 export const hasTrack = (layout: Layout, id: TrackId): boolean => indexOf(layout.tracks).has(id);
 
@@ -76,6 +117,6 @@ export const spaceFor = (car: Car): Millimetres => car.length + car.clearance;
 export function lengthOfCars(layout: Layout, carIds: readonly CarId[]): Millimetres {
   const cars = indexOf(layout.cars);
   let total = 0;
-  for (const id of carIds) total += spaceFor(byId(cars, id));
+  for (const id of carIds) total += id === LOCO ? layout.locoLength : spaceFor(byId(cars, id));
   return total;
 }

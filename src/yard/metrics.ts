@@ -30,9 +30,11 @@ export const percentOf = (part: number, whole: number): number =>
 
 /** The gauge's peak over a plan's first `stepCount` steps. */
 export function longestTrain(layout: Layout, plan: Plan, stepCount = Infinity): Millimetres {
-  const { carIds, used } = trainOf({ layout, rules: plan, state: plan.start });
+  const { trackId, carIds, used } = trainOf({ layout, rules: plan, state: plan.start });
+  // Cars that start on a lead take up its room. On a track they only stand beside the locomotive.
+  const atStart = carIds.length > 0 && !hasTrack(layout, trackId) ? used : 0;
   const steps = replayPlan(layout, plan).steps.slice(0, stepCount);
-  return steps.reduce((peak, step) => Math.max(peak, step.trainLength), carIds.length ? used : 0);
+  return steps.reduce((peak, step) => Math.max(peak, step.trainLength), atStart);
 }
 
 export function measurePlan(layout: Layout, plan: Plan): PlanMetrics {
@@ -56,7 +58,7 @@ export function measurePlan(layout: Layout, plan: Plan): PlanMetrics {
       sum(loads.map(({ length }) => length)),
     ),
     fullestTrackPct: Math.max(0, ...loads.map(({ length, used }) => percentOf(used, length))),
-    targetsMet: countMet(end, plan.targets),
+    targetsMet: countMet({ layout, state: end, targets: plan.targets }),
     targetsTotal: plan.targets.length,
     needsReview: fault !== null,
   };

@@ -1,8 +1,9 @@
-import type { CarId, Layout, Stamp, TrackId } from './layout';
+import { LOCO, type CarId, type Layout, type Stamp, type TrackId } from './layout';
 import { LIMITS } from './limits';
 import { unusedName } from './names';
-import { DEFAULT_RULES, placesOf, tracksOfMove, type Move, type Rules } from './rules';
-import { carsOn, placedCars, positionOf, type YardState } from './state';
+import { DEFAULT_RULES, placesOf, tracksOfMove, withLocomotive } from './rules';
+import type { Move, Rules } from './rules';
+import { carsOn, positionOf, type YardState } from './state';
 import type { Target } from './target';
 
 /** The solver's move count for a dealt job. */
@@ -93,14 +94,15 @@ export const duplicatePlan = (plan: Plan, stamp: Stamp, taken: readonly string[]
 
 /** Drops from a setup what the layout no longer has, and the targets of cars left out of the yard. */
 export function withinLayout(layout: Layout, plan: Plan): Plan {
-  const carIds = new Set(layout.cars.map(({ id }) => id));
+  const carIds = new Set([LOCO, ...layout.cars.map(({ id }) => id)]);
   const trackIds = new Set(placesOf(layout));
-  const start = Object.fromEntries(
+  const kept = Object.fromEntries(
     Object.entries(plan.start)
       .filter(([trackId]) => trackIds.has(trackId))
       .map(([trackId, standing]) => [trackId, standing.filter((id) => carIds.has(id))]),
   );
-  const placed = new Set(placedCars(start));
+  const start = withLocomotive(layout, kept);
+  const placed = new Set(Object.values(start).flat());
   const targets = plan.targets.filter(
     ({ carId, trackId }) => placed.has(carId) && trackIds.has(trackId),
   );

@@ -1,7 +1,8 @@
 import type { Layout, TrackId } from './layout';
 import type { Millimetres } from './length';
 import type { Plan } from './plan';
-import { applyMoves, freeOn, placesOf, sameRules, type Blocked, type Rules } from './rules';
+import { applyMoves, findFouling, freeOn, placesOf, sameRules } from './rules';
+import type { Blocked, Rules } from './rules';
 import { carsOn, type Yard, type YardState } from './state';
 import type { Step } from './step';
 
@@ -34,8 +35,9 @@ export const findOverfull = (yard: Yard): Overfull[] =>
     .filter(({ by }) => by > 0);
 
 function firstFault(layout: Layout, plan: Replayable, steps: readonly Step[]): PlanFault | null {
-  const [overfull] = findOverfull({ layout, rules: plan, state: plan.start });
-  if (overfull) return { step: 0, cause: overfull };
+  const start = { layout, rules: plan, state: plan.start };
+  const atStart = findOverfull(start)[0] ?? findFouling(start);
+  if (atStart) return { step: 0, cause: atStart };
   const index = steps.findIndex((step) => step.blocked);
   const cause = steps[index]?.blocked;
   return cause ? { step: index + 1, cause } : null;

@@ -1,12 +1,29 @@
-import { lengthOfCars, trackOf, type CarId, type Layout, type TrackId } from './layout';
+import { lengthOfCars, trackOf, withoutLoco } from './layout';
+import type { CarId, Layout, Side, TrackId } from './layout';
 import type { Millimetres } from './length';
 import type { Rules } from './rules';
 
+/** How the last move on a track plan left the train. */
+export interface Arrival {
+  heading: Side;
+  /** The tracks that the train covers, its rear's first. It fills them from its front. */
+  covers: readonly TrackId[];
+  /** The locomotive and the cars that came with it, from left to right. It only stopped beside the rest. */
+  coupled: readonly CarId[];
+}
+
+/** A symbol, so that whatever lists a state's tracks passes over it. A plan's start never has one. */
+export const ARRIVAL = Symbol('arrival');
+
 /**
- * Where the cars stand. A track lists its cars from the lead end, and the lead lists its own from
- * the locomotive outwards. An empty track may be left out.
+ * Where the cars stand. An empty track may be left out. Off one lead, a track lists its cars from
+ * the lead end, and the lead lists its own from the locomotive outwards. On a track plan, a track
+ * lists its cars and the `LOCO` from left to right.
  */
-export type YardState = Readonly<Record<TrackId, readonly CarId[]>>;
+export interface YardState {
+  readonly [trackId: TrackId]: readonly CarId[];
+  readonly [ARRIVAL]?: Arrival;
+}
 
 /** A layout at one moment of a plan. */
 export interface Yard {
@@ -25,7 +42,13 @@ const NO_CARS: readonly CarId[] = [];
 export const carsOn = (state: YardState, trackId: TrackId): readonly CarId[] =>
   state[trackId] ?? NO_CARS;
 
-export const placedCars = (state: YardState): CarId[] => Object.values(state).flat();
+export const placedCars = (state: YardState): CarId[] => withoutLoco(Object.values(state).flat());
+
+/** The tracks of a train that stands on a turnout, and none for any other. */
+export function straddledTracks(state: YardState): readonly TrackId[] {
+  const covers = state[ARRIVAL]?.covers ?? [];
+  return covers.length > 1 ? covers : [];
+}
 
 export const usedLength = (layout: Layout, state: YardState, trackId: TrackId): Millimetres =>
   lengthOfCars(layout, carsOn(state, trackId));
@@ -50,7 +73,7 @@ export function placeCars(
 ): YardState {
   const others = (standing: readonly CarId[]): CarId[] =>
     standing.filter((id) => !carIds.includes(id));
-  const next = { ...state };
+  const next: Record<TrackId, readonly CarId[]> = { ...state };
   for (const [trackId, standing] of Object.entries(state)) {
     if (others(standing).length < standing.length) next[trackId] = others(standing);
   }

@@ -34,11 +34,15 @@ test('a dealt job is unsolved, and can be solved in its par', () => {
       });
       const yard = yardOf(layout, holdOnLead);
       const { targets, par } = finish(dealJob(yard, kind, level, seeded(seed))).value;
-      expect(allMet(yard.state, targets)).toBe(false);
+      expect(allMet({ ...yard, targets })).toBe(false);
       const { moves } = finish(solve({ ...yard, targets }));
-      expect(allMet(applyMoves(layout, yard.rules, yard.state, moves).pop().after, targets)).toBe(
-        true,
-      );
+      expect(
+        allMet({
+          layout,
+          state: applyMoves(layout, yard.rules, yard.state, moves).pop().after,
+          targets,
+        }),
+      ).toBe(true);
       expect(par.proven ? par.moves === moves.length : par.moves >= moves.length).toBe(true);
     }),
     { seed: 5, numRuns: 30 },

@@ -14,7 +14,10 @@ test.each(READY_MADE_YARDS)('$name fits and can be solved', (yard) => {
   let answer = search.next().value;
   while (answer.status === 'unknown') answer = search.next().value;
   const { fault, end } = replayPlan(layout, { ...plan, moves: answer.moves });
-  expect([fault, countMet(end, plan.targets)]).toEqual([null, plan.targets.length]);
+  expect([fault, countMet({ layout, state: end, targets: plan.targets })]).toEqual([
+    null,
+    plan.targets.length,
+  ]);
 });
 
 test.each(READY_MADE_YARDS)('no two cars of $name look alike', (yard) => {
@@ -24,7 +27,9 @@ test.each(READY_MADE_YARDS)('no two cars of $name look alike', (yard) => {
 
 test('the example has six targets, none yet met', () => {
   const { plan } = build(EXAMPLE_YARD);
-  expect([plan.targets.length, countMet(plan.start, plan.targets)]).toEqual([6, 0]);
+  expect([plan.targets.length, countMet({ state: plan.start, targets: plan.targets })]).toEqual([
+    6, 0,
+  ]);
 });
 
 /** The fewest steps to each five-car train, over every position of the Inglenook. */

@@ -30,7 +30,7 @@ const rowsOf = (carIds) => [
 function endingsOf(job, trackId, free = freeCarsOf(job)) {
   const wanted = job.targets.filter((target) => target.trackId === trackId);
   return rowsOf([...wanted.map(({ carId }) => carId), ...free]).filter((row) =>
-    wanted.every((target) => isMet({ [trackId]: row }, target)),
+    wanted.every((target) => isMet({ ...job, state: { [trackId]: row } }, target)),
   );
 }
 
@@ -87,7 +87,7 @@ const CLAIMS = {
   'not-in-yard': (job, { carId }) => expect(placedCars(job.state)).not.toContain(carId),
   'not-connected'({ layout, state, targets }, { trackId }) {
     expect(trackOf(layout, trackId).connected).toBe(false);
-    const unmet = targets.filter((target) => !isMet(state, target));
+    const unmet = targets.filter((target) => !isMet({ layout, state, targets }, target));
     const ends = unmet.flatMap((each) => [each.trackId, positionOf(state, each.carId)?.trackId]);
     expect(ends).toContain(trackId);
   },

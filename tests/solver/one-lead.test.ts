@@ -86,7 +86,7 @@ test('the recipe’s plans are legal and finish the job, from any opening', () =
       expect(step.blocked).toBeNull();
       state = step.after;
     }
-    expect(countMet(state, job.targets)).toBe(job.targets.length);
+    expect(countMet({ ...job, state })).toBe(job.targets.length);
     finished++;
   }
   expect(finished).toBeGreaterThan(60);

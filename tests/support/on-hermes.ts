@@ -11,6 +11,6 @@ export function main(_, print) {
   let latest = search.next();
   while (!latest.done) latest = search.next();
   const solved = { ...plan, moves: latest.value.moves };
-  print(targetStatus(replayPlan(layout, solved).end, plan.targets));
+  print(targetStatus({ layout, state: replayPlan(layout, solved).end, targets: plan.targets }));
   print(JSON.stringify(sheetHtml(layout, solved, 'full', 'A4')));
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { LEAD } from '@/yard/one-lead/places';
 import { applyMove } from '@/yard/rules';
 import { carsOn } from '@/yard/state';
-import { countMet } from '@/yard/target';
+import { isSolved } from '@/yard/target';
 import { makeLayout } from './yards';
 
 export function finish(work) {
@@ -48,7 +48,7 @@ export function* walk({ layout, rules, state }) {
 /** The fewest moves that meet every target, or Infinity. */
 export function shortestLength(job) {
   for (const { state, depth } of walk(job)) {
-    if (countMet(state, job.targets) === job.targets.length) return depth;
+    if (isSolved({ ...job, state })) return depth;
   }
   return Infinity;
 }
@@ -58,7 +58,7 @@ export function fewestCarsMoved(job) {
   let best = { depth: Infinity, carsMoved: Infinity };
   for (const position of walk(job)) {
     if (position.depth > best.depth) break;
-    const isFinished = countMet(position.state, job.targets) === job.targets.length;
+    const isFinished = isSolved({ ...job, state: position.state });
     if (isFinished && position.carsMoved < best.carsMoved) best = position;
   }
   return best.carsMoved;

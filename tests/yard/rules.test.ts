@@ -113,7 +113,12 @@ test('the locomotive need not count, and cars wait on the lead only by choice', 
 
 test('a target is met on its track and in its order', () => {
   const targets = [target('Y', 'A'), target('Y', 'A', 2), target('Y', 'A', 1), target('Y', 'B')];
-  expect(targets.map((each) => isMet(plan.start, each))).toEqual([true, true, false, false]);
+  expect(targets.map((each) => isMet({ state: plan.start }, each))).toEqual([
+    true,
+    true,
+    false,
+    false,
+  ]);
 });
 
 test('metrics follow their formulas', () => {

@@ -13,24 +13,19 @@ import { Badge } from '@/ui/notice';
 import { Heading, Text } from '@/ui/text';
 import { makeStyles, SPACE } from '@/ui/theme';
 import { describeTarget, targetStatus } from '@/wording/targets';
-import type { Layout } from '@/yard/layout';
-import type { YardState } from '@/yard/state';
-import { allMet, countMet, inYardOrder, isMet, type Target } from '@/yard/target';
+
+import { allMet, countMet, inYardOrder, isMet, type Aim, type Target } from '@/yard/target';
 
 const SHOWN_AT_FIRST = 30;
 
-interface TargetsProps {
-  state: YardState;
-  targets: readonly Target[];
+interface TargetsProps extends Aim {
   /** `state` lies beyond a blocked step, so no target counts as met in it. */
   needsReview?: boolean;
 }
 
-export function TargetsBadge({ state, targets, needsReview }: TargetsProps): ReactElement {
+export function TargetsBadge({ needsReview, ...aim }: TargetsProps): ReactElement {
   if (needsReview) return <Badge label="Needs review" mood="caution" />;
-  return (
-    <Badge label={targetStatus(state, targets)} mood={allMet(state, targets) ? 'good' : 'muted'} />
-  );
+  return <Badge label={targetStatus(aim)} mood={allMet(aim) ? 'good' : 'muted'} />;
 }
 
 type Standing = 'met' | 'remaining' | 'not checked';
@@ -47,7 +42,7 @@ const TargetLine = memo(function TargetLine(props: { text: string; standing: Sta
   );
 });
 
-type TargetsCardProps = TargetsProps & { layout: Layout; children?: ReactNode };
+type TargetsCardProps = TargetsProps & { children?: ReactNode };
 
 /**
  * Its children show when there are no targets. It is
@@ -57,8 +52,8 @@ export function TargetsCard(props: TargetsCardProps): ReactElement | null {
   const styles = useStyles();
   const deferred = useDeferredValue<TargetsCardProps | null>(props, null);
   if (!deferred) return null;
-  const { state, targets, needsReview, children } = deferred;
-  const met = countMet(state, targets);
+  const { targets, needsReview, children } = deferred;
+  const met = countMet(deferred);
   return (
     <Card>
       <Row style={styles.header}>
@@ -84,7 +79,8 @@ export function TargetList({
   const styles = useStyles();
   const [showsAll, setShowsAll] = useState(false);
   const ordered = useMemo(() => inYardOrder(layout, targets), [layout, targets]);
-  const isDone = (target: Target): boolean => !needsReview && isMet(state, target);
+  const isDone = (target: Target): boolean =>
+    !needsReview && isMet({ layout, state, targets }, target);
   const remaining = ordered.filter((target) => !isDone(target));
   const shown = [...remaining, ...ordered.filter(isDone)].slice(
     0,

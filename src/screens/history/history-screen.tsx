@@ -73,7 +73,12 @@ function History({ layout, plan }: PlanProps): ReactElement {
       parent={routes.planner(plan.id)}
       actions={
         <>
-          <TargetsBadge state={state} targets={plan.targets} needsReview={needsReview} />
+          <TargetsBadge
+            layout={layout}
+            state={state}
+            targets={plan.targets}
+            needsReview={needsReview}
+          />
           <MoreButton
             label="More"
             title={`Step ${step}`}

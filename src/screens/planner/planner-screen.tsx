@@ -52,7 +52,7 @@ function Planner({ layout, plan }: PlanProps): ReactElement {
   const isRoomy = useIsWide() && height >= 600;
   useFocusEffect(dismissOnLeaving);
 
-  const isFinished = !fault && allMet(state, targets);
+  const isFinished = !fault && allMet(job);
   const hasWorkLeft = !fault && targets.length > 0 && !isFinished;
 
   // Solve stays open through a remedy, on the changed job, and closes when the position changes.

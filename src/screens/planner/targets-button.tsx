@@ -5,18 +5,17 @@ import { Dialog } from '@/ui/dialog';
 import { TOUCH } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { targetStatus } from '@/wording/targets';
-import type { Job } from '@/yard/target';
+import type { Aim } from '@/yard/target';
 
 /** The count of targets met, which opens their list: in a large yard, that lies far below. */
-export function TargetsButton(props: Omit<Job, 'rules'>): ReactElement {
-  const { state, targets } = props;
+export function TargetsButton(props: Aim): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  const badge = <TargetsBadge state={state} targets={targets} />;
-  if (targets.length === 0) return badge;
+  const badge = <TargetsBadge {...props} />;
+  if (props.targets.length === 0) return badge;
   return (
     <>
       <Touchable
-        label={`${targetStatus(state, targets)}, show targets`}
+        label={`${targetStatus(props)}, show targets`}
         style={styles.button}
         onPress={() => setOpen(true)}
       >

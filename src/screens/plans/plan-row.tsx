@@ -30,7 +30,7 @@ function summarise(layout: Layout, plan: Plan): { status: string; review?: strin
   const { fault } = replay;
   const place = describeRunPlace(runPlaceOf(plan, fault), plan.moves.length);
   return {
-    status: `${countOf(plan.moves.length, 'step')} · ${finalStatus(replay, plan.targets)}`,
+    status: `${countOf(plan.moves.length, 'step')} · ${finalStatus(layout, replay, plan.targets)}`,
     review: fault ? 'Needs review' : undefined,
     run: plan.stepsRun === null ? undefined : `Run: ${place.toLowerCase()}`,
   };

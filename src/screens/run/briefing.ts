@@ -42,7 +42,7 @@ function ordersAt(layout: Layout, plan: Plan, place: RunPlace): Briefing {
         'Steps that you had already run have been taken out of this plan.',
       );
     case 'finished':
-      return plainly('All steps done', finalStatus(replay, plan.targets));
+      return plainly('All steps done', finalStatus(layout, replay, plan.targets));
     case 'stopped':
       return plainly('Needs review', describePlanFault(layout, place.fault));
     case 'step': {

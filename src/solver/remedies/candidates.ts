@@ -33,7 +33,7 @@ export function* listCandidates(job: Job): Generator<void, Candidates> {
     (target) =>
       4 * Number(suspects.carIds.has(target.carId)) +
       2 * Number(suspects.trackIds.has(target.trackId)) +
-      Number(!isMet(job.state, target)),
+      Number(!isMet(job, target)),
   );
   return {
     keepingTargets,

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { StepRecord } from '@/records/plan';
-import type { Move } from '@/yard/rules';
+import { isDrive, type Move } from '@/yard/rules';
 
 /**
  * Every move rewrites a plan's steps and every launch reads past them, so they are one short
@@ -15,6 +15,7 @@ export function packSteps(moves: readonly Move[]): string {
     return position;
   };
   const steps = moves.map((move) =>
+    !isDrive(move) &&
     Object.keys(move).every((key) => key === 'from' || key === 'to' || key === 'carIds')
       ? [move.from, move.to, ...move.carIds].map(positionOf)
       : StepRecord.write(move),

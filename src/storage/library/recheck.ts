@@ -1,4 +1,4 @@
-import { findInconsistency } from '@/yard/consistency';
+import { findBadStep, findInconsistency } from '@/yard/consistency';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { replayPlan, stateAt } from '@/yard/replay';
@@ -20,5 +20,5 @@ export function isStillConsistent(layout: Layout, plan: Plan, sound: Plan | unde
   // A copy, so that this short replay does not take the place of the plan's own in the cache.
   const start = { ...stateAt(replayPlan(layout, sound), firstNew) };
   const moves = plan.moves.slice(firstNew);
-  return !findInconsistency(layout, { ...plan, start, moves, targets: [] });
+  return !findBadStep(layout, { ...plan, start, moves });
 }

@@ -1,10 +1,11 @@
 import { describeBlocked } from '@/wording/faults';
-import { quoted } from '@/wording/names';
+import { quoted, trackTitle } from '@/wording/names';
 import { findInconsistency, type Inconsistency } from '@/yard/consistency';
 import type { Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { nameKey } from '@/yard/names';
 import type { LayoutWithPlans, Plan } from '@/yard/plan';
+import { placeOf, placesOf } from '@/yard/rules';
 import type { Refusal } from '../refusal';
 import { findRepeat } from '../repeats';
 
@@ -41,10 +42,14 @@ export function checkPlan(layout: Layout, plan: Plan): Refusal | null {
 }
 
 /** Looser than the editor: tracks "A" and "Track A", or one named "Lead", were once allowed. */
-export function checkLayout({ name, tracks, cars }: Layout): Refusal | null {
+export function checkLayout(layout: Layout): Refusal | null {
+  const { name, tracks, cars } = layout;
   const where = `Layout ${quoted(name)}`;
   if (tracks.length > LIMITS.tracks) return { kind: 'too-many', what: 'tracks', where };
   if (cars.length > LIMITS.cars) return { kind: 'too-many', what: 'cars', where };
+  const unmeasured = placesOf(layout).find((id) => placeOf(layout, id).length === 0);
+  if (unmeasured)
+    return { kind: 'invalid', where, cause: `${trackTitle(layout, unmeasured)} has no length` };
   const repeats = Object.entries({
     'tracks have the id': findRepeat(tracks, ({ id }) => id)?.id,
     'tracks have the name': findRepeat(tracks, (track) => nameKey(track.name))?.name,

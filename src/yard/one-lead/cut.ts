@@ -1,8 +1,9 @@
 import type { CarId, TrackId } from '../layout';
 import { fail, succeed, type Result } from '../result';
+import type { Blocked, Move } from '../rules';
 import { carsOn, positionOf, type Yard } from '../state';
 import type { Cut, Step } from '../step';
-import { applyMove, type Blocked, type Move } from './move';
+import { applyMove } from './move';
 import { LEAD } from './places';
 
 /** On a track, the car and those between it and the lead. On the lead, the car and those beyond. */

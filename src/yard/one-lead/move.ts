@@ -1,29 +1,23 @@
 import type { CarId, Layout, TrackId } from '../layout';
 import type { Millimetres } from '../length';
 import { carsOn, freeLength, sameCars, type Yard, type YardState } from '../state';
-import type { Cut, Leg, Step } from '../step';
+import { unmadeStep, type Cut, type Leg, type Step } from '../step';
 import type { Rules } from './options';
 import { isInReach, LEAD, leadUseOf } from './places';
 
-export interface Move extends Cut {
+export interface LeadMove extends Cut {
   to: TrackId;
 }
 
 /** Why a move is refused, and on which track. */
-export type Blocked = { trackId: TrackId } & (
+export type LeadBlocked = { trackId: TrackId } & (
   | { kind: 'same-track' | 'cars-not-there' }
   | { kind: 'lead-must-empty' | 'must-use-lead' | 'not-connected' }
   | { kind: 'lead-too-short'; needs: Millimetres; has: Millimetres }
   | { kind: 'track-lacks'; lacks: Millimetres }
 );
 
-/** Whether the move would be allowed on a layout with other measurements. */
-export const isCuredByEditing = ({ kind }: Blocked): boolean =>
-  kind === 'not-connected' || kind === 'lead-too-short' || kind === 'track-lacks';
-
-export const tracksOfMove = ({ from, to }: Move): TrackId[] => [from, to];
-
-export const whyNotAStart = ({ rules, state }: Yard): Blocked | null =>
+export const whyNotAStart = ({ rules, state }: Yard): LeadBlocked | null =>
   !rules.holdOnLead && carsOn(state, LEAD).length > 0
     ? { kind: 'lead-must-empty', trackId: LEAD }
     : null;
@@ -31,7 +25,7 @@ export const whyNotAStart = ({ rules, state }: Yard): Blocked | null =>
 /** A step's own copy of the state, which its pull and its push change in place. */
 type Draft = Record<TrackId, readonly CarId[]>;
 
-function pull(state: Draft, { from, carIds }: Move): Leg {
+function pull(state: Draft, { from, carIds }: LeadMove): Leg {
   const staying = carsOn(state, from).slice(carIds.length);
   const riding = carsOn(state, LEAD).concat(carIds);
   state[from] = staying;
@@ -41,7 +35,7 @@ function pull(state: Draft, { from, carIds }: Move): Leg {
   return { direction: 'left', tracks: [from, LEAD], carIds: riding, uncouplings };
 }
 
-function push(state: Draft, { to, carIds }: Move): Leg {
+function push(state: Draft, { to, carIds }: LeadMove): Leg {
   const riding = carsOn(state, LEAD);
   const kept = riding.slice(0, -carIds.length);
   state[LEAD] = kept;
@@ -51,7 +45,11 @@ function push(state: Draft, { to, carIds }: Move): Leg {
 }
 
 /** Faults that no measurement could cure. */
-function whyNotAMove(rules: Rules, state: YardState, { from, to, carIds }: Move): Blocked | null {
+function whyNotAMove(
+  rules: Rules,
+  state: YardState,
+  { from, to, carIds }: LeadMove,
+): LeadBlocked | null {
   if (from === to) return { kind: 'same-track', trackId: from };
   if (rules.holdOnLead !== (from === LEAD || to === LEAD)) {
     return { kind: rules.holdOnLead ? 'must-use-lead' : 'lead-must-empty', trackId: LEAD };
@@ -63,7 +61,7 @@ function whyNotAMove(rules: Rules, state: YardState, { from, to, carIds }: Move)
   return isThere ? null : { kind: 'cars-not-there', trackId: from };
 }
 
-function whyNoFit(layout: Layout, { from, to, trainLength, after }: Step): Blocked | null {
+function whyNoFit(layout: Layout, { from, to, trainLength, after }: Step): LeadBlocked | null {
   if (!isInReach(layout, from)) return { kind: 'not-connected', trackId: from };
   if (!isInReach(layout, to)) return { kind: 'not-connected', trackId: to };
   if (from !== LEAD && trainLength > layout.leadLength) {
@@ -74,17 +72,16 @@ function whyNoFit(layout: Layout, { from, to, trainLength, after }: Step): Block
 }
 
 /** The one place where cars move: a pull, a push, or one of each. */
-export function applyMove(layout: Layout, rules: Rules, before: YardState, move: Move): Step {
+export function applyMove(layout: Layout, rules: Rules, before: YardState, move: LeadMove): Step {
   const { from, to, carIds } = move;
+  const refusal = whyNotAMove(rules, before, move);
+  if (refusal) return unmadeStep({ move, from, to, carIds, before }, refusal);
   const legs: Leg[] = [];
-  const blocked = whyNotAMove(rules, before, move);
-  const step = { move, from, to, carIds, before, after: before, legs, trainLength: 0, blocked };
-  if (blocked) return step;
-  const after = { ...before };
+  const after: Draft = { ...before };
   if (from !== LEAD) legs.push(pull(after, move));
-  step.trainLength = leadUseOf(layout, rules, after);
+  const trainLength = leadUseOf(layout, rules, after);
   if (to !== LEAD) legs.push(push(after, move));
-  step.after = after;
+  const step: Step = { move, from, to, carIds, before, after, legs, trainLength, blocked: null };
   step.blocked = whyNoFit(layout, step);
   return step;
 }

@@ -61,13 +61,14 @@ function survey(job: Job): Survey {
   return { ...job, targetOf, trackOfCar, sidings, spare: spare.sort((a, b) => a - b) };
 }
 
-function findUnreachable({ layout, state, targets, trackOfCar }: Survey): Obstacle[] {
+function findUnreachable(job: Survey): Obstacle[] {
+  const { layout, targets, trackOfCar } = job;
   const absent: Obstacle[] = [];
   const needed = new Set<TrackId>();
   for (const target of targets) {
     const from = trackOfCar.get(target.carId);
     if (from === undefined) absent.push({ kind: 'not-in-yard', carId: target.carId });
-    else if (from !== target.trackId || !isMet(state, target)) needed.add(from).add(target.trackId);
+    else if (from !== target.trackId || !isMet(job, target)) needed.add(from).add(target.trackId);
   }
   const cutOff = layout.tracks.filter(({ id, connected }) => !connected && needed.has(id));
   return absent.concat(cutOff.map(({ id }) => ({ kind: 'not-connected', trackId: id })));

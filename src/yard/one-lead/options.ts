@@ -34,7 +34,6 @@ export interface RuleOption {
   fixedBy?: 'steps' | 'start';
 }
 
-/** The switches for a plan that starts from `state`. */
 export function optionsOf({ rules, state }: Yard, hasSteps: boolean): RuleOption[] {
   const byStart = rulesNeededFor(state).holdOnLead ? 'start' : undefined;
   return [

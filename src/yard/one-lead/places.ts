@@ -12,20 +12,18 @@ export const placeOf = (layout: Layout, id: TrackId): Track =>
     ? { id, name: 'Lead', length: layout.leadLength, connected: true }
     : trackOf(layout, id);
 
-/** Every id that a state or a move may name, the lead's first. */
+/** The lead first. */
 export const placesOf = (layout: Layout): TrackId[] => [LEAD, ...layout.tracks.map(({ id }) => id)];
 
-/** Where cars may stand between steps. */
 export const standingPlaces = (layout: Layout, rules: Rules): TrackId[] =>
   placesOf(layout).filter((id) => id !== LEAD || rules.holdOnLead);
 
-/** Whether the locomotive can get there. */
 export const isInReach = (layout: Layout, id: TrackId): boolean =>
   id === LEAD || trackOf(layout, id).connected;
 
 export const leadUseOf = (layout: Layout, rules: Rules, state: YardState): Millimetres =>
   usedLength(layout, state, LEAD) + (rules.countLocoOnLead ? layout.locoLength : 0);
 
-/** The length left for more cars, beside the locomotive where it counts. Negative when overfull. */
+/** On the lead, beside the locomotive where it counts. */
 export const freeOn = ({ layout, rules, state }: Yard, id: TrackId): Millimetres =>
   id === LEAD ? layout.leadLength - leadUseOf(layout, rules, state) : freeLength(layout, state, id);
