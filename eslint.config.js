@@ -47,7 +47,7 @@ const KNOW_THE_LEAD = [
   'wording/one-lead.ts',
   'records/{layout,plan}.ts',
   'storage/documents/layout-documents.ts',
-  'puzzles/ready-made.ts',
+  'puzzles/ready-made*.ts',
   'parts/layout-form/{basics.tsx,draft.ts,read-draft.ts}',
   'screens/layout-editor/track-row.tsx',
 ];

@@ -1,88 +1,9 @@
-import type { CarColour, CarKind } from '@/yard/car-looks';
-import { spaceFor, type Layout, type Stamp } from '@/yard/layout';
-import { fromCentimetres } from '@/yard/length';
-import { newPlan, type Plan } from '@/yard/plan';
+import { spaceFor } from '@/yard/layout';
 import { placedCars, type Yard } from '@/yard/state';
+import { readyMade, type ReadyMadeYard, type Sketch } from './ready-made-sketch';
 
-export interface ReadyMadeYard {
-  key: string;
-  name: string;
-  blurb: string;
-  build(newStamp: () => Stamp): { layout: Layout; plan: Plan };
-}
-
-type CarSketch = [label: string, centimetres: number, target?: string, order?: number];
-
-/** Lengths are in centimetres, and each track lists its cars from the lead end. */
-interface Sketch {
-  name: string;
-  blurb: string;
-  planName: string;
-  lead: number;
-  loco: number;
-  holdOnLead?: boolean;
-  /** By label. No two cars of a yard have both the same colour and the same kind. */
-  looks: Record<string, [CarColour, CarKind]>;
-  tracks: Record<string, [centimetres: number, ...cars: CarSketch[]]>;
-}
-
-const CLEARANCE = fromCentimetres(0.5);
-const idOf = (name: string): string => name.replace(/\W/g, '');
-
-function readyMade({
-  name,
-  blurb,
-  planName,
-  lead,
-  loco,
-  holdOnLead = false,
-  looks,
-  ...sketch
-}: Sketch): ReadyMadeYard {
-  const tracks = Object.entries(sketch.tracks).map(([trackName, [length, ...cars]]) => ({
-    id: idOf(trackName),
-    trackName,
-    length,
-    cars,
-  }));
-  const cars = tracks.flatMap((track) => track.cars);
-  function build(newStamp: () => Stamp): { layout: Layout; plan: Plan } {
-    const { id, now } = newStamp();
-    const layout: Layout = {
-      id,
-      name,
-      leadLength: fromCentimetres(lead),
-      locoLength: fromCentimetres(loco),
-      tracks: tracks.map((track) => ({
-        id: track.id,
-        name: track.trackName,
-        length: fromCentimetres(track.length),
-        connected: true,
-      })),
-      cars: cars.map(([label, length]) => ({
-        id: idOf(label),
-        label,
-        length: fromCentimetres(length),
-        clearance: CLEARANCE,
-        colour: looks[label]![0],
-        kind: looks[label]![1],
-      })),
-      createdAt: now,
-      updatedAt: now,
-    };
-    const start = Object.fromEntries(
-      tracks.map((track) => [track.id, track.cars.map(([label]) => idOf(label))]),
-    );
-    const targets = cars.flatMap(([label, , track, order = null]) =>
-      track ? [{ carId: idOf(label), trackId: idOf(track), order }] : [],
-    );
-    return {
-      layout,
-      plan: newPlan(newStamp(), { layoutId: id, name: planName, holdOnLead, start, targets }),
-    };
-  }
-  return { key: idOf(name), name, blurb, build };
-}
+export { READY_MADE_TRACK_PLANS } from './track-plan/ready-made';
+export type { ReadyMadeYard };
 
 const INGLENOOK_WAGONS: Sketch['looks'] = {
   A: ['oxide-red', 'boxcar'],

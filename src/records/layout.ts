@@ -8,6 +8,8 @@ import { LEAD } from '@/yard/one-lead/places';
 import { list, optional, plain, recordOf, writtenAs } from './field';
 import { centimetres, Flag, Id, name, Tick, Text, Time } from './values';
 
+const Kind = plain(v.picklist(CAR_KINDS));
+
 export const TrackRecord = recordOf<Track>()({
   id: plain(v.pipe(Id.schema, v.notValue(LEAD, 'This id belongs to the lead'))),
   name: name(LIMITS.trackName),
@@ -15,6 +17,7 @@ export const TrackRecord = recordOf<Track>()({
   connected: writtenAs('connectedToLead', Flag),
   keepClear: Tick,
   spots: optional(list(recordOf<Spot>()({ id: Id, name: name(LIMITS.trackName) }))),
+  takes: optional(list(Kind)),
 });
 
 const JoinRecord = recordOf<Join>()({
@@ -28,7 +31,7 @@ export const CarRecord = recordOf<Car>()({
   length: writtenAs('lengthCm', centimetres()),
   clearance: writtenAs('clearanceCm', centimetres(CLEARANCE_RANGE)),
   fullName: optional(Text),
-  kind: optional(plain(v.picklist(CAR_KINDS))),
+  kind: optional(Kind),
   colour: optional(plain(v.picklist(CAR_COLOURS))),
   note: optional(name(LIMITS.carNote)),
 });

@@ -1,4 +1,4 @@
-import type { CarLooks } from './car-looks';
+import type { CarKind, CarLooks } from './car-looks';
 import type { Scale } from './convert';
 import type { Millimetres } from './length';
 
@@ -25,6 +25,8 @@ export interface Track {
   keepClear?: true;
   /** In the order in which a state lists the track's cars. */
   spots?: readonly Spot[];
+  /** The kinds of car that a deal may send here, or any kind without it. No rule depends on it. */
+  takes?: readonly CarKind[];
 }
 
 /** A train can pass between the right end of `left` and the left end of `right`. */

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { YardPicture } from '@/board/yard-picture';
 import { newStamp } from '@/device/stamp';
-import { READY_MADE_YARDS, type ReadyMadeYard } from '@/puzzles/ready-made';
+import { READY_MADE_TRACK_PLANS, READY_MADE_YARDS, type ReadyMadeYard } from '@/puzzles/ready-made';
 import { routes } from '@/parts/navigation/routes';
 import { useLibrary } from '@/storage/hooks';
+import { Button } from '@/ui/button';
 import { Fill } from '@/ui/card';
 import { Column } from '@/ui/screen';
 import { Heading, Text } from '@/ui/text';
@@ -48,12 +49,22 @@ function YardCard({ yard }: { yard: ReadyMadeYard }): ReactElement {
 
 export function ReadyMadeYards(): ReactElement {
   const styles = useStyles();
+  const [showsAll, setShowsAll] = useState(false);
+  const yards = showsAll ? [...READY_MADE_YARDS, ...READY_MADE_TRACK_PLANS] : READY_MADE_YARDS;
   return (
     <Column style={styles.section}>
       <Heading style={styles.heading}>Ready-made yards</Heading>
-      {READY_MADE_YARDS.map((yard) => (
+      {yards.map((yard) => (
         <YardCard key={yard.key} yard={yard} />
       ))}
+      {!showsAll && (
+        <Button
+          label="Timesaver and other track plans"
+          icon="add"
+          kind="quiet"
+          onPress={() => setShowsAll(true)}
+        />
+      )}
     </Column>
   );
 }
