@@ -1,12 +1,22 @@
-import type { Layout } from '@/yard/layout';
+import { asSeen, LOCO, type Layout } from '@/yard/layout';
 import type { Replay } from '@/yard/replay';
+import { openEndOf } from '@/yard/rules';
+import { countMet, endOf, spotOf, type Aim, type Target } from '@/yard/target';
+import { carLabel, isolated, trackTitle } from './names';
 
-import { countMet, type Aim, type Target } from '@/yard/target';
-import { carLabel, trackTitle } from './names';
+/** "position 1", "block 2 from the left", "Door 1" or "at the left end". Empty where any will do. */
+export function describePlace(layout: Layout, target: Target): string {
+  const { carId, trackId, order, block } = target;
+  if (order === null && block === undefined) return isolated(spotOf(layout, target)?.name ?? '');
+  const side = asSeen(layout, endOf(target));
+  if (carId === LOCO) return `at the ${side} end`;
+  const place = order === null ? `block ${block}` : `position ${order}`;
+  return openEndOf(layout, trackId) === endOf(target) ? place : `${place} from the ${side}`;
+}
 
 /** "Track B, position 1" */
-export const describeDestination = (layout: Layout, { trackId, order }: Target): string =>
-  trackTitle(layout, trackId) + (order === null ? '' : `, position ${order}`);
+export const describeDestination = (layout: Layout, target: Target): string =>
+  [trackTitle(layout, target.trackId), describePlace(layout, target)].filter(Boolean).join(', ');
 
 /** "X to Track B, position 1" */
 export const describeTarget = (layout: Layout, target: Target): string =>

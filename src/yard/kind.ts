@@ -11,6 +11,9 @@ export interface Kind {
   standingPlaces(layout: Layout, rules: Rules): TrackId[];
   isInReach(layout: Layout, trackId: TrackId): boolean;
   firstEndOf(layout: Layout, trackId: TrackId): Side;
+  openEndOf(layout: Layout, trackId: TrackId): Side | null;
+  exits: readonly Side[];
+  whyNoCarsOn(layout: Layout, rules: Rules, trackId: TrackId): Blocked | null;
   freeOn(yard: Yard, trackId: TrackId): Millimetres;
   trainOf(yard: Yard, chosen?: readonly CarId[]): Train;
   fitsOf(layout: Layout, step: Step): TightFit[];

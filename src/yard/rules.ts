@@ -45,6 +45,17 @@ export const isInReach = (layout: Layout, trackId: TrackId): boolean =>
 export const firstEndOf = (layout: Layout, trackId: TrackId): Side =>
   kindOf(layout).firstEndOf(layout, trackId);
 
+/** A dead end's one way in. */
+export const openEndOf = (layout: Layout, trackId: TrackId): Side | null =>
+  kindOf(layout).openEndOf(layout, trackId);
+
+/** The sides by which a finished train may leave. */
+export const exitsOf = (layout: Layout): readonly Side[] => kindOf(layout).exits;
+
+/** Why no car may be left on a track, or sent there. */
+export const whyNoCarsOn = (layout: Layout, rules: Rules, trackId: TrackId): Blocked | null =>
+  kindOf(layout).whyNoCarsOn(layout, rules, trackId);
+
 /** The length left for more cars. Negative when overfull. */
 export const freeOn = (yard: Yard, trackId: TrackId): Millimetres =>
   kindOf(yard.layout).freeOn(yard, trackId);

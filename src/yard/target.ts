@@ -1,5 +1,5 @@
 import { hasTrack, LOCO, trackOf, withoutLoco } from './layout';
-import type { CarId, Layout, TrackId } from './layout';
+import type { CarId, Layout, Side, Spot, TrackId } from './layout';
 import { carsOn, straddledTracks, type Yard } from './state';
 
 /** It has at most one of an order, a block and a spot. With none, anywhere on the track will do. */
@@ -36,11 +36,25 @@ export function targetsByCar(targets: readonly Target[]): ReadonlyMap<CarId, Tar
   return index;
 }
 
+/** Anywhere on its track will do. */
+export const isPlain = ({ order, block, spotId }: Target): boolean =>
+  order === null && block === undefined && spotId === undefined;
+
+/** The end that its order or block counts from. */
+export const endOf = ({ fromRight }: Target): Side => (fromRight ? 'right' : 'left');
+
+export const countedFrom = (end: Side): Pick<Target, 'fromRight'> =>
+  end === 'right' ? { fromRight: true } : {};
+
+export const spotsOf = (layout: Layout, trackId: TrackId): readonly Spot[] =>
+  (hasTrack(layout, trackId) && trackOf(layout, trackId).spots) || [];
+
 /** The place of a target's spot in its track's list, or -1 without one. */
 export const spotIndexOf = (layout: Layout, { trackId, spotId }: Target): number =>
-  spotId !== undefined && hasTrack(layout, trackId)
-    ? (trackOf(layout, trackId).spots ?? []).findIndex(({ id }) => id === spotId)
-    : -1;
+  spotsOf(layout, trackId).findIndex(({ id }) => id === spotId);
+
+export const spotOf = (layout: Layout, target: Target): Spot | undefined =>
+  spotsOf(layout, target.trackId)[spotIndexOf(layout, target)];
 
 /** `row` holds the target of each car on the track, where that is this track. */
 type Row = readonly (Target | undefined)[];
@@ -64,7 +78,7 @@ export function isMet({ layout, state, targets }: Aim, target: Target): boolean 
   const { carId, trackId, order, block, spotId, fromRight } = target;
   const standing = carsOn(state, trackId);
   if (!standing.includes(carId) || straddledTracks(state).includes(trackId)) return false;
-  if (order === null && block === undefined && spotId === undefined) return true;
+  if (isPlain(target)) return true;
 
   const counted = carId === LOCO ? [...standing] : withoutLoco(standing);
   if (fromRight && spotId === undefined) counted.reverse();
@@ -87,11 +101,21 @@ export const isSolved = (aim: Aim): boolean =>
 /** False with no targets, since there is then nothing to have finished. */
 export const allMet = (aim: Aim): boolean => aim.targets.length > 0 && isSolved(aim);
 
-/** By track, and on each from the lead end. */
+/** The cars that stand on the track of a train in blocks, and are no part of it. */
+export function strangersOn({ state, targets }: Aim, trackId: TrackId): CarId[] {
+  const byCar = targetsByCar(targets);
+  return withoutLoco(carsOn(state, trackId)).filter((id) => byCar.get(id)?.trackId !== trackId);
+}
+
+/** By track, and on each the locomotive and then the cars, as their places are counted. */
 export function inYardOrder(layout: Layout, targets: readonly Target[]): Target[] {
   const ranks = new Map(layout.tracks.map(({ id }, index) => [id, index]));
-  const rank = ({ trackId }: Target): number => ranks.get(trackId) ?? 0;
-  const place = ({ order }: Target): number => order ?? Number.MAX_SAFE_INTEGER;
+  const rank = ({ trackId }: Target): number => ranks.get(trackId) ?? -1;
+  function place(target: Target): number {
+    if (target.carId === LOCO) return 0;
+    if (isPlain(target)) return Number.MAX_SAFE_INTEGER;
+    return target.order ?? target.block ?? spotIndexOf(layout, target) + 1;
+  }
   return [...targets].sort((a, b) => rank(a) - rank(b) || place(a) - place(b));
 }
 

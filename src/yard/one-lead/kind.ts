@@ -10,6 +10,10 @@ export const ONE_LEAD: Kind = {
   standingPlaces,
   isInReach,
   firstEndOf: () => 'left',
+  openEndOf: () => 'left',
+  exits: ['left'],
+  whyNoCarsOn: (layout, rules, trackId) =>
+    standingPlaces(layout, rules).includes(trackId) ? null : { kind: 'lead-must-empty', trackId },
   freeOn,
   trainOf,
   fitsOf,

@@ -1,4 +1,4 @@
-import { opposite, type Join, type Layout, type Side, type TrackId } from '../layout';
+import { asSeen, opposite, type Join, type Layout, type Side, type TrackId } from '../layout';
 
 type Ends = Record<Side, TrackId[]>;
 
@@ -53,9 +53,12 @@ function findMainPart(layout: Layout): Set<TrackId> {
 export const isInReach = (layout: Layout, trackId: TrackId): boolean =>
   (mainParts.get(layout) ?? findMainPart(layout)).has(trackId);
 
-/** Where a new order counts from: a dead end's open end, and otherwise the left as it is seen. */
-export function firstEndOf(layout: Layout, trackId: TrackId): Side {
+export function openEndOf(layout: Layout, trackId: TrackId): Side | null {
   const isOpen = (side: Side): boolean => joinedAt(layout, trackId, side).length > 0;
-  if (isOpen('left') !== isOpen('right')) return isOpen('left') ? 'left' : 'right';
-  return layout.isFlipped ? 'right' : 'left';
+  if (isOpen('left') === isOpen('right')) return null;
+  return isOpen('left') ? 'left' : 'right';
 }
+
+/** Where a new order counts from: a dead end's open end, and otherwise the left as it is seen. */
+export const firstEndOf = (layout: Layout, trackId: TrackId): Side =>
+  openEndOf(layout, trackId) ?? asSeen(layout, 'left');

@@ -1,6 +1,6 @@
 import type { Kind } from '../kind';
-import type { Layout, TrackId } from '../layout';
-import { firstEndOf, isInReach } from './joins';
+import { trackOf, type Layout, type TrackId } from '../layout';
+import { firstEndOf, isInReach, openEndOf } from './joins';
 import { findFouling, whyNotAStart, withLocomotive } from './start';
 import { fitsOf, freeOn, trainOf } from './train';
 
@@ -11,6 +11,10 @@ export const TRACK_PLAN: Kind = {
   standingPlaces: placesOf,
   isInReach,
   firstEndOf,
+  openEndOf,
+  exits: ['left', 'right'],
+  whyNoCarsOn: (layout, _, trackId) =>
+    trackOf(layout, trackId).keepClear ? { kind: 'keep-clear', trackId } : null,
   freeOn,
   trainOf,
   fitsOf,
