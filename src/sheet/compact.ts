@@ -2,7 +2,7 @@ import { clamp } from '@/drawing/box';
 import { textWidth } from '@/drawing/text-width';
 import { carLabel, trackName } from '@/wording/names';
 import { cm } from '@/wording/numbers';
-import { carInOrder } from '@/wording/steps';
+import { carInOrder } from '@/wording/instruction';
 import type { CarId, Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';

@@ -1,7 +1,7 @@
 import { describeCar } from '@/wording/cars';
 import { describeBlocked } from '@/wording/faults';
-import { describeTrainLength, termsFor } from '@/wording/rules';
-import { describeStep, describeTightFit, instructionsFor } from '@/wording/steps';
+import { describeTrainLength, instructionsFor, termsFor } from '@/wording/rules';
+import { describeStep, describeTightFit } from '@/wording/steps';
 import { describeDestination, finalStatus } from '@/wording/targets';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
@@ -24,7 +24,8 @@ const cautions = (layout: Layout, step: Step): string[] =>
 
 function stepBlock(layout: Layout, step: Step, number: number, after: Html[]): Html {
   const orders = instructionsFor(layout, step).map(
-    ({ action, uncouple }) => markup`<p>${unbroken(action)}</p><p class="uncouple">${uncouple}</p>`,
+    ({ action, uncouple }) =>
+      markup`<p>${unbroken(action)}</p>${!!uncouple && markup`<p class="uncouple">${uncouple}</p>`}`,
   );
   return markup`<div class="step"><h3>${TICK_BOX}${unbroken(describeStep(layout, number, step))}</h3>
 <div class="orders">${orders}<p>${describeTrainLength(layout, step)}</p>${cautions(layout, step).map((text) => markup`<p class="warning">${unbroken(text)}</p>`)}</div>

@@ -26,6 +26,6 @@ export function measurements(layout: Layout, plan: Plan): Html {
     );
   });
   return markup`<h2>Measurements</h2>
-<div class="list">${measurementsOf(layout, plan).map(([name, value]) => entry(name, value))}</div>
+<div class="list">${measurementsOf(layout, plan).map((each) => entry(...each))}</div>
 <h3>Cars as they stand at the start, with length + clearance</h3>${cars}`;
 }

@@ -7,7 +7,7 @@ import { trackTitle } from './names';
 import { cm, formatLength } from './numbers';
 import { describeLeadBlock, LEAD_HAS_NAME, LEAD_VERDICTS } from './one-lead';
 import { trackAsSubject, trackInSentence } from './rules';
-import { describeDriveBlock } from './track-plan';
+import { describeDriveBlock } from './track-plan/blocked';
 
 export function describeBlocked(layout: Layout, blocked: Blocked | Overfull): string {
   const { trackId } = blocked;

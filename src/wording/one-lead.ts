@@ -4,13 +4,14 @@ import type { LeadBlocked } from '@/yard/one-lead/move';
 import { LEAD } from '@/yard/one-lead/places';
 import type { Blocked, Change, Obstacle, RuleOption, Rules } from '@/yard/rules';
 import type { Leg, Step } from '@/yard/step';
+import { describeUncoupling, type Instruction } from './instruction';
 import { carLabel, titleOfTrack, trackTitle } from './names';
 import { cm, countOf, formatLength } from './numbers';
+import type { Measurement, Terms, Words } from './words';
 
-export const LEAD_TERMS = {
+const LEAD_TERMS: Terms = {
   longestTrain: 'Peak lead use',
   outOfReach: 'Not connected',
-  /** Where a track's positions are counted from. */
   firstEnd: 'the lead end',
   firstPosition: '1 is closest to the lead.',
   bearings: 'The lead is on the left.',
@@ -26,7 +27,7 @@ export const trackInSentence = (layout: Layout, trackId: TrackId): string =>
   trackId === LEAD ? 'the lead' : trackTitle(layout, trackId);
 
 /** "Track A", "Track Caboose" or "Lead", as the subject of a refusal. */
-export function trackAsSubject(layout: Layout, trackId: TrackId): string {
+function trackAsSubject(layout: Layout, trackId: TrackId): string {
   const title = trackTitle(layout, trackId);
   return trackId === LEAD || /\btrack\b/i.test(title) ? title : `Track ${title}`;
 }
@@ -92,8 +93,8 @@ export const describeHowToMove = (rules: Rules): string =>
   rules.holdOnLead ? 'Tap a car, then the lead or a track' : 'Tap a car, then a track. Or drag it.';
 
 /** The lead, the locomotive and the tracks. */
-export function measurementsOf(layout: Layout, rules: Rules): [name: string, value: string][] {
-  const measure = ({ name, length, connected }: Track): [string, string] => [
+function measurementsOf(layout: Layout, rules: Rules): Measurement[] {
+  const measure = ({ name, length, connected }: Track): Measurement => [
     titleOfTrack(name),
     cm(length) + (connected ? '' : ', not connected'),
   ];
@@ -108,7 +109,7 @@ export function measurementsOf(layout: Layout, rules: Rules): [name: string, val
 const isPull = ({ direction }: Leg): boolean => direction === 'left';
 
 /** ["cars B,C", "from Track 2 to Track 4"] or ["pull cars B,C", "from Track 2"] */
-export function phrasesFor(layout: Layout, step: Step, cars: string): [string, string] {
+function phrasesFor(layout: Layout, step: Step, cars: string): [string, string] {
   const from = `from ${trackTitle(layout, step.from)}`;
   const to = `to ${trackTitle(layout, step.to)}`;
   if (step.legs.length !== 1) return [cars, `${from} ${to}`];
@@ -116,12 +117,30 @@ export function phrasesFor(layout: Layout, step: Step, cars: string): [string, s
 }
 
 /** What to do on one leg of a step. */
-export function describeLeg(layout: Layout, step: Step, leg: Leg): string {
+function describeLeg(layout: Layout, step: Step, leg: Leg): string {
   const cars = countOf(step.carIds.length, 'car');
   if (isPull(leg)) return `Pull ${cars} from ${trackTitle(layout, step.from)}`;
   const pronoun = step.carIds.length === 1 ? 'it' : 'them';
   return `Push ${step.legs.length > 1 ? pronoun : cars} to ${trackTitle(layout, step.to)}`;
 }
 
-export const describeTrainLength = (layout: Layout, { trainLength }: Step): string =>
-  `Needs ${formatLength(trainLength)} of the lead's ${cm(layout.leadLength)}`;
+function instructionFor(layout: Layout, step: Step, leg: Leg): Instruction {
+  const [parts] = leg.uncouplings;
+  return {
+    action: describeLeg(layout, step, leg),
+    uncouple: parts ? describeUncoupling(layout, parts) : 'Take every car on the track',
+    parts,
+    trackId: isPull(leg) ? step.from : step.to,
+  };
+}
+
+export const LEAD_WORDS: Words = {
+  terms: LEAD_TERMS,
+  trackAsSubject,
+  describeEnd: (_, side) => (side === 'left' ? LEAD_TERMS.firstEnd : 'the far end'),
+  measurementsOf,
+  phrasesFor,
+  instructionsFor: (layout, step) => step.legs.map((leg) => instructionFor(layout, step, leg)),
+  describeTrainLength: (layout, { trainLength }) =>
+    `Needs ${formatLength(trainLength)} of the lead's ${cm(layout.leadLength)}`,
+};

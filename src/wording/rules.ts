@@ -1,15 +1,36 @@
 /** The words that depend on a layout's kind, as `yard/rules.ts` holds the rules that do. */
-import { isTrackPlan, type Layout, type TrackId } from '@/yard/layout';
-import { trackTitle } from './names';
-import { LEAD_TERMS, trackAsSubject as asLeadSubject } from './one-lead';
+import { isTrackPlan, type Layout } from '@/yard/layout';
+import { LEAD_WORDS } from './one-lead';
+import { TRACK_PLAN_WORDS } from './track-plan/words';
+import type { Terms, Words } from './words';
 
 export { describeHowToMove, describeOption, describeRules } from './one-lead';
-export { describeLeg, describeTrainLength, measurementsOf, phrasesFor } from './one-lead';
 export { trackInSentence } from './one-lead';
+export type { Terms };
 
-export type Terms = typeof LEAD_TERMS;
+const wordsFor = (layout: Layout): Words => (isTrackPlan(layout) ? TRACK_PLAN_WORDS : LEAD_WORDS);
 
-export const termsFor = (_layout: Layout): Terms => LEAD_TERMS;
+export const termsFor = (layout: Layout): Terms => wordsFor(layout).terms;
 
-export const trackAsSubject = (layout: Layout, trackId: TrackId): string =>
-  (isTrackPlan(layout) ? trackTitle : asLeadSubject)(layout, trackId);
+/** A track as the subject of a refusal. */
+export const trackAsSubject: Words['trackAsSubject'] = (layout, trackId) =>
+  wordsFor(layout).trackAsSubject(layout, trackId);
+
+/** A stored side of a track as the user sees it: "the right end", or "the lead end". */
+export const describeEnd: Words['describeEnd'] = (layout, side) =>
+  wordsFor(layout).describeEnd(layout, side);
+
+/** The locomotive and the tracks. */
+export const measurementsOf: Words['measurementsOf'] = (layout, rules) =>
+  wordsFor(layout).measurementsOf(layout, rules);
+
+/** A step in two parts, of which the second may be empty. `cars` names the cut, where a step has one. */
+export const phrasesFor: Words['phrasesFor'] = (layout, step, cars) =>
+  wordsFor(layout).phrasesFor(layout, step, cars);
+
+/** What to do at the layout, in the order in which it is done. */
+export const instructionsFor: Words['instructionsFor'] = (layout, step, name) =>
+  wordsFor(layout).instructionsFor(layout, step, name);
+
+export const describeTrainLength: Words['describeTrainLength'] = (layout, step) =>
+  wordsFor(layout).describeTrainLength(layout, step);

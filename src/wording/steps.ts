@@ -1,9 +1,8 @@
-import { carOf, type CarId, type Layout } from '@/yard/layout';
-import type { Step, TightFit, Uncoupling } from '@/yard/step';
-import { describeCar } from './cars';
-import { carLabel, carLabels } from './names';
+import { carOf, type Layout } from '@/yard/layout';
+import type { Step, TightFit } from '@/yard/step';
+import { carLabels } from './names';
 import { cm } from './numbers';
-import { describeLeg, phrasesFor, trackInSentence } from './rules';
+import { phrasesFor, trackInSentence } from './rules';
 
 export const REAL_LAYOUT_REMINDER =
   'Check couplers, turnout positions and clearance on the real layout.';
@@ -18,36 +17,12 @@ export function phrasesOfStep(layout: Layout, step: Step): [what: string, where:
 }
 
 export const describeMove = (layout: Layout, step: Step): string =>
-  phrasesOfStep(layout, step).join(' ');
+  phrasesOfStep(layout, step).join(' ').trimEnd();
 
 export const numbered = (number: number, text: string): string => `Step ${number}: ${text}`;
 
 export const describeStep = (layout: Layout, number: number, step: Step): string =>
   numbered(number, describeMove(layout, step));
-
-/** One thing to do at the layout, and where to uncouple for it. */
-export interface Instruction {
-  action: string;
-  uncouple: string;
-}
-
-/** As `describeCar`, but a road and its number stay on one line. */
-export const carInOrder = (layout: Layout, carId: CarId): string =>
-  describeCar(layout, carId, carLabel(layout, carId).replace(/ /g, '\u00a0'));
-
-function describeUncoupling(layout: Layout, { near, far }: Uncoupling): string {
-  const first = near === null ? 'the locomotive' : carInOrder(layout, near);
-  return `Uncouple between ${first} and ${carInOrder(layout, far)}`;
-}
-
-/** One for each leg. */
-export const instructionsFor = (layout: Layout, step: Step): Instruction[] =>
-  step.legs.map((leg) => ({
-    action: describeLeg(layout, step, leg),
-    uncouple:
-      leg.uncouplings.map((uncoupling) => describeUncoupling(layout, uncoupling)).join('. ') ||
-      'Take every car on the track',
-  }));
 
 export const describeTightFit = (layout: Layout, { trackId, spare }: TightFit): string =>
   `Tight fit: ${spare === 0 ? 'nothing' : cm(spare)} to spare on ${trackInSentence(layout, trackId)}`;

@@ -1,7 +1,7 @@
 import { describePlanFault } from '@/wording/faults';
 import { notesOn } from '@/wording/cars';
-import { describeTrainLength } from '@/wording/rules';
-import { describeTightFit, instructionsFor, REAL_LAYOUT_REMINDER } from '@/wording/steps';
+import { describeTrainLength, instructionsFor } from '@/wording/rules';
+import { describeTightFit, REAL_LAYOUT_REMINDER } from '@/wording/steps';
 import { finalStatus } from '@/wording/targets';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
@@ -49,10 +49,10 @@ function ordersAt(layout: Layout, plan: Plan, place: RunPlace): Briefing {
       const step = replay.steps[place.done]!;
       return {
         cautions: tightFits(layout, step).map((fit) => describeTightFit(layout, fit)),
-        orders: instructionsFor(layout, step).map(({ action, uncouple }, leg) => ({
+        orders: instructionsFor(layout, step).map(({ action, uncouple = '', parts }) => ({
           action,
           detail: uncouple,
-          parts: step.legs[leg]?.uncouplings[0],
+          parts,
         })),
         notes: notesOn(layout, step.carIds),
         room: describeTrainLength(layout, step),

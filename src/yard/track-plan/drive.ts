@@ -108,6 +108,6 @@ export function applyDrive(layout: Layout, before: YardState, move: Drive): Step
   const coupled = facing(go, train).filter((id) => riding.has(id));
   const after = { ...before, ...placed, [ARRIVAL]: { heading: go, covers, coupled } };
   const blocked = whyNoWay(layout, before, move) ?? whyNoFit(layout, after, move);
-  const trainLength = lengthOfCars(layout, leg.carIds);
+  const trainLength = lengthOfCars(layout, [LOCO, ...moved]);
   return { move, from, to, carIds: moved, before, after, legs: [leg], trainLength, blocked };
 }

@@ -2,7 +2,7 @@ import { LOCO, withoutLoco, type CarId, type TrackId } from '../layout';
 import { ARRIVAL, carsOn, type YardState } from '../state';
 import type { Leg, Uncoupling } from '../step';
 import type { Drive } from './drive';
-import { facing, vehiclesOfTrain } from './train';
+import { facing } from './train';
 
 const tracksByVehicle = (state: YardState, trackIds: readonly TrackId[]): Map<CarId, TrackId> =>
   new Map(trackIds.flatMap((trackId) => carsOn(state, trackId).map((id) => [id, trackId])));
@@ -20,30 +20,38 @@ export function legOf(
   const trackIds = Object.keys(placed);
   const [was, is] = [tracksByVehicle(before, trackIds), tracksByVehicle(placed, trackIds)];
   const moves = (id: CarId): boolean => id === LOCO || was.get(id) !== is.get(id);
-  // Nobody knows what was coupled at the start, so the orders allow for all of it.
-  const coupled = new Set(before[ARRIVAL]?.coupled ?? vehiclesOfTrain(before));
+  // Nobody knows what is coupled at the start, so the first orders both couple and uncouple.
+  const arrival = before[ARRIVAL];
+  const coupled = new Set(arrival?.coupled ?? [LOCO]);
 
   const stops = line.filter((trackId) => leave[trackId]);
-  const left = new Set(stops.flatMap((trackId) => carsOn(placed, trackId)));
-  const rides = (id: CarId): boolean => moves(id) || (coupled.has(id) && !left.has(id));
-  const isRiding = gathered.map(rides);
-  const riding = gathered.slice(isRiding.indexOf(true), isRiding.lastIndexOf(true) + 1);
+  const cutOn = (trackId: TrackId): CarId[] => facing(go, carsOn(placed, trackId));
+  const isHauledTo = (trackId: TrackId): boolean =>
+    cutOn(trackId).some((id) => line.indexOf(was.get(id)!) < line.indexOf(trackId));
+  const firstHauled = stops.findIndex(isHauledTo);
+  const staying = (firstHauled < 0 ? stops : stops.slice(0, firstHauled)).flatMap(cutOn);
+  const isBeyond = (id: CarId): boolean =>
+    was.get(id) === line[line.length - 1] && !moves(id) && !coupled.has(id);
+  const riding = gathered.slice(staying.length).filter((id) => !isBeyond(id));
+  const rides = new Set(riding);
 
   const uncouplings = stops.flatMap((trackId): Uncoupling[] => {
-    const far = facing(go, carsOn(placed, trackId)).pop()!;
+    const far = cutOn(trackId).pop()!;
     const near = gathered[gathered.indexOf(far) + 1]!;
-    const isOnlyBeside = !moves(far) && !coupled.has(far) && coupled.has(near);
+    const isOnlyBeside = arrival && !rides.has(far) && !coupled.has(far) && coupled.has(near);
     return isOnlyBeside ? [] : [{ near: near === LOCO ? null : near, far, trackId }];
   });
   const setOuts = stops
     .map((trackId) => ({
       trackId,
-      carIds: carsOn(placed, trackId).filter((id) => moves(id) || coupled.has(id)),
+      carIds: carsOn(placed, trackId).filter((id) => rides.has(id) || coupled.has(id)),
     }))
     .filter(({ carIds }) => carIds.length > 0);
-  const newlyRiding = new Set(riding.filter((id) => !coupled.has(id)));
   const pickUps = line
-    .map((from) => ({ from, carIds: carsOn(before, from).filter((id) => newlyRiding.has(id)) }))
+    .map((from) => ({
+      from,
+      carIds: carsOn(before, from).filter((id) => rides.has(id) && !coupled.has(id)),
+    }))
     .filter(({ carIds }) => carIds.length > 0);
 
   return {

@@ -1,8 +1,7 @@
-/** Every sentence about driving on a track plan. The rest of this folder chooses among them. */
 import type { Layout } from '@/yard/layout';
 import type { DriveBlocked } from '@/yard/track-plan/drive';
-import { trackTitle } from './names';
-import { cm } from './numbers';
+import { trackTitle } from '../names';
+import { cm } from '../numbers';
 
 export function describeDriveBlock(
   layout: Layout,

@@ -1,0 +1,111 @@
+/** The words for a drive. */
+import { asSeen, LOCO, opposite, type CarId, type Layout, type Side } from '@/yard/layout';
+import type { Step } from '@/yard/step';
+import { joinedAt } from '@/yard/track-plan/joins';
+import { tasksOf, type Task } from '@/yard/track-plan/tasks';
+import { facing } from '@/yard/track-plan/train';
+import { carInOrder, describeUncoupling, labelInOrder } from '../instruction';
+import type { Instruction, NameCar } from '../instruction';
+import { carLabel, listOf, trackTitle } from '../names';
+import { countOf } from '../numbers';
+
+const MOST_LISTED = 3;
+/** The cars that come along are only a check, so few are named. */
+const MOST_LISTED_IN_TRAIN = 2;
+
+export const SIDE_NAMES: Record<Side, string> = { left: 'Left', right: 'Right' };
+
+interface Context {
+  layout: Layout;
+  step: Step;
+  name: NameCar;
+}
+
+/** "X and Y", or by the ends: "5 cars (X to Z)". */
+function nameCut({ layout, name }: Context, carIds: readonly CarId[]): string {
+  const names = carIds.map((id) => name(layout, id));
+  return names.length <= MOST_LISTED
+    ? listOf(names)
+    : `${countOf(names.length, 'car')} (${names[0]} to ${names[names.length - 1]})`;
+}
+
+/** "pulling X and pushing 3 cars" */
+function describeLoad({ layout, name }: Context, task: Extract<Task, { kind: 'drive' }>): string {
+  const label = name === carInOrder ? labelInOrder : name;
+  const isListed = task.pulled.length + task.pushed.length <= MOST_LISTED_IN_TRAIN;
+  const clause = (verb: string, carIds: readonly CarId[]): string[] => {
+    if (carIds.length === 0) return [];
+    const cars = isListed
+      ? listOf(carIds.map((id) => label(layout, id)))
+      : countOf(carIds.length, 'car');
+    return [`${verb} ${cars}`];
+  };
+  return listOf([...clause('pulling', task.pulled), ...clause('pushing', task.pushed)]);
+}
+
+function instructionFor(context: Context, task: Task): Instruction {
+  const { layout, step, name } = context;
+  const { direction, tracks } = step.legs[0]!;
+  const arrow = asSeen(layout, direction);
+  const { trackId } = task;
+  const track = trackTitle(layout, trackId);
+  const say = (action: string, title: string, text: string, rearFirst: CarId[] = []) => ({
+    action,
+    trackId,
+    placard: { title, text, carIds: facing(arrow, rearFirst) },
+  });
+
+  switch (task.kind) {
+    case 'drive': {
+      const title = `${SIDE_NAMES[arrow]} to ${track}`;
+      const by = listOf(tracks.slice(1, -1).map((id) => trackTitle(layout, id)));
+      const text = [by && `by ${by}`, describeLoad(context, task)].filter(Boolean).join(', ');
+      const train = [...task.pulled].reverse().concat(LOCO, task.pushed);
+      const said = say(text ? `${title}${by ? '' : ','} ${text}` : title, title, text, train);
+      return { ...said, placard: { ...said.placard, arrow } };
+    }
+    case 'couple':
+    case 'push': {
+      const cars = nameCut(context, task.carIds);
+      const pictured = task.isAhead ? task.carIds : [...task.carIds].reverse();
+      if (task.kind === 'couple') return say(`Couple to ${cars}`, 'Couple to', cars, pictured);
+      const action = `Couple to ${cars} on ${track} and push ${task.carIds.length > 1 ? 'them' : 'it'} ahead`;
+      return say(action, 'Couple and push ahead', `${cars} on ${track}`, pictured);
+    }
+    case 'uncouple': {
+      const { near, far } = task.parts;
+      const action = describeUncoupling(layout, task.parts, name);
+      const said = say(action, 'Uncouple', action.replace('Uncouple ', ''), [far, near ?? LOCO]);
+      return { ...said, placard: { ...said.placard, partsAfter: 1 } };
+    }
+    case 'leave': {
+      const cars = nameCut(context, task.carIds);
+      const pictured = [...task.carIds].reverse();
+      const said = say(`Leave ${cars} on ${track}`, `Leave on ${track}`, cars, pictured);
+      return {
+        ...said,
+        uncouple: describeUncoupling(layout, task.parts, labelInOrder),
+        placard: { ...said.placard, partsAfter: arrow === 'right' ? pictured.length : 0 },
+      };
+    }
+    case 'overhang': {
+      const ways = joinedAt(layout, trackId, direction).length;
+      const waysBack = joinedAt(layout, task.next, opposite(direction)).length;
+      const title = `Stop ${ways + waysBack > 2 ? 'across the turnout' : 'at the far end'}`;
+      const text = `with the tail on ${track}`;
+      return say(`${title}, ${text}`, title, text);
+    }
+  }
+}
+
+export const instructionsFor = (layout: Layout, step: Step, name = carInOrder): Instruction[] =>
+  tasksOf(step).map((task) => instructionFor({ layout, step, name }, task));
+
+/** All up to the drive, and then what is done on the way. Cars go by their labels. */
+export function phrasesFor(layout: Layout, step: Step): [string, string] {
+  const instructions = instructionsFor(layout, step, carLabel);
+  const onTheWay = instructions.findIndex(({ placard }) => placard?.arrow) + 1;
+  const sentences = (some: Instruction[]): string =>
+    some.map(({ action }) => `${action}.`).join(' ');
+  return [sentences(instructions.slice(0, onTheWay)), sentences(instructions.slice(onTheWay))];
+}

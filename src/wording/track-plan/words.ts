@@ -1,0 +1,37 @@
+import { asSeen, type Layout, type Side, type Track } from '@/yard/layout';
+import { joinedAt } from '@/yard/track-plan/joins';
+import { listOf, titleOfTrack, trackTitle } from '../names';
+import { cm } from '../numbers';
+import type { Measurement, Words } from '../words';
+import { instructionsFor, phrasesFor, SIDE_NAMES } from './orders';
+
+function measure(layout: Layout, { id, name, length, keepClear }: Track): Measurement {
+  const describeJoins = (side: Side): string => {
+    const joined = joinedAt(layout, id, asSeen(layout, side));
+    const titles = joined.map((other) => trackTitle(layout, other));
+    return `${SIDE_NAMES[side]} end: ${listOf(titles) || 'buffer'}`;
+  };
+  const details = [describeJoins('left'), describeJoins('right')];
+  return [titleOfTrack(name), cm(length) + (keepClear ? ', keep clear' : ''), details];
+}
+
+export const TRACK_PLAN_WORDS: Words = {
+  terms: {
+    longestTrain: 'Longest train',
+    outOfReach: 'Not joined',
+    firstEnd: 'the left',
+    firstPosition: '1 is at the open end of a spur, and otherwise on the left.',
+    bearings: 'Left and right are as drawn here.',
+    tooFewTracks: 'A job needs two joined tracks where cars may be left',
+    noRoom: 'the tracks are too short or too full for cars to move',
+  },
+  trackAsSubject: trackTitle,
+  describeEnd: (layout, side) => `the ${asSeen(layout, side)} end`,
+  measurementsOf: (layout) => [
+    ['Locomotive', cm(layout.locoLength)],
+    ...layout.tracks.map((track) => measure(layout, track)),
+  ],
+  phrasesFor,
+  instructionsFor,
+  describeTrainLength: (_, { trainLength }) => `Train: ${cm(trainLength)}`,
+};

@@ -1,0 +1,53 @@
+import { measurementsOf } from '@/wording/rules';
+import { describeMove } from '@/wording/steps';
+import { applyMoves, DEFAULT_RULES } from '@/yard/rules';
+import { drive, runRound, standing } from '../support/track-plans';
+
+const roomy = { tracks: { West: 60, Main: 60, Loop: 40, East: 60 } };
+const say = (layout, rows, ...moves) =>
+  applyMoves(layout, DEFAULT_RULES, standing(rows), moves).map((step) =>
+    describeMove(layout, step),
+  );
+
+test('orders come as they are done: couple, drive, push, leave', () => {
+  const moves = [drive('right', 'West Main East', { Main: 1 }), drive('left', 'East Loop West')];
+  expect(say(runRound(roomy), { West: 'X *', Main: 'Y' }, ...moves)).toEqual([
+    'Couple to X. Right to East by Main, pulling X. Couple to Y on Main and push it ahead. Leave X on Main.',
+    'Left to West by Loop, pulling Y.',
+  ]);
+});
+
+test('a flip turns left and right, in orders and in measurements', () => {
+  const layout = runRound({ isFlipped: true, keepClear: ['West'] });
+  expect(say(layout, { West: '*' }, drive('right', 'West Main'))).toEqual(['Left to Main.']);
+  expect(measurementsOf(layout, DEFAULT_RULES)[1]).toEqual([
+    'West',
+    '30 cm, keep clear',
+    ['Left end: Main and Loop', 'Right end: buffer'],
+  ]);
+});
+
+test('cars that the train only stops beside go unmentioned, until some are taken', () => {
+  const backFrom = (count) =>
+    say(
+      runRound(roomy),
+      { West: '*', Main: 'X Y' },
+      drive('right', 'West Main'),
+      drive('left', 'Main West', { Main: count }),
+    );
+  expect(backFrom(2)).toEqual(['Right to Main.', 'Left to West.']);
+  expect(backFrom(1)[1]).toBe('Couple to X. Uncouple between X and Y. Left to West, pulling X.');
+});
+
+test('a car pushed in is left before the locomotive draws away', () => {
+  const moves = [drive('right', 'West Main'), drive('left', 'Main West', { Main: 2 })];
+  expect(say(runRound(roomy), { West: '* X', Main: 'Y' }, ...moves)[1]).toBe(
+    'Leave X on Main. Left to West.',
+  );
+});
+
+test('a train too long for its last track is told so', () => {
+  expect(say(runRound(), { Main: 'X *', East: 'Y' }, drive('right', 'Main East'))).toEqual([
+    'Couple to X. Right to East, pulling X. Stop across the turnout, with the tail on Main.',
+  ]);
+});
