@@ -1,10 +1,12 @@
-import { lengthOfCars, type CarId, type Layout } from '@/yard/layout';
+import { lengthOfCars, trackOf, type CarId, type Layout } from '@/yard/layout';
 import type { Obstacle } from '@/yard/rules';
-import { carLabel, listOf, trackTitle } from './names';
+import { carLabel, isolated, listOf, trackTitle } from './names';
 import { cm, countOf } from './numbers';
 import { describeLeadObstacle } from './one-lead';
 
 const MOST_CARS_NAMED = 4;
+
+const each = (carIds: readonly CarId[]): string => (carIds.length === 2 ? 'both' : 'all');
 
 /** States what is so, and never what would help: only a remedy that has been tried says that. */
 export function describeObstacle(layout: Layout, obstacle: Obstacle): string {
@@ -18,9 +20,18 @@ export function describeObstacle(layout: Layout, obstacle: Obstacle): string {
       return `${cars(obstacle.carId)} has a target but is not in the yard`;
     case 'same-order': {
       const { carIds, order, trackId } = obstacle;
-      const each = carIds.length === 2 ? 'both' : 'all';
-      return `${cars(...carIds)} cannot ${each} be in position ${order} on ${trackTitle(layout, trackId)}`;
+
+      return `${cars(...carIds)} cannot ${each(carIds)} be in position ${order} on ${trackTitle(layout, trackId)}`;
     }
+    case 'same-spot': {
+      const { carIds, spotId, trackId } = obstacle;
+      const spot = trackOf(layout, trackId).spots!.find(({ id }) => id === spotId)!;
+      return `${cars(...carIds)} cannot ${each(carIds)} be at ${isolated(spot.name)} on ${trackTitle(layout, trackId)}: a spot takes one car`;
+    }
+    case 'blocks-both-ways':
+      return `${cars(...obstacle.carIds)} are in blocks that count from opposite ends of ${trackTitle(layout, obstacle.trackId)}`;
+    case 'no-room-for-others':
+      return `A track with blocks takes no other cars, and the rest of the yard is ${cm(obstacle.lacks)} too short for those with no target`;
     case 'order-too-high': {
       const place = `position ${obstacle.order} on ${trackTitle(layout, obstacle.trackId)}`;
       return `${cars(obstacle.carId)} cannot be in ${place}: at most ${countOf(obstacle.cars, 'car')} can end there`;
@@ -44,6 +55,8 @@ export function describeObstacle(layout: Layout, obstacle: Obstacle): string {
         : '';
       return `${cars(carIds[inFront]!)}${others} must come off ${trackTitle(layout, trackId)}: that takes ${cm(needs)}, and ${room}`;
     }
+    case 'may-not-wait':
+      return `${cars(...obstacle.carIds)} must end on the lead, where this plan lets no car wait`;
     default:
       return describeLeadObstacle(layout, obstacle);
   }

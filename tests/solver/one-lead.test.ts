@@ -1,9 +1,9 @@
 /** The parts of the one-lead model, each alone, against plain breadth-first search. */
 import fc from 'fast-check';
-import { FAMILIES } from '../../bench/solver/families';
+import { BLOCK_FAMILIES, FAMILIES } from '../../bench/solver/families';
 import { drawYards } from '../../bench/solver/yards';
 import { toJob } from '../../tools/solve-problem';
-import { finish, shortestLength, smallJobs } from '../support/search';
+import { evenings, finish, shortestLength, smallJobs } from '../support/search';
 import { makeModel } from '@/solver/one-lead/model';
 import { findPacking } from '@/solver/one-lead/packing';
 import { searchBestFirst } from '@/solver/searches/best-first';
@@ -12,12 +12,19 @@ import { applyMove, findObstacles } from '@/yard/rules';
 import { countMet } from '@/yard/target';
 
 const smallYards = (name, shape, count) =>
-  drawYards(name, { shape: { ...FAMILIES[name].shape, ...shape }, count }, 8).map(toJob);
+  drawYards(
+    name,
+    { shape: { ...(FAMILIES[name] ?? BLOCK_FAMILIES[name]).shape, ...shape }, count },
+    8,
+  ).map(toJob);
 const isOpen = (job) => findObstacles(job).length === 0;
 const jobs = [
   ...fc.sample(smallJobs, { seed: 13, numRuns: 150 }),
+  ...fc.sample(evenings, { seed: 15, numRuns: 300 }),
   ...smallYards('hold-small', { cars: [4, 5], tracks: [2, 3], fill: [0.4, 0.7] }, 48),
   ...smallYards('small', { cars: [4, 5], tracks: [2, 3] }, 16),
+  ...smallYards('club-blocks', { cars: [4, 5], tracks: [3, 3], train: [2, 3] }, 16),
+  ...smallYards('hold-blocks', { cars: [4, 5], tracks: [2, 3], train: [2, 3] }, 24),
 ].filter(isOpen);
 
 /** The moves from a position that come under a ceiling, and the bound and key after each. */

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { FAMILIES, OUTSIZE_FAMILIES } from '../../bench/solver/families';
 import { drawYards } from '../../bench/solver/yards';
-import { fewestCarsMoved, finish, shortestLength, smallJobs, stepsFrom } from '../support/search';
+import {
+  evenings,
+  fewestCarsMoved,
+  finish,
+  shortestLength,
+  smallJobs,
+  stepsFrom,
+} from '../support/search';
 import { crowdedYard, makeLayout, target } from '../support/yards';
 import { toJob } from '../../tools/solve-problem';
 import { makeModel } from '@/solver/one-lead/model';
@@ -42,9 +49,13 @@ describe('agrees with breadth-first search, and its bound never overshoots', () 
     );
   });
 
+  test('with blocks, spots, orders from either end and the lead as a target', () => {
+    fc.assert(fc.property(evenings, expectAgreement), { seed: 6, numRuns: 700 });
+  });
+
   test('with cars already waiting on the lead', () => {
     fc.assert(
-      fc.property(smallJobs, fc.nat(), (drawn, choice) => {
+      fc.property(fc.oneof(smallJobs, evenings), fc.nat(), (drawn, choice) => {
         const rules = { ...drawn.rules, holdOnLead: true };
         const pulls = stepsFrom(drawn.layout, rules, drawn.state);
         fc.pre(pulls.length > 0);

@@ -101,3 +101,35 @@ export const smallJobs = fc
         .map(({ carId, trackId, order }) => ({ carId, trackId, order })),
     };
   });
+
+const SPOTS = ['door', 'dock', 'coal'].map((id) => ({ id, name: id }));
+const wish = fc.oneof(
+  fc.constant({}),
+  fc.record({ block: fc.constantFrom(1, 2, 4) }),
+  fc.record({ spotId: fc.constantFrom('door', 'dock', 'coal', 'removed') }),
+  fc.record({ order: fc.constantFrom(1, 2, 3) }),
+);
+const wishes = (each) => fc.array(each, { minLength: 5, maxLength: 5 });
+const blocks = fc.record({ block: fc.constantFrom(1, 2, 3) });
+
+/** The same with blocks, spots, orders from either end, and the lead as a target. */
+export const evenings = fc
+  .record({
+    job: smallJobs,
+    wished: fc.oneof(wishes(wish), wishes(wish), wishes(blocks)),
+    turned: fc.oneof(fc.constantFrom([], [...'VWXYZ']), fc.subarray([...'VWXYZ'])),
+    toLead: fc.constantFrom(null, null, 'A', 'B'),
+    mayWait: fc.constantFrom(true, true, true, true, false),
+  })
+  .map(({ job, wished, turned, toLead, mayWait }) => ({
+    ...job,
+    rules: { ...job.rules, holdOnLead: toLead ? mayWait : job.rules.holdOnLead },
+    layout: { ...job.layout, tracks: job.layout.tracks.map((each) => ({ ...each, spots: SPOTS })) },
+    targets: job.targets.map(({ carId, trackId }, index) => ({
+      carId,
+      trackId: trackId === toLead ? LEAD : trackId,
+      order: null,
+      ...wished[index],
+      ...(turned.includes(carId) && { fromRight: true }),
+    })),
+  }));

@@ -1,5 +1,8 @@
-import { NO_TARGET, type CarClass, type Yard, type Place } from './yard';
+import { NO_CARS, tallyWith, type Tally } from '@/yard/one-lead/wishes';
 import type { SettledCars, Pile } from './pile';
+import type { Place } from './place';
+import { extendRun, mayStandAt, startRun } from './runs';
+import { NO_TARGET, type CarClass, type Yard } from './yard';
 
 /**
  * Never more than the moves that are really needed, and 0 only when every target is met. The terms
@@ -11,31 +14,34 @@ export function boundOf(
   falseStarts: number,
   pulls: number,
   pushes: number,
+  onLead: Pile,
 ): number {
   const partings = runs && runs + falseStarts;
   const trips = yard.holdOnLead ? pulls + pushes : pushes;
-  return partings > trips ? partings : trips;
+  // The pull that brings the lead its own cars is counted at their track, unless they are free ones.
+  return (partings > trips ? partings : trips) || (onLead.settled.missing && 1);
 }
-
-export const mayStandAt = ({ isClaimed }: Place, order: number, position: number): boolean =>
-  position > 0 && (order ? order === position : !isClaimed[position]);
 
 function makeSettledCars(
   yard: Yard,
   place: Place,
   position: number,
+  tally: Tally,
   wanted: number,
   wantedLength: number,
   spareCars: number,
   spareLength: number,
 ): SettledCars {
-  const missing = position ? position - 1 : Math.max(wanted, place.lastOrder);
+  const missing = position
+    ? position - 1
+    : Math.max(wanted, place.lastOrder, place.lastHeight - tally.height);
   const missingLength = wantedLength + (missing - wanted) * yard.shortestCar;
-  const pushes = missing && Math.ceil(missingLength / yard.longestPush);
+  const pushes = place === yard.lead ? 0 : missing && Math.ceil(missingLength / yard.longestPush);
   const freeCarsUsed = place.spareCars - spareCars + missing - wanted;
   return {
     place,
     position,
+    tally,
     wanted,
     wantedLength,
     spareCars,
@@ -60,44 +66,23 @@ function settle(yard: Yard, settled: SettledCars, car: CarClass): SettledCars | 
 
   const isFixed = settled.position > 0 || car.order > 0;
   const position = settled.position ? settled.position - 1 : isFixed ? place.lastOrder : 0;
-  if (isFixed && !mayStandAt(place, car.order, position)) return null;
-  const next = makeSettledCars(yard, place, position, wanted, wantedLength, spareCars, spareLength);
+  if (isFixed && !mayStandAt(place.isClaimed, car.order, position)) return null;
+  const tally = place.isTallied ? tallyWith(settled.tally, car, place.isHeightClaimed) : NO_CARS;
+  if (!tally) return null;
+  const next = makeSettledCars(
+    yard,
+    place,
+    position,
+    tally,
+    wanted,
+    wantedLength,
+    spareCars,
+    spareLength,
+  );
   if (settled.missing === 0) next.freeCarsUsed = settled.freeCarsUsed;
   const fillers = next.missing - wanted;
   const canFill = fillers >= 0 && fillers <= spareCars;
   return canFill && yard.fillerLengths[fillers]! <= spareLength ? next : null;
-}
-
-/** Adds the pile's own car to the run below it, if the two could stand unbroken in a finished yard. */
-function extendRun(yard: Yard, pile: Pile, below: Pile, car: CarClass): boolean {
-  const isOnLead = below.settled.place === yard.lead;
-  const runLength = below.runLength + car.length;
-  if (!isOnLead && runLength > yard.lead.capacity) return false;
-  const isFree = car.target === NO_TARGET;
-  const target = isFree ? below.target : car.target;
-  const runFreeLength = below.runFreeLength + (isFree ? car.length : 0);
-  let position = car.order;
-  if (target !== NO_TARGET) {
-    const home = yard.places[target]!;
-    if (below.target !== NO_TARGET && below.target !== target) return false;
-    if (runFreeLength > home.spareLength) return false;
-    const step = isOnLead ? 1 : -1;
-    if (below.position) {
-      position = below.position + step;
-      if (!mayStandAt(home, car.order, position)) return false;
-    } else if (position) {
-      // The run's first order fixes where the cars before it must stand.
-      for (let cars = below.runCars; cars > 0; cars--) {
-        if (!mayStandAt(home, 0, position - step * cars)) return false;
-      }
-    }
-  }
-  pile.target = target;
-  pile.position = position;
-  pile.runCars = below.runCars + 1;
-  pile.runLength = runLength;
-  pile.runFreeLength = runFreeLength;
-  return true;
 }
 
 const settledPile = (settled: SettledCars, below: Pile | null, car: CarClass | null): Pile => ({
@@ -116,16 +101,26 @@ const settledPile = (settled: SettledCars, below: Pile | null, car: CarClass | n
   runCars: 0,
   runLength: 0,
   runFreeLength: 0,
+  turns: null,
   id: 0,
   next: undefined,
 });
 
 export function emptyPile(yard: Yard, place: Place): Pile {
   const { wanted, wantedLength, spareCars, spareLength } = place;
-  const settled = makeSettledCars(yard, place, 0, wanted, wantedLength, spareCars, spareLength);
+  const settled = makeSettledCars(
+    yard,
+    place,
+    0,
+    NO_CARS,
+    wanted,
+    wantedLength,
+    spareCars,
+    spareLength,
+  );
   const pile = settledPile(settled, null, null);
-  // A free car may stay on the lead, and pulling a car of order 1 is counted at its track.
-  if (yard.holdOnLead && place === yard.lead && yard.freeCars === 0)
+  // A free car or one of its own may stay on the lead, and pulling a car of order 1 is counted at its track.
+  if (yard.holdOnLead && place === yard.lead && yard.freeCars + wanted === 0)
     pile.falseStarts = yard.places.some(({ isClaimed }) => isClaimed[1]) ? 0 : 1;
   return pile;
 }
@@ -140,14 +135,10 @@ export function pileWith(yard: Yard, below: Pile, car: CarClass): Pile {
   if (runs > 0 && extendRun(yard, pile, below, car)) pile.runs = runs;
   else {
     pile.runs = runs + 1;
-    pile.target = car.target;
-    pile.position = car.order;
-    pile.runCars = 1;
-    pile.runLength = car.length;
-    if (car.target === NO_TARGET) pile.runFreeLength = car.length;
+    startRun(yard, pile, car);
   }
   if (settled.place === yard.lead) return pile;
-  if (yard.holdOnLead && car.order === 1) pile.falseStarts = 1;
+  if (yard.holdOnLead && car.order === 1 && car.target !== yard.lead.index) pile.falseStarts = 1;
   const isSameTrip = runs > 0 && below.load + car.length <= yard.lead.capacity;
   pile.pulls = isSameTrip ? below.pulls : below.pulls + 1;
   pile.load = isSameTrip ? below.load + car.length : car.length;

@@ -1,7 +1,8 @@
 import type { Obstacle } from '@/yard/rules';
 import { carsOn, type YardState } from '@/yard/state';
 import type { WorkCounter } from '../searches/slices';
-import { lengthOf, sum, type CarClass, type Place, type Yard } from './yard';
+import { lengthOf, sum, type CarClass, type Yard } from './yard';
+import type { Place } from './place';
 import { findPacking, MOST_PLACES } from './packing';
 import { carsOf, settledPartOf } from './pile';
 import { makePileStore } from './pile-store';

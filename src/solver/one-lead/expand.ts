@@ -33,6 +33,7 @@ export function makeExpand(
   stride = 1,
 ): Expand {
   const { stack, counter } = store;
+  const lead = yard.lead.index;
   const capacities = yard.places.map(({ capacity }) => capacity);
 
   function weigh(
@@ -59,6 +60,7 @@ export function makeExpand(
       position.pushes +
         (left.settled.pushes + made.settled.pushes) -
         (source.settled.pushes + there.settled.pushes),
+      from === lead ? left : to === lead ? made : position.piles[lead]!,
     );
     if (bound < visitor.boundCeiling) onMove(position, from, to, count, left, made, bound);
   }
@@ -86,7 +88,6 @@ export function makeExpand(
   }
 
   function* pullOrPush(position: Position, last: Move): Generator<void, void> {
-    const lead = yard.lead.index;
     // Two steps in a row at one track do no more than a single step does.
     const justWorked = last === NO_MOVE ? lead : fromOf(last) + toOf(last) - lead;
     for (let track = 0; track < lead; track++) {

@@ -1,12 +1,12 @@
 import type { Millimetres } from '@/yard/length';
-import { gapsOf, NO_TARGET, type CarClass, type Yard, type Place } from './yard';
+import { gapsOf, type Place } from './place';
+import { NO_TARGET, type CarClass, type Yard } from './yard';
 
 const isFree = ({ target }: CarClass): boolean => target === NO_TARGET;
 
 /** The cars where they stand, with a target for each free one. Null when no room is found for one. */
 export function targetFreeCars({ places }: Yard, standings: CarClass[][]): CarClass[][] | null {
-  const tracks = places.slice(0, -1);
-  const spare: Millimetres[] = tracks.map(({ spareLength }) => spareLength);
+  const spare: Millimetres[] = places.map((place) => (place.isBlocked ? 0 : place.spareLength));
   const standing = standings.map((cars) => cars.map((car) => (isFree(car) ? { ...car } : car)));
   const longestFirst = standing
     .flatMap((cars) => cars.filter(isFree))
@@ -20,11 +20,12 @@ export function targetFreeCars({ places }: Yard, standings: CarClass[][]): CarCl
   }
 
   const roomAGap = (track: Place): number => track.spareLength / gapsOf(track);
-  for (const track of tracks.filter(gapsOf).sort((a, b) => roomAGap(a) - roomAGap(b))) {
+  for (const track of places.filter(gapsOf).sort((a, b) => roomAGap(a) - roomAGap(b))) {
     const fillers = longestFirst.splice(-gapsOf(track));
     if (!fillers.every((car) => house(car, track.index))) return null;
   }
-  for (const { index } of tracks)
+  spare.pop();
+  for (const { index } of places.slice(0, -1))
     standing[index]!.filter(isFree).forEach((car) => house(car, index));
   const homeless = longestFirst.filter(isFree);
   return homeless.every((car) => house(car, spare.indexOf(Math.max(...spare)))) ? standing : null;

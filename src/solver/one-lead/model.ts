@@ -29,11 +29,12 @@ const MOST_BEFORE_A_PLAN = 0.85;
 
 export function* makeModel(job: Job): Generator<void, JobModel> {
   const yard = yield* reduceJob(job);
-  const { runs, pulls, pushes, falseStarts } = yield* positionAfter(yard, makePileStore(yard), []);
+  const start = yield* positionAfter(yard, makePileStore(yard), []);
+  const { runs, pulls, pushes, falseStarts, piles } = start;
   const { proofs, shares } = EFFORTS.find(({ mostCars }) => yard.carCount <= mostCars)!;
   const last = shares[shares.length - 1]!;
   return {
-    bound: boundOf(yard, runs, falseStarts, pulls, pushes),
+    bound: boundOf(yard, runs, falseStarts, pulls, pushes, piles[yard.lead.index]!),
     proofs,
     proofShare: (gap) =>
       gap === Infinity ? Math.min(MOST_BEFORE_A_PLAN, last) : (shares[gap - 1] ?? last),

@@ -1,11 +1,16 @@
 import type { Millimetres } from '@/yard/length';
-import type { CarClass, Place } from './yard';
+import type { Tally } from '@/yard/one-lead/wishes';
+import type { Place } from './place';
+import type { RunTurns } from './runs';
+import type { CarClass } from './yard';
 
 /** The cars against a buffer that could stay there for good, and what must still join them. */
 export interface SettledCars {
   place: Place;
   /** Where its outermost car must end, or 0 while no order fixes that. */
   position: number;
+  /** Kept only on a place with heights or turns. */
+  tally: Tally;
   /** The place's own cars that are not in it. */
   wanted: number;
   wantedLength: Millimetres;
@@ -48,6 +53,7 @@ export interface Pile {
   runCars: number;
   runLength: Millimetres;
   runFreeLength: Millimetres;
+  turns: RunTurns | null;
   /** Its number in its store, and the next pile in its bucket there. */
   id: number;
   next: Pile | undefined;

@@ -5,7 +5,8 @@ import { makeMove, undo } from './move';
 import type { Pile } from './pile';
 import { makePileStore } from './pile-store';
 import { positionAfter, positionOf } from './position';
-import { lengthOf, type Place, type Yard } from './yard';
+import type { Place } from './place';
+import { lengthOf, type Yard } from './yard';
 
 const BYTES_A_PILE = 500;
 

@@ -1,3 +1,4 @@
+import { pileWith } from './bound';
 import { NO_TARGET, type CarClass, type Yard } from './yard';
 import type { SettledCars, Pile } from './pile';
 import type { Weights } from './weights';
@@ -17,12 +18,21 @@ const LOOK_DOWN = 8;
 const NOISE = 0.01;
 
 /** A step is wasted when no track ends in the car that the lead's outermost one must be coupled to. */
-function costOfNextStep({ runs, car }: Pile, piles: Pile[], justWorked: number): number {
+function costOfNextStep(
+  yard: Yard,
+  { runs, car }: Pile,
+  piles: Pile[],
+  justWorked: number,
+): number {
   if (runs === 0 || car!.target === NO_TARGET) return 0.5;
-  const { target, order } = car!;
+  const { target, order, rank } = car!;
   for (let track = piles.length - 2; track >= 0; track--) {
     const pile = piles[track]!;
     if (pile.target !== target || track === justWorked) continue;
+    if (rank && !order) {
+      if (pileWith(yard, pile, car!).runs === pile.runs) return 0;
+      continue;
+    }
     const { settled } = pile;
     const behind = pile.runs > 0 ? pile.position : settled.position || settled.place.lastOrder + 1;
     if (!order || !behind || behind === order + 1) return 0;
@@ -69,20 +79,19 @@ export function makeRanking(yard: Yard, w: Weights, emphasis: readonly number[] 
 
   /** Trains are made up from the buffer, so a car is in the way of those that go in before it. */
   function costOfCovering(pile: Pile, below: Pile, car: CarClass): number {
-    const fixesRun = car.order > 0 && (pile.runCars === 1 || !below.position);
-    const turn = fixesRun ? places[car.target]!.lastOrder - car.order : 0;
+    const fixesRun = car.rank > 0 && (pile.runCars === 1 || !(below.position || below.turns));
+    const turn = fixesRun ? places[car.target]!.lastRank - car.rank : 0;
     let inversion = 0;
     let late = 0;
     let urgency = 0;
     for (let under = below, cars = 0; under.runs > 0 && cars < LOOK_DOWN; cars++) {
-      const { order, target } = under.car!;
+      const { rank, target } = under.car!;
       under = under.below!;
-      if (!order) continue;
-      const { lastOrder } = places[target]!;
-      if (lastOrder - order < turn) late = 1;
-      if (target !== car.target)
-        urgency = order / lastOrder > urgency ? order / lastOrder : urgency;
-      else if (fixesRun && order > car.order) inversion = 1;
+      if (!rank) continue;
+      const { lastRank } = places[target]!;
+      if (lastRank - rank < turn) late = 1;
+      if (target !== car.target) urgency = rank / lastRank > urgency ? rank / lastRank : urgency;
+      else if (fixesRun && rank > car.rank) inversion = 1;
     }
     if (pile.settled.place === lead) return w.leadInversion * inversion;
     return w.inversion * inversion + w.late * late + w.urgent * urgency * urgency;
@@ -130,6 +139,6 @@ export function makeRanking(yard: Yard, w: Weights, emphasis: readonly number[] 
   return {
     costOf,
     shortage: w.shortage * mostEmphasis,
-    ...(yard.holdOnLead && { costOfNextStep }),
+    ...(yard.holdOnLead && { costOfNextStep: costOfNextStep.bind(null, yard) }),
   };
 }

@@ -1,14 +1,14 @@
+import { NO_CARS, type Tally } from '@/yard/one-lead/wishes';
 import type { Move } from '../searches/model';
 import { endsSlice } from '../searches/slices';
-import { mayStandAt } from './bound';
-import { targetFreeCars } from './free-cars';
+import { chooseEnding } from './ending';
 import { carsAfter } from './position';
 import { makeShunter } from './shunter';
 import { lengthOf, type CarClass, type Yard } from './yard';
 
 /** Whether the lower car goes into a train straight after the upper one. */
 const isNextAfter = (upper: CarClass | undefined, lower: CarClass): boolean =>
-  upper?.target === lower.target && lower.order > 0 && upper.order === lower.order + 1;
+  upper?.target === lower.target && lower.rank > 0 && upper.rank === lower.rank + 1;
 
 /**
  * Finishes a plan as a patient operator would: clear a track, then dig out each car that goes on it
@@ -21,17 +21,17 @@ export function* finishByRecipe(
 ): Generator<void, Move[] | null> {
   const { places, lead } = yard;
   const counter = { work: 0 };
-  const targeted = targetFreeCars(yard, yield* carsAfter(yard, counter, opening));
-  if (!targeted) return null;
-  const standing: CarClass[][] = targeted;
+  const ending = chooseEnding(yard, yield* carsAfter(yard, counter, opening));
+  if (!ending) return null;
+  const { standing, sizes, lastPulls, follow } = ending;
   const { moves, rooms, countFitting, shift } = makeShunter(yard, standing, opening);
   const tracks = places.slice(0, -1).map(({ index }) => index);
-  const totals = places.map(() => 0);
-  standing.forEach((cars) => cars.forEach(({ target }) => totals[target]!++));
 
-  /** Whether the car can end on the track with `height` cars between it and the buffer. */
-  const belongs = (car: CarClass | undefined, track: number, height: number): boolean =>
-    car?.target === track && mayStandAt(places[track]!, car.order, totals[track]! - height);
+  /** Counts the cars from `start` outwards, for as long as each goes on the track next. */
+  function tallyOf(track: number, tally: Tally, cars: CarClass[], start: number): Tally {
+    for (let next; (next = follow(track, tally, cars[start++]));) tally = next;
+    return tally;
+  }
 
   const roomiestOf = (choice: number[]): number =>
     choice.reduce((a, b) => (rooms[b]! > rooms[a]! ? b : a));
@@ -99,22 +99,18 @@ export function* finishByRecipe(
   }
 
   /** Fetches the least buried car that goes on next, with the cars above it that follow it. */
-  function fetchNext(track: number): boolean {
-    const height = standing[track]!.length;
+  function fetchNext(track: number, tally: Tally): boolean {
     for (let depth = 1; depth <= yard.carCount; depth++) {
       counter.work += 2 * tracks.length;
       const from = standing.findIndex(
-        (cars, index) => index !== track && belongs(cars[cars.length - depth], track, height),
+        (cars, index) => index !== track && follow(track, tally, cars[cars.length - depth]),
       );
       if (from < 0) continue;
       const cars = standing[from]!;
       const keep = cars.length - depth;
-      let count = 1;
-      while (
-        belongs(cars[keep + count], track, height + count) &&
-        lengthOf(cars.slice(keep, keep + count + 1)) <= Math.min(lead.capacity, rooms[track]!)
-      )
-        count++;
+      const longest = Math.min(lead.capacity, rooms[track]!);
+      let count = tallyOf(track, tally, cars, keep).height - tally.height;
+      while (count > 1 && lengthOf(cars.slice(keep, keep + count)) > longest) count--;
       const isOut = park(from, keep + count, tracksBut(from, track));
       if (!isOut) return digOutThrough(track, from, keep);
       if (countFitting(from, track, count) < count) return false;
@@ -127,14 +123,18 @@ export function* finishByRecipe(
   if (!park(lead.index, 0, tracks)) return null;
   for (const track of tracks) {
     const cars = standing[track]!;
-    let settled = 0;
-    while (belongs(cars[settled], track, settled)) settled++;
-    parkInOrder(track, settled);
-    if (!park(track, settled, tracksBut(track))) return null;
-    while (cars.length < totals[track]!) {
-      if (moves.length >= toBeat || !fetchNext(track)) return null;
+    let tally = tallyOf(track, NO_CARS, cars, 0);
+    parkInOrder(track, tally.height);
+    if (!park(track, tally.height, tracksBut(track))) return null;
+    while (cars.length < sizes[track]!) {
+      if (moves.length >= toBeat || !fetchNext(track, tally)) return null;
+      tally = tallyOf(track, tally, cars, tally.height);
       if (endsSlice(counter, 50 + 4 * tracks.length)) yield;
     }
+  }
+  for (const track of lastPulls) {
+    if (countFitting(track, lead.index, 1) === 0) return null;
+    shift(track, lead.index, 1);
   }
   return moves.length < toBeat ? moves : null;
 }

@@ -40,12 +40,12 @@ export function makeShunter(
 
   function shift(from: number, to: number, count: number): void {
     const cut = standing[from]!.splice(-count);
-    standing[to]!.push(...(from === lead.index ? cut.reverse() : cut));
+    standing[to]!.push(...(from === lead.index || to === lead.index ? cut.reverse() : cut));
     rooms[from]! += lengthOf(cut);
     rooms[to]! -= lengthOf(cut);
     if (!holdOnLead) return void moves.push(makeMove(from, to, count));
     if (from !== lead.index) pull(from, count);
-    pull(to, -count);
+    if (to !== lead.index) pull(to, -count);
   }
 
   return { moves, rooms, countFitting, shift };

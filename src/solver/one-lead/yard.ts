@@ -1,37 +1,22 @@
-import { carOf, spaceFor, type CarId, type TrackId } from '@/yard/layout';
+import { groupBy } from '@/yard/group-by';
+import { carOf, spaceFor, type CarId } from '@/yard/layout';
 import type { Millimetres } from '@/yard/length';
 import { LEAD, leadUseOf } from '@/yard/one-lead/places';
+import { NO_WISH, wishesOf, type Wish } from '@/yard/one-lead/wishes';
 import { carsOn, usedLength } from '@/yard/state';
-import type { Job, Target } from '@/yard/target';
+import type { Job } from '@/yard/target';
 import { scramble } from '../searches/random';
+import { addWish, gapsOf, makePlace, rankOf, type Place } from './place';
 
 export const NO_TARGET = -1;
 
 /** Cars of equal length and target are interchangeable, and are one class. */
-export interface CarClass {
+export interface CarClass extends Wish {
   length: Millimetres;
   /** The index of a place, or `NO_TARGET` for a free car. */
   target: number;
-  /** 0 is no order. */
-  order: number;
+  rank: number;
   hash: number;
-}
-
-/** A track or the lead, with what must end on it. */
-export interface Place {
-  id: TrackId;
-  index: number;
-  capacity: Millimetres;
-  /** Its cars at the start, from the buffer or the locomotive outwards. */
-  start: CarClass[];
-  wanted: number;
-  wantedLength: Millimetres;
-  /** Whether an order claims the position with this index. */
-  isClaimed: boolean[];
-  lastOrder: number;
-  /** The most free cars that could end here, by count and by length. */
-  spareCars: number;
-  spareLength: Millimetres;
 }
 
 /** A job, reduced to what can change and what matters. */
@@ -60,7 +45,6 @@ const LONGEST_STRETCH = 1000;
 export const sum = (numbers: readonly number[]): number => numbers.reduce((a, b) => a + b, 0);
 export const lengthOf = (cars: readonly CarClass[]): Millimetres =>
   cars.reduce((total, { length }) => total + length, 0);
-export const gapsOf = ({ lastOrder, wanted }: Place): number => Math.max(0, lastOrder - wanted);
 
 function findWastes(lengths: readonly Millimetres[]): Millimetres[] {
   const sizes = [...new Set(lengths)].sort((a, b) => a - b).slice(0, MOST_SIZES);
@@ -72,31 +56,6 @@ function findWastes(lengths: readonly Millimetres[]): Millimetres[] {
     wastes.push(waste);
   }
   return wastes;
-}
-
-function makePlace(id: TrackId, index: number, capacity: number, used: number): Place {
-  return {
-    id,
-    index,
-    capacity,
-    start: [],
-    wanted: 0,
-    wantedLength: 0,
-    isClaimed: [],
-    lastOrder: 0,
-    spareCars: 0,
-    // A track that was shortened under its cars may stay overfull.
-    spareLength: Math.max(capacity, used),
-  };
-}
-
-function addTarget(place: Place, length: Millimetres, { order }: Target): void {
-  place.wanted++;
-  place.wantedLength += length;
-  place.spareLength -= length;
-  if (!order) return;
-  place.isClaimed[order] = true;
-  place.lastOrder = Math.max(place.lastOrder, order);
 }
 
 /** Leaves out disconnected tracks, where nothing can change. Pauses after each track. */
@@ -111,22 +70,30 @@ export function* reduceJob({ layout, rules, state, targets }: Job): Generator<vo
   const standings = holdOnLead ? places : places.slice(0, -1);
   yield;
 
-  const placeOf = new Map<TrackId | undefined, Place>(places.map((place) => [place.id, place]));
-  const targetOf = new Map<CarId, Target>();
-  for (const target of targets) {
-    const home = placeOf.get(target.trackId);
-    if (home) addTarget(home, spaceFor(carOf(layout, target.carId)), target);
-    targetOf.set(target.carId, target);
+  const longestPush = Math.max(1, lead.spareLength);
+  const byPlace = groupBy(targets, ({ trackId }) => trackId);
+  const aims = new Map<CarId, { home: Place; wish: Wish }>();
+  for (const home of places) {
+    const wanted = byPlace.get(home.id) ?? [];
+    wishesOf(layout, home.id, wanted).forEach((wish, at) => {
+      const { carId } = wanted[at]!;
+      addWish(home, spaceFor(carOf(layout, carId)), wish);
+      aims.set(carId, { home, wish });
+    });
   }
 
   const classes = new Map<string, CarClass>();
   function classOf(carId: CarId): CarClass {
     const length = spaceFor(carOf(layout, carId));
-    const target = placeOf.get(targetOf.get(carId)?.trackId)?.index ?? NO_TARGET;
-    const order = targetOf.get(carId)?.order ?? 0;
-    const key = `${length} ${target} ${order}`;
-    if (!classes.has(key))
-      classes.set(key, { length, target, order, hash: scramble(classes.size + 1) });
+    const { home, wish = NO_WISH } = aims.get(carId) ?? {};
+    const { order, height, turn } = wish;
+    const target = home?.index ?? NO_TARGET;
+    const key = `${length} ${target} ${order} ${height} ${turn?.series} ${turn?.first}`;
+    if (!classes.has(key)) {
+      const rank = home ? rankOf(home, wish) : 0;
+      const hash = scramble(classes.size + 1);
+      classes.set(key, { length, target, order, hash, height, turn, rank });
+    }
     return classes.get(key)!;
   }
   for (const place of standings) {
@@ -144,7 +111,8 @@ export function* reduceJob({ layout, rules, state, targets }: Job): Generator<vo
     .forEach((length, at) => fillerLengths.push(fillerLengths[at]! + length));
   yield;
   const allGaps = sum(places.map(gapsOf));
-  for (const place of standings) place.spareCars = free.length - allGaps + gapsOf(place);
+  for (const place of standings)
+    if (!place.isBlocked) place.spareCars = free.length - allGaps + gapsOf(place);
   return {
     places,
     lead,
@@ -154,7 +122,7 @@ export function* reduceJob({ layout, rules, state, targets }: Job): Generator<vo
     room: sum(standings.map(({ capacity }) => capacity)) - sum(lengths),
     shortestCar: Math.min(...lengths),
     meanCar: sum(lengths) / cars.length,
-    longestPush: Math.max(1, lead.spareLength),
+    longestPush,
     fillerLengths,
     wastes: findWastes(lengths),
   };
