@@ -46,6 +46,7 @@ const KNOW_THE_LEAD = [
   'solver/{one-lead/*,solver-for.ts}',
   'wording/one-lead.ts',
   'records/{layout,plan}.ts',
+  'transfer/backup/check-layout.ts',
   'storage/documents/layout-documents.ts',
   'puzzles/ready-made*.ts',
   'parts/layout-form/{basics.tsx,draft.ts,read-draft.ts}',

@@ -16,7 +16,7 @@ export const TrackRecord = recordOf<Track>()({
   length: writtenAs('lengthCm', centimetres()),
   connected: writtenAs('connectedToLead', Flag),
   keepClear: Tick,
-  spots: optional(list(recordOf<Spot>()({ id: Id, name: name(LIMITS.trackName) }))),
+  spots: optional(list(recordOf<Spot>()({ id: Id, name: name(LIMITS.spotName) }))),
   takes: optional(list(Kind)),
 });
 

@@ -1,11 +1,12 @@
 import { LayoutRecord } from '@/records/layout';
 import { PlanRecord } from '@/records/plan';
-import type { Layout } from '@/yard/layout';
+import { LOCO, type Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { nameKey, withSuffix } from '@/yard/names';
 import type { LayoutWithPlans } from '@/yard/plan';
 import { placesOf } from '@/yard/rules';
 import { carsOn } from '@/yard/state';
+import { spotIndexOf } from '@/yard/target';
 
 /** What becomes of a layout from a file. Nothing that is stored is ever changed. */
 export interface Arrival {
@@ -20,19 +21,24 @@ const INCIDENTAL = new Set(['id', 'parentPlanId', 'createdAt', 'updatedAt']);
 function likenessOf({ layout, plans }: LayoutWithPlans): string {
   const trackIds = placesOf(layout);
   const tracks = new Map(trackIds.map((id, index) => [id, index]));
-  const cars = new Map(layout.cars.map(({ id }, index) => [id, index]));
+  const cars = new Map([LOCO, ...layout.cars.map(({ id }) => id)].map((id, index) => [id, index]));
   const carsAt = (ids: readonly string[]): unknown[] => ids.map((id) => cars.get(id));
   const describe = (record: object): string =>
     JSON.stringify(record, (key, value) => {
       if (key === 'carId') return cars.get(value);
       if (key === 'carIds') return carsAt(value);
+      if (key === 'line') return value.map((id: string) => tracks.get(id));
+      if (key === 'leave') return trackIds.flatMap((id, at) => (value[id] ? [at, value[id]] : []));
       if (key.endsWith('TrackId')) return tracks.get(value);
       return INCIDENTAL.has(key) ? undefined : value;
     });
   const likenesses = plans.map((plan) => {
     const record = PlanRecord.write(plan);
     const initialState = trackIds.map((id) => carsAt(carsOn(plan.start, id)));
-    return describe({ ...record, initialState, targets: record.targets.map(describe).sort() });
+    const targets = record.targets.map((target, index) =>
+      describe({ ...target, spotId: spotIndexOf(layout, plan.targets[index]!) }),
+    );
+    return describe({ ...record, initialState, targets: targets.sort() });
   });
   return [describe({ ...LayoutRecord.write(layout), name: '' }), ...likenesses.sort()].join();
 }

@@ -2,7 +2,7 @@ import { quoted } from '@/wording/names';
 import { LIMITS } from '@/yard/limits';
 import type { Result } from '@/yard/result';
 
-type Limited = 'tracks' | 'cars' | 'steps';
+const HOLDER = { tracks: 'layout', joins: 'layout', spots: 'track', cars: 'layout', steps: 'plan' };
 
 const megabytes = (bytes: number): string => `${bytes / 2 ** 20} MB`;
 
@@ -47,7 +47,7 @@ export type Refusal =
   | { kind: 'other-workbook'; format: keyof typeof WAYS_TO_SAVE }
   | { kind: 'same-twice'; names: [string, string] }
   | { kind: 'too-large'; bytes: number }
-  | { kind: 'too-many'; what: Limited; where?: string }
+  | { kind: 'too-many'; what: keyof typeof HOLDER; where?: string }
   | { kind: 'cut-short'; detail?: string }
   | { kind: 'newer-version'; version: number }
   | { kind: 'invalid'; where: string; cause: string };
@@ -55,8 +55,6 @@ export type Refusal =
 export type FileRefusal = Refusal & { fileName?: string };
 
 export type Reading<Value> = Result<Value, Refusal>;
-
-const HOLDER: Record<Limited, string> = { tracks: 'layout', cars: 'layout', steps: 'plan' };
 
 export function describeRefusal(refusal: Refusal): string {
   switch (refusal.kind) {

@@ -3,12 +3,14 @@ import type { Plan } from './plan';
 import { replayPlan } from './replay';
 import { isCuredByEditing, placesOf, tracksOfMove, whyNotAStart, type Blocked } from './rules';
 import { carsOn } from './state';
+import { spotIndexOf, type Target } from './target';
 
 /** What makes a plan meaningless on a layout, as against one that merely no longer fits. */
 export type Inconsistency =
   | { kind: 'unknown-track'; trackId: TrackId }
   | { kind: 'unknown-car' | 'car-placed-twice'; carId: CarId }
   | { kind: 'target-for-absent-car' | 'two-targets'; carId: CarId }
+  | { kind: 'mixed-target' | 'unknown-spot' | 'locomotive-among-cars'; carId: CarId }
   | { kind: 'impossible-start'; blocked: Blocked }
   | { kind: 'impossible-step'; step: number; blocked: Blocked };
 
@@ -16,6 +18,16 @@ function findUnknownTrack(layout: Layout, trackIds: readonly TrackId[]): Inconsi
   const places = new Set(placesOf(layout));
   const trackId = trackIds.find((id) => !places.has(id));
   return trackId === undefined ? null : { kind: 'unknown-track', trackId };
+}
+
+function findBadTarget(layout: Layout, target: Target): Inconsistency | null {
+  const { carId, order, block, spotId } = target;
+  const asked = [order, block, spotId].filter((place) => place !== null && place !== undefined);
+  if (asked.length > 1) return { kind: 'mixed-target', carId };
+  if (carId === LOCO && asked.length > 0 && order !== 1)
+    return { kind: 'locomotive-among-cars', carId };
+  const isLost = spotId !== undefined && spotIndexOf(layout, target) < 0;
+  return isLost ? { kind: 'unknown-spot', carId } : null;
 }
 
 function findBadSetup(layout: Layout, plan: Plan): Inconsistency | null {
@@ -34,10 +46,13 @@ function findBadSetup(layout: Layout, plan: Plan): Inconsistency | null {
     placed.add(carId);
   }
   const targeted = new Set<CarId>();
-  for (const { carId } of plan.targets) {
+  for (const target of plan.targets) {
+    const { carId } = target;
     if (!placed.has(carId)) return { kind: 'target-for-absent-car', carId };
     if (targeted.has(carId)) return { kind: 'two-targets', carId };
     targeted.add(carId);
+    const fault = findBadTarget(layout, target);
+    if (fault) return fault;
   }
   const blocked = whyNotAStart({ layout, rules: plan, state: plan.start });
   return blocked && { kind: 'impossible-start', blocked };

@@ -2,11 +2,16 @@ const MEGABYTE = 2 ** 20;
 
 export const LIMITS = {
   tracks: 100,
+  /** A plan of 100 tracks with no crossing cannot have this many. */
+  joins: 400,
+  /** On one track. */
+  spots: 20,
   cars: 1000,
   steps: 5000,
   layoutName: 60,
   planName: 60,
   trackName: 30,
+  spotName: 30,
   carLabel: 12,
   carNote: 200,
   rosterBytes: 20 * MEGABYTE,

@@ -4,7 +4,7 @@ import { unusedName } from './names';
 import { DEFAULT_RULES, placesOf, tracksOfMove, withLocomotive } from './rules';
 import type { Move, Rules } from './rules';
 import { carsOn, positionOf, type YardState } from './state';
-import type { Target } from './target';
+import { spotIndexOf, type Target } from './target';
 
 /** The solver's move count for a dealt job. */
 export interface Par {
@@ -103,14 +103,20 @@ export function withinLayout(layout: Layout, plan: Plan): Plan {
   );
   const start = withLocomotive(layout, kept);
   const placed = new Set(Object.values(start).flat());
-  const targets = plan.targets.filter(
-    ({ carId, trackId }) => placed.has(carId) && trackIds.has(trackId),
-  );
+  const targets = plan.targets
+    .filter(({ carId, trackId }) => placed.has(carId) && trackIds.has(trackId))
+    .map((target) => {
+      const { spotId, ...anywhere } = target;
+      return spotId !== undefined && spotIndexOf(layout, target) < 0 ? anywhere : target;
+    });
   return { ...plan, start, targets };
 }
 
 export const usesCar = (plan: Plan, carId: CarId): boolean =>
   positionOf(plan.start, carId) !== null;
+
+export const usesSpot = (plan: Plan, trackId: TrackId, spotId: string): boolean =>
+  plan.targets.some((target) => target.trackId === trackId && target.spotId === spotId);
 
 export const usesTrack = (plan: Plan, trackId: TrackId): boolean =>
   carsOn(plan.start, trackId).length > 0 ||

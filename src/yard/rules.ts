@@ -21,6 +21,7 @@ export { cutAt, sendCut } from './one-lead/cut';
 export { DEFAULT_RULES, rulesNeededFor, rulesOf } from './one-lead/options';
 export { sameRules, sameStepKind } from './one-lead/options';
 export { placeOf } from './one-lead/places';
+export { findUnsoundness, type Unsoundness } from './track-plan/soundness';
 export type { Obstacle, RuleOption, Rules };
 
 export type Move = LeadMove | Drive;

@@ -3,6 +3,7 @@ import { LayoutRecord, TrackRecord } from '@/records/layout';
 import { upgrade } from '@/records/upgrades';
 import type { Layout } from '@/yard/layout';
 import { LEAD } from '@/yard/one-lead/places';
+import { findUnsoundness } from '@/yard/rules';
 import { formatOf, isIntact, type Seal } from './checksum';
 import { childrenKey } from './generation';
 import { readRecord } from './read-record';
@@ -55,5 +56,6 @@ export function parseLayout(layout: Seal, tracks?: Seal, cars?: Seal): Layout | 
     tracks: tracks.records.filter(({ id }) => id !== LEAD),
     cars: cars.records,
   };
-  return readRecord(LayoutRecord, upgrade('layout', record, formatOf(layout)));
+  const read = readRecord(LayoutRecord, upgrade('layout', record, formatOf(layout)));
+  return read && !findUnsoundness(read) ? read : null;
 }

@@ -1,5 +1,5 @@
-import type { Layout } from '@/yard/layout';
-import { usesCar, usesTrack, type Plan } from '@/yard/plan';
+import { trackOf, type Layout } from '@/yard/layout';
+import { usesCar, usesSpot, usesTrack, type Plan } from '@/yard/plan';
 
 type Parts = readonly { id: string }[];
 
@@ -8,11 +8,17 @@ function missingIds(before: Parts, after: Parts): string[] {
   return before.map(({ id }) => id).filter((id) => !kept.has(id));
 }
 
-/** A test for plans that use a car or track that the change removes; null if it removes none. */
+/** A test for plans that use a car, track or spot that the change removes; null if it removes none. */
 export function usesRemovedParts(before: Layout, after: Layout): ((plan: Plan) => boolean) | null {
   const carIds = missingIds(before.cars, after.cars);
   const trackIds = missingIds(before.tracks, after.tracks);
-  if (carIds.length + trackIds.length === 0) return null;
+  const spots = before.tracks.flatMap(({ id: trackId, spots }) => {
+    if (!spots || trackIds.includes(trackId)) return [];
+    return missingIds(spots, trackOf(after, trackId).spots ?? []).map((id) => ({ trackId, id }));
+  });
+  if (carIds.length + trackIds.length + spots.length === 0) return null;
   return (plan) =>
-    carIds.some((id) => usesCar(plan, id)) || trackIds.some((id) => usesTrack(plan, id));
+    carIds.some((id) => usesCar(plan, id)) ||
+    trackIds.some((id) => usesTrack(plan, id)) ||
+    spots.some(({ trackId, id }) => usesSpot(plan, trackId, id));
 }

@@ -1,17 +1,19 @@
 import { describeBlocked } from '@/wording/faults';
-import { quoted, trackTitle } from '@/wording/names';
+import { quoted } from '@/wording/names';
 import { findInconsistency, type Inconsistency } from '@/yard/consistency';
-import type { Layout } from '@/yard/layout';
+import { LOCO, type Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
-import { nameKey } from '@/yard/names';
+
 import type { LayoutWithPlans, Plan } from '@/yard/plan';
-import { placeOf, placesOf } from '@/yard/rules';
+
+import { findRepeat } from '@/yard/repeats';
 import type { Refusal } from '../refusal';
-import { findRepeat } from '../repeats';
 
 function describeInconsistency(layout: Layout, fault: Inconsistency): string {
   const car = (carId: string): string =>
-    `Car ${layout.cars.find(({ id }) => id === carId)?.label ?? `“${carId}”`}`;
+    carId === LOCO
+      ? 'The locomotive'
+      : `Car ${layout.cars.find(({ id }) => id === carId)?.label ?? `“${carId}”`}`;
   switch (fault.kind) {
     case 'unknown-track':
       return `The layout has no track with the id “${fault.trackId}”`;
@@ -23,6 +25,12 @@ function describeInconsistency(layout: Layout, fault: Inconsistency): string {
       return `${car(fault.carId)} has a target but is not in the yard`;
     case 'two-targets':
       return `${car(fault.carId)} has two targets`;
+    case 'mixed-target':
+      return `${car(fault.carId)} may have only one of an order, a block and a spot`;
+    case 'unknown-spot':
+      return `${car(fault.carId)} is sent to a spot that its target track does not have`;
+    case 'locomotive-among-cars':
+      return 'The locomotive’s target may have order 1, and no other order, block or spot';
     case 'impossible-start':
       return describeBlocked(layout, fault.blocked);
     case 'impossible-step':
@@ -39,25 +47,6 @@ export function checkPlan(layout: Layout, plan: Plan): Refusal | null {
   }
   const fault = findInconsistency(layout, plan);
   return fault && { kind: 'invalid', where, cause: describeInconsistency(layout, fault) };
-}
-
-/** Looser than the editor: tracks "A" and "Track A", or one named "Lead", were once allowed. */
-export function checkLayout(layout: Layout): Refusal | null {
-  const { name, tracks, cars } = layout;
-  const where = `Layout ${quoted(name)}`;
-  if (tracks.length > LIMITS.tracks) return { kind: 'too-many', what: 'tracks', where };
-  if (cars.length > LIMITS.cars) return { kind: 'too-many', what: 'cars', where };
-  const unmeasured = placesOf(layout).find((id) => placeOf(layout, id).length === 0);
-  if (unmeasured)
-    return { kind: 'invalid', where, cause: `${trackTitle(layout, unmeasured)} has no length` };
-  const repeats = Object.entries({
-    'tracks have the id': findRepeat(tracks, ({ id }) => id)?.id,
-    'tracks have the name': findRepeat(tracks, (track) => nameKey(track.name))?.name,
-    'cars have the id': findRepeat(cars, ({ id }) => id)?.id,
-    'cars have the label': findRepeat(cars, ({ label }) => nameKey(label))?.label,
-  });
-  const [what, value] = repeats.find(([, repeat]) => repeat !== undefined) ?? [];
-  return what ? { kind: 'invalid', where, cause: `Two ${what} “${value}”` } : null;
 }
 
 export function checkIds(items: readonly LayoutWithPlans[]): Refusal | null {

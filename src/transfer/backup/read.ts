@@ -7,7 +7,8 @@ import type { Layout } from '@/yard/layout';
 import type { LayoutWithPlans, Plan } from '@/yard/plan';
 import { fail, succeed } from '@/yard/result';
 import type { Reading } from '../refusal';
-import { checkIds, checkLayout, checkPlan } from './check';
+import { checkIds, checkPlan } from './check';
+import { checkLayout } from './check-layout';
 import { refusalFor, type Place } from './issues';
 
 export const FORMAT = 'shunting-planner-backup';

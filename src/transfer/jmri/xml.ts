@@ -2,7 +2,7 @@ import { Parser } from 'saxen';
 import { isPrototype, type Scale } from '@/yard/convert';
 import { fail, succeed } from '@/yard/result';
 import { MOST_JMRI_RECORDS, type Reading, type Refusal } from '../refusal';
-import { findRepeat } from '../repeats';
+import { findRepeat } from '@/yard/repeats';
 import { unitCalled } from '../words';
 import { carLabel, isCloneNumber, type JmriCar, type JmriTrack, type Railway } from './railway';
 

@@ -10,7 +10,7 @@ import type { YardState } from '@/yard/state';
 import type { Target } from '@/yard/target';
 import { describeLosses, looksReader, type Corrections, type LooksReport } from '../looks/looks';
 import type { Reading, Refusal } from '../refusal';
-import { findRepeat } from '../repeats';
+import { findRepeat } from '@/yard/repeats';
 import { describeLostDigits } from '../road-numbers';
 import { shortLabels } from '../short-names';
 import {
