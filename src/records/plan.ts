@@ -3,7 +3,9 @@ import type { CarId, TrackId } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import type { LeadMove } from '@/yard/one-lead/move';
 import type { Par, Plan } from '@/yard/plan';
-import { isDrive, type Move, type Rules } from '@/yard/rules';
+import { isDrive, type Move } from '@/yard/rules';
+import type { Setup } from '@/yard/setup/setup';
+import type { Departure } from '@/yard/setup/trains';
 import type { Target } from '@/yard/target';
 import type { Drive } from '@/yard/track-plan/drive';
 import { list, nullable, optional, plain, recordOf, writtenAs, type Field } from './field';
@@ -57,6 +59,10 @@ export const TargetRecord = recordOf<Target>()({
   fromRight: Tick,
 });
 
+const Departed = optional(
+  list(recordOf<Departure>()({ trackName: name(LIMITS.trackName), carIds: list(Text) })),
+);
+
 /** Which layout it belongs to is told by where it is kept. */
 export const PlanRecord = recordOf<Omit<Plan, 'layoutId'>>()({
   id: Id,
@@ -65,6 +71,9 @@ export const PlanRecord = recordOf<Omit<Plan, 'layoutId'>>()({
   branchedAtStep: nullable(wholeNumber()),
   countLocoOnLead: Flag,
   holdOnLead: Flag,
+  othersStay: Tick,
+  locoAnywhere: Tick,
+  departed: Departed,
   par: nullable(recordOf<Par>()({ moves: wholeNumber(), proven: Flag })),
   stepsRun: nullable(wholeNumber()),
   hasRunFurther: Tick,
@@ -76,12 +85,15 @@ export const PlanRecord = recordOf<Omit<Plan, 'layoutId'>>()({
 });
 
 /** A draft of a plan's setup: only what the user has changed, so that the rest follows the plan. */
-export type SetupChanges = Partial<Rules & Pick<Plan, 'name' | 'start' | 'targets'>>;
+export type SetupChanges = Partial<Setup>;
 
 export const SetupChangesRecord = recordOf<SetupChanges>()({
   name: optional(Text),
   countLocoOnLead: optional(Flag),
   holdOnLead: optional(Flag),
+  othersStay: optional(Flag),
+  locoAnywhere: optional(Flag),
+  departed: Departed,
   start: optional(State),
   targets: optional(list(TargetRecord)),
 });

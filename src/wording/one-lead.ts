@@ -13,7 +13,6 @@ const LEAD_TERMS: Terms = {
   longestTrain: 'Peak lead use',
   outOfReach: 'Not connected',
   firstEnd: 'the lead end',
-  firstPosition: '1 is closest to the lead.',
   bearings: 'The lead is on the left.',
   tooFewTracks: 'A job needs two tracks that are connected to the lead',
   noRoom: 'the lead is too short or the tracks too full for cars to move',
@@ -80,6 +79,7 @@ export function describeOption({ key, fixedBy }: RuleOption): { label: string; h
   const hint = {
     steps: 'This is fixed once a plan has steps.',
     start: 'Take the cars off the lead to turn this off.',
+    targets: 'Give the cars bound for the lead another target to turn this off.',
     nothing: 'Pull a long cut and drop it off track by track. Each pull and each push is a step.',
   }[fixedBy ?? 'nothing'];
   return { label: 'Cars may wait on the lead', hint };

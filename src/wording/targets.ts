@@ -1,8 +1,11 @@
 import { asSeen, LOCO, type Layout } from '@/yard/layout';
 import type { Replay } from '@/yard/replay';
 import { openEndOf } from '@/yard/rules';
-import { countMet, endOf, spotOf, type Aim, type Target } from '@/yard/target';
-import { carLabel, isolated, trackTitle } from './names';
+import { countMet, endOf, spotOf, strangersOn, type Aim, type Target } from '@/yard/target';
+import { carLabel, isolated, listOf, trackTitle } from './names';
+import { trackInSentence } from './rules';
+
+const MOST_NAMED = 3;
 
 /** "position 1", "block 2 from the left", "Door 1" or "at the left end". Empty where any will do. */
 export function describePlace(layout: Layout, target: Target): string {
@@ -21,6 +24,19 @@ export const describeDestination = (layout: Layout, target: Target): string =>
 /** "X to Track B, position 1" */
 export const describeTarget = (layout: Layout, target: Target): string =>
   `${carLabel(layout, target.carId)} to ${describeDestination(layout, target)}`;
+
+/** Why a train's cars can stand in their blocks and yet meet no target. */
+export function describeStrangers(aim: Aim): string[] {
+  const { layout, targets } = aim;
+  const trains = targets.filter(({ block }) => block !== undefined).map(({ trackId }) => trackId);
+  return [...new Set(trains)].flatMap((trackId) => {
+    const labels = strangersOn(aim, trackId).map((id) => carLabel(layout, id));
+    const track = trackInSentence(layout, trackId);
+    return labels.length > 0
+      ? `${listOf(labels, MOST_NAMED)} must leave ${track}, where a train is being built.`
+      : [];
+  });
+}
 
 /** "7/9 met" */
 export const targetStatus = (aim: Aim): string =>

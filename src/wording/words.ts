@@ -8,7 +8,6 @@ export interface Terms {
   outOfReach: string;
   /** Where a track's positions are counted from. */
   firstEnd: string;
-  firstPosition: string;
   /** How to hold a diagram against the layout. */
   bearings: string;
   tooFewTracks: string;

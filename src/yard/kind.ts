@@ -17,7 +17,7 @@ export interface Kind {
   freeOn(yard: Yard, trackId: TrackId): Millimetres;
   trainOf(yard: Yard, chosen?: readonly CarId[]): Train;
   fitsOf(layout: Layout, step: Step): TightFit[];
-  optionsOf(yard: Yard, hasSteps: boolean): RuleOption[];
+  optionsOf(job: Job, hasSteps: boolean): RuleOption[];
   withLocomotive(layout: Layout, state: YardState): YardState;
   whyNotAStart(yard: Yard): Blocked | null;
   findFouling(yard: Yard): Blocked | null;

@@ -1,8 +1,9 @@
-import { LOCO, type CarId, type Layout, type Stamp, type TrackId } from './layout';
+import type { CarId, Layout, Stamp, TrackId } from './layout';
 import { LIMITS } from './limits';
 import { unusedName } from './names';
-import { DEFAULT_RULES, placesOf, tracksOfMove, withLocomotive } from './rules';
+import { DEFAULT_RULES, tracksOfMove } from './rules';
 import type { Move, Rules } from './rules';
+import type { Departure } from './setup/trains';
 import { carsOn, positionOf, type YardState } from './state';
 import { spotIndexOf, type Target } from './target';
 
@@ -23,6 +24,12 @@ export interface Plan extends Rules {
   moves: readonly Move[];
   /** At most one a car, and only for cars that `start` places. */
   targets: readonly Target[];
+  /** Plan setup gives each car with no target its starting track as one. */
+  othersStay?: true;
+  /** Plan setup gives the locomotive no target of its own accord. */
+  locoAnywhere?: true;
+  /** The trains that left before this plan and are still away, the latest first. */
+  departed?: readonly Departure[];
   par: Par | null;
   /** The steps done on the real layout so far; null until the start has been checked. */
   stepsRun: number | null;
@@ -91,26 +98,6 @@ export const branchPlan = (
 
 export const duplicatePlan = (plan: Plan, stamp: Stamp, taken: readonly string[] = []): Plan =>
   newPlan(stamp, { ...plan, name: unusedName(plan.name, taken, LIMITS.planName, 'copy') });
-
-/** Drops from a setup what the layout no longer has, and the targets of cars left out of the yard. */
-export function withinLayout(layout: Layout, plan: Plan): Plan {
-  const carIds = new Set([LOCO, ...layout.cars.map(({ id }) => id)]);
-  const trackIds = new Set(placesOf(layout));
-  const kept = Object.fromEntries(
-    Object.entries(plan.start)
-      .filter(([trackId]) => trackIds.has(trackId))
-      .map(([trackId, standing]) => [trackId, standing.filter((id) => carIds.has(id))]),
-  );
-  const start = withLocomotive(layout, kept);
-  const placed = new Set(Object.values(start).flat());
-  const targets = plan.targets
-    .filter(({ carId, trackId }) => placed.has(carId) && trackIds.has(trackId))
-    .map((target) => {
-      const { spotId, ...anywhere } = target;
-      return spotId !== undefined && spotIndexOf(layout, target) < 0 ? anywhere : target;
-    });
-  return { ...plan, start, targets };
-}
 
 export const usesCar = (plan: Plan, carId: CarId): boolean =>
   positionOf(plan.start, carId) !== null;

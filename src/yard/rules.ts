@@ -73,9 +73,9 @@ export const tightFits = (layout: Layout, step: Step): TightFit[] =>
     .fitsOf(layout, step)
     .filter(({ spare }) => spare >= 0 && spare < TIGHT);
 
-/** The switches for a plan that starts from this yard. */
-export const optionsOf = (yard: Yard, hasSteps: boolean): RuleOption[] =>
-  kindOf(yard.layout).optionsOf(yard, hasSteps);
+/** The switches for a plan that sets out to do this job. */
+export const optionsOf = (job: Job, hasSteps: boolean): RuleOption[] =>
+  kindOf(job.layout).optionsOf(job, hasSteps);
 
 /** Places the locomotive, on a layout where a start must say where it stands. */
 export const withLocomotive = (layout: Layout, state: YardState): YardState =>

@@ -36,6 +36,12 @@ export function targetsByCar(targets: readonly Target[]): ReadonlyMap<CarId, Tar
   return index;
 }
 
+export const anywhereOn = (trackId: TrackId, carId: CarId): Target => ({
+  carId,
+  trackId,
+  order: null,
+});
+
 /** Anywhere on its track will do. */
 export const isPlain = ({ order, block, spotId }: Target): boolean =>
   order === null && block === undefined && spotId === undefined;

@@ -122,16 +122,18 @@ test('a dragged target keeps or gets its order, is said, and can be undone', asy
 
   await user.dragCar(car('X'), track('A'));
   await user.sees('Target set: X to Track A');
-  await user.tap('Undo');
+  await user.tap('Undo last change');
   await user.hears(/^Car X, .*target Track B, position 2$/);
 
   await user.tap(track('B'));
-  await user.tap('In order', 'switch');
+  await user.tap('In order', 'radio');
   await user.dragCar(car('Y'), track('B'));
   await user.hears(/^Car Y, .*target Track B, position 3$/);
+  await user.tap('Done with Track B');
   await user.tap('Cars', 'radio');
   await user.dragCar(car('X'), car('Z'));
-  await undoByToast(page, 'X placed on Track A, position');
+  await user.sees(/^X placed on Track A, position/);
+  await user.tap('Undo last change');
   await move(user, 'Y', 'B');
   await user.tap('Undo last change');
   await seeCars(user, { A: 'XYZ' });

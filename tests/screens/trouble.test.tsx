@@ -167,7 +167,7 @@ test('changing the start of a plan with steps offers a copy, and keeps the steps
 test('setup warns of two cars with one order, and makes up a train by taps', async () => {
   await openOn('/setup?plan=plan');
   await user.tap(track('B'));
-  await user.tap('In order', 'switch');
+  await user.tap('In order', 'radio');
   for (const label of 'ZX') await user.tap(car(label));
   await user.hears(/^Car X,.*target Track B, position 2/);
   await user.tap(track('B'));

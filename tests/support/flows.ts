@@ -248,7 +248,7 @@ export const FLOWS = Object.entries({
     await user.tap('More');
     await user.tap('Next plan from here');
     await user.tap('Start');
-    await user.sees('No targets');
+    await user.sees(/^\d\/3 met$/);
     await user.hears(/^Car A, Lead position 1/);
   },
 

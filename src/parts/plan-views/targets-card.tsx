@@ -12,7 +12,7 @@ import { Card, Row } from '@/ui/card';
 import { Badge } from '@/ui/notice';
 import { Heading, Text } from '@/ui/text';
 import { makeStyles, SPACE } from '@/ui/theme';
-import { describeTarget, targetStatus } from '@/wording/targets';
+import { describeStrangers, describeTarget, targetStatus } from '@/wording/targets';
 
 import { allMet, countMet, inYardOrder, isMet, type Aim, type Target } from '@/yard/target';
 
@@ -88,6 +88,12 @@ export function TargetList({
   );
   return (
     <>
+      {!needsReview &&
+        describeStrangers({ layout, state, targets }).map((text) => (
+          <Text key={text} variant="small" tone="caution">
+            {text}
+          </Text>
+        ))}
       <View role="list" aria-label="Targets" style={styles.list}>
         {shown.map((target, index) => (
           <TargetLine

@@ -1,70 +1,18 @@
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
-import { CarPicture } from '@/board/car-picture';
-import type { CarDraft } from '@/parts/layout-form/draft';
+import { CarChoice, carsMatching } from '@/parts/car-looks/car-choice';
 import { Button } from '@/ui/button';
-import { Fill, Row } from '@/ui/card';
+import { Row } from '@/ui/card';
 import { Dialog } from '@/ui/dialog';
 import { Field } from '@/ui/field';
-import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { makeStyles, RADIUS, SPACE, TOUCH } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
-import { describeLooks } from '@/wording/cars';
-import { isolated } from '@/wording/names';
+import { makeStyles, SPACE } from '@/ui/theme';
 import { countOf } from '@/wording/numbers';
-import { nameKey } from '@/yard/names';
 import type { DraftStore } from './draft-store';
 import { giveLooks } from './give-looks';
 import { SharedLooksDialog } from './shared-looks-dialog';
-
-const looksOf = (car: CarDraft): string => describeLooks(car) || 'plain';
-
-/** The cars in whose label, looks or note every word is found. */
-function carsMatching(cars: readonly CarDraft[], search: string): readonly CarDraft[] {
-  const words = nameKey(search).split(/\s+/);
-  return cars.filter((car) => {
-    const text = nameKey([car.label, car.fullName, looksOf(car), car.note].join(' '));
-    return words.every((word) => text.includes(word));
-  });
-}
-
-interface CarChoiceProps {
-  car: CarDraft;
-  isChosen: boolean;
-  onToggle: (id: string) => void;
-}
-
-const CarChoice = memo(function CarChoice({
-  car,
-  isChosen,
-  onToggle,
-}: CarChoiceProps): ReactElement {
-  const styles = useStyles();
-  const label = isolated(car.label.trim()) || 'No label';
-  return (
-    <Column>
-      <Touchable
-        role="checkbox"
-        label={`${label}, ${looksOf(car)}`}
-        aria-checked={isChosen}
-        style={[styles.car, isChosen && styles.chosen]}
-        onPress={() => onToggle(car.id)}
-      >
-        <Icon name={isChosen ? 'ticked' : 'unticked'} tone={isChosen ? 'ink' : 'muted'} />
-        <CarPicture car={car} width={48} />
-        <Fill>
-          <Text variant="strong">{label}</Text>
-          <Text variant="small" tone="muted" numberOfLines={1}>
-            {car.note ? `${looksOf(car)} · ${car.note}` : looksOf(car)}
-          </Text>
-        </Fill>
-      </Touchable>
-    </Column>
-  );
-});
 
 interface ChooseCarsProps {
   store: DraftStore;
@@ -158,20 +106,8 @@ export function ChooseCars({ store, onClose }: ChooseCarsProps): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(() => ({
   header: { paddingVertical: SPACE.xs },
   tools: { flexWrap: 'wrap', justifyContent: 'space-between', gap: 0 },
-  car: {
-    minHeight: TOUCH,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.m,
-    marginBottom: SPACE.xs,
-    paddingVertical: 6,
-    paddingHorizontal: SPACE.m,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.surface,
-  },
-  chosen: { backgroundColor: colors.cautionWash },
   empty: { alignItems: 'center', padding: SPACE.l },
 }));

@@ -54,6 +54,8 @@ export function useRemedyAction(plan: Plan, job: Job): (remedy: Remedy) => Remed
         name,
         start: job.state,
         targets,
+        othersStay: plan.othersStay,
+        departed: plan.departed,
       });
       library.savePlan(next);
       showInPlanner(next.id);

@@ -4,19 +4,20 @@ import { confirm } from '@/ui/confirm';
 import { countOf } from '@/wording/numbers';
 import { nameKey } from '@/yard/names';
 import { duplicatePlan, type Plan } from '@/yard/plan';
-import { rulesOf, sameRules, sameStepKind } from '@/yard/rules';
+import { sameRules, sameStepKind } from '@/yard/rules';
+import type { planFieldsOf } from '@/yard/setup/setup';
 import { sameState } from '@/yard/state';
 import { sameTargets } from '@/yard/target';
 
 /** Stores a setup and returns its plan, or null when the user backs out. It never drops steps. */
 export async function saveSetup(
   library: Library,
-  draft: Plan,
+  draft: ReturnType<typeof planFieldsOf>,
   basedOn: Plan,
   takenNames: readonly string[],
 ): Promise<Plan | null> {
   // Steps may have been added in another tab since the draft was begun.
-  const stored = library.store.getState().plans.get(draft.id) ?? draft;
+  const stored = library.store.getState().plans.get(basedOn.id) ?? basedOn;
   const { name, targets } = draft;
   const keepsStart = sameState(stored.start, draft.start) && sameStepKind(stored, draft);
   const isSameJob = keepsStart && sameRules(stored, draft) && sameTargets(stored.targets, targets);
@@ -24,9 +25,7 @@ export async function saveSetup(
   const par = isSameJob ? stored.par : null;
   let plan: Plan = {
     ...stored,
-    ...rulesOf(draft),
-    name,
-    targets,
+    ...draft,
     start,
     par,
     ...(!keepsStart && { stepsRun: null, hasRunFurther: undefined }),

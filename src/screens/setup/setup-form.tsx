@@ -1,5 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { BoardScreen } from '@/parts/plan-views/board-screen';
 import { RestoredBanner } from '@/parts/drafts/draft-banner';
 import { draftKeys } from '@/parts/drafts/drafts';
@@ -11,118 +10,115 @@ import { Button, ButtonRow } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Banner } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-import { showProblem } from '@/ui/toast';
+import { dismissToast } from '@/ui/toast';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
-import { describeBlocked, describeNameFault } from '@/wording/faults';
-import { isolated, quoted } from '@/wording/names';
-import { countOf } from '@/wording/numbers';
-import { describeObstacle } from '@/wording/obstacles';
-import { termsFor } from '@/wording/rules';
-import type { Layout } from '@/yard/layout';
+import { describeNameFault } from '@/wording/faults';
+import { isolated } from '@/wording/names';
+import { LOCO, type Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { isAmong, parseName } from '@/yard/names';
 import type { Plan } from '@/yard/plan';
-import { findOverfull } from '@/yard/replay';
-import { findObstacles, rulesOf } from '@/yard/rules';
+import { planFieldsOf } from '@/yard/setup/setup';
+import { carsAway } from '@/yard/setup/trains';
 import { placedCars, sameState } from '@/yard/state';
-import { CopyStart, Prompt, TargetingPrompt } from './prompts';
+import { LocoDialog } from './loco-dialog';
+import { PlacingPrompt } from './placing-prompt';
 import { saveSetup } from './save-setup';
 import { SetupOptions } from './setup-options';
 import { TargetDialog } from './target-dialog';
+import { SendingTools, TargetingPrompt } from './targeting-prompt';
 import { usePlacing } from './use-placing';
 import { useSetupDraft } from './use-setup-draft';
 import { useTargeting } from './use-targeting';
+import { warningsFor } from './warnings';
 
 const TABS = (['Cars', 'Targets', 'Options'] as const).map((tab) => ({ value: tab, label: tab }));
 const MOST_WARNINGS = 10;
+const TRACK_MARKS = {
+  Cars: { fits: true, text: 'Chosen' },
+  Targets: { fits: true, text: 'Send here' },
+};
+
+type Tab = (typeof TABS)[number]['value'];
 
 interface SetupFormProps {
   layout: Layout;
   begin: () => Plan;
+  firstTab: Tab;
   /** Tells this setup's draft from those of the layout's other plans. */
   draftName?: string;
 }
 
-export function SetupForm({ layout, begin, draftName }: SetupFormProps): ReactElement {
+export function SetupForm({ layout, begin, firstTab, draftName }: SetupFormProps): ReactElement {
   const library = useLibrary();
   const names = usePlanNames(layout.id);
   const [initial] = useState(begin);
-  const setup = useSetupDraft(draftKeys.setup(layout.id, draftName), layout, initial);
-  const { draft, change } = setup;
-  const { start, targets } = draft;
-  const asked = useLocalSearchParams<{ tab?: string }>().tab;
-  const [tab, setTab] = useState<(typeof TABS)[number]['value']>(
-    asked !== 'Cars' && placedCars(initial.start).length > 0 ? 'Targets' : 'Cars',
-  );
-  const release = useLeaveGuard(setup.hasChanges, setup.forget);
-  const job = { layout, rules: rulesOf(draft), state: start, targets };
-  const placing = usePlacing(job, (next, words) => change({ start: next }, words));
-  const targeting = useTargeting(layout, draft, (next, words) => change({ targets: next }, words));
+  const draft = useSetupDraft(draftKeys.setup(layout.id, draftName), layout, initial);
+  const { setup, job } = draft;
+  const [tab, setTab] = useState(firstTab);
+  const release = useLeaveGuard(draft.hasChanges, draft.forget);
+  const placing = usePlacing(draft);
+  const targeting = useTargeting(draft);
+  const { sending, edited } = targeting;
+  // One from the last screen would cover the tray.
+  useEffect(dismissToast, []);
 
-  const placed = new Set(placedCars(start));
-  const tray = layout.cars.map(({ id }) => id).filter((id) => !placed.has(id));
-  const name = parseName(draft.name, LIMITS.planName, isAmong(names, initial.name));
+  const name = parseName(setup.name, LIMITS.planName, isAmong(names, initial.name));
+  const { hasFaults, warnings } = warningsFor(job);
+  const [warning, ...moreWarnings] = warnings;
+  // A plan that needs review keeps its faulty start, and its name and targets can still be edited.
+  const isBlocked = hasFaults && !(initial.moves.length > 0 && sameState(initial.start, job.state));
 
-  const overfull = findOverfull(job).map((fault) => describeBlocked(layout, fault));
-  const obstacles = findObstacles(job);
-  const [warning, ...moreWarnings] = [
-    ...overfull,
-    ...obstacles.map((obstacle) => describeObstacle(layout, obstacle)),
-  ];
-  // A plan that needs review keeps its overfull start, and its name and targets can still be edited.
-  const isBlocked =
-    overfull.length > 0 && !(initial.moves.length > 0 && sameState(initial.start, start));
+  function turnTo(next: Tab): void {
+    setTab(next);
+    placing.cancel();
+    targeting.chooseTrack(null);
+  }
 
   async function save(): Promise<void> {
-    if (!name.ok) return setTab('Options');
-    if (placed.size === 0) {
-      setTab('Cars');
-      return showProblem('Place at least one car on a track first');
+    if (!name.ok) return turnTo('Options');
+    if (placedCars(job.state).length === 0) {
+      turnTo('Cars');
+      return draft.refuse('Place at least one car on a track first');
     }
-    const saved = await saveSetup(library, { ...draft, name: name.value }, initial, names);
+    const fields = planFieldsOf(layout, { ...setup, name: name.value });
+    const saved = await saveSetup(library, fields, initial, names);
     if (!saved) return;
-    setup.forget();
+    draft.forget();
     release();
     showInPlanner(saved.id);
   }
 
-  const copyStart = (plan: Plan): void =>
-    void change({ start: plan.start }, `Cars placed as in ${quoted(plan.name)}`);
-  const placingPrompt =
-    placing.chosen.length > 0 ? (
-      <Prompt
-        warning={warning}
-        text={`${countOf(placing.chosen.length, 'car')} chosen. Tap a track, or the car to stand in front of.`}
-      >
-        <Button label="Cancel" kind="quiet" onPress={() => placing.choose([])} />
-      </Prompt>
-    ) : (
-      <Prompt
-        warning={warning}
-        text={
-          layout.cars.length
-            ? `Tap cars in order from ${termsFor(layout).firstEnd}, then their track. Or drag them.`
-            : 'This layout has no cars yet. Add some in its editor.'
-        }
-      >
-        {placed.size === 0 && <CopyStart layout={layout} onCopy={copyStart} />}
-      </Prompt>
-    );
-
+  const caution = warning === undefined ? undefined : { text: warning, isProblem: true };
   const screen = {
     title: 'Plan setup',
-    subtitle: [draft.name, layout.name].map(isolated).join(' · '),
+    subtitle: [setup.name, layout.name].map(isolated).join(' · '),
     parent: routes.plans(layout.id),
     actions: <HelpButton topic="setup" />,
   };
   const controls = (
     <>
-      {warning && tab !== 'Cars' && (
-        <Banner mood={overfull.length ? 'bad' : 'caution'} title={warning} />
+      {warning && tab !== 'Cars' && <Banner mood={hasFaults ? 'bad' : 'caution'} title={warning} />}
+      {tab === 'Cars' && (
+        <PlacingPrompt
+          draft={draft}
+          placing={placing}
+          note={isBlocked && !draft.note?.isProblem ? caution : (draft.note ?? caution)}
+          isCarryingOn={placedCars(initial.start).length > 0}
+        />
       )}
-      {tab === 'Cars' && placingPrompt}
-      {tab === 'Targets' && <TargetingPrompt layout={layout} targeting={targeting} />}
-      <Choice label="What to set up" caption={null} options={TABS} value={tab} onChange={setTab} />
+      {tab === 'Targets' && !sending && <TargetingPrompt draft={draft} />}
+      {sending ? (
+        <SendingTools draft={draft} sender={targeting} sending={sending} />
+      ) : (
+        <Choice
+          label="What to set up"
+          caption={null}
+          options={TABS}
+          value={tab}
+          onChange={turnTo}
+        />
+      )}
       <ButtonRow>
         {tab !== 'Options' && (
           <Button
@@ -130,8 +126,8 @@ export function SetupForm({ layout, begin, draftName }: SetupFormProps): ReactEl
             name="Undo last change"
             icon="undo"
             repeats
-            disabled={!setup.undo}
-            onPress={() => setup.undo?.()}
+            disabled={!draft.undo}
+            onPress={() => draft.undo?.()}
           />
         )}
         <Button
@@ -142,14 +138,9 @@ export function SetupForm({ layout, begin, draftName }: SetupFormProps): ReactEl
           onPress={() => void save()}
         />
       </ButtonRow>
-      {targeting.edited !== null && (
-        <TargetDialog
-          layout={layout}
-          carId={targeting.edited}
-          target={targets.find(({ carId }) => carId === targeting.edited)}
-          onSet={targeting.setTarget}
-          onClose={() => targeting.setEdited(null)}
-        />
+      {edited === LOCO && <LocoDialog draft={draft} targeting={targeting} />}
+      {edited && edited !== LOCO && (
+        <TargetDialog draft={draft} targeting={targeting} carId={edited} />
       )}
     </>
   );
@@ -158,26 +149,25 @@ export function SetupForm({ layout, begin, draftName }: SetupFormProps): ReactEl
     return (
       <Screen {...screen} footer={controls}>
         <SetupOptions
-          layout={layout}
           draft={draft}
+          hasSteps={initial.moves.length > 0}
           nameError={name.ok ? null : describeNameFault(name.fault)}
-          onChange={change}
         />
       </Screen>
     );
   }
   const isPlacing = tab === 'Cars';
+  const chosenTrack = isPlacing ? placing.trackId : sending?.trackId;
   return (
     <BoardScreen
       {...screen}
-      notice={setup.isRestored && <RestoredBanner onDiscard={setup.discard} />}
+      notice={draft.isRestored && <RestoredBanner onDiscard={draft.discard} />}
       board={{
         ...job,
-        tray: isPlacing ? tray : undefined,
+        tray: isPlacing ? carsAway(layout, job.state).map(({ id }) => id) : undefined,
         chosen: isPlacing ? placing.chosen : undefined,
         input: isPlacing ? placing.input : targeting.input,
-        verdictFor: (id) =>
-          !isPlacing && id === targeting.trackId ? { fits: true, text: 'Send here' } : undefined,
+        verdictFor: (id) => (id === chosenTrack ? TRACK_MARKS[tab] : undefined),
       }}
       cards={
         moreWarnings.length > 0 &&

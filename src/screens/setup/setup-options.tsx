@@ -1,44 +1,35 @@
 import type { ReactElement } from 'react';
-import type { SetupChanges } from '@/records/plan';
 import { Card } from '@/ui/card';
 import { Field } from '@/ui/field';
 import { Scroll } from '@/ui/screen';
 import { Toggle } from '@/ui/toggle';
 import { describeOption } from '@/wording/rules';
-import type { Layout } from '@/yard/layout';
-import type { Plan } from '@/yard/plan';
 import { optionsOf } from '@/yard/rules';
+import type { SetupDraft } from './use-setup-draft';
 
 interface SetupOptionsProps {
-  layout: Layout;
-  draft: Plan;
+  draft: SetupDraft;
+  hasSteps: boolean;
   nameError: string | null;
-  onChange: (change: SetupChanges) => void;
 }
 
-export function SetupOptions({
-  layout,
-  draft,
-  nameError,
-  onChange,
-}: SetupOptionsProps): ReactElement {
-  const options = optionsOf({ layout, rules: draft, state: draft.start }, draft.moves.length > 0);
+export function SetupOptions({ draft, hasSteps, nameError }: SetupOptionsProps): ReactElement {
   return (
     <Scroll>
       <Card>
         <Field
           label="Plan name"
-          value={draft.name}
+          value={draft.setup.name}
           error={nameError}
-          onChangeText={(name) => onChange({ name })}
+          onChangeText={(name) => draft.change({ name })}
         />
-        {options.map((option) => (
+        {optionsOf(draft.job, hasSteps).map((option) => (
           <Toggle
             key={option.key}
             {...describeOption(option)}
             disabled={option.fixedBy !== undefined}
             value={option.isOn}
-            onChange={(isOn) => onChange({ [option.key]: isOn })}
+            onChange={(isOn) => draft.change({ [option.key]: isOn })}
           />
         ))}
       </Card>

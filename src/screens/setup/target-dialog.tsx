@@ -3,46 +3,72 @@ import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Dialog } from '@/ui/dialog';
 import { Field } from '@/ui/field';
-import { titleOfTrack } from '@/wording/names';
-import { termsFor } from '@/wording/rules';
-import { carOf, type CarId, type Layout } from '@/yard/layout';
+import { carLabel, isolated, trackTitle } from '@/wording/names';
+import { describeEnd } from '@/wording/rules';
+import { carOf, type CarId, type TrackId } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
-import type { Target } from '@/yard/target';
+import { placesOf, whyNoCarsOn } from '@/yard/rules';
+import { countBlocks, frontOfTrain, isCaboose } from '@/yard/setup/blocks';
+import { countedEndOf, rivalFor } from '@/yard/setup/sending';
+import { anywhereOn, countedFrom, spotOf, spotsOf, targetsByCar, type Target } from '@/yard/target';
+import type { SetupDraft } from './use-setup-draft';
+import type { Targeting } from './use-targeting';
 
 interface TargetDialogProps {
-  layout: Layout;
+  draft: SetupDraft;
+  targeting: Targeting;
   carId: CarId;
-  target: Target | undefined;
-  onSet: (carId: CarId, target: Target | null) => void;
-  onClose: () => void;
 }
 
-export function TargetDialog({
-  layout,
-  carId,
-  target,
-  onSet,
-  onClose,
-}: TargetDialogProps): ReactElement {
-  const [trackId, setTrackId] = useState(target?.trackId ?? null);
-  const [text, setText] = useState(String(target?.order ?? ''));
-  const order = text.trim() === '' ? null : Number(text);
+/** One car's track and its place there: a block in a train, or else a spot or an order. */
+export function TargetDialog({ draft, targeting, carId }: TargetDialogProps): ReactElement {
+  const { layout, rules } = draft.job;
+  const { targets } = draft.setup;
+  const old = targetsByCar(targets).get(carId);
+  const [trackId, setTrackId] = useState(old?.trackId ?? null);
+  const [text, setText] = useState(String(old?.order ?? ''));
+  const [place, setPlace] = useState({ block: old?.block, spotId: old && spotOf(layout, old)?.id });
+  const tracks = placesOf(layout).filter(
+    (id) => id === old?.trackId || !whyNoCarsOn(layout, rules, id),
+  );
+
+  const isInTrain = trackId !== null && frontOfTrain(targets, trackId) !== null;
+  const blockCount = isInTrain ? countBlocks(layout, targets, trackId) : 0;
+  const block = place.block ?? Math.max(1, blockCount);
+  const takesOrder = trackId !== null && !isInTrain && place.spotId === undefined;
+  const order = takesOrder && text.trim() !== '' ? Number(text) : null;
   const isValid =
-    trackId === null ||
-    order === null ||
-    (/^\s*\d+\s*$/.test(text) && order >= 1 && order <= LIMITS.cars);
+    order === null || (/^\s*\d+\s*$/.test(text) && order >= 1 && order <= LIMITS.cars);
+
+  function targetOn(to: TrackId): Target {
+    const plain = anywhereOn(to, carId);
+    const counted = countedFrom(countedEndOf(layout, targets, to));
+    if (isInTrain) return { ...plain, block, ...counted };
+    if (order !== null) return { ...plain, order, ...counted };
+    return place.spotId === undefined ? plain : { ...plain, spotId: place.spotId };
+  }
   function done(): void {
     if (!isValid) return;
-    onSet(carId, trackId === null ? null : { carId, trackId, order });
-    onClose();
+    targeting.setTarget(carId, trackId === null ? null : targetOn(trackId));
+    targeting.stopEditing();
   }
+  const spotsOn = (to: TrackId) =>
+    spotsOf(layout, to).map(({ id, name }) => {
+      const rival = rivalFor(targets, { ...anywhereOn(to, carId), spotId: id });
+      return {
+        value: id,
+        label: isolated(name) + (rival ? ` (${carLabel(layout, rival.carId)})` : ''),
+      };
+    });
+  const spots = trackId === null || isInTrain ? [] : spotsOn(trackId);
+
   // Beside the button, the order stays in view however many tracks there are to choose from.
   const actions = (
     <>
-      {trackId !== null && (
+      {takesOrder && (
         <Field
           label="Target order"
-          hint={`Optional. ${termsFor(layout).firstPosition}`}
+          hint={`Optional. 1 is closest to ${describeEnd(layout, countedEndOf(layout, targets, trackId))}.`}
           error={isValid ? null : `Enter a whole number from 1 to ${LIMITS.cars}`}
           inputMode="numeric"
           style={{ width: '100%' }}
@@ -55,16 +81,42 @@ export function TargetDialog({
     </>
   );
   return (
-    <Dialog title={`Target for ${carOf(layout, carId).label}`} onClose={onClose} actions={actions}>
+    <Dialog
+      title={`Target for ${carOf(layout, carId).label}`}
+      onClose={targeting.stopEditing}
+      actions={actions}
+    >
       <Choice
         label="Target track"
         options={[
           { value: null, label: 'No target' },
-          ...layout.tracks.map(({ id, name }) => ({ value: id, label: titleOfTrack(name) })),
+          ...tracks.map((id) => ({ value: id, label: trackTitle(layout, id) })),
         ]}
         value={trackId}
-        onChange={setTrackId}
+        onChange={(chosen) => {
+          if (chosen !== trackId) setPlace({ block: undefined, spotId: undefined });
+          setTrackId(chosen);
+        }}
       />
+      {spots.length > 0 && (
+        <Choice
+          label="Spot"
+          options={[{ value: undefined, label: 'No spot' }, ...spots]}
+          value={place.spotId}
+          onChange={(spotId) => setPlace({ ...place, spotId })}
+        />
+      )}
+      {isInTrain && !isCaboose(layout, carId) && (
+        <Choice
+          label="Block, from the front of the train"
+          options={Array.from({ length: blockCount + 1 }, (_, index) => ({
+            value: index + 1,
+            label: index < blockCount ? `Block ${index + 1}` : 'New block',
+          }))}
+          value={block}
+          onChange={(chosen) => setPlace({ ...place, block: chosen })}
+        />
+      )}
     </Dialog>
   );
 }

@@ -3,26 +3,27 @@ import { SetupChangesRecord, type SetupChanges } from '@/records/plan';
 import { keepDraft } from '@/parts/drafts/drafts';
 import { useDraft } from '@/parts/drafts/use-draft';
 import { announce } from '@/ui/announce';
-import { dismissToast } from '@/ui/toast';
 import type { Layout } from '@/yard/layout';
-import { withinLayout, type Plan } from '@/yard/plan';
-import { rulesNeededFor, sameRules } from '@/yard/rules';
-import { sameState } from '@/yard/state';
-import { sameTargets } from '@/yard/target';
-
-const sameSetup = (a: Plan, b: Plan): boolean =>
-  a.name === b.name &&
-  sameRules(a, b) &&
-  sameState(a.start, b.start) &&
-  sameTargets(a.targets, b.targets);
+import type { Plan } from '@/yard/plan';
+import { rulesNeededFor, rulesOf } from '@/yard/rules';
+import { allTargetsOf } from '@/yard/setup/implied';
+import { sameSetup, setupOf, withinLayout, type Setup } from '@/yard/setup/setup';
+import type { Job } from '@/yard/target';
+import type { Note } from './prompt';
 
 export interface SetupDraft {
-  draft: Plan;
+  setup: Setup;
+  /** What the plan would be asked to do. */
+  job: Job;
   hasChanges: boolean;
   /** It holds changes from before this visit. */
   isRestored: boolean;
-  /** A change that is given in `words` can be undone, and this returns what undoes it. */
-  change(fields: SetupChanges, words?: string): () => void;
+  /** What has just been done or refused, where the board alone would not tell. */
+  note: Note | undefined;
+  /** A change that is given in `words` can be undone. With `isNoted`, they are shown too. */
+  change(fields: SetupChanges, words?: string, isNoted?: boolean): void;
+  refuse(reason: string): void;
+  clearNote(): void;
   undo: (() => void) | undefined;
   discard(): void;
   /** Stops keeping the draft, once it is saved or discarded. */
@@ -34,44 +35,49 @@ interface UndoStep {
   before: SetupChanges;
 }
 
-export function useSetupDraft(key: string, layout: Layout, initial: Plan): SetupDraft {
+export function useSetupDraft(key: string, layout: Layout, plan: Plan): SetupDraft {
   const [written, setWritten] = useDraft(key, SetupChangesRecord.schema);
   const changes = useMemo(() => written && SetupChangesRecord.read(written), [written]);
-  const setChanges = (next: SetupChanges | undefined): void =>
-    setWritten(next && SetupChangesRecord.write(next));
+  const [initial] = useState(() => setupOf(layout, plan));
   const [isRestored, setRestored] = useState(changes !== undefined);
   const [steps, setSteps] = useState<readonly UndoStep[]>([]);
-  const draft = useMemo(
-    () => withinLayout(layout, { ...initial, ...changes }),
-    [layout, initial, changes],
-  );
+  const [note, setNote] = useState<Note>();
+  const { setup, job } = useMemo(() => {
+    const setup = withinLayout(layout, { ...initial, ...changes });
+    const targets = allTargetsOf(layout, setup);
+    return { setup, job: { layout, rules: rulesOf(setup), state: setup.start, targets } };
+  }, [layout, initial, changes]);
 
   function apply(fields: SetupChanges): void {
-    // An Undo still on offer would take back more than it says.
-    dismissToast();
-    const next = { ...changes, ...fields, ...(fields.start && rulesNeededFor(fields.start)) };
-    setChanges(sameSetup({ ...initial, ...next }, initial) ? undefined : next);
+    const { start, targets } = { ...setup, ...fields };
+    const next = { ...changes, ...fields, ...rulesNeededFor(start, targets) };
+    const isAsBegun = sameSetup({ ...initial, ...next }, initial);
+    setWritten(isAsBegun ? undefined : SetupChangesRecord.write(next));
+    setNote(undefined);
   }
 
-  function change(fields: SetupChanges, words?: string): () => void {
-    const { start, targets } = { ...initial, ...changes };
+  function change(fields: SetupChanges, words?: string, isNoted = false): void {
     apply(fields);
-    if (words) {
-      setSteps([...steps, { words, before: { start, targets } }]);
-      announce(words);
-    }
-    return () => {
-      setChanges(changes);
-      setSteps(steps);
-    };
+    if (!words) return;
+    const { start, targets, othersStay, locoAnywhere, departed } = { ...initial, ...changes };
+    setSteps([...steps, { words, before: { start, targets, othersStay, locoAnywhere, departed } }]);
+    announce(words);
+    if (isNoted) setNote({ text: words });
   }
 
   const last = steps[steps.length - 1];
   return {
-    draft,
+    setup,
+    job,
     hasChanges: changes !== undefined,
     isRestored: isRestored && changes !== undefined,
+    note,
     change,
+    refuse(text) {
+      setNote({ text, isProblem: true });
+      announce(text);
+    },
+    clearNote: () => setNote(undefined),
     undo:
       last &&
       (() => {
@@ -80,14 +86,11 @@ export function useSetupDraft(key: string, layout: Layout, initial: Plan): Setup
         announce(`Undone: ${last.words}`);
       }),
     discard() {
-      dismissToast();
-      setChanges(undefined);
+      setWritten(undefined);
       setRestored(false);
       setSteps([]);
+      setNote(undefined);
     },
-    forget() {
-      dismissToast();
-      keepDraft(key, undefined);
-    },
+    forget: () => keepDraft(key, undefined),
   };
 }

@@ -1,69 +1,82 @@
 import { useState } from 'react';
 import type { BoardInput } from '@/board/board-types';
 import { announce } from '@/ui/announce';
-import { showUndo } from '@/ui/undo';
+import { describeBlocked } from '@/wording/faults';
 import { carLabel } from '@/wording/names';
 import { describeTarget } from '@/wording/targets';
-import { hasTrack, type CarId, type Layout, type TrackId } from '@/yard/layout';
-import type { Plan } from '@/yard/plan';
-import { sameTargets, type Target } from '@/yard/target';
+import { LOCO, type CarId, type TrackId } from '@/yard/layout';
+import { whyNoCarsOn } from '@/yard/rules';
+import { isSent, nextTarget, rivalFor, withTarget } from '@/yard/setup/sending';
+import { anywhereOn, isPlain, sameTargets, targetsByCar, type Target } from '@/yard/target';
+import { useSending, type Sender } from './use-sending';
+import type { SetupDraft } from './use-setup-draft';
 
-export interface Targeting {
-  /** The track that tapped cars are sent to. With none, a tap edits one car's target. */
-  trackId: TrackId | null;
-  inOrder: boolean;
+export interface Targeting extends Sender {
   edited: CarId | null;
-  setTrackId(trackId: TrackId | null): void;
-  setInOrder(inOrder: boolean): void;
-  setEdited(carId: CarId | null): void;
+  stopEditing(): void;
   setTarget(carId: CarId, target: Target | null): void;
+  /** Leaves the locomotive with no target of its own choosing. */
+  freeLoco(locoAnywhere: boolean): void;
   input: BoardInput;
 }
 
-export function useTargeting(
-  layout: Layout,
-  { targets }: Plan,
-  /** Returns what undoes the change. */
-  onChange: (targets: Target[], words: string) => () => void,
-): Targeting {
-  const [trackId, setTrackId] = useState<TrackId | null>(null);
-  const [inOrder, setInOrder] = useState(false);
+export function useTargeting(draft: SetupDraft): Targeting {
+  const { job, setup, change, refuse, clearNote } = draft;
+  const { layout, rules } = job;
+  const { targets } = setup;
+  const sender = useSending(draft);
+  const { sending } = sender;
   const [edited, setEdited] = useState<CarId | null>(null);
 
-  function setTarget(carId: CarId, target: Target | null, offersUndo = false): void {
-    const next = [...targets.filter((other) => other.carId !== carId), ...(target ? [target] : [])];
+  function setTarget(carId: CarId, target: Target | null, isNoted = false): void {
+    const next = withTarget(layout, targets, carId, target);
     if (sameTargets(next, targets)) return;
-    const words = target
-      ? `Target set: ${describeTarget(layout, target)}`
+    const set = targetsByCar(next).get(carId);
+    const rival = target && rivalFor(targets, target);
+    const instead = rival ? `, in place of ${carLabel(layout, rival.carId)}` : '';
+    const words = set
+      ? `Target set: ${describeTarget(layout, set)}${instead}`
       : `Target cleared for ${carLabel(layout, carId)}`;
-    const undo = onChange(next, words);
-    if (offersUndo) showUndo(words, undo);
+    change({ targets: next }, words, isNoted || Boolean(rival));
   }
 
-  const boundFor = (to: TrackId): Target[] => targets.filter((target) => target.trackId === to);
-  const targetOn = (to: TrackId, carId: CarId): Target | undefined =>
-    boundFor(to).find((target) => target.carId === carId);
-
-  function nextTarget(carId: CarId, to: TrackId): Target {
-    const lastOrder = Math.max(0, ...boundFor(to).map(({ order }) => order ?? 0));
-    return { carId, trackId: to, order: inOrder ? lastOrder + 1 : null };
+  function freeLoco(locoAnywhere: boolean): void {
+    const next = withTarget(layout, targets, LOCO, null);
+    if (locoAnywhere === setup.locoAnywhere && sameTargets(next, targets)) return;
+    const words = `The locomotive ends ${locoAnywhere ? 'anywhere' : 'where it starts'}`;
+    change({ targets: next, locoAnywhere }, words, true);
   }
 
-  const isYardTrack = (id: TrackId): boolean => hasTrack(layout, id);
+  /** Says why, where cars cannot be sent. */
+  function takesCars(trackId: TrackId): boolean {
+    const refusal = whyNoCarsOn(layout, rules, trackId);
+    if (refusal) refuse(describeBlocked(layout, refusal));
+    return !refusal;
+  }
+
   const input: BoardInput = {
     onTapCar(carId) {
-      if (trackId === null) return setEdited(carId);
-      const old = targetOn(trackId, carId);
-      const isTappedAgain = old && (old.order !== null) === inOrder;
-      setTarget(carId, isTappedAgain ? null : nextTarget(carId, trackId));
+      clearNote();
+      if (!sending) return setEdited(carId);
+      const isTappedAgain = isSent(layout, targets, carId, sending);
+      setTarget(carId, isTappedAgain ? null : nextTarget(layout, targets, carId, sending));
     },
-    onTapTrack: (tapped) => setTrackId(isYardTrack(tapped) && tapped !== trackId ? tapped : null),
+    onTapTrack(tapped) {
+      clearNote();
+      sender.chooseTrack(tapped !== sending?.trackId && takesCars(tapped) ? tapped : null);
+    },
     onPickUp: () => announce('Drop it on its target track'),
-    // A swipe that was meant to scroll can end here, so it is said where it cannot be missed.
-    onDrop({ trackId: to }, carId) {
-      const keepsOrder = Boolean(targetOn(to, carId)?.order);
-      if (isYardTrack(to) && !keepsOrder) setTarget(carId, nextTarget(carId, to), true);
+    // A swipe that was meant to scroll can end here, so what it did is said.
+    onDrop({ trackId }, carId) {
+      const old = targetsByCar(targets).get(carId);
+      if (old?.trackId === trackId && !isPlain(old)) return;
+      if (carId !== LOCO && !takesCars(trackId)) return;
+      const target =
+        sending?.trackId === trackId
+          ? nextTarget(layout, targets, carId, sending)
+          : anywhereOn(trackId, carId);
+      setTarget(carId, target, true);
     },
   };
-  return { trackId, inOrder, edited, setTrackId, setInOrder, setEdited, setTarget, input };
+  return { ...sender, edited, stopEditing: () => setEdited(null), setTarget, freeLoco, input };
 }

@@ -20,7 +20,6 @@ export const TRACK_PLAN_WORDS: Words = {
     longestTrain: 'Longest train',
     outOfReach: 'Not joined',
     firstEnd: 'the left',
-    firstPosition: '1 is at the open end of a spur, and otherwise on the left.',
     bearings: 'Left and right are as drawn here.',
     tooFewTracks: 'A job needs two joined tracks where cars may be left',
     noRoom: 'the tracks are too short or too full for cars to move',

@@ -1,4 +1,5 @@
-import { carsOn, type Yard, type YardState } from '../state';
+import { carsOn, type YardState } from '../state';
+import type { Job, Target } from '../target';
 import { LEAD } from './places';
 
 export interface Rules {
@@ -22,22 +23,28 @@ export const sameRules = (a: Rules, b: Rules): boolean =>
 /** A plan's rules alone. The same rules give the same object, so React can compare them. */
 export const rulesOf = (plan: Rules): Rules => EVERY_RULES.find((rules) => sameRules(rules, plan))!;
 
-/** The rules without which cars could not start so. */
-export const rulesNeededFor = (start: YardState): Partial<Rules> =>
-  carsOn(start, LEAD).length > 0 ? { holdOnLead: true } : {};
+/** The rules without which cars could not start so, or end so. */
+export const rulesNeededFor = (
+  start: YardState,
+  targets: readonly Target[] = [],
+): Partial<Rules> =>
+  carsOn(start, LEAD).length > 0 || targets.some(({ trackId }) => trackId === LEAD)
+    ? { holdOnLead: true }
+    : {};
 
 /** A switch that the user is offered. */
 export interface RuleOption {
   key: keyof Rules;
   isOn: boolean;
   /** What keeps it from being changed. */
-  fixedBy?: 'steps' | 'start';
+  fixedBy?: 'steps' | 'start' | 'targets';
 }
 
-export function optionsOf({ rules, state }: Yard, hasSteps: boolean): RuleOption[] {
-  const byStart = rulesNeededFor(state).holdOnLead ? 'start' : undefined;
+export function optionsOf({ rules, state, targets }: Job, hasSteps: boolean): RuleOption[] {
+  const byTargets = rulesNeededFor({}, targets).holdOnLead ? 'targets' : undefined;
+  const bySetup = rulesNeededFor(state).holdOnLead ? 'start' : byTargets;
   return [
     { key: 'countLocoOnLead', isOn: rules.countLocoOnLead },
-    { key: 'holdOnLead', isOn: rules.holdOnLead, fixedBy: hasSteps ? 'steps' : byStart },
+    { key: 'holdOnLead', isOn: rules.holdOnLead, fixedBy: hasSteps ? 'steps' : bySetup },
   ];
 }

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { trackTitle } from '@/wording/names';
+import { asSeen, type Side, type TrackId } from '@/yard/layout';
+import { boundFor, countBlocks, frontOfTrain, inBlocks, withoutBlocks } from '@/yard/setup/blocks';
+import { countedEndOf, freeSpotsOn, type Sending, type Way } from '@/yard/setup/sending';
+import { sameTargets, spotsOf, type Target } from '@/yard/target';
+import type { SetupDraft } from './use-setup-draft';
+
+/** What the user has asked for. The targets have the last word, since Undo changes only them. */
+interface Wish {
+  trackId: TrackId;
+  way: Way;
+  block?: number;
+  front?: Side;
+  /** The spots passed over. */
+  skipped?: readonly string[];
+}
+
+export interface Sender {
+  /** With no track chosen, a tap edits one car's target. */
+  sending: Sending | null;
+  chooseTrack(trackId: TrackId | null): void;
+  setWay(way: Way): void;
+  setFront(front: Side): void;
+  /** Goes on to the next block or spot, where there can be one. */
+  next: (() => void) | undefined;
+}
+
+/** The track that tapped cars are sent to, and where on it the next one goes. */
+export function useSending({ job: { layout }, setup: { targets }, change }: SetupDraft): Sender {
+  const [wish, setWish] = useState<Wish | null>(null);
+
+  function chooseTrack(trackId: TrackId | null): void {
+    if (trackId === null) return setWish(null);
+    const isOrdered = boundFor(targets, trackId).some(({ order }) => order !== null);
+    const way = isOrdered || wish?.way === 'in-order' ? 'in-order' : 'any-order';
+    setWish({ trackId, way: spotsOf(layout, trackId).length > 0 ? 'spots' : way });
+  }
+  if (!wish) return { sending: null, chooseTrack, setWay() {}, setFront() {}, next: undefined };
+
+  const { trackId, skipped = [] } = wish;
+  const title = trackTitle(layout, trackId);
+  const builtFront = frontOfTrain(targets, trackId);
+  const front = builtFront ?? wish.front ?? countedEndOf(layout, targets, trackId);
+  const way = builtFront ? 'blocks' : wish.way;
+
+  function rearrange(next: Target[], words: string): void {
+    if (!sameTargets(next, targets)) change({ targets: next }, words);
+  }
+  const controls = {
+    chooseTrack,
+    setWay(chosen: Way) {
+      if (chosen === way) return;
+      setWish({ trackId, way: chosen });
+      if (chosen === 'blocks')
+        rearrange(inBlocks(layout, targets, trackId, front), `A train in blocks on ${title}`);
+      else rearrange(withoutBlocks(targets, trackId), `No blocks on ${title}`);
+    },
+    setFront(side: Side) {
+      setWish({ ...wish, way, front: side });
+      const words = `The train leaves ${title} to the ${asSeen(layout, side)}`;
+      rearrange(inBlocks(layout, targets, trackId, side), words);
+    },
+  };
+
+  if (way === 'blocks') {
+    const count = countBlocks(layout, targets, trackId);
+    const block = (wish.block ?? 1) > count ? count + 1 : count;
+    const next = (): void => setWish({ ...wish, way, block: count + 1 });
+    const sending = { trackId, way, block, front };
+    return { ...controls, sending, next: block <= count ? next : undefined };
+  }
+  if (way === 'spots') {
+    const free = freeSpotsOn(layout, targets, trackId);
+    const [spot = free[0], later] = free.filter(({ id }) => !skipped.includes(id));
+    const next = (): void => setWish({ ...wish, skipped: later ? [...skipped, spot!.id] : [] });
+    return { ...controls, sending: { trackId, way, spot }, next: free[1] && next };
+  }
+  return { ...controls, sending: { trackId, way }, next: undefined };
+}
