@@ -81,6 +81,12 @@ export const truncatePlan = (plan: Plan, stepCount: number, now: string): Plan =
   updatedAt: now,
 });
 
+/** Replaces the steps, and keeps the place in a run within those that stay the same. */
+export function withMoves(plan: Plan, moves: readonly Move[], now: string): Plan {
+  const firstChanged = plan.moves.findIndex((move, index) => move !== moves[index]);
+  return { ...truncatePlan(plan, firstChanged < 0 ? moves.length : firstChanged, now), moves };
+}
+
 /** `taken` are the names of the layout's plans. */
 export const branchPlan = (
   plan: Plan,

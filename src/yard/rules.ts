@@ -13,6 +13,7 @@ import type { Yard, YardState } from './state';
 import { unmadeStep, type Step, type TightFit, type Train } from './step';
 import type { Job } from './target';
 import { applyDrive, type Drive, type DriveBlocked } from './track-plan/drive';
+import { canDriveOn, extendDrive } from './track-plan/extend';
 import { TRACK_PLAN } from './track-plan/kind';
 
 export { applyChanges, extraLength, isLayoutChange } from './one-lead/change';
@@ -115,6 +116,14 @@ export function applyMove(layout: Layout, rules: Rules, before: YardState, move:
     ? applyDrive(layout, before, move)
     : applyLeadMove(layout, rules, before, move);
 }
+
+/** Whether some move could become part of this step. */
+export const canExtend = (layout: Layout, last: Step): boolean =>
+  isDrive(last.move) && canDriveOn(layout, last, last.move);
+
+/** One move that does just what a step and the move after it do, where the two count as one. */
+export const extendMove = (layout: Layout, last: Step, next: Move): Move | null =>
+  isDrive(last.move) && isDrive(next) ? extendDrive(layout, last, last.move, next) : null;
 
 export function applyMoves(
   layout: Layout,

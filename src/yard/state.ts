@@ -91,3 +91,7 @@ export const sameCars = (a: readonly CarId[], b: readonly CarId[]): boolean =>
 
 export const sameState = (a: YardState, b: YardState): boolean =>
   Object.keys({ ...a, ...b }).every((trackId) => sameCars(carsOn(a, trackId), carsOn(b, trackId)));
+
+/** As `sameState`, and a train that stands on a turnout in one does so in the other. */
+export const samePosition = (a: YardState, b: YardState): boolean =>
+  sameState(a, b) && sameCars([...straddledTracks(a)].sort(), [...straddledTracks(b)].sort());

@@ -1,5 +1,6 @@
 import { hasTrack, LOCO, trackOf, withoutLoco } from './layout';
 import type { CarId, Layout, Side, Spot, TrackId } from './layout';
+import type { Move } from './rules';
 import { carsOn, straddledTracks, type Yard } from './state';
 
 /** It has at most one of an order, a block and a spot. With none, anywhere on the track will do. */
@@ -23,6 +24,8 @@ export interface Target {
 /** All that the solver needs: where the cars stand, and where they should. */
 export interface Job extends Yard {
   targets: readonly Target[];
+  /** The plan's last step, where a first move that extends it would add no step. */
+  runningOn?: Move;
 }
 
 /** All that decides which targets are met. */

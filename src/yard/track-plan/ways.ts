@@ -1,0 +1,88 @@
+import { trackOf, type Side, type TrackId } from '../layout';
+import type { Millimetres } from '../length';
+import { carsOn, type Yard } from '../state';
+import type { Drive, DriveBlocked } from './drive';
+import { disturbAlike, endOf, lackOf, lineAlong, linesBeyond } from './lines';
+import type { Line, Parting } from './lines';
+import { whyNotStay } from './parting';
+import { roomOn } from './train';
+
+/** A drive that is within one run, and how it would go. */
+export interface Way {
+  drive: Drive;
+  to: TrackId;
+  /** The tracks on the way whose cars it takes along. */
+  disturbs: readonly TrackId[];
+  /** How much of the train would stand short of `to`, on its turnout. */
+  overhang: Millimetres;
+  blocked: DriveBlocked | null;
+}
+
+/** Staying on its own tracks is a move if the train leaves cars there, or clears one of them. */
+const changesAnything = ({ layout }: Yard, { stays }: Parting, line: Line): boolean =>
+  line.tracks.length > line.ownCount ||
+  stays.length > 0 ||
+  line.trainLength <= roomOn(layout, line.tracks.slice(1));
+
+function waysOneWay(yard: Yard, parting: Parting): Way[] {
+  const { layout } = yard;
+  const { go, stays } = parting;
+  const linesTo = new Map<TrackId, Line[]>();
+  for (const line of linesBeyond(yard, parting, lineAlong(yard, parting))) {
+    if (!changesAnything(yard, parting, line)) continue;
+    // Of lines that gather the same cars, a later one has more room.
+    const others = linesTo.get(endOf(line))?.filter((other) => !disturbAlike(other, line));
+    linesTo.set(endOf(line), [...(others ?? []), line]);
+  }
+  const leave = Object.fromEntries(stays.map(({ trackId, carIds }) => [trackId, carIds.length]));
+  const refusal = stays.map((stay) => whyNotStay(layout, stay)).find(Boolean);
+  return [...linesTo.values()].flat().map((line) => {
+    const [to, lacks] = [endOf(line), lackOf(line)];
+    return {
+      drive: { go, line: line.tracks, leave },
+      to,
+      disturbs: line.disturbs,
+      overhang: Math.max(0, line.trainLength - trackOf(layout, to).length),
+      blocked: refusal ?? (lacks > 0 ? { kind: 'cannot-clear', trackId: to, lacks } : null),
+    };
+  });
+}
+
+const lacksOf = ({ blocked }: Way): Millimetres =>
+  blocked && 'lacks' in blocked ? blocked.lacks : 0;
+
+/** The way to take, or those to ask between, with the best first. All lead to the same track. */
+function narrow({ state }: Yard, ways: readonly Way[]): Way[] {
+  const ranked = [...ways].sort(
+    (a, b) => lacksOf(a) - lacksOf(b) || a.drive.line.length - b.drive.line.length,
+  );
+  const best = ranked[0]!;
+  if (best.blocked) return [best];
+  const clear = ranked.filter(({ blocked, disturbs }) => !blocked && disturbs.length === 0);
+  if (clear.length === 0) return ranked;
+  // Round an oval, the way decides on which side of the cars there the train ends.
+  return carsOn(state, best.to).length > 0 ? clear : clear.slice(0, 1);
+}
+
+type Ways = ReadonlyMap<TrackId, readonly Way[]>;
+
+/** By the stored direction of travel, and whichever way. */
+export type WaysFrom = Record<Side | 'either', Ways>;
+
+function byTrack(yard: Yard, ways: readonly Way[]): Ways {
+  const tracks = new Map<TrackId, Way[]>();
+  for (const way of ways) tracks.set(way.to, [...(tracks.get(way.to) ?? []), way]);
+  return new Map([...tracks].map(([trackId, rivals]) => [trackId, narrow(yard, rivals)]));
+}
+
+/** For each track within one run, the nearest first: the way there, or those to ask between. */
+export function waysFrom(yard: Yard, parting: Parting | null): WaysFrom {
+  const [left, right] = (['left', 'right'] as const).map((go) =>
+    parting && parting.go !== go ? [] : waysOneWay(yard, parting ?? { go, stays: [] }),
+  ) as [Way[], Way[]];
+  return {
+    left: byTrack(yard, left),
+    right: byTrack(yard, right),
+    either: byTrack(yard, [...left, ...right]),
+  };
+}
