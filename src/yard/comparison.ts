@@ -23,6 +23,8 @@ export interface Comparison {
   rows: { measure: Measure; cells: { metrics: PlanMetrics; isBest: boolean }[] }[];
   /** What makes the plans unlike for like. */
   differences: ('start' | 'targets' | 'targets met')[];
+  /** Of each plan, in order. */
+  metrics: PlanMetrics[];
 }
 
 export function comparePlans(layout: Layout, plans: readonly Plan[]): Comparison {
@@ -37,7 +39,7 @@ export function comparePlans(layout: Layout, plans: readonly Plan[]): Comparison
   const rows = measures.map((measure) => {
     const isRanked = !(mixesRules && measure === 'moveCount');
     const scores = all.map((metrics) =>
-      isRanked && !metrics.needsReview ? SCORES[measure](metrics) : null,
+      isRanked && !metrics.needsReview && !metrics.isIdle ? SCORES[measure](metrics) : null,
     );
     const best = Math.max(...scores.map((score) => score ?? -Infinity));
     return {
@@ -50,5 +52,5 @@ export function comparePlans(layout: Layout, plans: readonly Plan[]): Comparison
   if (differ((a, b) => sameTargets(a.targets, b.targets))) differences.push('targets');
   const sound = all.filter(({ needsReview }) => !needsReview);
   if (new Set(sound.map(({ targetsMet }) => targetsMet)).size > 1) differences.push('targets met');
-  return { rows, differences };
+  return { rows, differences, metrics: all };
 }

@@ -2,9 +2,9 @@ import { hasTrack, type Layout } from './layout';
 import type { Millimetres } from './length';
 import type { Plan } from './plan';
 import { replayPlan } from './replay';
-import { trainOf } from './rules';
-import { usedLength } from './state';
-import { countMet } from './target';
+import { freeOn, trainOf } from './rules';
+import { sameState } from './state';
+import { allMet, countMet } from './target';
 
 export interface PlanMetrics {
   moveCount: number;
@@ -12,8 +12,8 @@ export interface PlanMetrics {
   locoTrips: number;
   carsMoved: number;
   longestTrain: Millimetres;
-  /** Of the room that the train has. */
-  longestTrainPct: number;
+  /** Of the lead. Null where the train has no one track to fit. */
+  longestTrainPct: number | null;
   minFree: Millimetres;
   crowdingPct: number;
   fullestTrackPct: number;
@@ -21,6 +21,8 @@ export interface PlanMetrics {
   targetsTotal: number;
   /** A step is blocked, so these are the figures of a plan that cannot be run. */
   needsReview: boolean;
+  /** It has shifted no car and finished no job, or has left all as it was. */
+  isIdle: boolean;
 }
 
 const sum = (numbers: readonly number[]): number => numbers.reduce((a, b) => a + b, 0);
@@ -39,27 +41,31 @@ export function longestTrain(layout: Layout, plan: Plan, stepCount = Infinity): 
 
 export function measurePlan(layout: Layout, plan: Plan): PlanMetrics {
   const { steps, end, fault } = replayPlan(layout, plan);
-  const loads = layout.tracks.map(({ id, length }) => ({
-    length,
-    used: usedLength(layout, end, id),
-  }));
+  const job = { layout, rules: plan, state: end, targets: plan.targets };
+  const train = trainOf(job);
+  // Room where no car may be left is no room.
+  const loads = layout.tracks
+    .filter(({ keepClear }) => !keepClear)
+    .map(({ id, length }) => ({ length, used: length - freeOn(job, id) }));
   const longest = longestTrain(layout, plan);
   // A car's way from one track to another counts once, however many steps it takes.
   const pickUps = steps.filter(({ from }) => hasTrack(layout, from));
+  const carsMoved = sum(pickUps.map(({ carIds }) => carIds.length));
   return {
     moveCount: steps.length,
     locoTrips: sum(steps.map(({ legs }) => legs.length)),
-    carsMoved: sum(pickUps.map(({ carIds }) => carIds.length)),
+    carsMoved,
     longestTrain: longest,
-    longestTrainPct: percentOf(longest, trainOf({ layout, rules: plan, state: end }).room),
+    longestTrainPct: hasTrack(layout, train.trackId) ? null : percentOf(longest, train.room),
     minFree: loads.length ? Math.min(...loads.map(({ length, used }) => length - used)) : 0,
     crowdingPct: percentOf(
       sum(loads.map(({ used }) => used)),
       sum(loads.map(({ length }) => length)),
     ),
     fullestTrackPct: Math.max(0, ...loads.map(({ length, used }) => percentOf(used, length))),
-    targetsMet: countMet({ layout, state: end, targets: plan.targets }),
+    targetsMet: countMet(job),
     targetsTotal: plan.targets.length,
     needsReview: fault !== null,
+    isIdle: sameState(plan.start, end) || (carsMoved === 0 && !allMet(job)),
   };
 }

@@ -159,3 +159,13 @@ describe('targets', () => {
     expect(metOn('Y X', targets)).toEqual([false, false]);
   });
 });
+
+test('a plan’s figures leave out a lead that is not there, and room that must stay clear', () => {
+  const plan = makePlan({ start: standing({ West: '*', Main: 'X' }), moves: RUN_ROUND });
+  expect(measurePlan(runRound({ keepClear: ['Loop'] }), plan)).toMatchObject({
+    longestTrainPct: null,
+    crowdingPct: 28,
+    isIdle: false,
+  });
+  expect(measurePlan(runRound(), { ...plan, moves: RUN_ROUND.slice(0, 1) }).isIdle).toBe(true);
+});

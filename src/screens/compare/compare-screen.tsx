@@ -4,8 +4,9 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { HelpButton } from '@/parts/navigation/help';
 import { Missing } from '@/parts/navigation/missing';
 import { routes } from '@/parts/navigation/routes';
+import { CautionBadge } from '@/parts/plan-views/caution-badge';
 import { useLayout, usePlans } from '@/storage/hooks';
-import { Badge, Banner } from '@/ui/notice';
+import { Banner } from '@/ui/notice';
 import { Screen, Scroll } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { COLUMN, makeStyles, RADIUS, SPACE, TOUCH, useTheme } from '@/ui/theme';
@@ -29,7 +30,8 @@ const rowsFor = (layout: Layout): Record<Measure, Row> => ({
   carsMoved: ['Cars moved', ({ carsMoved }) => `${carsMoved}`],
   longestTrain: [
     termsFor(layout).longestTrain,
-    ({ longestTrain, longestTrainPct }) => `${cm(longestTrain)} (${percent(longestTrainPct)})`,
+    ({ longestTrain, longestTrainPct }) =>
+      cm(longestTrain) + (longestTrainPct === null ? '' : ` (${percent(longestTrainPct)})`),
   ],
   minFree: ['Minimum free length', ({ minFree }) => cm(minFree)],
   crowdingPct: ['Crowding %', ({ crowdingPct }) => percent(crowdingPct)],
@@ -43,8 +45,11 @@ const rowsFor = (layout: Layout): Record<Measure, Row> => ({
 
 function Compare({ layout, plans }: { layout: Layout; plans: readonly Plan[] }): ReactElement {
   const styles = useStyles();
-  const { rows, differences } = comparePlans(layout, plans);
-  const needsReview = plans.some((plan) => replayPlan(layout, plan).fault);
+  const { rows, differences, metrics: all } = comparePlans(layout, plans);
+  const unstarred = [
+    all.some(({ needsReview }) => needsReview) && 'needs review',
+    all.some(({ isIdle }) => isIdle) && 'has done nothing',
+  ].filter(Boolean);
   const room = Math.min(useWindowDimensions().width, COLUMN) - 2 * SPACE.m;
   // A column of titles would scroll out of sight, so then each cell carries its own.
   const hasTitleColumn = (plans.length + 1) * CELL * useTheme().textScale <= room;
@@ -69,7 +74,7 @@ function Compare({ layout, plans }: { layout: Layout; plans: readonly Plan[] }):
                   >
                     <Text variant="button">{plan.name}</Text>
                   </Touchable>
-                  {replayPlan(layout, plan).fault && <Badge label="Needs review" mood="caution" />}
+                  <CautionBadge replay={replayPlan(layout, plan)} />
                 </View>
               ))}
             </View>
@@ -102,7 +107,7 @@ function Compare({ layout, plans }: { layout: Layout; plans: readonly Plan[] }):
           </View>
         </ScrollView>
         <Text variant="small" tone="muted">
-          {`★ marks the best of each row.${needsReview ? ' A plan that needs review gets none.' : ''}`}
+          {`★ marks the best of each row.${unstarred.length > 0 ? ` A plan that ${unstarred.join(' or ')} gets none.` : ''}`}
         </Text>
         {differences.length > 0 && (
           <Banner

@@ -3,6 +3,7 @@ import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { newStamp } from '@/device/stamp';
 import { offerUndelete } from '@/parts/undo/offer-undelete';
+import { cautionOf } from '@/parts/plan-views/caution-badge';
 import { PlanMenu } from '@/parts/plan-views/plan-menu';
 import { routes } from '@/parts/navigation/routes';
 import { usePlanNames } from '@/parts/plan-views/use-plan-names';
@@ -31,7 +32,7 @@ function summarise(layout: Layout, plan: Plan): { status: string; review?: strin
   const place = describeRunPlace(runPlaceOf(plan, fault), plan.moves.length);
   return {
     status: `${countOf(plan.moves.length, 'step')} · ${finalStatus(layout, replay, plan.targets)}`,
-    review: fault ? 'Needs review' : undefined,
+    review: cautionOf(replay),
     run: plan.stepsRun === null ? undefined : `Run: ${place.toLowerCase()}`,
   };
 }
