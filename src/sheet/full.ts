@@ -1,7 +1,9 @@
 import { describeCar } from '@/wording/cars';
 import { describeBlocked } from '@/wording/faults';
-import { describeTrainLength, instructionsFor, termsFor } from '@/wording/rules';
-import { describeStep, describeTightFit } from '@/wording/steps';
+import type { Instruction } from '@/wording/instruction';
+import { ordersOf } from '@/wording/orders';
+import { describeTrainLength, termsFor } from '@/wording/rules';
+import { describeTightFit, headingOfStep } from '@/wording/steps';
 import { describeDestination, finalStatus } from '@/wording/targets';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
@@ -13,7 +15,7 @@ import { inYardOrder, isMet } from '@/yard/target';
 import { diagram, sizesFor } from './diagram';
 import { markup, type Html } from './html';
 import { measurements } from './measurements';
-import { entry, masthead, REMINDER, TICK_BOX, unbroken } from './parts';
+import { actionOf, entry, masthead, REMINDER, TICK_BOX, unbroken } from './parts';
 import { makeStencils } from './stencils';
 import { BESIDE_ORDERS, WHOLE_WIDTH } from './style';
 
@@ -22,13 +24,18 @@ const cautions = (layout: Layout, step: Step): string[] =>
     ? [`Needs review: ${describeBlocked(layout, step.blocked)}`]
     : tightFits(layout, step).map((fit) => describeTightFit(layout, fit));
 
-function stepBlock(layout: Layout, step: Step, number: number, after: Html[]): Html {
-  const orders = instructionsFor(layout, step).map(
-    ({ action, uncouple }) =>
-      markup`<p>${unbroken(action)}</p>${!!uncouple && markup`<p class="uncouple">${uncouple}</p>`}`,
-  );
-  return markup`<div class="step"><h3>${TICK_BOX}${unbroken(describeStep(layout, number, step))}</h3>
-<div class="orders">${orders}<p>${describeTrainLength(layout, step)}</p>${cautions(layout, step).map((text) => markup`<p class="warning">${unbroken(text)}</p>`)}</div>
+const orderLines = (order: Instruction): Html =>
+  markup`<p>${actionOf(order)}</p>${!!order.uncouple && markup`<p class="uncouple">${order.uncouple}</p>`}`;
+
+function stepBlock(
+  layout: Layout,
+  step: Step,
+  number: number,
+  orders: Instruction[],
+  after: Html[],
+): Html {
+  return markup`<div class="step"><h3>${TICK_BOX}${unbroken(headingOfStep(layout, number, step))}</h3>
+<div class="orders">${orders.map(orderLines)}<p>${describeTrainLength(layout, step)}</p>${cautions(layout, step).map((text) => markup`<p class="warning">${unbroken(text)}</p>`)}</div>
 <div class="after">${after}</div></div>`;
 }
 
@@ -63,10 +70,11 @@ export function fullSheet(layout: Layout, plan: Plan, width: number): Html {
     width: Math.min(width, BESIDE_ORDERS.width),
   });
   const showsEveryTrack = layout.tracks.length <= 4 && layout.cars.length <= 16;
+  const ordersAt = ordersOf(layout, plan);
   const blocks = steps.map((step, index) => {
     const only = showsEveryTrack ? undefined : step.legs.flatMap(({ tracks }) => tracks);
     const after = diagram({ ...yardAt(step.after), only }, small, stencils, step.carIds);
-    return stepBlock(layout, step, index + 1, after);
+    return stepBlock(layout, step, index + 1, ordersAt(index), after);
   });
   const isTall = showsEveryTrack && layout.tracks.length > 2;
   const whole = (state: YardState): Html[] => diagram(yardAt(state), large, stencils);

@@ -1,10 +1,12 @@
 import { describePlanFault } from '@/wording/faults';
+import type { Instruction } from '@/wording/instruction';
 import { countOf } from '@/wording/numbers';
 import { describeRules } from '@/wording/rules';
 import { REAL_LAYOUT_REMINDER } from '@/wording/steps';
-import type { Layout } from '@/yard/layout';
+import type { CarId, Layout, TrackId } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
+import { carsOn, type YardState } from '@/yard/state';
 import { markup, type Html } from './html';
 
 export const TICK_BOX = markup`<span class="box"></span>`;
@@ -13,6 +15,16 @@ export const REMINDER = markup`<p class="reminder">${REAL_LAYOUT_REMINDER}</p>`;
 /** Keeps "Freight 2", "Track A" and "ATSF 142857" each on one line. */
 export const unbroken = (text: string): string =>
   text.replace(/([^\s,.:+]) (?=#?\d|[A-Z]\d*(?:[\s,.]|$))/g, '$1\u00a0');
+
+/** Which way to drive stands out from what is done before and after. */
+export const actionOf = ({ action, placard }: Instruction): Html =>
+  placard?.arrow ? markup`<b>${unbroken(action)}</b>` : markup`${unbroken(action)}`;
+
+/** A track's cars in the order in which its diagram shows them. */
+export function standingAsSeen(layout: Layout, state: YardState, trackId: TrackId): CarId[] {
+  const standing = [...carsOn(state, trackId)];
+  return layout.isFlipped ? standing.reverse() : standing;
+}
 
 /** A line of a list, with any details in small type below it. */
 export function entry(name: string, value: string, details: readonly string[] = []): Html {

@@ -2,10 +2,17 @@ import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { compactSheet } from './compact';
 import { fullSheet } from './full';
-import { markup } from './html';
+import { markup, type Html } from './html';
 import { MARGIN, pageStyle, roomOnScreen, STYLE, WHOLE_WIDTH, type Paper } from './style';
+import { workOrder } from './work-order';
 
-export type SheetKind = 'full' | 'compact';
+const SHEETS = {
+  full: fullSheet,
+  compact: compactSheet,
+  'work-order': workOrder,
+} satisfies Record<string, (layout: Layout, plan: Plan, width: number) => Html>;
+
+export type SheetKind = keyof typeof SHEETS;
 
 const documentOf = (
   layout: Layout,
@@ -17,8 +24,7 @@ const documentOf = (
   markup`<!doctype html><html lang="en"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${layout.name} - ${plan.name}</title><style>${{ markup: style }}</style></head>
-<body>${kind === 'full' ? fullSheet(layout, plan, width) : compactSheet(layout, plan)}</body></html>`
-    .markup;
+<body>${SHEETS[kind](layout, plan, width)}</body></html>`.markup;
 
 export const sheetHtml = (
   layout: Layout,

@@ -69,14 +69,34 @@ const DIAGRAM = `
 const COMPACT = `
 .compact + .compact { break-before: page }
 .compact h1 { font-size: 13pt; line-height: 1.15 }
-.compact h2 { float: right; margin: 0 0 0 8pt; border: 0; font-weight: normal }
+.compact h2, .sort { float: right; margin: 0 0 0 8pt; border: 0; font-weight: normal }
 .compact .warning { font-size: 8pt }
 table { width: 100%; margin-top: 4pt; border-collapse: collapse; table-layout: fixed }
 th, td { height: 19pt; padding: 0 3pt 0 0; border-bottom: 0.5pt solid #777; text-align: left; line-height: 1 }
 thead th { height: 14pt; border-bottom: 1.5pt solid; font-size: 8pt }
-thead th:first-child, thead th:last-child { width: ${END_COLUMN}pt }
-tr:nth-child(5n) > * { border-bottom: 1pt solid }
+thead th:first-child, thead th:last-child, thead .length { width: ${END_COLUMN}pt }
+tbody { break-inside: avoid }
+tbody:nth-of-type(5n) tr:last-child > * { border-bottom: 1pt solid }
+tbody tr:not(:last-child) > * { border: 0 }
+.words { padding: 3pt 4pt 3pt 0; line-height: 11.5pt }
+.length { padding-right: 6pt; font-size: 8pt; text-align: right; white-space: nowrap }
 .small { font-size: 7pt; line-height: 1.15; white-space: pre-line }`;
+
+const WORK_ORDER = `
+.errands { columns: 220pt; column-gap: 16pt }
+.group h3 { margin: 0; padding: 5pt 0 1pt; font-size: 10pt; font-weight: bold }
+.errands .group { break-inside: avoid-column }
+.errand { display: flex; align-items: center; padding: 1pt 0; border-top: 0.5pt solid #777; break-inside: avoid }
+.errand p { flex: 1 1 0; margin-left: 5pt; line-height: 1.15 }
+.errand small { display: block; font-size: 7.5pt }
+.goes { font-weight: bold }
+.free .goes { font-weight: normal; font-style: italic }
+.free .box { visibility: hidden }
+.picture { flex: none; stroke-linejoin: round }
+.lineup { display: flex; flex-wrap: wrap; gap: 4pt; margin: 3pt 0; font-size: 7.5pt }
+.lineup div { display: flex; flex-wrap: wrap; gap: 1pt 6pt; padding: 3pt 5pt; border: 0.5pt solid; border-radius: 3pt }
+.lineup b { min-width: 100%; font-size: 8.5pt }
+.lineup span { display: flex; flex-direction: column; align-items: center }`;
 
 // A phone has no room for columns: a diagram goes under its orders, and a step's cars under its tracks.
 const NARROW = `
@@ -84,15 +104,19 @@ const NARROW = `
 .cars .list { width: 100%; grid-template-columns: repeat(auto-fill, minmax(125pt, 1fr)) }
 table, thead, tbody { display: block }
 tr { display: flex; flex-wrap: wrap; column-gap: 4pt; position: relative; padding: 5pt 0 5pt ${END_COLUMN}pt; border-bottom: 0.5pt solid #777 }
-table tr:nth-child(n) > * { height: auto; padding: 0; border: 0; font-size: 10pt; line-height: 1.35; white-space: normal }
+table :nth-child(n) tr:nth-child(n) > * { height: auto; padding: 0; border: 0; font-size: 10pt; line-height: 1.35; white-space: normal }
 tbody th { position: absolute; left: 0 }
 thead tr { border-bottom: 1.5pt solid }
 thead th:not(.cut) { display: none }
 .from, .to { font-weight: bold }
 .to::before { content: 'to '; font-weight: normal }
-.cut, .note { order: 1; width: 100% }`;
+.length { margin-left: auto }
+tbody tr:not(:last-child) { padding-bottom: 0; border: 0 }
+.cut, .note, .words { width: 100% }
+.cut, .note { order: 1 }
+.words + .length { margin: 0 }`;
 
-export const STYLE = `${SHARED}${FULL}${DIAGRAM}${COMPACT}
+export const STYLE = `${SHARED}${FULL}${DIAGRAM}${COMPACT}${WORK_ORDER}
 @media screen { body { max-width: ${WIDEST_SCREEN}px; margin: auto; padding: ${SCREEN_MARGIN}px } .compact { margin-bottom: 18pt } }
 @media screen and (max-width: ${WIDEST_SCREEN - 1}px) { ${NARROW} }`;
 

@@ -1,5 +1,7 @@
 import archive from '@lucide/icons/icons/archive';
 import check from '@lucide/icons/icons/check';
+import arrowLeft from '@lucide/icons/icons/arrow-left';
+import arrowRight from '@lucide/icons/icons/arrow-right';
 import chevronDown from '@lucide/icons/icons/chevron-down';
 import chevronLeft from '@lucide/icons/icons/chevron-left';
 import chevronRight from '@lucide/icons/icons/chevron-right';
@@ -65,6 +67,8 @@ export const ICONS = {
   expand: chevronDown,
   first: skipBack,
   forward: chevronRight,
+  goLeft: arrowLeft,
+  goRight: arrowRight,
   help: circleQuestionMark,
   hint: lightbulb,
   history: rotateCcwClock,

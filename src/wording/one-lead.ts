@@ -1,7 +1,7 @@
 /** Every sentence about the lead. The rest of this folder chooses among them. */
 import type { Layout, Track, TrackId } from '@/yard/layout';
 import type { LeadBlocked } from '@/yard/one-lead/move';
-import { LEAD } from '@/yard/one-lead/places';
+import { freeOn, LEAD } from '@/yard/one-lead/places';
 import type { Blocked, Change, Obstacle, RuleOption, Rules } from '@/yard/rules';
 import type { Leg, Step } from '@/yard/step';
 import { describeUncoupling, type Instruction } from './instruction';
@@ -134,12 +134,21 @@ function instructionFor(layout: Layout, step: Step, leg: Leg): Instruction {
   };
 }
 
+const describeWorking = (layout: Layout, rules: Rules): string[] => [
+  rules.holdOnLead
+    ? 'Cars may wait on the lead. Each pull and each push is a move.'
+    : 'A move takes cars from one track to one other. None may wait on the lead.',
+  `The lead has room for ${cm(freeOn({ layout, rules, state: {} }, LEAD))} of cars.`,
+];
+
 export const LEAD_WORDS: Words = {
   terms: LEAD_TERMS,
   trackAsSubject,
   describeEnd: (_, side) => (side === 'left' ? LEAD_TERMS.firstEnd : 'the far end'),
   measurementsOf,
   phrasesFor,
+  headingFor: (...step) => phrasesFor(...step).join(' '),
+  describeWorking,
   instructionsFor: (layout, step) => step.legs.map((leg) => instructionFor(layout, step, leg)),
   describeTrainLength: (layout, { trainLength }) =>
     `Needs ${formatLength(trainLength)} of the lead's ${cm(layout.leadLength)}`,

@@ -28,6 +28,14 @@ export const measurementsOf: Words['measurementsOf'] = (layout, rules) =>
 export const phrasesFor: Words['phrasesFor'] = (layout, step, cars) =>
   wordsFor(layout).phrasesFor(layout, step, cars);
 
+/** A step in brief, over its instructions. */
+export const headingFor: Words['headingFor'] = (layout, step, cars) =>
+  wordsFor(layout).headingFor(layout, step, cars);
+
+/** The rules of a job, for a guest. */
+export const describeWorking: Words['describeWorking'] = (layout, rules) =>
+  wordsFor(layout).describeWorking(layout, rules);
+
 /** What to do at the layout, in the order in which it is done. */
 export const instructionsFor: Words['instructionsFor'] = (layout, step, name) =>
   wordsFor(layout).instructionsFor(layout, step, name);

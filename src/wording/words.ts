@@ -23,6 +23,8 @@ export interface Words {
   describeEnd(layout: Layout, side: Side): string;
   measurementsOf(layout: Layout, rules: Rules): Measurement[];
   phrasesFor(layout: Layout, step: Step, cars: string): [string, string];
+  headingFor(layout: Layout, step: Step, cars: string): string;
+  describeWorking(layout: Layout, rules: Rules): string[];
   instructionsFor(layout: Layout, step: Step, name?: NameCar): Instruction[];
   describeTrainLength(layout: Layout, step: Step): string;
 }

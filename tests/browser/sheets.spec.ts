@@ -83,7 +83,7 @@ test.describe('with no phone to shrink a page that is too wide', () => {
       const yard = shuttle([12, 0, 6, 5, 4, 3], trackId, 2);
       for (const width of [320, 390, 710]) {
         await page.setViewportSize({ width, height: 800 });
-        for (const kind of ['full', 'compact']) {
+        for (const kind of ['full', 'compact', 'work-order']) {
           await page.setContent(previewHtml(...yard, kind, width));
           expect(await page.evaluate(spoiltWords), `${kind} at ${width}`).toEqual([]);
         }

@@ -5,15 +5,24 @@ import { previewHtml, sheetHtml } from '@/sheet/sheet';
 
 const plan = makePlan({ moves: [move('A', 'B', 'X', 'Y')] });
 
-describe.each(['full', 'compact'])('the %s sheet', (kind) => {
+describe.each(['full', 'compact', 'work-order'])('the %s sheet', (kind) => {
   test('keeps names as text', () => {
     const { tracks, cars, ...layout } = makeLayout({ name: '<q>1 B&O' });
     const named = {
       ...layout,
-      tracks: tracks.map((track) => ({ ...track, name: `<q>${track.id}` })),
+      tracks: tracks.map((track) => ({
+        ...track,
+        name: `<q>${track.id}`,
+        spots: [{ id: 'door', name: '<q>' }],
+      })),
       cars: cars.map((car) => ({ ...car, label: `${car.id}<q>`, note: '<q>' })),
     };
-    const html = sheetHtml(named, plan, kind, 'A4');
+    const html = sheetHtml(
+      named,
+      { ...plan, targets: [{ carId: 'X', trackId: 'B', order: null, spotId: 'door' }] },
+      kind,
+      'A4',
+    );
     expect(html).toContain('&#60;q&#62;1 B&#38;O');
     expect(html).not.toContain('<q>');
   });
@@ -23,7 +32,9 @@ describe.each(['full', 'compact'])('the %s sheet', (kind) => {
       /https?:|url\(|@import|@font-face|src=|href=(?!"#)|<script/,
     );
   });
+});
 
+describe.each(['full', 'compact'])('the %s sheet', (kind) => {
   test('marks a tight fit, and a plan that needs review', () => {
     const sheetFor = (B) => sheetHtml(makeLayout({ tracks: { A: 100, B } }), plan, kind, 'A4');
     expect(sheetFor(27)).not.toContain('Tight fit');

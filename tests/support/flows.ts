@@ -259,6 +259,9 @@ export const FLOWS = Object.entries({
     await user.tap('Preview sheets');
     await user.tap('Compact sheet', 'radio');
     await user.tap('Share PDF');
-    await user.readsSheet([/Switch list/, /From Cars, from the locomotive To Note 1 A X, Y B/]);
+    await user.readsSheet([
+      /Switch list/,
+      /From Cars, from the locomotive To Length Note 1 A X, Y B 26 cm/,
+    ]);
   },
 }).map(([title, run]) => ({ title, run }));

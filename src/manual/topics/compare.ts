@@ -12,9 +12,10 @@ export const COMPARE_TOPIC: Topic = {
       points: [
         '**Moves**: the steps in the plan.',
         '**Locomotive trips**: pulls and pushes, so a move from track to track is two. It gets the star in place of Moves, and shows only when the plans differ in lead rule.',
-        '**Cars moved**: the cars pulled, added up over the steps. Pushing them does not count again.',
+        '**Cars moved**: the cars pulled, added up over the steps. Pushing them does not count again. On a track plan, each car that a step takes to another track.',
         '**Peak lead use**: the most that ever stands on the lead, with the locomotive if it counts.',
-        '**Crowding %**: how much of all the yard’s track is taken at the end.',
+        '**Longest train** takes its place on a track plan: the locomotive, with the cars that one step takes to another track.',
+        '**Crowding %**: how much of all the yard’s track is taken at the end. Tracks to be kept clear do not count.',
         '**Fullest track %**: the same, for the fullest track.',
       ],
     },
@@ -29,7 +30,7 @@ export const COMPARE_TOPIC: Topic = {
       heading: 'Like for like',
       points: [
         'A plan that does less can look best. A note says when the plans differ in start, targets or targets met.',
-        'A plan that needs review gets no star.',
+        'A plan that needs review, or has done nothing, gets no star.',
         'Tap a plan’s name to open it.',
       ],
     },

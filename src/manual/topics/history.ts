@@ -18,7 +18,7 @@ export const HISTORY_TOPIC: Topic = {
       points: [
         '**Branch from here** opens a new plan with the steps so far, and the same targets and options. The original stays whole.',
         '**Return here** removes the later steps from this plan. It asks first.',
-        '**Next plan from here**, under the three dots, sets up a fresh plan with the cars as they stand at that step.',
+        '**Next plan from here**, under the three dots, sets up a fresh plan with the cars as they stand at that step. It cannot start from a train that stands over several tracks.',
       ],
     },
   ],

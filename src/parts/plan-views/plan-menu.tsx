@@ -1,7 +1,9 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useLayout } from '@/storage/hooks';
 import { MoreButton, type MenuItem } from '@/ui/menu';
 import type { Plan } from '@/yard/plan';
+import { leadOn } from './onwards';
 import { RenameDialog } from './rename-dialog';
 import { routes } from '@/parts/navigation/routes';
 
@@ -14,6 +16,10 @@ interface PlanMenuProps {
 
 export function PlanMenu({ label, plan, extras }: PlanMenuProps): ReactElement {
   const [isRenaming, setRenaming] = useState(false);
+  const layout = useLayout(plan.layoutId);
+  const fromTheEnd = (route: Href) => (): void => {
+    if (layout) leadOn(layout, plan, plan.moves.length, () => router.push(route));
+  };
   const items: MenuItem[] = [
     {
       label: 'Run',
@@ -28,6 +34,7 @@ export function PlanMenu({ label, plan, extras }: PlanMenuProps): ReactElement {
     },
     {
       label: 'Preview sheets',
+      detail: 'The steps, or a work order for a guest',
       icon: 'preview',
       onPress: () => router.push(routes.sheets(plan.id)),
     },
@@ -35,12 +42,12 @@ export function PlanMenu({ label, plan, extras }: PlanMenuProps): ReactElement {
       label: 'Next plan from here',
       detail: 'Starts where this plan ends',
       icon: 'next',
-      onPress: () => router.push(routes.nextPlan(plan.id, plan.moves.length)),
+      onPress: fromTheEnd(routes.nextPlan(plan.id, plan.moves.length)),
     },
     {
       label: 'Deal a job from here',
       icon: 'deal',
-      onPress: () => router.push(routes.dealFromPlan(plan.id)),
+      onPress: fromTheEnd(routes.dealFromPlan(plan.id)),
     },
     { label: 'Rename', icon: 'edit', onPress: () => setRenaming(true) },
     ...extras,

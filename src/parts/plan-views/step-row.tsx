@@ -41,7 +41,7 @@ export const StepRow = memo(function StepRow(props: StepRowProps): ReactElement 
   const sentence = route ? `${title} ${route}` : title;
   return (
     <Touchable
-      label={fault ? `${sentence}. ${fault}` : sentence}
+      label={fault ? `${sentence.replace(/\.$/, '')}. ${fault}` : sentence}
       selected={isSelected}
       onPress={() => onSelect(index)}
       style={[styles.row, { height }, isSelected && styles.selected]}

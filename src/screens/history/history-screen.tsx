@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Gauge } from '@/board/gauge';
 import { newStamp, now } from '@/device/stamp';
 import { BoardScreen } from '@/parts/plan-views/board-screen';
+import { leadOn } from '@/parts/plan-views/onwards';
 import { PlanGate, type PlanProps } from '@/parts/plan-views/plan-gate';
 import { helpItem } from '@/parts/navigation/help';
 import { routes, showInPlanner } from '@/parts/navigation/routes';
@@ -86,7 +87,8 @@ function History({ layout, plan }: PlanProps): ReactElement {
               {
                 label: 'Next plan from here',
                 icon: 'next',
-                onPress: () => router.push(routes.nextPlan(plan.id, step)),
+                onPress: () =>
+                  leadOn(layout, plan, step, () => router.push(routes.nextPlan(plan.id, step))),
               },
               helpItem('history'),
             ]}

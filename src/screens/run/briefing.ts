@@ -1,20 +1,18 @@
 import { describePlanFault } from '@/wording/faults';
 import { notesOn } from '@/wording/cars';
-import { describeTrainLength, instructionsFor } from '@/wording/rules';
-import { describeTightFit, REAL_LAYOUT_REMINDER } from '@/wording/steps';
+import type { Instruction } from '@/wording/instruction';
+import { ordersOf } from '@/wording/orders';
+import { describeTrainLength } from '@/wording/rules';
+import { describeTightFit, REAL_LAYOUT_REMINDER, whyNoNextPlan } from '@/wording/steps';
 import { finalStatus } from '@/wording/targets';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
-import { replayPlan } from '@/yard/replay';
+import { replayPlan, type Replay } from '@/yard/replay';
 import { tightFits } from '@/yard/rules';
 import type { RunPlace } from '@/yard/run-place';
-import type { Uncoupling } from '@/yard/step';
 
-export interface Order {
-  action: string;
-  detail: string;
-  /** The coupling that `detail` speaks of. */
-  parts?: Uncoupling;
+export interface Order extends Pick<Instruction, 'action' | 'parts' | 'placard'> {
+  detail?: string;
 }
 
 export interface Briefing {
@@ -22,14 +20,23 @@ export interface Briefing {
   orders: Order[];
   /** The owner's notes on the cars to move. */
   notes?: string[];
-  /** The room that the step needs. */
-  room?: string;
+  /** Such as the room that the step needs. */
+  footnote?: string;
 }
+
+const NEXT_NIGHT =
+  'The next plan starts with the cars where they stand now. Trains can depart and arrive there.';
 
 const plainly = (action: string, detail: string): Briefing => ({
   cautions: [],
   orders: [{ action, detail }],
 });
+
+function finish(layout: Layout, plan: Plan, replay: Replay): Briefing {
+  const done = plainly('All steps done', finalStatus(layout, replay, plan.targets));
+  const refusal = whyNoNextPlan(layout, replay.end);
+  return refusal ? { ...done, cautions: [refusal] } : { ...done, footnote: NEXT_NIGHT };
+}
 
 function ordersAt(layout: Layout, plan: Plan, place: RunPlace): Briefing {
   const replay = replayPlan(layout, plan);
@@ -42,20 +49,24 @@ function ordersAt(layout: Layout, plan: Plan, place: RunPlace): Briefing {
         'Steps that you had already run have been taken out of this plan.',
       );
     case 'finished':
-      return plainly('All steps done', finalStatus(layout, replay, plan.targets));
+      return finish(layout, plan, replay);
     case 'stopped':
       return plainly('Needs review', describePlanFault(layout, place.fault));
     case 'step': {
       const step = replay.steps[place.done]!;
       return {
         cautions: tightFits(layout, step).map((fit) => describeTightFit(layout, fit)),
-        orders: instructionsFor(layout, step).map(({ action, uncouple = '', parts }) => ({
+        orders: ordersOf(
+          layout,
+          plan,
+        )(place.done).map(({ action, uncouple, parts, placard }) => ({
           action,
           detail: uncouple,
           parts,
+          placard,
         })),
         notes: notesOn(layout, step.carIds),
-        room: describeTrainLength(layout, step),
+        footnote: describeTrainLength(layout, step),
       };
     }
   }

@@ -1,18 +1,19 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { feelMove } from '@/device/haptics';
 import { BoardScreen } from '@/parts/plan-views/board-screen';
+import { leadOn } from '@/parts/plan-views/onwards';
 import { PlanGate, type PlanProps } from '@/parts/plan-views/plan-gate';
 import { editorAtFault } from '@/parts/plan-views/review-banner';
 import { helpItem } from '@/parts/navigation/help';
-import { routes } from '@/parts/navigation/routes';
+import { routes, showInPlanner } from '@/parts/navigation/routes';
 import { saveWithUndo } from '@/parts/undo/save-with-undo';
 import { TargetsCard } from '@/parts/plan-views/targets-card';
 import { useLibrary } from '@/storage/hooks';
 import { Button, ButtonRow } from '@/ui/button';
-import { MoreButton } from '@/ui/menu';
+import { MoreButton, type MenuItem } from '@/ui/menu';
 import { makeStyles, SPACE, ThemeProvider, useIsWide } from '@/ui/theme';
 import { dismissToast } from '@/ui/toast';
 import { describeRunPlace } from '@/wording/progress';
@@ -20,6 +21,7 @@ import { percentOf } from '@/yard/metrics';
 import { replayPlan, stateAt } from '@/yard/replay';
 import { rulesOf } from '@/yard/rules';
 import { runPlaceOf, withRunPlace } from '@/yard/run-place';
+import { straddledTracks } from '@/yard/state';
 import { briefingAt } from './briefing';
 import { Orders } from './orders';
 
@@ -40,7 +42,15 @@ function Run({ layout, plan }: PlanProps): ReactElement {
   };
   const startAgain = (): void =>
     saveWithUndo(library, plan, withRunPlace(plan, -1), 'Back at the start');
-  const planOnwards = (): void => router.replace(routes.nextPlan(plan.id, Math.max(0, done)));
+  const reached = Math.max(0, done);
+  const leaveFor = (route: Href) => (): void =>
+    leadOn(layout, plan, reached, () => router.replace(route));
+  const planOnwards = leaveFor(routes.nextPlan(plan.id, reached));
+  const dealOnwards: MenuItem = {
+    label: 'Deal a job from here',
+    icon: 'deal',
+    onPress: leaveFor(routes.dealFromPlan(plan.id)),
+  };
 
   const orders = (
     <>
@@ -58,7 +68,10 @@ function Run({ layout, plan }: PlanProps): ReactElement {
       label: 'Edit layout',
       onPress: () => router.push(editorAtFault(layout, replay.fault!)),
     },
-    finished: { label: 'Next plan', onPress: planOnwards },
+    finished:
+      straddledTracks(state).length > 0
+        ? { label: 'Add a move', onPress: () => showInPlanner(plan.id) }
+        : { label: 'Next plan', onPress: planOnwards },
   }[kind];
   const showsTargets = kind === 'finished' && !replay.fault && plan.targets.length > 0;
 
@@ -80,6 +93,7 @@ function Run({ layout, plan }: PlanProps): ReactElement {
               icon: 'next',
               onPress: planOnwards,
             },
+            ...(kind === 'finished' ? [dealOnwards] : []),
             helpItem('run'),
           ]}
         />

@@ -13,10 +13,11 @@ import { SheetView } from './sheet-view';
 const KINDS: { value: SheetKind; label: string }[] = [
   { value: 'full', label: 'Full sheet' },
   { value: 'compact', label: 'Compact sheet' },
+  { value: 'work-order', label: 'Work order' },
 ];
 
 function Sheets({ layout, plan }: PlanProps): ReactElement {
-  const [kind, setKind] = useState<SheetKind>('full');
+  const [kind, setKind] = useState<SheetKind>(plan.moves.length > 0 ? 'full' : 'work-order');
   const { exportPdf, isBusy } = useExportPdf(layout, plan);
   const { width } = useWindowDimensions();
   const footer = (

@@ -15,6 +15,17 @@ function measure(layout: Layout, { id, name, length, keepClear }: Track): Measur
   return [titleOfTrack(name), cm(length) + (keepClear ? ', keep clear' : ''), details];
 }
 
+function describeWorking({ tracks }: Layout): string[] {
+  const keptClear = tracks
+    .filter(({ keepClear }) => keepClear)
+    .map(({ name }) => titleOfTrack(name));
+  return [
+    'A move is one run in one direction.',
+    ...(keptClear.length > 0 ? [`Keep ${listOf(keptClear)} clear: leave no car there.`] : []),
+    'Finish with the whole train on one track.',
+  ];
+}
+
 export const TRACK_PLAN_WORDS: Words = {
   terms: {
     longestTrain: 'Longest train',
@@ -31,6 +42,9 @@ export const TRACK_PLAN_WORDS: Words = {
     ...layout.tracks.map((track) => measure(layout, track)),
   ],
   phrasesFor,
+  headingFor: (layout, { from, to }) =>
+    `from ${trackTitle(layout, from)} to ${trackTitle(layout, to)}`,
+  describeWorking,
   instructionsFor,
   describeTrainLength: (_, { trainLength }) => `Train: ${cm(trainLength)}`,
 };
