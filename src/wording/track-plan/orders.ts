@@ -91,7 +91,7 @@ function instructionFor(context: Context, task: Task): Instruction {
     case 'overhang': {
       const ways = joinedAt(layout, trackId, direction).length;
       const waysBack = joinedAt(layout, task.next, opposite(direction)).length;
-      const title = `Stop ${ways + waysBack > 2 ? 'across the turnout' : 'at the far end'}`;
+      const title = ways + waysBack > 2 ? 'Stop across the turnout' : 'Stop at the far end';
       const text = `with the tail on ${track}`;
       return say(`${title}, ${text}`, title, text);
     }
