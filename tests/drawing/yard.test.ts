@@ -72,8 +72,7 @@ test('a cut rides from where it stood, by the lead, to where it stands', () => {
   const [before, after] = [step.before, step.after].map((state) =>
     drawToFit({ ...subject, state }, PHONE),
   );
-  const lines = step.legs.map(({ tracks }) => tracks);
-  const { ys, cars } = rideBetween(before, after, step.carIds, lines);
+  const [{ ys, cars }] = rideBetween(before, after, step.carIds, step.legs).cuts;
   const railOf = (id) => after.tracks.find((track) => track.id === id).rail.y - cars[0].y;
   expect([...new Set(ys)]).toEqual(['t3', 'lead', 't1'].map(railOf));
 });
