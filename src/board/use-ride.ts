@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import type { Drawing } from '@/drawing/drawing';
-import type { Line } from '@/drawing/line';
 import { rideBetween, type Ride } from '@/drawing/ride';
-import { opposite } from '@/yard/layout';
+import type { TrackId } from '@/yard/layout';
 import type { YardState } from '@/yard/state';
-import type { Leg, Step } from '@/yard/step';
+import type { Step } from '@/yard/step';
 
 /** A longer cut is simply there. */
 const LONGEST_RIDE = 24;
@@ -15,10 +14,7 @@ interface Shown {
   step: Step | undefined;
 }
 
-const backwards = ({ tracks, direction }: Leg): Line => ({
-  tracks: [...tracks].reverse(),
-  direction: opposite(direction),
-});
+export const linesOf = ({ legs }: Step): (readonly TrackId[])[] => legs.map((leg) => leg.tracks);
 
 function rideFrom(last: Shown, now: Shown): Ride | undefined {
   const steps = [now.step, last.step];
@@ -26,7 +22,11 @@ function rideFrom(last: Shown, now: Shown): Ride | undefined {
   const undone = steps.find((step) => step?.after === last.state && step.before === now.state);
   const step = undone ?? done;
   if (!step || last.state === now.state || step.carIds.length > LONGEST_RIDE) return undefined;
-  const lines = undone ? step.legs.map(backwards).reverse() : step.legs;
+  const lines = undone
+    ? linesOf(step)
+        .map((line) => [...line].reverse())
+        .reverse()
+    : linesOf(step);
   return rideBetween(last.drawing, now.drawing, step.carIds, lines);
 }
 

@@ -8,7 +8,6 @@ export interface Layer {
   fill?: string;
   stroke?: string;
   strokeWidth?: number;
-  strokeDasharray?: string;
   opacity?: number;
 }
 

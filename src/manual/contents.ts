@@ -2,6 +2,7 @@ import { ACCESS_TOPIC } from './topics/access';
 import { BACKUPS_TOPIC } from './topics/backups';
 import { COMPARE_TOPIC } from './topics/compare';
 import { DEAL_TOPIC } from './topics/deal';
+import { EVENING_TOPIC } from './topics/evening';
 import { HISTORY_TOPIC } from './topics/history';
 import { IMPORT_TOPIC } from './topics/import';
 import { JMRI_TOPIC } from './topics/jmri';
@@ -27,6 +28,7 @@ export const TOPICS = {
   jmri: JMRI_TOPIC,
   plans: PLANS_TOPIC,
   setup: SETUP_TOPIC,
+  evening: EVENING_TOPIC,
   'lead-rules': LEAD_RULES_TOPIC,
   planner: PLANNER_TOPIC,
   solve: SOLVE_TOPIC,

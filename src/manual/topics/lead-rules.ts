@@ -9,7 +9,7 @@ export const LEAD_RULES_TOPIC: Topic = {
   sections: [
     {
       heading: 'Off: the lead is emptied',
-      text: 'Each step takes one cut from one track to another. This is how a new plan starts. Use it when the lead must stay clear, or for the simplest sheet.',
+      text: 'Each step takes one cut from one track to another. This is how a layout’s first plan starts. Use it when the lead must stay clear, or for the simplest sheet.',
     },
     {
       heading: 'On: cars may wait',
@@ -18,7 +18,8 @@ export const LEAD_RULES_TOPIC: Topic = {
         'To pull, choose a car and then the lead.',
         'To push, choose a waiting car and then a track. The cars beyond it go too.',
         'To do both, as two steps, choose a car and then another track.',
-        'Waiting cars must fit the lead, and meet no target there.',
+        'Waiting cars must fit the lead.',
+        'The lead can be a car’s target, as any track can.',
       ],
     },
   ],

@@ -36,5 +36,5 @@ export const PLANS_TOPIC: Topic = {
       ],
     },
   ],
-  related: ['setup', 'compare', 'deal'],
+  related: ['setup', 'evening', 'compare', 'deal'],
 };

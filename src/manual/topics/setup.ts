@@ -23,12 +23,22 @@ export const SETUP_TOPIC: Topic = {
       points: [
         'Tap a car to choose its **Target track** and, if it matters, its **Target order**. 1 is closest to the lead.',
         'Or drag the car onto its target track.',
-        'Or tap a track, and then each car that should go there. Turn on **In order** to make up a train as you tap.',
+        'Or tap a track, and then each car that should go there. Choose **In order** to number them as you tap. The cross brings the tabs back.',
         'A warning names targets that can never be met, such as two cars for one place.',
       ],
     },
     {
+      heading: 'On a track plan',
+      points: [
+        'Tap cars in order from the left. Place the locomotive as you would a car.',
+        'The locomotive must end where it starts. Tap it on the **Targets** tab to choose another track, or **Anywhere**.',
+        'Orders count from a dead end’s open end, and otherwise from the left. A target keeps its end when you flip or change the layout, and then names it.',
+        'No car can be sent to a track that is kept clear. Cars may start there only with the locomotive.',
+      ],
+    },
+    {
       heading: 'Options',
+      text: 'A new plan starts with the options of the layout’s last one.',
       points: [
         '**Plan name** is what lists and sheets call it.',
         'Turn off **Count the locomotive on the lead** if it can stand beyond the length that you measured.',
@@ -44,5 +54,5 @@ export const SETUP_TOPIC: Topic = {
       ],
     },
   ],
-  related: ['lead-rules', 'planner'],
+  related: ['evening', 'lead-rules', 'planner'],
 };

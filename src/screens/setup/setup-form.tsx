@@ -45,11 +45,14 @@ interface SetupFormProps {
   layout: Layout;
   begin: () => Plan;
   firstTab: Tab;
+  /** The plan that this one follows. */
+  earlier?: Plan;
   /** Tells this setup's draft from those of the layout's other plans. */
   draftName?: string;
 }
 
-export function SetupForm({ layout, begin, firstTab, draftName }: SetupFormProps): ReactElement {
+export function SetupForm(props: SetupFormProps): ReactElement {
+  const { layout, begin, firstTab, earlier, draftName } = props;
   const library = useLibrary();
   const names = usePlanNames(layout.id);
   const [initial] = useState(begin);
@@ -58,7 +61,7 @@ export function SetupForm({ layout, begin, firstTab, draftName }: SetupFormProps
   const [tab, setTab] = useState(firstTab);
   const release = useLeaveGuard(draft.hasChanges, draft.forget);
   const placing = usePlacing(draft);
-  const targeting = useTargeting(draft);
+  const targeting = useTargeting(draft, earlier?.targets ?? []);
   const { sending, edited } = targeting;
   // One from the last screen would cover the tray.
   useEffect(dismissToast, []);

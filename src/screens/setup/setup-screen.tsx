@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { newStamp } from '@/device/stamp';
 import { Missing } from '@/parts/navigation/missing';
@@ -8,14 +8,13 @@ import { usePlanNames } from '@/parts/plan-views/use-plan-names';
 import { useLayout, usePlanEntries, usePlans } from '@/storage/hooks';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/notice';
-import { Screen, Scroll } from '@/ui/screen';
-import { describeBlocked } from '@/wording/faults';
+import { Screen } from '@/ui/screen';
+import { whyNoNextPlan } from '@/wording/steps';
 import type { Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { unusedName } from '@/yard/names';
 import { newPlan, type Plan } from '@/yard/plan';
 import { replayPlan, stateAt } from '@/yard/replay';
-import { whyNotAStart } from '@/yard/rules';
 import { carriedOn, optionsAfter } from '@/yard/setup/next-plan';
 import { placedCars } from '@/yard/state';
 import { SetupForm } from './setup-form';
@@ -23,10 +22,11 @@ import { SetupForm } from './setup-form';
 interface NewPlanProps {
   layout: Layout;
   draftName?: string;
-  takesOver: () => Partial<Plan> | undefined;
+  earlier: Plan | undefined;
+  takeOver: (earlier: Plan) => Partial<Plan>;
 }
 
-function NewPlan({ layout, draftName, takesOver }: NewPlanProps): ReactElement {
+function NewPlan({ layout, draftName, earlier, takeOver }: NewPlanProps): ReactElement {
   const names = usePlanNames(layout.id);
   const name = unusedName(`Plan ${names.length + 1}`, names, LIMITS.planName);
   return (
@@ -34,7 +34,10 @@ function NewPlan({ layout, draftName, takesOver }: NewPlanProps): ReactElement {
       layout={layout}
       draftName={draftName}
       firstTab="Cars"
-      begin={() => newPlan(newStamp(), { ...takesOver(), layoutId: layout.id, name })}
+      earlier={earlier}
+      begin={() =>
+        newPlan(newStamp(), { ...(earlier && takeOver(earlier)), layoutId: layout.id, name })
+      }
     />
   );
 }
@@ -43,41 +46,29 @@ function FromEmptyYard({ layout }: { layout: Layout }): ReactElement {
   const [lastEntry] = useState(usePlanEntries(layout.id).slice(-1));
   const plans = usePlans(lastEntry.map(({ id }) => id));
   if (!plans) return <Screen title="Opening…" />;
-  return <NewPlan layout={layout} takesOver={() => plans.map(optionsAfter)[0]} />;
+  return <NewPlan layout={layout} earlier={plans[0]} takeOver={optionsAfter} />;
 }
 
 /** Begins the next plan from where a step leaves the cars. */
 function FromStep({ layout, plan, step }: PlanProps & { step: number }): ReactElement {
-  const replay = replayPlan(layout, plan);
-  const refusalAt = (at: number) =>
-    whyNotAStart({ layout, rules: plan, state: stateAt(replay, at) });
-  const refusal = refusalAt(step);
-  if (!refusal) {
+  const state = stateAt(replayPlan(layout, plan), step);
+  const refusal = whyNoNextPlan(layout, state);
+  if (refusal) {
     return (
-      <NewPlan
-        layout={layout}
-        draftName={`${plan.id}/after/${step}`}
-        takesOver={() => carriedOn(layout, plan, stateAt(replay, step))}
-      />
+      <Screen title="Plan setup" parent={routes.planner(plan.id)}>
+        <EmptyState title="No plan can start here" detail={refusal}>
+          <Button label="Open the Planner" kind="primary" onPress={() => showInPlanner(plan.id)} />
+        </EmptyState>
+      </Screen>
     );
   }
-  let earlier = step - 1;
-  while (earlier > 0 && refusalAt(earlier)) earlier--;
   return (
-    <Screen title="Plan setup" parent={routes.planner(plan.id)}>
-      <Scroll>
-        <EmptyState
-          title="A plan cannot start here"
-          detail={`${describeBlocked(layout, refusal)}. Drive it onto one track first.`}
-        >
-          <Button label="Open the Planner" kind="primary" onPress={() => showInPlanner(plan.id)} />
-          <Button
-            label={`Start from step ${earlier}`}
-            onPress={() => router.replace(routes.nextPlan(plan.id, earlier))}
-          />
-        </EmptyState>
-      </Scroll>
-    </Screen>
+    <NewPlan
+      layout={layout}
+      draftName={`${plan.id}/after/${step}`}
+      earlier={plan}
+      takeOver={() => carriedOn(layout, plan, state)}
+    />
   );
 }
 

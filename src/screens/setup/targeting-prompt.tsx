@@ -47,7 +47,7 @@ function adviceFor(layout: Layout, targets: readonly Target[], sending: Sending)
       return `Tap the cars in order, from ${end} of ${title}.`;
     }
     case 'blocks':
-      return `Tap the cars of ${sending.block === 1 ? 'the front block' : `block ${sending.block}`}.`;
+      return `Block ${sending.block}${sending.block === 1 ? ', at the front' : ''}: tap its cars.`;
     case 'spots':
       return sending.spot
         ? `Tap the car for ${isolated(sending.spot.name)}.`

@@ -26,14 +26,24 @@ export interface Sender {
   next: (() => void) | undefined;
 }
 
-/** The track that tapped cars are sent to, and where on it the next one goes. */
-export function useSending({ job: { layout }, setup: { targets }, change }: SetupDraft): Sender {
+/**
+ * The track that tapped cars are sent to, and where on it the next one goes. A train leaves as the
+ * `earlier` plan's did from that track, until the user says otherwise.
+ */
+export function useSending(draft: SetupDraft, earlier: readonly Target[]): Sender {
+  const {
+    job: { layout },
+    setup: { targets },
+    change,
+  } = draft;
   const [wish, setWish] = useState<Wish | null>(null);
+
+  const hasOrders = (trackId: TrackId): boolean =>
+    boundFor(targets, trackId).some(({ order }) => order !== null);
 
   function chooseTrack(trackId: TrackId | null): void {
     if (trackId === null) return setWish(null);
-    const isOrdered = boundFor(targets, trackId).some(({ order }) => order !== null);
-    const way = isOrdered || wish?.way === 'in-order' ? 'in-order' : 'any-order';
+    const way = hasOrders(trackId) || wish?.way === 'in-order' ? 'in-order' : 'any-order';
     setWish({ trackId, way: spotsOf(layout, trackId).length > 0 ? 'spots' : way });
   }
   if (!wish) return { sending: null, chooseTrack, setWay() {}, setFront() {}, next: undefined };
@@ -41,7 +51,10 @@ export function useSending({ job: { layout }, setup: { targets }, change }: Setu
   const { trackId, skipped = [] } = wish;
   const title = trackTitle(layout, trackId);
   const builtFront = frontOfTrain(targets, trackId);
-  const front = builtFront ?? wish.front ?? countedEndOf(layout, targets, trackId);
+  const usualFront =
+    (!hasOrders(trackId) && frontOfTrain(earlier, trackId)) ||
+    countedEndOf(layout, targets, trackId);
+  const front = builtFront ?? wish.front ?? usualFront;
   const way = builtFront ? 'blocks' : wish.way;
 
   function rearrange(next: Target[], words: string): void {

@@ -20,11 +20,11 @@ export interface Targeting extends Sender {
   input: BoardInput;
 }
 
-export function useTargeting(draft: SetupDraft): Targeting {
+export function useTargeting(draft: SetupDraft, earlier: readonly Target[]): Targeting {
   const { job, setup, change, refuse, clearNote } = draft;
   const { layout, rules } = job;
   const { targets } = setup;
-  const sender = useSending(draft);
+  const sender = useSending(draft, earlier);
   const { sending } = sender;
   const [edited, setEdited] = useState<CarId | null>(null);
 

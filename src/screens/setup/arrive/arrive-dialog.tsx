@@ -16,7 +16,7 @@ import { turnedAsSeen, whyNotPlaced } from '@/yard/setup/placing';
 import { arrive, carsAway, type Departure } from '@/yard/setup/trains';
 import { carsOn, positionOf, type Yard, type YardState } from '@/yard/state';
 import { ArrivingTrain } from './arriving-train';
-import { AwayTrain } from './away-train';
+import { AwayTrains } from './away-trains';
 
 interface ArriveDialogProps {
   yard: Yard;
@@ -80,17 +80,12 @@ export function ArriveDialog(props: ArriveDialogProps): ReactElement {
           onSubmitEditing={() => found.length === 1 && toggle([found[0]!.id])}
         />
       </Column>
-      {trains
-        .filter(({ carIds }) => withoutLoco(carIds).some((id) => foundIds.has(id)))
-        .map((train) => (
-          <AwayTrain
-            key={withoutLoco(train.carIds)[0]}
-            layout={layout}
-            train={train}
-            isChosen={isChosen(train.carIds)}
-            onPress={() => toggle(turnedAsSeen(layout, train.carIds))}
-          />
-        ))}
+      <AwayTrains
+        layout={layout}
+        trains={trains.filter(({ carIds }) => withoutLoco(carIds).some((id) => foundIds.has(id)))}
+        isChosen={isChosen}
+        onToggle={toggle}
+      />
     </>
   );
   const actions = (
