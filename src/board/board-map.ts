@@ -10,7 +10,7 @@ const EDGE = 36;
 const GLIDE = 2.5;
 
 /** A track, or the tray. */
-export type Zone = Pick<DrawnTrack, 'id' | 'area' | 'cars' | 'carsLeft'>;
+export type Zone = Pick<DrawnTrack, 'id' | 'area' | 'cars' | 'carsLeft' | 'isReversed'>;
 
 /** What lies where. Points are in the board's own frame, whose corner is the view's. */
 export interface BoardMap {
@@ -73,7 +73,8 @@ export function dropAt(map: BoardMap, point: Point): Drop | null {
   const last = passed[passed.length - 1];
   const area = areaOf(map, zone);
   const gap = x + (last ? last.x + last.width : zone.carsLeft) - area.x;
-  return { position: { trackId: zone.id, index: passed.length }, area, gap };
+  const index = zone.isReversed ? zone.cars.length - passed.length : passed.length;
+  return { position: { trackId: zone.id, index }, area, gap };
 }
 
 /** On each axis -1 or 1, where the point is near an edge beyond which the drawing goes on. */

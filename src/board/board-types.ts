@@ -7,6 +7,9 @@ export const TRAY: TrackId = '(tray)';
 /** Always the same array, so that a row with nothing marked is not drawn again. */
 export const NONE: readonly CarId[] = [];
 
+/** Lines of joined tracks, each in the order of travel. */
+export type Ways = readonly (readonly TrackId[])[];
+
 /** What a row says about the chosen cars. */
 export interface Verdict {
   fits: boolean;
@@ -19,6 +22,6 @@ export interface BoardInput {
   onTapTrack(trackId: TrackId): void;
   /** Returns what takes that back, should the drag turn out to be a pinch or a flick. */
   onPickUp(carId: CarId): (() => void) | void;
-  /** `index` counts the cars that the drop lies beyond, the dragged ones included. */
+  /** `index` is a place in the state's list, which still holds the dragged cars. */
   onDrop(position: Position, carId: CarId): void;
 }

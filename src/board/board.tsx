@@ -5,7 +5,7 @@ import { SPACE, useTheme } from '@/ui/theme';
 import type { CarId, TrackId } from '@/yard/layout';
 import type { Step } from '@/yard/step';
 import type { Job } from '@/yard/target';
-import { NONE, type BoardInput, type Verdict } from './board-types';
+import { NONE, type BoardInput, type Verdict, type Ways } from './board-types';
 import { DragLayer } from './drag-layer';
 import { Frame, PictureContext } from './frame';
 import { Overview } from './overview';
@@ -35,6 +35,10 @@ export interface BoardProps extends Job {
   /** Keeps `step` in view. */
   follows?: boolean;
   verdictFor?: (trackId: TrackId) => Verdict | undefined;
+  /** The cars that will stay behind. */
+  faded?: readonly CarId[];
+  /** Coloured as open. */
+  ways?: Ways;
   /** For setting up: the cars that are not in the yard. */
   tray?: readonly CarId[];
   /** Without it, the board is only for looking at. */
@@ -87,6 +91,7 @@ export function Board(props: BoardProps): ReactElement {
   const picture = zoom.isOverview ? (
     <Overview
       yard={yard}
+      hasColumns={drawing.hasColumns}
       view={view}
       step={step}
       chosen={chosen}
@@ -104,6 +109,8 @@ export function Board(props: BoardProps): ReactElement {
       chosen={chosen}
       carried={carried}
       lifted={lifted}
+      faded={props.faded ?? NONE}
+      ways={props.ways}
       verdictFor={props.verdictFor}
     />
   );

@@ -4,14 +4,10 @@ import { FONT_SIZE } from '@/drawing/sizes';
 import { sizeToFit } from '@/drawing/text-width';
 import { Touchable } from '@/ui/touchable';
 import { useIsFirstFrame } from '@/ui/use-first-frame';
-import { describeLooks } from '@/wording/cars';
-import { trackTitle } from '@/wording/names';
-import { cm } from '@/wording/numbers';
-import { describeDestination } from '@/wording/targets';
-import { carOf, type CarId, type TrackId } from '@/yard/layout';
-
-import { TRAY } from './board-types';
-import { GesturesContext, useScene, type Scene } from './scene';
+import { markOfPlace } from '@/wording/badges';
+import type { CarId } from '@/yard/layout';
+import { nameOf, type CarFacts } from './car-words';
+import { GesturesContext, useScene } from './scene';
 
 const BADGE_PADDING = 4;
 
@@ -23,14 +19,14 @@ interface LetteringProps {
   isMet: boolean;
 }
 
-/** Over the car, where it is bound ("B", "B·2") or a tick. Under it, its caption. */
+/** Over the car, where it is bound ("B", "B·2", "B(2)") or a tick. Under it, its caption. */
 const Lettering = memo(function Lettering(props: LetteringProps): ReactNode {
   const { id, width, caption, captionSize, isMet } = props;
-  const { targets, badges, sizes, type, colors } = useScene();
+  const { layout, targets, badges, sizes, type, colors } = useScene();
   if (useIsFirstFrame()) return null;
   const target = targets.get(id);
   const badge = target && badges.get(target.trackId);
-  const bound = badge ? badge.mark + (target.order === null ? '' : `·${target.order}`) : '';
+  const bound = badge ? badge.mark + markOfPlace(layout, target) : '';
   const paint = isMet
     ? { color: colors.good, backgroundColor: colors.goodWash }
     : {
@@ -44,37 +40,19 @@ const Lettering = memo(function Lettering(props: LetteringProps): ReactNode {
           {isMet ? '✓' : bound}
         </Text>
       )}
-      <Text
-        style={[type.caption, { fontSize: captionSize }]}
-
-        allowFontScaling={false}
-      >
-        {caption.replace(/ /g, '\u00a0')}
-      </Text>
+      {caption !== '' && (
+        <Text style={[type.caption, { fontSize: captionSize }]} allowFontScaling={false}>
+          {caption.replace(/ /g, '\u00a0')}
+        </Text>
+      )}
     </>
   );
 });
 
-interface CarButtonProps extends LetteringProps {
-  trackId: TrackId;
-  index: number;
+interface CarButtonProps extends LetteringProps, CarFacts {
   left: number;
   top: number;
   isChosen: boolean;
-}
-
-function nameOf(scene: Scene, { id, trackId, index, isMet }: CarButtonProps): string {
-  const { layout, targets } = scene;
-  const car = carOf(layout, id);
-  const target = targets.get(id);
-  const facts = [
-    `Car ${car.label}`,
-    trackId === TRAY ? 'not in the yard' : `${trackTitle(layout, trackId)} position ${index + 1}`,
-    cm(car.length),
-    describeLooks(car),
-    target ? `target ${describeDestination(layout, target)}${isMet ? ', met' : ''}` : 'no target',
-  ];
-  return facts.filter(Boolean).join(', ');
 }
 
 /** What is touched, written and heard of a car. Its picture is painted beneath, with the others'. */

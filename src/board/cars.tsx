@@ -4,8 +4,9 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { overlap, type Box, type Point } from '@/drawing/box';
 import { boxOfCars } from '@/drawing/cars';
 import type { DrawnCar } from '@/drawing/drawing';
-import type { CarId, TrackId } from '@/yard/layout';
+import type { CarId, Side, TrackId } from '@/yard/layout';
 import { CarButton } from './car-button';
+import { placesOf } from './car-words';
 import { placeAt } from './place';
 import { GesturesContext, PinchContext, useScene } from './scene';
 import type { Gestures } from './use-gestures';
@@ -43,6 +44,7 @@ function Draggable({ gestures, trackId, children }: DraggableProps): ReactElemen
 interface CarsProps {
   trackId: TrackId;
   cars: readonly DrawnCar[];
+  countsFrom?: Side;
   /** The parent's corner. */
   origin?: Point;
   chosen: readonly CarId[];
@@ -61,6 +63,7 @@ export function Cars(props: CarsProps): ReactElement {
   const box = boxOfCars(cars, sizes);
   const chosenIds = new Set(chosen);
   const metIds = new Set(met);
+  const places = placesOf(cars, props.countsFrom);
   const buttons = (
     <View collapsable={false} style={[styles.cars, placeAt(box, origin)]}>
       {cars.map(
@@ -70,7 +73,7 @@ export function Cars(props: CarsProps): ReactElement {
               key={car.id}
               id={car.id}
               trackId={trackId}
-              index={index}
+              place={places[index]!}
               left={car.x - box.x}
               top={car.y - cars[0]!.y}
               width={car.width}

@@ -2,44 +2,51 @@ import type { ReactElement } from 'react';
 import { overlap, type Box } from '@/drawing/box';
 import type { Drawing } from '@/drawing/drawing';
 import type { Layer } from '@/drawing/layers';
-import { paintRails, paintRoute } from '@/drawing/paint-yard';
+import {
+  paintDirection,
+  paintGhosts,
+  paintRails,
+  paintRoute,
+  paintTrainLinks,
+} from '@/drawing/paint-yard';
 import type { Palette } from '@/ui/palette';
 import type { TrackId } from '@/yard/layout';
-import type { YardState } from '@/yard/state';
+import type { Yard } from '@/yard/state';
 import type { Step } from '@/yard/step';
+import type { Ways } from './board-types';
 import { PaintedAt } from './layers';
 import { useScene } from './scene';
-import { linesOf } from './use-ride';
 
 /** A step that is still to be made has its way in yellow, and one just made in ink. */
-export const paintStep = (drawing: Drawing, step: Step, state: YardState, colors: Palette): Layer =>
-  paintRoute(drawing, step.before === state ? colors.signal : colors.ink, linesOf(step));
+export function paintStep(yard: Yard, drawing: Drawing, step: Step, colors: Palette): Layer[] {
+  const isNext = step.before === yard.state;
+  const colour = isNext ? colors.signal : colors.ink;
+  const way = [paintRoute(drawing, colour, step.legs), paintDirection(drawing, colour, step)];
+  return isNext ? [...way, paintGhosts(yard, drawing, colors.caution, step)] : way;
+}
 
 interface PaintedRailsProps {
   drawing: Drawing;
   /** The part to paint. */
   box: Box;
-  state: YardState;
+  yard: Yard;
   step: Step | undefined;
   /** The tracks that would take the chosen cars. */
   fitting: readonly TrackId[];
+  ways: Ways | undefined;
 }
 
-export function PaintedRails({
-  drawing,
-  box,
-  state,
-  step,
-  fitting,
-}: PaintedRailsProps): ReactElement {
+export function PaintedRails(props: PaintedRailsProps): ReactElement {
+  const { drawing, box, yard, step, fitting, ways = [] } = props;
   const { colors } = useScene();
   const tracks = drawing.tracks.filter(({ area }) => overlap(area, box));
-  const offered = tracks.filter(({ id }) => fitting.includes(id));
-  const isMarked = step && (step.before === state || fitting.length === 0);
+  const open = [...ways, ...fitting.map((id) => [id])].map((line) => ({ tracks: line }));
+  const isMarked = step && (step.before === yard.state || open.length === 0);
   const layers = [
     paintRails(drawing, colors.rail, { tracks, links: drawing.links }),
-    paintRails(drawing, colors.good, { tracks: offered, links: [] }),
-    isMarked ? paintStep(drawing, step, state, colors) : { d: '' },
+    paintRoute(drawing, colors.good, open),
+    ...(isMarked ? paintStep(yard, drawing, step, colors) : []),
+    paintTrainLinks(drawing, colors.ink),
   ];
-  return <PaintedAt layers={layers} box={box} />;
+  return <PaintedAt layers={layers.filter(({ d }, index) => d || index < 2)} box={box} />;
 }

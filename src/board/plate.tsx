@@ -1,29 +1,22 @@
 import { memo, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { fitPlate, PLATE_GAP } from '@/drawing/plate';
+import { PLATE_GAP } from '@/drawing/plate';
 import { Touchable } from '@/ui/touchable';
 import { useIsFirstFrame } from '@/ui/use-first-frame';
 import type { TrackId } from '@/yard/layout';
+import { StackedText, WideText, type PlateWords } from './plate-text';
 import { GesturesContext, useScene } from './scene';
-
-export interface PlateWords {
-  /** The accessible name of the whole track. */
-  label: string;
-  name: string;
-  /** In centimetres, with no unit. */
-  used: string;
-  free: string;
-  isOverfull: boolean;
-  verdict?: string;
-  fits?: boolean;
-}
 
 interface PlateProps extends PlateWords {
   trackId: TrackId;
   left: number;
+  top: number;
   width: number;
+  height: number;
   isBrief?: boolean;
+  /** It lies under its rail, with others beside it. */
+  isStacked?: boolean;
   /** On a drawing that pans sideways, the words stay in view. */
   scrollX?: SharedValue<number>;
 }
@@ -40,72 +33,31 @@ function InView(props: {
 
 /** A track's badge, name, figures and verdict, and the button that stands for the track. */
 export const Plate = memo(function Plate(props: PlateProps): ReactElement {
-  const { trackId, left, width, isBrief, name, used, free, verdict, fits, scrollX } = props;
-  const { sizes, type, colors, badges } = useScene();
+  const { trackId, left, top, width, height, isBrief, isStacked, verdict, scrollX } = props;
+  const { sizes, type } = useScene();
   const gestures = use(GesturesContext);
-  const badge = badges.get(trackId);
-  const { plateHeight, plateLines } = sizes;
-  const choices = [`${used} cm used · ${free}`, `${used} used · ${free}`, free];
-  const [shortName, figures] = fitPlate(
-    { badge: badge?.mark, name, figures: choices, verdict },
-    width,
-    sizes,
-  );
-  const figuresText = (
-    <Text
-      style={[
-        type.figures,
-        plateLines > 1 && styles.secondLine,
-        props.isOverfull && { color: colors.bad },
-      ]}
-      allowFontScaling={false}
-    >
-      {figures}
-    </Text>
-  );
-
-  const words = isBrief ? (
+  const line = [styles.line, sizes.plateLines > 1 && styles.wraps];
+  const content = isStacked ? (
+    <StackedText {...props} />
+  ) : isBrief ? (
     <Text style={type.figures} allowFontScaling={false}>
-      {name}
+      {props.name}
     </Text>
+  ) : scrollX ? (
+    <InView scrollX={scrollX} line={line}>
+      <WideText {...props} />
+    </InView>
   ) : (
-    <>
-      {badge && (
-        <Text style={[type.badge, { backgroundColor: badge.colour }]} allowFontScaling={false}>
-          {badge.mark}
-        </Text>
-      )}
-      <Text style={type.name} allowFontScaling={false}>
-        {shortName}
-      </Text>
-      {plateLines === 1 && figuresText}
-      {verdict && (
-        <Text
-          style={[type.name, styles.verdict, { color: fits ? colors.good : colors.bad }]}
-          allowFontScaling={false}
-        >
-          {verdict}
-        </Text>
-      )}
-      {plateLines > 1 && figuresText}
-    </>
+    <WideText {...props} />
   );
-  const line = [styles.line, plateLines > 1 && styles.wraps];
-  const content =
-    scrollX && !isBrief ? (
-      <InView scrollX={scrollX} line={line}>
-        {words}
-      </InView>
-    ) : (
-      words
-    );
   const label = verdict ? `${props.label}, ${verdict}` : props.label;
-  // The button reaches down behind the cars, so that it is tall enough for a thumb.
-  const below = plateHeight - 2;
+  // The button reaches behind the cars, so that it is tall enough for a thumb.
+  const [above, below] = isStacked ? [sizes.captionHeight, 0] : [0, height - 2];
   const style = [
     styles.plate,
-    line,
-    { left, width, height: plateHeight + below, paddingTop: 1, paddingBottom: below },
+    !isStacked && line,
+    { left, top: top - above, width, height: above + height + below },
+    { paddingTop: above || 1, paddingBottom: below },
   ];
   return gestures ? (
     <Touchable label={label} style={style} onPress={() => gestures.tapTrack(trackId)}>
@@ -127,7 +79,7 @@ export const Backdrop = memo(function Backdrop({ trackId }: { trackId: TrackId }
 });
 
 const styles = StyleSheet.create({
-  plate: { position: 'absolute', top: 0 },
+  plate: { position: 'absolute' },
   line: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -136,7 +88,6 @@ const styles = StyleSheet.create({
   },
   wraps: { flexWrap: 'wrap' },
   fill: { flex: 1 },
-  secondLine: { width: '100%' },
-  verdict: { marginLeft: 'auto' },
+
   backdrop: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' },
 });

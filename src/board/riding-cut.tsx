@@ -7,30 +7,29 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { boxOfCars } from '@/drawing/cars';
-import { paintVehicles } from '@/drawing/layers';
-import type { Ride } from '@/drawing/ride';
-import type { CarId } from '@/yard/layout';
+import type { DrawnCar } from '@/drawing/drawing';
+import type { Layer } from '@/drawing/layers';
+import type { RidingCut as Cut } from '@/drawing/ride';
 import { Layers } from './layers';
 import { placeAt } from './place';
 import { useScene } from './scene';
 
-const RIDE_MS = 260;
+interface RidingCutProps {
+  cut: Cut;
+  /** That of the whole ride, in milliseconds. */
+  duration: number;
+  paint(cars: readonly DrawnCar[]): Layer[];
+}
 
-/** The picture of the cars that last moved, which slides along the rails and stays where it stops. */
-export function RidingCut({
-  ride,
-  lifted,
-}: {
-  ride: Ride;
-  lifted: readonly CarId[];
-}): ReactElement {
-  const { sizes, ground } = useScene();
-  const { cars, xs, ys, shares } = ride;
+/** The picture of cars that last moved, which slides along the rails and stays where it stops. */
+export function RidingCut({ cut, duration, paint }: RidingCutProps): ReactElement {
+  const { sizes } = useScene();
+  const { cars, xs, ys, shares } = cut;
   const progress = useSharedValue(0);
   useLayoutEffect(() => {
     progress.set(0);
-    progress.set(withTiming(1, { duration: RIDE_MS }));
-  }, [ride, progress]);
+    progress.set(withTiming(1, { duration }));
+  }, [cut, duration, progress]);
   const slide = useAnimatedStyle(() => ({
     transform: [
       { translateX: interpolate(progress.get(), shares, xs, 'clamp') },
@@ -40,13 +39,7 @@ export function RidingCut({
   const box = boxOfCars(cars, sizes);
   return (
     <Animated.View style={[styles.cut, placeAt(box), slide]}>
-      <Layers
-        layers={paintVehicles(
-          cars.filter(({ id }) => !lifted.includes(id)),
-          ground,
-        )}
-        box={box}
-      />
+      <Layers layers={paint(cars)} box={box} />
     </Animated.View>
   );
 }

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import type { PinchGesture } from 'react-native-gesture-handler';
-import { FONT_SIZE, type Sizes } from '@/drawing/sizes';
+import { BADGE_SIZE, FONT_SIZE, type Sizes } from '@/drawing/sizes';
 import type { Ground } from '@/drawing/paints';
 import { FONT } from '@/ui/fonts';
 import { LETTERING, liveryFor, type Palette } from '@/ui/palette';
@@ -9,10 +9,9 @@ import { font } from '@/ui/text';
 import type { Theme } from '@/ui/theme';
 import { badgesOf } from '@/wording/badges';
 import type { CarId, Layout, TrackId } from '@/yard/layout';
+import { placeOf, placesOf } from '@/yard/rules';
 import { targetsByCar, type Target } from '@/yard/target';
 import type { Gestures } from './use-gestures';
-
-const BADGE_SIZE = 13;
 
 /** What stands for a track: on its plate, and over each car that is bound for it. */
 export interface Badge {
@@ -32,11 +31,17 @@ export interface Scene {
   type: Record<'name' | 'figures' | 'caption' | 'badge', TextStyle>;
 }
 
-function trackBadges({ tracks }: Layout): Map<TrackId, Badge> {
-  const marks = badgesOf(tracks);
-  return new Map(
-    tracks.map(({ id }, index) => [id, { mark: marks.get(id)!, colour: liveryFor(index) }]),
-  );
+/** A place that is no track has a badge only while cars are bound for it, and changes no other's. */
+function badgesFor(layout: Layout, targets: readonly Target[]): Map<TrackId, Badge> {
+  const marks = badgesOf(layout.tracks);
+  const ids = layout.tracks.map(({ id }) => id);
+  for (const id of placesOf(layout)) {
+    if (marks.has(id) || !targets.some(({ trackId }) => trackId === id)) continue;
+    const taken = Array.from(marks, ([trackId, name]) => ({ id: trackId, name }));
+    marks.set(id, badgesOf([...taken, { id, name: placeOf(layout, id).name }]).get(id)!);
+    ids.push(id);
+  }
+  return new Map(ids.map((id, index) => [id, { mark: marks.get(id)!, colour: liveryFor(index) }]));
 }
 
 export const groundOf = ({ isDark }: Theme): Ground => (isDark ? 'dark' : 'light');
@@ -77,7 +82,7 @@ export function makeScene(
   return {
     layout,
     targets: targetsByCar(targets),
-    badges: trackBadges(layout),
+    badges: badgesFor(layout, targets),
 
     sizes,
     colors,

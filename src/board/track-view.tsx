@@ -7,10 +7,12 @@ import type { CarId } from '@/yard/layout';
 import { sameCars } from '@/yard/state';
 import { Cars } from './cars';
 import { placeAt } from './place';
-import { Backdrop, Plate, type PlateWords } from './plate';
+import { Backdrop, Plate } from './plate';
+import type { PlateWords } from './plate-text';
 
 interface TrackViewProps extends PlateWords {
   track: DrawnTrack;
+  isStacked: boolean | undefined;
   chosen: readonly CarId[];
   met: readonly CarId[];
   near: Box | undefined;
@@ -20,6 +22,7 @@ interface TrackViewProps extends PlateWords {
 
 /** Each position is drawn afresh, so a track that a move left alone is told by its contents. */
 const looksSame = (a: DrawnTrack, b: DrawnTrack): boolean =>
+  a.countsFrom === b.countsFrom &&
   sameBox(a.area, b.area) &&
   sameBox(a.plate, b.plate) &&
   a.cars.length === b.cars.length &&
@@ -46,6 +49,8 @@ export const TrackView = memo(function TrackView(props: TrackViewProps): ReactEl
         {...words}
         trackId={id}
         left={plate.x - area.x}
+        top={plate.y - area.y}
+        height={plate.height}
         width={plate.width}
         isBrief={plate.isBrief}
       />
@@ -53,6 +58,7 @@ export const TrackView = memo(function TrackView(props: TrackViewProps): ReactEl
         <Cars
           trackId={id}
           cars={cars}
+          countsFrom={track.countsFrom}
           origin={area}
           chosen={chosen}
           met={met}

@@ -1,33 +1,68 @@
-import { formalTitle } from '@/wording/names';
+import type { DrawnTrack } from '@/drawing/drawing';
+import { formalTitle, listOf, trackName } from '@/wording/names';
 import { countOf, formatLength } from '@/wording/numbers';
 import { termsFor } from '@/wording/rules';
-import { hasTrack, type TrackId } from '@/yard/layout';
+import { hasTrack, trackOf, withoutLoco, type Layout, type Side } from '@/yard/layout';
 import { freeOn, isInReach, placeOf } from '@/yard/rules';
 import { carsOn, usedLength, type Yard } from '@/yard/state';
-import type { Verdict } from './board-types';
-import type { PlateWords } from './plate';
 
-export function wordsFor(yard: Yard, trackId: TrackId, given: Verdict | undefined): PlateWords {
+import type { Verdict } from './board-types';
+import type { PlateWords } from './plate-text';
+
+const MOST_LISTED = 6;
+
+/** What a screen reader's user cannot see of a track: its hatching, its spots and its ends. */
+export function factsOf(layout: Layout, { id, joins }: DrawnTrack): string[] {
+  if (!hasTrack(layout, id)) return [];
+  const { keepClear, spots = [] } = trackOf(layout, id);
+  const endOf = (side: Side, trackIds: readonly string[]): string => {
+    const names = trackIds.map((each) => trackName(layout, each));
+    return `${side} end ${names.length > 0 ? `joins ${listOf(names, MOST_LISTED)}` : 'is a buffer'}`;
+  };
+  return [
+    ...(joins ? [endOf('left', joins.left), endOf('right', joins.right)] : []),
+    ...(keepClear ? ['keep clear'] : []),
+    ...(spots.length > 0
+      ? [
+          `spots ${listOf(
+            spots.map(({ name }) => name),
+            MOST_LISTED,
+          )}`,
+        ]
+      : []),
+  ];
+}
+
+/** The verdict that was given, or else that nothing can reach the track. */
+export const verdictOn = (layout: Layout, { id }: DrawnTrack, given?: Verdict) => ({
+  verdict: given?.text ?? (isInReach(layout, id) ? undefined : termsFor(layout).outOfReach),
+  fits: given?.fits,
+});
+
+export function wordsFor(yard: Yard, track: DrawnTrack, given: Verdict | undefined): PlateWords {
   const { layout, state } = yard;
-  const { name } = placeOf(layout, trackId);
-  const room = freeOn(yard, trackId);
-  const used = formatLength(usedLength(layout, state, trackId));
-  const free = `${formatLength(Math.abs(room))} ${room < 0 ? 'over' : 'free'}`;
-  const title = hasTrack(layout, trackId) ? formalTitle(name) : name;
+  const { id } = track;
+  const { name } = placeOf(layout, id);
+  const room = freeOn(yard, id);
+  const used = formatLength(usedLength(layout, state, id));
+  const [length, freeOrOver] = [formatLength(Math.abs(room)), room < 0 ? 'over' : 'free'];
+  const free = `${length} ${freeOrOver}`;
   const label = [
-    title,
-    countOf(carsOn(state, trackId).length, 'car'),
+    hasTrack(layout, id) ? formalTitle(name) : name,
+    countOf(withoutLoco(carsOn(state, id)).length, 'car'),
     `${used} cm used`,
     free,
+    ...factsOf(layout, track),
   ].join(', ');
-  const unreached = isInReach(layout, trackId) ? undefined : termsFor(layout).outOfReach;
+  const note =
+    track.rail.look === 'hatched' && room >= 0 ? 'Keep clear' : `${length} cm ${freeOrOver}`;
   return {
     label,
     name,
     used,
     free,
+    note,
     isOverfull: room < 0,
-    verdict: given?.text ?? unreached,
-    fits: given?.fits,
+    ...verdictOn(layout, track, given),
   };
 }

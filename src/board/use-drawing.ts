@@ -13,6 +13,9 @@ const WIDTH_FOR_TEXT = 225;
 /** A line of words that comes and goes gives the board less than this, and rescales nothing. */
 const MUCH_TALLER = 100;
 
+export const textScaleIn = (width: number, wanted: number): number =>
+  Math.min(wanted, Math.max(1, width / WIDTH_FOR_TEXT));
+
 /** The sizes chosen, and what they were chosen for. */
 interface Fit {
   pitch: number;
@@ -33,7 +36,7 @@ function fitOf(yard: Yard, room: Room, isTouched: boolean, last?: Fit): Fit {
 export function useDrawing(yard: Yard, size: Size, userZoom: number, isTouched: boolean): Drawing {
   const { layout } = yard;
   const { width, height } = size;
-  const text = Math.min(useTheme().textScale, Math.max(1, width / WIDTH_FOR_TEXT));
+  const text = textScaleIn(width, useTheme().textScale);
   const room = { width, height, text };
   const [fit, setFit] = useState(() => fitOf(yard, room, isTouched));
   const { pitch } = fit;

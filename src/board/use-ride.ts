@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import type { Drawing } from '@/drawing/drawing';
+import type { Line } from '@/drawing/line';
 import { rideBetween, type Ride } from '@/drawing/ride';
-import type { TrackId } from '@/yard/layout';
+import { opposite } from '@/yard/layout';
 import type { YardState } from '@/yard/state';
-import type { Step } from '@/yard/step';
+import type { Leg, Step } from '@/yard/step';
 
 /** A longer cut is simply there. */
 const LONGEST_RIDE = 24;
@@ -14,7 +15,10 @@ interface Shown {
   step: Step | undefined;
 }
 
-export const linesOf = ({ legs }: Step): (readonly TrackId[])[] => legs.map((leg) => leg.tracks);
+const backwards = ({ tracks, direction }: Leg): Line => ({
+  tracks: [...tracks].reverse(),
+  direction: opposite(direction),
+});
 
 function rideFrom(last: Shown, now: Shown): Ride | undefined {
   const steps = [now.step, last.step];
@@ -22,11 +26,7 @@ function rideFrom(last: Shown, now: Shown): Ride | undefined {
   const undone = steps.find((step) => step?.after === last.state && step.before === now.state);
   const step = undone ?? done;
   if (!step || last.state === now.state || step.carIds.length > LONGEST_RIDE) return undefined;
-  const lines = undone
-    ? linesOf(step)
-        .map((line) => [...line].reverse())
-        .reverse()
-    : linesOf(step);
+  const lines = undone ? step.legs.map(backwards).reverse() : step.legs;
   return rideBetween(last.drawing, now.drawing, step.carIds, lines);
 }
 

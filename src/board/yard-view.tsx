@@ -9,7 +9,7 @@ import type { CarId, TrackId } from '@/yard/layout';
 import type { Yard } from '@/yard/state';
 import type { Step } from '@/yard/step';
 import { isMet, targetsByCar, type Target } from '@/yard/target';
-import { NONE, type Verdict } from './board-types';
+import { NONE, type Verdict, type Ways } from './board-types';
 import { PaintedCars } from './painted-cars';
 import { PaintedRails } from './painted-rails';
 import { Rings } from './rings';
@@ -35,13 +35,16 @@ interface YardViewProps {
   chosen: readonly CarId[];
   carried: CarId | undefined;
   lifted: readonly CarId[];
+  faded: readonly CarId[];
+  ways: Ways | undefined;
   verdictFor: ((trackId: TrackId) => Verdict | undefined) | undefined;
 }
 
 /** The drawing at full size: its paint, and over that each track's words and buttons. */
 export function YardView(props: YardViewProps): ReactElement {
   const { yard, drawing, view, scrollX, step, ride, chosen, carried, lifted, verdictFor } = props;
-  const { width, height } = drawing;
+  const { faded, ways } = props;
+  const { width, height, hasColumns } = drawing;
   const isLarge = (length: number, room: number): boolean =>
     length > Math.max(LEAST_DRAWN, VIEWS_DRAWN * room);
   const [isLong, isTall] = [isLarge(width, view.width), isLarge(height, view.height)];
@@ -64,7 +67,10 @@ export function YardView(props: YardViewProps): ReactElement {
     [x, shownWidth, height],
   );
   // The cars answer a tap at once. Every track's words and colour may change too, and follow them.
-  const now = useMemo(() => ({ yard, step, verdictFor, chosen }), [yard, step, verdictFor, chosen]);
+  const now = useMemo(
+    () => ({ yard, step, verdictFor, ways, chosen }),
+    [yard, step, verdictFor, ways, chosen],
+  );
   const deferred = useDeferredValue(now);
   const later = deferred.yard.layout === yard.layout ? deferred : now;
 
@@ -89,8 +95,9 @@ export function YardView(props: YardViewProps): ReactElement {
         met={track.cars.map(({ id }) => id).filter(isPlaced)}
         near={isLong ? near : undefined}
         carried={holdsCarried ? carried : undefined}
-        scrollX={width > view.width ? scrollX : undefined}
-        {...wordsFor(later.yard, track.id, verdict)}
+        isStacked={hasColumns}
+        scrollX={width > view.width && !hasColumns ? scrollX : undefined}
+        {...wordsFor(later.yard, track, verdict)}
       />
     );
   });
@@ -104,11 +111,12 @@ export function YardView(props: YardViewProps): ReactElement {
       <PaintedRails
         drawing={drawing}
         box={box}
-        state={later.yard.state}
+        yard={later.yard}
+        ways={later.ways}
         step={later.step}
         fitting={fitting}
       />
-      <PaintedCars drawing={drawing} box={box} ride={ride} lifted={lifted} />
+      <PaintedCars drawing={drawing} box={box} ride={ride} lifted={lifted} faded={faded} />
       {tracks}
     </View>
   );

@@ -1,7 +1,7 @@
 import { shortLabelsOf } from '@/wording/short-labels';
-import { carOf, spaceFor, type CarId, type Layout } from '@/yard/layout';
+import { carOf, LOCO, spaceFor, type CarId, type Layout } from '@/yard/layout';
 import type { Box, Point } from './box';
-import type { DrawnCar } from './drawing';
+import type { DrawnCar, Rail } from './drawing';
 import { FONT_SIZE, type Sizes } from './sizes';
 import { sizeToFit, textWidth } from './text-width';
 
@@ -16,10 +16,13 @@ const WIDEST_CAR = 320;
 export function drawCar(layout: Layout, id: CarId, { x, y }: Point, sizes: Sizes): DrawnCar {
   const car = carOf(layout, id);
   const { scale, leastCarWidth, carHeight: height, text } = sizes;
-  const { label, kind, colour } = car;
+  const { label, colour } = car;
+  const kind = id === LOCO ? 'locomotive' : car.kind;
   const scaled = Math.min(WIDEST_CAR, spaceFor(car) * scale);
-  if (text === 0)
-    return { id, x, y, width: scaled, height, kind, colour, caption: '', captionSize: 0 };
+  if (text === 0 || id === LOCO) {
+    const width = text === 0 ? scaled : Math.round(Math.max(leastCarWidth, scaled));
+    return { id, x, y, width, height, kind, colour, caption: '', captionSize: 0 };
+  }
 
   const ending = shortLabelsOf(layout.cars).get(id) ?? label;
   const least = FONT_SIZE.leastCaption * text;
@@ -45,6 +48,16 @@ export function drawCut(
   });
 }
 
+export const widthOfCars = (cars: readonly DrawnCar[]): number =>
+  cars.reduce((sum, { width }) => sum + width, 0);
+
+/** Where cars of this `width` begin on a rail, if they `stand` at its left (0), its right (1) or between. */
+export const startOfCars = (
+  { left, right }: Pick<Rail, 'left' | 'right'>,
+  stand: number,
+  width: number,
+): number => left + (right - left - width) * stand;
+
 /** Round cars that are listed in reading order, with their badges and captions. */
 export function boxOfCars(cars: readonly DrawnCar[], sizes: Sizes): Box {
   const first = cars[0]!;
@@ -65,7 +78,8 @@ export function runsOf(cars: readonly DrawnCar[], carIds: ReadonlySet<CarId>): D
   cars.forEach((car, index) => {
     if (!carIds.has(car.id)) return;
     const ahead = cars[index - 1];
-    if (ahead && ahead.y === car.y && carIds.has(ahead.id)) runs[runs.length - 1]!.push(car);
+    const isCoupled = ahead?.y === car.y && Math.abs(ahead.x + ahead.width - car.x) < 0.1;
+    if (isCoupled && carIds.has(ahead.id)) runs[runs.length - 1]!.push(car);
     else runs.push([car]);
   });
   return runs;

@@ -8,6 +8,7 @@ export interface Layer {
   fill?: string;
   stroke?: string;
   strokeWidth?: number;
+  strokeDasharray?: string;
   opacity?: number;
 }
 

@@ -1,53 +1,11 @@
-import type { TrackId } from '@/yard/layout';
-import type { Point } from './box';
-import type { Drawing, DrawnCar, DrawnLink, DrawnTrack } from './drawing';
+import type { Step } from '@/yard/step';
+import { clamp, type Box } from './box';
+import { drawCut, startOfCars, widthOfCars } from './cars';
+import type { Drawing, DrawnCar, Subject } from './drawing';
 import { paintVehicles, type Layer } from './layers';
+import { linksAlong, type Line } from './line';
 import type { Ground } from './paints';
-
-const round = (value: number): number => Math.round(value * 10) / 10;
-const pair = ({ x, y }: Point): string => `${round(x)} ${round(y)}`;
-
-/** The point `radius` from `corner` on the way to `other`, and no further than half way. */
-function towards(corner: Point, other: Point, radius: number): Point {
-  const share = Math.min(0.5, radius / (Math.hypot(other.x - corner.x, other.y - corner.y) || 1));
-  return { x: corner.x + (other.x - corner.x) * share, y: corner.y + (other.y - corner.y) * share };
-}
-
-function pathOfLink({ corners }: DrawnLink, radius: number): string {
-  const parts = corners.map((corner, index) => {
-    const [before, after] = [corners[index - 1], corners[index + 1]];
-    if (!before || !after) return `${before ? 'L' : 'M'}${pair(corner)}`;
-    const [into, out] = [towards(corner, before, radius), towards(corner, after, radius)];
-    return `L${pair(into)}Q${pair(corner)} ${pair(out)}`;
-  });
-  return parts.join('');
-}
-
-/** A rail that is drawn short is broken before its end, or else runs on with no buffer. */
-function pathOfTrack({ rail, buffers, cars }: DrawnTrack, railWidth: number): string {
-  const { left, right, y, isShortened } = rail;
-  const last = cars[cars.length - 1];
-  const dash = 2 * railWidth;
-  const hasBreak = isShortened && right - 4 * dash >= (last ? last.x + last.width : left);
-  const stops = buffers.map((end) => {
-    if (end === 'right' && isShortened && !hasBreak) return '';
-    const x = end === 'left' ? left - railWidth / 2 : right + railWidth / 2;
-    return `M${pair({ x, y: y + 1.2 * railWidth })}v${round(-4.4 * railWidth)}`;
-  });
-  const dashes = `m${round(dash)} 0h${round(dash)}`.repeat(2);
-  const line = hasBreak ? `H${round(right - 4 * dash)}${dashes}` : `H${round(right)}`;
-  return `M${pair({ x: left, y })}${line}${stops.join('')}`;
-}
-
-/** The links by which a train runs over these tracks, in order. */
-export const linksAlong = ({ links }: Drawing, line: readonly TrackId[]): DrawnLink[] =>
-  line.slice(1).flatMap((to, index) => {
-    const from = line[index];
-    const link = links.find((each) => each.from === from && each.to === to);
-    if (link) return link;
-    const back = links.find((each) => each.from === to && each.to === from);
-    return back ? { from: back.to, to: back.from, corners: [...back.corners].reverse() } : [];
-  });
+import { pathOfArrow, pathOfBox, pathOfLink, pathOfTrack } from './paths';
 
 /** Rails, turnouts and buffers as one path: all of a drawing's, or those given. */
 export function paintRails(
@@ -56,28 +14,87 @@ export function paintRails(
   { tracks, links }: Pick<Drawing, 'tracks' | 'links'> = drawing,
 ): Layer {
   const { railWidth, curve } = drawing.sizes;
+  const strokeWidth = drawing.hasColumns ? 0.8 * railWidth : railWidth;
   const paths = [
-    ...tracks.map((track) => pathOfTrack(track, railWidth)),
+    ...tracks.map((track) => pathOfTrack(track, strokeWidth)),
     ...links.map((link) => pathOfLink(link, curve * 1.5)),
   ];
-  return { d: paths.join(''), stroke, strokeWidth: railWidth };
+  return { d: paths.join(''), stroke, strokeWidth };
 }
 
-/** The rails that a step runs over. Each line is one of its legs'. */
-export const paintRoute = (
-  drawing: Drawing,
-  stroke: string,
-  lines: readonly (readonly TrackId[])[],
-): Layer =>
-  paintRails(drawing, stroke, {
-    tracks: drawing.tracks.filter(({ id }) => lines.some((line) => line.includes(id))),
-    links: lines.flatMap((line) => linksAlong(drawing, line)),
+/** The rails of these lines. Among tracks that lie side by side they are bolder too, for the eye to follow. */
+export function paintRoute(drawing: Drawing, stroke: string, lines: readonly Line[]): Layer {
+  const trackIds = new Set(lines.flatMap(({ tracks }) => tracks));
+  const links = lines.flatMap((line) => linksAlong(drawing, line));
+  const layer = paintRails(drawing, stroke, {
+    tracks: drawing.tracks.filter(({ id }) => trackIds.has(id)),
+    links: [...new Map(links.map((link) => [`${link.from} ${link.to}`, link])).values()],
   });
+  return drawing.hasColumns ? { ...layer, strokeWidth: 1.25 * drawing.sizes.railWidth } : layer;
+}
+
+/** An arrowhead between each two tracks of a step, where a train could go either way. */
+export function paintDirection(drawing: Drawing, fill: string, { legs }: Step): Layer {
+  const links = drawing.hasColumns ? legs.flatMap((leg) => linksAlong(drawing, leg)) : [];
+  const size = 5 + 3 * drawing.sizes.railWidth;
+  return { d: links.map((link) => pathOfArrow(link, size)).join(''), fill };
+}
 
 export const carsOf = ({ tracks }: Drawing): DrawnCar[] => tracks.flatMap(({ cars }) => cars);
+
+/** Dotted from car to car across each turnout that a train stands on, to show that it is one train. */
+export function paintTrainLinks(drawing: Drawing, stroke: string): Layer {
+  const { carHeight, curve, railWidth } = drawing.sizes;
+  const links = linksAlong(drawing, { tracks: drawing.underTrain ?? [], direction: 'right' });
+  const paths = links.map(({ corners, easing }) => {
+    const raised = corners.map(({ x, y }) => ({ x, y: y - 0.3 * carHeight }));
+    return pathOfLink({ corners: raised, easing }, curve);
+  });
+  return { d: paths.join(''), stroke, strokeWidth: railWidth, strokeDasharray: `${railWidth}` };
+}
+
+/** Round the cars that a step will leave where they are, and beside the cars of any other track. */
+function boxesOfSetOuts({ layout }: Subject, { tracks, sizes }: Drawing, step: Step): Box[] {
+  return step.legs.flatMap(({ setOuts = [], direction }) =>
+    setOuts.flatMap(({ trackId, carIds }) => {
+      const track = tracks.find(({ id }) => id === trackId);
+      if (!track) return [];
+      const { rail, area, cars, carsLeft, stand = 0, isReversed = false } = track;
+      const staying = cars.find(({ id }) => carIds.includes(id));
+      const width = widthOfCars(drawCut(layout, carIds, { x: 0, y: 0 }, sizes));
+      const isFromLeft = (direction === 'right') !== isReversed;
+      const behind = carsLeft + (isFromLeft ? -width : widthOfCars(cars));
+      const x = staying?.x ?? (cars.length > 0 ? behind : startOfCars(rail, stand, width));
+      const height = sizes.carHeight + 1;
+      return {
+        x: clamp(x, area.x, area.x + area.width - width),
+        y: rail.y - height - 2,
+        width,
+        height,
+      };
+    }),
+  );
+}
+
+/** Dashed outlines where a step that is still to be made will leave cars. */
+export const paintGhosts = (
+  yard: Subject,
+  drawing: Drawing,
+  stroke: string,
+  step: Step,
+): Layer => ({
+  d: boxesOfSetOuts(yard, drawing, step).map(pathOfBox).join(''),
+  stroke,
+  strokeWidth: 1.75,
+  strokeDasharray: '4 3',
+});
+
+/** The locomotive and the cars, wherever the locomotive is listed. */
+export const withItsLocomotive = <Car>({ locomotive }: Drawing, cars: readonly Car[]) =>
+  locomotive ? [locomotive, ...cars] : cars;
 
 /** All of a drawing but its words. */
 export const paintYard = (drawing: Drawing, railColour: string, ground: Ground): Layer[] => [
   paintRails(drawing, railColour),
-  ...paintVehicles([drawing.locomotive, ...carsOf(drawing)], ground),
+  ...paintVehicles(withItsLocomotive(drawing, carsOf(drawing)), ground),
 ];

@@ -3,7 +3,16 @@ import type { Millimetres } from '@/yard/length';
 import { clamp } from './box';
 
 /** At the usual text size. */
-export const FONT_SIZE = { name: 13, figures: 12, caption: 10.5, leastCaption: 8.5, badge: 9.5 };
+export const FONT_SIZE = {
+  name: 13,
+  figures: 12,
+  caption: 10.5,
+  leastCaption: 8.5,
+  badge: 9.5,
+  stackedName: 12.5,
+  stackedNote: 11.5,
+};
+export const BADGE_SIZE = 13;
 
 /** A finger needs this much of a car. */
 const LEAST_CAR_WIDTH = 24;
@@ -12,6 +21,10 @@ const LEAST_CAR_WIDTH = 24;
 export interface Sizes {
   /** The room to fill. A drawing is wider only where its cars need more. */
   width: number;
+  /** What the user has enlarged it by. The other sizes include that, but for `width`. */
+  zoom: number;
+  /** The width of a car of the usual length. */
+  pitch: number;
   /** Points for each millimetre of a car. */
   scale: number;
   /** The empty rail that is shown, where a track has it, even if the drawing must widen. */
@@ -24,6 +37,8 @@ export interface Sizes {
   plateHeight: number;
   /** With 2, a track's figures go under its name. */
   plateLines: number;
+  /** That of each line of a plate that lies under its rail. */
+  lineHeight: number;
   badgeHeight: number;
   /** From the rail down to the foot of the area. */
   captionHeight: number;
@@ -65,6 +80,8 @@ export function letteredSizes(cars: readonly Car[], choices: Choices): Sizes {
   const plateLines = width / text < ONE_LINE_PLATE ? 2 : 1;
   return {
     width,
+    zoom,
+    pitch,
     scale: pitch / usualLengthOf(cars),
     spare: 0,
     leastCarWidth: LEAST_CAR_WIDTH * zoom,
@@ -74,6 +91,7 @@ export function letteredSizes(cars: readonly Car[], choices: Choices): Sizes {
       17 * text * plateLines + 6 * shrink ** 2 + clamp((pitch - 34) / 3, 0, 10),
     ),
     plateLines,
+    lineHeight: Math.round(15 * text),
     badgeHeight: hasBadges ? Math.round(15 * text) : 0,
     captionHeight: Math.round(3 + 13 * text),
     margin: 6,
@@ -87,6 +105,8 @@ export function pictureSizes(cars: readonly Car[], pitch: number, rowHeight: num
   const carHeight = Math.min(rowHeight * 0.68, Math.max(pitch * 0.7, 8));
   return {
     width: 0,
+    zoom: 1,
+    pitch,
     scale: pitch / usualLengthOf(cars),
     spare: 0,
     leastCarWidth: 0,
@@ -94,6 +114,7 @@ export function pictureSizes(cars: readonly Car[], pitch: number, rowHeight: num
     text: 0,
     plateHeight: rowHeight - carHeight,
     plateLines: 0,
+    lineHeight: 0,
     badgeHeight: 0,
     captionHeight: 0,
     margin: 2,

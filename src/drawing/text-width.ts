@@ -1,5 +1,5 @@
 function emsOf(character: string): number {
-  if (/[ .,:;'|!iIjl·]/.test(character)) return 0.32;
+  if (/[ .,:;'|!iIjl·()]/.test(character)) return 0.32;
   if (/[MWmw@%→✓…]/.test(character) || character > '\u2e7f') return 1.05;
   if (/\d/.test(character)) return 0.66;
   return /[a-z]/.test(character) ? 0.61 : 0.72;

@@ -6,7 +6,7 @@ import { CLEARANCE_RANGE, LENGTH_RANGE } from '@/yard/length';
 import { LIMITS } from '@/yard/limits';
 import { LEAD } from '@/yard/one-lead/places';
 import { list, optional, plain, recordOf, writtenAs } from './field';
-import { centimetres, Flag, Id, name, Tick, Text, Time } from './values';
+import { centimetres, Flag, Id, name, Tick, Text, Time, wholeNumber } from './values';
 
 const Kind = plain(v.picklist(CAR_KINDS));
 
@@ -17,6 +17,7 @@ export const TrackRecord = recordOf<Track>()({
   connected: writtenAs('connectedToLead', Flag),
   keepClear: Tick,
   spots: optional(list(recordOf<Spot>()({ id: Id, name: name(LIMITS.spotName) }))),
+  row: optional(wholeNumber()),
   takes: optional(list(Kind)),
 });
 

@@ -1,24 +1,21 @@
 import { contains } from '@/drawing/box';
 import { boxOfCars, runsOf } from '@/drawing/cars';
-import type { DrawnCar, Subject } from '@/drawing/drawing';
+import type { Drawing, DrawnCar, DrawnTrack, Subject } from '@/drawing/drawing';
 import { fittingPitch } from '@/drawing/fit';
-import { paintRails } from '@/drawing/paint-yard';
+import { paintDirection, paintRails, paintRoute, paintTrainLinks } from '@/drawing/paint-yard';
 import { letteredSizes, type Sizes } from '@/drawing/sizes';
-import { shortenToFit, textWidth } from '@/drawing/text-width';
 import { drawYard } from '@/drawing/yard';
-import { isolated } from '@/wording/names';
-import { cm, countOf } from '@/wording/numbers';
-import type { CarId } from '@/yard/layout';
-import { freeOn, placeOf } from '@/yard/rules';
 import type { Yard } from '@/yard/state';
+import type { Step } from '@/yard/step';
 import { markup, type Html } from './html';
+import { stackedPlate, widePlate } from './plates';
 import { path, type Stencils } from './stencils';
-import { stripsOf } from './strips';
-import { wrapped, type TrackLine } from './wrap';
+import { scaleOf, stripsOf, type Strip } from './strips';
+import { wrapped } from './wrap';
 
 /** A step seldom changes the far end of a very long track, which would fill pages. */
 const CARS_IN_A_STEP = 30;
-const TYPE = { name: 11, figures: 10, caption: 10 };
+const CAPTION = 10;
 
 /** In CSS pixels, as is all of a diagram. */
 export interface DiagramRoom {
@@ -28,6 +25,7 @@ export interface DiagramRoom {
   /** The most for any car. */
   carHeight: number;
   plateHeight: number;
+  lineHeight: number;
 }
 
 /** One size of car, at which all of these yards fit the room if any does. */
@@ -37,52 +35,57 @@ export function sizesFor(yards: readonly [Yard, ...Yard[]], most: DiagramRoom): 
   const sizes = letteredSizes(yards[0].layout.cars, { ...room, pitch });
   const carHeight = Math.min(sizes.carHeight, most.carHeight);
   // Nothing on paper has to be large enough for a finger.
-  return { ...sizes, carHeight, plateHeight: most.plateHeight, railWidth: 1.5 };
-}
-
-function figuresOf(yard: Yard, { id, plate, isContinued, leftOut }: TrackLine): string {
-  if (leftOut > 0) return `with ${countOf(leftOut, 'more car')} beyond`;
-  if (plate.isBrief || isContinued) return '';
-  const free = freeOn(yard, id);
-  return `${cm(Math.abs(free))} ${free < 0 ? 'over' : 'free'}`;
-}
-
-function plateOf(yard: Yard, track: TrackLine): Html {
-  const { id, plate, isContinued } = track;
-  const suffix = isContinued ? ', continued' : '';
-  const figures = figuresOf(yard, track);
-  const spare = plate.width - textWidth(`${suffix}  ${figures}`, TYPE.name);
-  const name = shortenToFit(placeOf(yard.layout, id).name, TYPE.name, spare);
-  return markup`<text class="plate" x="${plate.x}" y="${plate.y + plate.height - 5}"><tspan font-size="${TYPE.name}" font-weight="bold">${isolated(name)}${suffix}</tspan><tspan dx="7" font-size="${TYPE.figures}">${figures}</tspan></text>`;
+  return {
+    ...sizes,
+    carHeight,
+    plateHeight: most.plateHeight,
+    lineHeight: most.lineHeight,
+    railWidth: 1.5,
+  };
 }
 
 const captionOf = ({ x, y, width, caption, captionSize }: DrawnCar): Html =>
-  markup`<text x="${x + width / 2}" y="${y + TYPE.caption + 1}" font-size="${Math.min(captionSize, TYPE.caption)}">${caption}</text>`;
+  markup`<text x="${x + width / 2}" y="${y + CAPTION + 1}" font-size="${Math.min(captionSize, CAPTION)}">${caption}</text>`;
 
 function outlineOf(cars: DrawnCar[], sizes: Sizes): Html {
   const { x, y, width, height } = boxOfCars(cars, sizes);
   return markup`<rect class="moved" x="${x}" y="${y - 2}" width="${width}" height="${height}" rx="3"/>`;
 }
 
-/** A yard as the board draws it, in strips that fit the page. The cars that a step `moved` are outlined. */
-export function diagram(
-  subject: Subject,
-  sizes: Sizes,
-  stencils: Stencils,
-  moved?: readonly CarId[],
-): Html[] {
+/** A yard as the board draws it, in strips that fit the page. The cars that a `step` moved are outlined. */
+export function diagram(subject: Subject, sizes: Sizes, stencils: Stencils, step?: Step): Html[] {
+  const movedIds = new Set(step?.carIds);
+
+  function inStrips<Track extends DrawnTrack>(
+    drawing: Drawing & { tracks: readonly Track[] },
+    plateOf: (yard: Yard, track: Track) => Html,
+    marks: Html | false,
+  ): Html[] {
+    const { locomotive } = drawing;
+    function svgOf({ box, tracks }: Strip<Track>): Html {
+      const { x, y, width, height } = box;
+      const rails = paintRails(drawing, marks ? '#777' : '#555', { ...drawing, tracks });
+      const standing = tracks.map((track) => [
+        plateOf(subject, track),
+        track.cars.map((car) => [stencils.draw(car), car.caption !== '' && captionOf(car)]),
+        runsOf(track.cars, movedIds).map((run) => outlineOf(run, sizes)),
+      ]);
+      const hasLocomotive = locomotive !== undefined && contains(box, locomotive);
+      return markup`<svg class="yard" width="${width * scaleOf(drawing)}" viewBox="${x} ${y} ${width} ${height}">${path(rails)}${marks}${hasLocomotive && stencils.draw(locomotive)}${standing}</svg>`;
+    }
+    return stripsOf<Track>(drawing).flatMap((strips, part) => [
+      ...(part > 0 ? [markup`<p class="onward">Further right:</p>`] : []),
+      ...strips.map(svgOf),
+    ]);
+  }
+
   // Rails are drawn whole, since a track's last line may have room for them.
   const whole = drawYard(subject, { ...sizes, spare: Infinity });
-  const drawing = wrapped(whole, moved ? CARS_IN_A_STEP : Infinity);
-  const movedIds = new Set(moved);
-  return stripsOf(drawing).map((strip) => {
-    const { x, y, width, height } = strip.box;
-    const tracks = strip.tracks.map((track) => [
-      plateOf(subject, track),
-      track.cars.map((car) => [stencils.draw(car), captionOf(car)]),
-      runsOf(track.cars, movedIds).map((run) => outlineOf(run, sizes)),
-    ]);
-    const hasLocomotive = contains(strip.box, drawing.locomotive);
-    return markup`<svg class="yard" width="${width}" viewBox="${x} ${y} ${width} ${height}">${path(paintRails(drawing, '#555', { ...drawing, ...strip }))}${hasLocomotive && stencils.draw(drawing.locomotive)}${tracks}</svg>`;
-  });
+  if (!whole.hasColumns)
+    return inStrips(wrapped(whole, step ? CARS_IN_A_STEP : Infinity), widePlate, false);
+  const way = step
+    ? [paintRoute(whole, '#000', step.legs), paintDirection(whole, '#000', step)]
+    : [];
+  const marks = [...way, paintTrainLinks(whole, '#000')].filter(({ d }) => d);
+  return inStrips(whole, stackedPlate, marks.length > 0 && markup`${marks.map(path)}`);
 }

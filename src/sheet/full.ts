@@ -73,7 +73,7 @@ export function fullSheet(layout: Layout, plan: Plan, width: number): Html {
   const ordersAt = ordersOf(layout, plan);
   const blocks = steps.map((step, index) => {
     const only = showsEveryTrack ? undefined : step.legs.flatMap(({ tracks }) => tracks);
-    const after = diagram({ ...yardAt(step.after), only }, small, stencils, step.carIds);
+    const after = diagram({ ...yardAt(step.after), only }, small, stencils, step);
     return stepBlock(layout, step, index + 1, ordersAt(index), after);
   });
   const isTall = showsEveryTrack && layout.tracks.length > 2;

@@ -1,8 +1,15 @@
 import { paintVehicles, type Layer, type Vehicle } from '@/drawing/layers';
 import { markup, type Html } from './html';
 
-export const path = ({ d, fill = 'none', stroke, strokeWidth, opacity }: Layer): Html =>
-  markup`<path d="${d}" fill="${fill}"${stroke !== undefined && markup` stroke="${stroke}" stroke-width="${strokeWidth ?? 1}"`}${opacity !== undefined && markup` opacity="${opacity}"`}/>`;
+export const path = ({
+  d,
+  fill = 'none',
+  stroke,
+  strokeWidth,
+  strokeDasharray,
+  opacity,
+}: Layer): Html =>
+  markup`<path d="${d}" fill="${fill}"${stroke !== undefined && markup` stroke="${stroke}" stroke-width="${strokeWidth ?? 1}"`}${strokeDasharray !== undefined && markup` stroke-dasharray="${strokeDasharray}"`}${opacity !== undefined && markup` opacity="${opacity}"`}/>`;
 
 /** Keeps a long sheet small: each shape of vehicle is written once, and then referred to. */
 export interface Stencils {

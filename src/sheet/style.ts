@@ -15,8 +15,15 @@ export const WHOLE_WIDTH = {
   pitch: 52,
   carHeight: 26,
   plateHeight: 21,
+  lineHeight: 13,
 };
-export const BESIDE_ORDERS = { width: 396, pitch: 45, carHeight: 20, plateHeight: 18 };
+export const BESIDE_ORDERS = {
+  width: 396,
+  pitch: 45,
+  carHeight: 20,
+  plateHeight: 18,
+  lineHeight: 5.5,
+};
 
 const SCREEN_MARGIN = 12;
 const WIDEST_SCREEN = WHOLE_WIDTH.width + 2 * SCREEN_MARGIN;
@@ -64,6 +71,7 @@ const DIAGRAM = `
 .stencils { position: absolute; top: 0; width: 0; height: 0 }
 .yard { display: block; max-width: 100%; text-anchor: middle; stroke-linejoin: round; break-inside: avoid }
 .plate { text-anchor: start }
+.onward { margin-top: 4pt; font-size: 8pt; font-style: italic; break-after: avoid }
 .moved { fill: none; stroke: #000; stroke-width: 1.8 }`;
 
 const COMPACT = `

@@ -1,4 +1,5 @@
-import type { Track, TrackId } from '@/yard/layout';
+import { LOCO, trackOf, type Layout, type Track, type TrackId } from '@/yard/layout';
+import { spotOf, type Target } from '@/yard/target';
 
 const SHORT = 2;
 
@@ -45,4 +46,13 @@ export function badgesOf(tracks: readonly Pick<Track, 'id' | 'name'>[]): Map<Tra
     }
   }
   return badges;
+}
+
+/** What follows its track's mark over a car: "·2" for a position, "(2)" for a block, "·D1" for Door 1. */
+export function markOfPlace(layout: Layout, target: Target): string {
+  const { carId, trackId, order, block } = target;
+  if (order !== null && carId !== LOCO) return `·${order}`;
+  if (block !== undefined) return `(${block})`;
+  const spot = spotOf(layout, target);
+  return spot ? `·${badgesOf(trackOf(layout, trackId).spots!).get(spot.id)}` : '';
 }

@@ -23,6 +23,8 @@ export interface Track {
   connected: boolean;
   /** On a track plan: it may be run over and stopped on, but no car may be left there. */
   keepClear?: true;
+  /** On a track plan: how far down it is drawn, from 0. Without one, the drawing chooses. */
+  row?: number;
   /** In the order in which a state lists the track's cars. */
   spots?: readonly Spot[];
   /** The kinds of car that a deal may send here, or any kind without it. No rule depends on it. */

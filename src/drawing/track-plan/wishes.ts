@@ -1,0 +1,42 @@
+import { walk, type Graph, type Node, type Visit } from './graph';
+
+/** How far from its neighbour's row a node looks for a free cell, downwards first. */
+const NEARBY = [0, 1, -1, 2, -2];
+
+const isSpur = ({ left, right }: Node): boolean => left.length + right.length === 1;
+
+/** The main line is what goes straight on, leads further, and has the fewest turnouts of its own. */
+function mainLineFirst(next: Node, [node, from]: Visit): number {
+  const turnsBack = from !== undefined && next.column === from.column && !node.isTurn;
+  const turnouts = next.trackId === undefined ? 9 : next.left.length + next.right.length;
+  return Number(turnsBack) * 1000 + Number(isSpur(next)) * 100 + Math.min(turnouts, 9);
+}
+
+/**
+ * Gives each node the free row nearest to its neighbour's, and a group that is joined to nothing the
+ * rows under all others. Returns the order in which they chose: the main line first.
+ */
+export function wishRows({ nodes }: Graph): Visit[] {
+  const taken = new Set<string>();
+  const lowest = new Map<number, number>();
+  function take(node: Node, row: number): void {
+    node.wished = row;
+    if (node.isTurn) return;
+    taken.add(`${node.column} ${row}`);
+    lowest.set(node.column, Math.max(row, lowest.get(node.column) ?? row));
+  }
+  const kept = nodes.filter((node) => node.kept !== undefined);
+  for (const node of kept) take(node, node.kept!);
+
+  const visits = walk([...kept, ...nodes], mainLineFirst);
+  let top = 0;
+  for (const [node, from] of visits) {
+    if (node.kept !== undefined) continue;
+    if (!from) top = Math.max(-1, ...lowest.values()) + 1;
+    const isFree = (row: number): boolean => row >= top && !taken.has(`${node.column} ${row}`);
+    const beside = from?.wished ?? top;
+    const nearby = node.isTurn ? beside : NEARBY.map((by) => beside + by).find(isFree);
+    take(node, nearby ?? (lowest.get(node.column) ?? top) + 1);
+  }
+  return visits;
+}
