@@ -1,4 +1,5 @@
 import { shortLabelsOf } from '@/wording/short-labels';
+import type { CarKind } from '@/yard/car-looks';
 import { carOf, LOCO, spaceFor, type CarId, type Layout } from '@/yard/layout';
 import type { Box, Point } from './box';
 import type { DrawnCar, Rail } from './drawing';
@@ -12,12 +13,15 @@ const WHOLE_LABEL_SIZE = 9;
 /** A length that was mistyped must not push every other car out of sight. */
 const WIDEST_CAR = 320;
 
+export const kindOf = ({ id, kind }: { id?: CarId; kind?: CarKind }): DrawnCar['kind'] =>
+  id === LOCO ? 'locomotive' : kind;
+
 /** A car with its left end at `x`. It is wider than its scale only for a finger or its caption. */
 export function drawCar(layout: Layout, id: CarId, { x, y }: Point, sizes: Sizes): DrawnCar {
   const car = carOf(layout, id);
   const { scale, leastCarWidth, carHeight: height, text } = sizes;
   const { label, colour } = car;
-  const kind = id === LOCO ? 'locomotive' : car.kind;
+  const kind = kindOf(car);
   const scaled = Math.min(WIDEST_CAR, spaceFor(car) * scale);
   if (text === 0 || id === LOCO) {
     const width = text === 0 ? scaled : Math.round(Math.max(leastCarWidth, scaled));
