@@ -42,7 +42,7 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
 
 /** The only files that may know of the lead. All others ask yard/rules.ts and wording/rules.ts. */
 const KNOW_THE_LEAD = [
-  'yard/{one-lead/*,layout.ts,rules.ts}',
+  'yard/{one-lead/*,change.ts,layout.ts,rules.ts}',
   'solver/{one-lead/*,solver-for.ts}',
   'wording/one-lead.ts',
   'records/{layout,plan}.ts',

@@ -5,7 +5,7 @@ export interface Answer {
   status: 'shortest' | 'found' | 'impossible' | 'unknown';
   /** The best plan so far, already replayed through the yard's own rules. */
   moves: readonly Move[];
-  /** No plan is shorter than this. */
+  /** No plan adds fewer steps than this. A first move that extends `Job.runningOn` adds none. */
   lowerBound: number;
   /** The plain causes, where there are any, of an impossible job. */
   obstacles: readonly Obstacle[];

@@ -7,8 +7,10 @@ import type { Model, Move as ModelMove } from './searches/model';
 
 /** A job as the searches see it, and the way back from what they find to the yard. */
 export interface JobModel extends Model {
-  /** Names the tracks and cars of a move that is made from this state. */
-  readMove(move: ModelMove, state: YardState): Move;
+  /** Every plan begins with so many moves that add no step. See `Job.runningOn`. */
+  freeMoves?: number;
+  /** Names the tracks and cars of a move that is made from this state. Null is for standing still. */
+  readMove(move: ModelMove, state: YardState): Move | null;
   /** Proofs that the job is impossible which are too slow to try before searching. */
   findHiddenObstacles(): Generator<void, Obstacle[]>;
 }

@@ -2,7 +2,7 @@ import { applyMove, type Move } from '@/yard/rules';
 import { isSolved, type Job } from '@/yard/target';
 import type { Answer } from './answer';
 import { during } from './searches/slices';
-import type { JobModel } from './layout-solver';
+import type { JobModel, LayoutSolver } from './layout-solver';
 import type { Progress } from './searches/progress';
 import { search } from './searches/search';
 import { solverFor } from './solver-for';
@@ -16,7 +16,9 @@ function* replay(job: Job, model: JobModel, plan: Progress['plan']): Generator<v
   const moves: Move[] = [];
   let { state } = job;
   for (const move of plan) {
-    const step = applyMove(job.layout, job.rules, state, model.readMove(move, state));
+    const read = model.readMove(move, state);
+    if (!read) continue;
+    const step = applyMove(job.layout, job.rules, state, read);
     if (step.blocked) throw new Error('The solver made a move that the rules refuse');
     state = step.after;
     if (moves.push(step.move) % MOVES_A_SLICE === 0) yield;
@@ -26,8 +28,10 @@ function* replay(job: Job, model: JobModel, plan: Progress['plan']): Generator<v
 }
 
 /** Searches in short slices, yielding the best answer so far after each. It ends soon after a proof. */
-export function* solve(job: Job): Generator<Answer, Answer, void> {
-  const { findObstacles, makeModel } = solverFor(job.layout);
+export function* solve(
+  job: Job,
+  { findObstacles, makeModel }: Omit<LayoutSolver, 'listCandidates'> = solverFor(job.layout),
+): Generator<Answer, Answer, void> {
   const obstacles = findObstacles(job);
   let answer: Answer = { status: 'unknown', moves: [], lowerBound: 0, obstacles };
   if (obstacles.length > 0) return { ...answer, status: 'impossible' };
@@ -50,8 +54,9 @@ export function* solve(job: Job): Generator<Answer, Answer, void> {
         return { ...answer, status: 'impossible', obstacles: hidden };
     }
     const status = lowerBound === upperBound ? 'shortest' : answer.status;
-    if (lowerBound !== answer.lowerBound || status !== answer.status)
-      answer = { ...answer, status, lowerBound };
+    const steps = lowerBound - (model.freeMoves ?? 0);
+    if (steps !== answer.lowerBound || status !== answer.status)
+      answer = { ...answer, status, lowerBound: steps };
     if (done) return answer;
     yield answer;
   }

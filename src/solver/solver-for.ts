@@ -1,10 +1,14 @@
+import { isTrackPlan, type Layout } from '@/yard/layout';
 import { findObstacles } from '@/yard/rules';
-import type { Layout } from '@/yard/layout';
 import type { LayoutSolver } from './layout-solver';
-import { listCandidates } from './one-lead/candidates';
-import { makeModel } from './one-lead/model';
+import { listCandidates as listForOneLead } from './one-lead/candidates';
+import { makeModel as modelOneLead } from './one-lead/model';
+import { listCandidates as listForTrackPlan } from './track-plan/candidates';
+import { makeModel as modelTrackPlan } from './track-plan/model';
 
-const ONE_LEAD: LayoutSolver = { findObstacles, makeModel, listCandidates };
+const ONE_LEAD = { findObstacles, makeModel: modelOneLead, listCandidates: listForOneLead };
+const TRACK_PLAN = { findObstacles, makeModel: modelTrackPlan, listCandidates: listForTrackPlan };
 
 /** The one place where the solver asks which kind a layout is. */
-export const solverFor = (_layout: Layout): LayoutSolver => ONE_LEAD;
+export const solverFor = (layout: Layout): LayoutSolver =>
+  isTrackPlan(layout) ? TRACK_PLAN : ONE_LEAD;

@@ -20,7 +20,6 @@ export function describeObstacle(layout: Layout, obstacle: Obstacle): string {
       return `${cars(obstacle.carId)} has a target but is not in the yard`;
     case 'same-order': {
       const { carIds, order, trackId } = obstacle;
-
       return `${cars(...carIds)} cannot ${each(carIds)} be in position ${order} on ${trackTitle(layout, trackId)}`;
     }
     case 'same-spot': {
@@ -41,7 +40,7 @@ export function describeObstacle(layout: Layout, obstacle: Obstacle): string {
       return `The gaps in the orders need ${needed} with no target, and the yard has ${obstacle.spare} within reach`;
     }
     case 'track-too-short':
-      return `${trackTitle(layout, obstacle.trackId)} is ${cm(obstacle.lacks)} too short for the cars that must end there`;
+      return `${trackTitle(layout, obstacle.trackId)} is ${cm(obstacle.lacks)} too short for the ${obstacle.withLoco ? 'locomotive and any ' : ''}cars that must end there`;
     case 'no-room': {
       const { carIds, trackId, free } = obstacle;
       const needs = lengthOfCars(layout, carIds);
@@ -57,6 +56,16 @@ export function describeObstacle(layout: Layout, obstacle: Obstacle): string {
     }
     case 'may-not-wait':
       return `${cars(...obstacle.carIds)} must end on the lead, where this plan lets no car wait`;
+    case 'not-joined':
+      return `No joins lead from the locomotive to ${trackTitle(layout, obstacle.trackId)}`;
+    case 'keep-clear':
+      return `${cars(...obstacle.carIds)} cannot be left on ${trackTitle(layout, obstacle.trackId)}, which must be kept clear`;
+    case 'stranded': {
+      const { carId, trackId, endsOn, mustGetAway } = obstacle;
+      const ending = endsOn === null ? '' : ` and end on ${trackTitle(layout, endsOn)}`;
+      const car = `car ${carLabel(layout, carId)} on ${trackTitle(layout, trackId)}`;
+      return `Even with no other cars in the way, the locomotive cannot put ${car}${mustGetAway ? ' and get away' : ending}`;
+    }
     default:
       return describeLeadObstacle(layout, obstacle);
   }

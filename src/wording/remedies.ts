@@ -13,6 +13,10 @@ function describeChange(layout: Layout, change: Change): string {
     }
     case 'drop-target':
       return `drop the target of car ${carLabel(layout, change.carId)}`;
+    case 'allow-cars':
+      return `allow cars to be left on ${trackInSentence(layout, change.trackId)}`;
+    case 'end-anywhere':
+      return 'let the locomotive end anywhere';
     default:
       return describeLeadChange(layout, change);
   }
@@ -27,15 +31,16 @@ export function describeRemedy(layout: Layout, remedy: Remedy): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+function describeDone(layout: Layout, change: Change): string {
+  if (change.kind === 'end-anywhere') return 'The locomotive may end anywhere now';
+  return change.kind === 'drop-target'
+    ? `Car ${carLabel(layout, change.carId)} has no target now`
+    : CARS_MAY_WAIT_NOW;
+}
+
 /** What has become of a plan that took these changes. */
 export const describeApplied = (layout: Layout, remedy: Remedy): string =>
-  remedy
-    .map((change) =>
-      change.kind === 'drop-target'
-        ? `Car ${carLabel(layout, change.carId)} has no target now`
-        : CARS_MAY_WAIT_NOW,
-    )
-    .join('. ');
+  remedy.map((change) => describeDone(layout, change)).join('. ');
 
 /** Added to the name of a plan that goes on under a remedy's rules. */
 export const NEW_RULES_NOTE = CARS_MAY_WAIT;

@@ -2,31 +2,36 @@
  * All that depends on a layout's kind, and the only way into a kind's folder. Outside that folder
  * a `Move` and a plan's `Rules` are opaque: read a replayed `Step`, and ask the questions here.
  */
+import type { Clash } from './clashes';
 import type { Kind } from './kind';
 import { isTrackPlan, type CarId, type Layout, type Side, type TrackId } from './layout';
 import type { Millimetres } from './length';
 import { ONE_LEAD } from './one-lead/kind';
 import { applyMove as applyLeadMove, type LeadBlocked, type LeadMove } from './one-lead/move';
-import type { Obstacle } from './one-lead/obstacles';
+import type { LeadObstacle } from './one-lead/obstacles';
 import type { RuleOption, Rules } from './one-lead/options';
+import type { Shortage } from './shortages';
 import type { Yard, YardState } from './state';
 import { unmadeStep, type Step, type TightFit, type Train } from './step';
 import type { Job } from './target';
 import { applyDrive, type Drive, type DriveBlocked } from './track-plan/drive';
 import { canDriveOn, extendDrive } from './track-plan/extend';
 import { TRACK_PLAN } from './track-plan/kind';
+import type { PlanObstacle } from './track-plan/obstacles';
 
-export { applyChanges, extraLength, isLayoutChange } from './one-lead/change';
-export type { Change, Remedy } from './one-lead/change';
+export { applyChanges, extraLength, isLayoutChange } from './change';
+export type { Change, Remedy } from './change';
 export { cutAt, sendCut } from './one-lead/cut';
 export { DEFAULT_RULES, rulesNeededFor, rulesOf } from './one-lead/options';
 export { sameRules, sameStepKind } from './one-lead/options';
 export { placeOf } from './one-lead/places';
 export { findUnsoundness, type Unsoundness } from './track-plan/soundness';
-export type { Obstacle, RuleOption, Rules };
+export type { RuleOption, Rules };
 
 export type Move = LeadMove | Drive;
 export type Blocked = LeadBlocked | DriveBlocked;
+/** A plain proof that no sequence of moves meets every target. */
+export type Obstacle = Clash | Shortage | LeadObstacle | PlanObstacle;
 
 const kindOf = (layout: Layout): Kind => (isTrackPlan(layout) ? TRACK_PLAN : ONE_LEAD);
 

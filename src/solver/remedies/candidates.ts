@@ -1,4 +1,4 @@
-import type { CarId, TrackId } from '@/yard/layout';
+import { LOCO, type CarId, type TrackId } from '@/yard/layout';
 import type { Obstacle } from '@/yard/rules';
 import { isMet, type Job } from '@/yard/target';
 import { solverFor } from '../solver-for';
@@ -29,7 +29,7 @@ export function* listCandidates(job: Job): Generator<void, Candidates> {
   yield;
   const keepingTargets = yield* solver.listCandidates(job, suspects.trackIds);
   const targets = likeliestFirst(
-    job.targets,
+    job.targets.filter(({ carId }) => carId !== LOCO),
     (target) =>
       4 * Number(suspects.carIds.has(target.carId)) +
       2 * Number(suspects.trackIds.has(target.trackId)) +

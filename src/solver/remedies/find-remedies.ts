@@ -18,7 +18,6 @@ const inPairs = (candidates: readonly Candidate[]): Candidate[][] =>
 
 /** Pairs are tried only where single changes fail, and a target is given up last. */
 function* tryInTurn(
-  job: Job,
   { keepingTargets, droppingTargets }: Candidates,
   trial: Trial,
   offer: (tried: Candidate[], remedy: Remedy) => void,
@@ -27,8 +26,8 @@ function* tryInTurn(
     let count = 0;
     for (const choice of choices) {
       // A job with no target left is not a job made possible.
-      if (choice.filter((each) => droppingTargets.includes(each)).length >= job.targets.length)
-        continue;
+      const drops = choice.filter((each) => droppingTargets.includes(each)).length;
+      if (drops > 0 && drops >= droppingTargets.length) continue;
       const remedy = yield* findMildest(choice, trial);
       if (remedy) offer(choice, remedy);
       if (remedy && ++count === enough) break;
@@ -69,7 +68,7 @@ export function* findRemedies(job: Job): Generator<readonly Remedy[], readonly R
 
   const trialOf = makeTrials(job);
   for (const slices of SLICES_A_TRIAL) {
-    const work = tryInTurn(job, candidates, trialOf(slices), offer);
+    const work = tryInTurn(candidates, trialOf(slices), offer);
     while (!work.next().done) yield remedies;
   }
   return remedies;

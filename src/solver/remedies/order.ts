@@ -4,8 +4,10 @@ import type { Layout } from '@/yard/layout';
 const RANKS: Record<Change['kind'], number> = {
   lengthen: 0,
   connect: 1,
-  'let-cars-wait': 2,
-  'drop-target': 3,
+  'allow-cars': 2,
+  'let-cars-wait': 3,
+  'end-anywhere': 4,
+  'drop-target': 5,
 };
 export const MOST_OF_A_KIND = 3;
 

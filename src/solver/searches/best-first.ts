@@ -1,6 +1,7 @@
 import type { Model, Move, Visitor } from './model';
 import { makePositionTable, NONE } from './position-table';
 import { offerPlan, raiseLowerBound, type Progress } from './progress';
+import { endsSlice } from './slices';
 
 /** The mark of an entry that a shorter way has replaced. The others are marked with their depth. */
 const REPLACED = -1;
@@ -37,13 +38,19 @@ export function* searchBestFirst(model: Model, progress: Progress): Generator<vo
     raiseLowerBound(progress, level);
     const queue = (queues[level] ??= []);
     while (queue.length > 0 && level < progress.upperBound) {
-      if (table.isFull()) return;
       parent = queue.pop()!;
       const mark = markOf(parent);
       if (mark === REPLACED) continue;
+      const estimate = mark + table.sharperBound(parent);
+      if (estimate > level) {
+        if (estimate < progress.upperBound) (queues[estimate] ??= []).push(parent);
+        if (endsSlice(space.counter)) yield;
+        continue;
+      }
       depth = mark + 1;
       visitor.boundCeiling = progress.upperBound - depth;
       yield* table.expand(parent);
+      if (table.isFull()) return;
     }
   }
   raiseLowerBound(progress, Infinity);

@@ -13,13 +13,12 @@ export function* searchFromBothEnds(model: Model, progress: Progress): Generator
   const visitor = { boundCeiling: Infinity, costCeiling: Infinity, isExhaustive: true, visit };
   const space = model.makeProofSpace(visitor);
   if (!space.backwards) return;
-  const { undo } = space.backwards;
   const start = yield* space.start();
   const goals = yield* space.backwards.goals();
   if (!goals) return;
 
   const table = makePositionTable(space, start.length);
-  const { find, add, markOf, movesTo } = table;
+  const { find, add, markOf, movesTo, movesBack } = table;
   const fronts = [
     [table.addRoot(start, FROM_START)],
     goals.map((goal) => table.addRoot(goal, FROM_GOAL)),
@@ -28,14 +27,15 @@ export function* searchFromBothEnds(model: Model, progress: Progress): Generator
   let parent = NONE;
   let next: number[] = [];
 
-  const undoAll = (moves: Move[]): Move[] => moves.map(undo).reverse();
-
   function visit(move: Move, hash: number): void {
     const known = find(hash);
     if (known === NONE) next.push(add(move, hash, side));
     else if (markOf(known) !== side) {
-      const moves = [...movesTo(parent), move, ...undoAll(movesTo(known))];
-      offerPlan(progress, side === FROM_START ? moves : undoAll(moves));
+      const plan =
+        side === FROM_START
+          ? [...movesTo(parent), move, ...movesBack(known)]
+          : [...movesTo(known), ...movesBack(parent, move)];
+      offerPlan(progress, plan);
     }
   }
 
@@ -44,8 +44,9 @@ export function* searchFromBothEnds(model: Model, progress: Progress): Generator
     raiseLowerBound(progress, length);
     side = fronts[FROM_START]!.length <= fronts[FROM_GOAL]!.length ? FROM_START : FROM_GOAL;
     for (parent of fronts[side]!) {
-      if (progress.upperBound <= length || table.isFull()) return;
+      if (progress.upperBound <= length) return;
       yield* table.expand(parent);
+      if (table.isFull()) return;
     }
     fronts[side] = next;
     next = [];

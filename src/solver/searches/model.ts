@@ -1,7 +1,7 @@
 import type { Random } from './random';
 import type { WorkCounter } from './slices';
 
-/** A 32-bit number that only its model can read. */
+/** A whole number that only its model can read. Those of a proof must fit in 32 bits. */
 export type Move = number;
 /** No move has this number. */
 export const NO_MOVE: Move = 0;
@@ -12,14 +12,16 @@ export const NO_MOVE: Move = 0;
  */
 export interface Model<Position = unknown> {
   /**
-   * The bound at the start. A position's bound is never more than the moves that are really needed
-   * from it, and is 0 only when it is finished. It may be Infinity where there is no way on.
+   * The bound at the start. A position's bound is never more than the moves that a shortest plan
+   * through it still needs, and is 0 only when it is finished. It may be Infinity where there is no way on.
    */
   bound: number;
   /** The proofs to try, in turn. */
   proofs: readonly Proof[];
   /** Their share of the work while the best plan is `gap` over the lower bound. Beams have the rest. */
   proofShare(gap: number): number;
+  /** The least number of slices to spend on finding a proven plan's equal with less handling. */
+  slicesToLighten?: number;
   makeProofSpace(visitor: Visitor): ProofSpace;
   makeGuide(random: Random): Guide<Position>;
   /** Finishes a plan without searching, if it knows a way in fewer than `toBeat` moves in all. */
@@ -55,13 +57,15 @@ export type Key = number[];
 /** For the time of each visit, `expand` changes the key that it was given to the one after the move. */
 export interface ProofSpace extends Space<Key> {
   start(): Generator<void, Key>;
-  /** The memory that its caches take, roughly. */
+  /** The memory that its caches take, roughly. Infinity once it has had to leave a move out. */
   bytes(): number;
+  /** A bound that is too slow to work out for every visit. */
+  sharperBound?(position: Key, last: Move): number;
   /** Only where moves can be undone, which the proof from both ends needs. */
   backwards?: {
     /** Every finished position, or null when they cannot be listed. */
     goals(): Generator<void, Key[] | null>;
-    undo(move: Move): Move;
+    undo(move: Move, before: Key): Move;
   };
 }
 

@@ -18,7 +18,10 @@ export interface PositionTable {
   add(move: Move, hash: number, mark: number): number;
   markOf(entry: number): number;
   setMark(entry: number, mark: number): void;
+  sharperBound(entry: number): number;
   movesTo(entry: number): Move[];
+  /** The moves that lead back to the entry's root, after undoing one that was made `from` it. */
+  movesBack(entry: number, from?: Move): Move[];
 }
 
 // An entry's fields. Entries fill typed pages, so growing never copies and the collector skips them.
@@ -51,13 +54,19 @@ export function makePositionTable(space: ProofSpace, keyLength: number): Positio
     pages[entry >> PAGE_BITS]![(entry & IN_PAGE) * stride + MARK] = mark;
   }
 
-  function expand(entry: number): Generator<void, void> {
+  /** Sets the key to the entry's, and returns the move that led there. */
+  function load(entry: number): Move {
     const page = pages[entry >> PAGE_BITS]!;
     const at = (entry & IN_PAGE) * stride;
     for (let index = keyLength - 1; index >= 0; index--) key[index] = page[at + KEY + index]!;
+    counter.work += stride;
+    return page[at + MOVE]!;
+  }
+
+  function expand(entry: number): Generator<void, void> {
     parent = entry;
-    counter.work += 2 * stride;
-    return space.expand(key, page[at + MOVE]!);
+    counter.work += stride;
+    return space.expand(key, load(entry));
   }
 
   function find(hash: number): number {
@@ -103,6 +112,16 @@ export function makePositionTable(space: ProofSpace, keyLength: number): Positio
     return moves.reverse();
   }
 
+  function movesBack(last: number, from = NO_MOVE): Move[] {
+    const moves: Move[] = [];
+    for (let entry = last, move = from; entry !== NONE; entry = get(entry, PARENT)) {
+      const before = key.map((_, index) => get(entry, KEY + index));
+      if (move !== NO_MOVE) moves.push(space.backwards!.undo(move, before));
+      move = get(entry, MOVE);
+    }
+    return moves;
+  }
+
   return {
     isFull: () => size * (4 * stride + BYTES_IN_QUEUE) + space.bytes() >= MOST_BYTES,
     addRoot,
@@ -111,6 +130,8 @@ export function makePositionTable(space: ProofSpace, keyLength: number): Positio
     add,
     markOf: (entry) => pages[entry >> PAGE_BITS]![(entry & IN_PAGE) * stride + MARK]!,
     setMark,
+    sharperBound: (entry) => space.sharperBound?.(key, load(entry)) ?? 0,
     movesTo,
+    movesBack,
   };
 }

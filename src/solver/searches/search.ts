@@ -38,7 +38,7 @@ function* lightenEverMoreWidely(model: Model, progress: Progress): Generator<voi
 function* work(model: Model, progress: Progress): Generator<void, Progress> {
   const slices = yield* closeGap(model, progress);
   const { share, least, most } = LIGHTENING;
-  const allowed = Math.min(most, Math.max(least, share * slices));
+  const allowed = Math.min(most, Math.max(model.slicesToLighten ?? least, share * slices));
   if (progress.plan.length > 0) yield* forSlices(allowed, lightenEverMoreWidely(model, progress));
   return progress;
 }

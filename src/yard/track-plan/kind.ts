@@ -1,6 +1,7 @@
 import type { Kind } from '../kind';
 import { trackOf, type Layout, type TrackId } from '../layout';
 import { firstEndOf, isInReach, openEndOf } from './joins';
+import { findObstacles } from './obstacles';
 import { findFouling, whyNotAStart, withLocomotive } from './start';
 import { fitsOf, freeOn, trainOf } from './train';
 
@@ -22,5 +23,5 @@ export const TRACK_PLAN: Kind = {
   withLocomotive,
   whyNotAStart,
   findFouling,
-  findObstacles: () => [],
+  findObstacles,
 };

@@ -1,14 +1,17 @@
-import type { CarId, Layout, Track, TrackId } from '../layout';
-import type { Millimetres } from '../length';
-import type { Job } from '../target';
-import { LEAD, placeOf } from './places';
+import { LOCO, type CarId, type Layout, type Track, type TrackId } from './layout';
+import type { Millimetres } from './length';
+import type { Job } from './target';
+import { LEAD, placeOf } from './one-lead/places';
 
 /** Needs work on the real layout. `trackId` may be the lead's, for a length. */
 export type LayoutChange =
   | { kind: 'lengthen'; trackId: TrackId; length: Millimetres }
-  | { kind: 'connect'; trackId: TrackId };
+  | { kind: 'connect'; trackId: TrackId }
+  /** The track is no longer to be kept clear. */
+  | { kind: 'allow-cars'; trackId: TrackId };
 
-export type PlanChange = { kind: 'let-cars-wait' } | { kind: 'drop-target'; carId: CarId };
+export type PlanChange =
+  { kind: 'let-cars-wait' } | { kind: 'end-anywhere' } | { kind: 'drop-target'; carId: CarId };
 
 /** Something that the user could do about a job that is impossible. */
 export type Change = LayoutChange | PlanChange;
@@ -37,6 +40,10 @@ function applyChange(job: Job, change: Change): Job {
     }
     case 'connect':
       return { ...job, layout: withTrack(layout, change.trackId, { connected: true }) };
+    case 'allow-cars':
+      return { ...job, layout: withTrack(layout, change.trackId, { keepClear: undefined }) };
+    case 'end-anywhere':
+      return applyChange(job, { kind: 'drop-target', carId: LOCO });
     case 'let-cars-wait':
       return { ...job, rules: { ...rules, holdOnLead: true } };
     case 'drop-target':

@@ -1,0 +1,161 @@
+import type { Millimetres } from '@/yard/length';
+import { NO_MOVE, type Move } from '../searches/model';
+import { endsSlice } from '../searches/slices';
+import { passes, type Line } from './lines';
+import { STAND_STILL } from './moves';
+import type { Position, Totals, Workshop } from './position';
+import type { Row } from './rows';
+import type { Standing } from './standing';
+import { LEFT, RIGHT, SIDES, type End, type Place } from './yard';
+
+/** One way to leave cars along a line. Its totals are what that adds to the run's. */
+export interface Leaving extends Totals {
+  /** The cars still behind the locomotive. */
+  behind: Row;
+  /** The last stop: what stands there, the line up to it, and the stops before it. */
+  standing: Standing | null;
+  at: Line | null;
+  before: Leaving | null;
+  /** The length of the line that is too far back for the train to stand on. */
+  passed: Millimetres;
+  /** Its number in the `MoveTable`, once it has been asked for. */
+  stops: number | null;
+}
+
+/** A drive along one line. Its totals are those of the tracks, with every car on the line gathered. */
+export interface Run extends Totals {
+  line: Line;
+  ahead: Row;
+  leavings: Leaving[];
+}
+
+/** What a search does with the runs from a position. */
+export interface Driver {
+  /** The train stops at the line's end, after any leaving that it has room beyond. */
+  stop(position: Position, run: Run): void;
+  /** The run's leavings, and some that also leave cars on its last track. Null ends the run there. */
+  driveOn(position: Position, run: Run): Leaving[] | null;
+}
+
+/** The leaving with one more stop, where `behind` is what then remains. */
+export const leaveAlso = (
+  before: Leaving,
+  at: Line,
+  standing: Standing,
+  bare: Standing,
+  behind: Row,
+): Leaving => ({
+  tally: before.tally + standing.tally - bare.tally,
+  hash: before.hash ^ standing.hash,
+  cost: before.cost + standing.cost - bare.cost,
+  behind,
+  standing,
+  at,
+  before,
+  passed: at.room,
+  stops: null,
+});
+
+export function stopsOf(shop: Workshop, leaving: Leaving): number {
+  const { before, at, standing } = leaving;
+  return (leaving.stops ??= shop.moves.withStop(
+    stopsOf(shop, before!),
+    at!.count - 1,
+    standing!.row.count,
+  ));
+}
+
+/** Where a run may go, given the tracks of the last one. */
+interface Limits {
+  /** The train covers these, in order of travel. */
+  covered: readonly Place[];
+  /** It must not enter these tracks, or it must enter one. */
+  avoids?: (place: Place) => boolean;
+  repeats?: Line;
+}
+
+/**
+ * Two runs in a row that go the same way are no better than one, unless a track would come twice.
+ * So the train turns back after each, or goes on round an oval.
+ */
+export function makeExpand(shop: Workshop, driver: Driver) {
+  const { yard, lines, moves, rows, standingOf } = shop;
+  const { counter, empty } = rows;
+  const { runningOn } = yard;
+
+  function enter(position: Position, from: Totals, ahead: Row, line: Line, leavings: Leaving[]) {
+    let { tally, hash, cost } = from;
+    const there = position.standings[line.place.index]!;
+    if (there.row.count > 0) {
+      const bare = standingOf(empty, line.place);
+      tally += bare.tally - there.tally;
+      hash ^= there.hash;
+      cost += bare.cost - there.cost;
+      ahead = rows.gather(ahead, there.row, line.heading);
+    }
+    return { tally, hash, cost, line, ahead, leavings };
+  }
+
+  function isRepeating(line: Line, { covered, repeats }: Limits): boolean {
+    for (let part = line; part.count > covered.length; part = part.before!)
+      if (passes(repeats!, part.place)) return true;
+    return false;
+  }
+
+  function follow(position: Position, run: Run, limits: Limits, pending: Run[]): void {
+    const { line } = run;
+    const { covered, avoids } = limits;
+    const { count } = line;
+    if (count > 1 && count >= covered.length && (!limits.repeats || isRepeating(line, limits)))
+      driver.stop(position, run);
+    const onward = line.onward ?? lines.onwardOf(line);
+    counter.work += 6;
+    const leavings = onward.length > 0 && driver.driveOn(position, run);
+    if (!leavings) return;
+    for (let index = 0; index < onward.length; index++) {
+      const next = onward[index]!;
+      if (count < covered.length ? next.place === covered[count] : !avoids?.(next.place))
+        pending.push(enter(position, run, run.ahead, next, leavings));
+    }
+  }
+
+  function* drive(position: Position, heading: End, last?: Line): Generator<void, void> {
+    const { sides, cover } = position;
+    const { places } = cover;
+    const covered = heading === RIGHT || places.length === 1 ? places : places.slice().reverse();
+    const avoids = position.isRunningOn ? isBehindRunningOn : undefined;
+    const limits = { covered, avoids, repeats: last };
+    const nothing: Leaving = {
+      tally: 0,
+      hash: 0,
+      cost: 0,
+      behind: sides[1 - heading]!,
+      standing: null,
+      at: null,
+      before: null,
+      passed: 0,
+      stops: 0,
+    };
+    const line = lines.from(covered[0]!, heading);
+    const pending = [enter(position, position, sides[heading]!, line, [nothing])];
+    for (let index = 0; index < pending.length; index++) {
+      follow(position, pending[index]!, limits, pending);
+      if (endsSlice(counter)) yield;
+    }
+  }
+
+  const isBehindRunningOn = ({ id }: Place): boolean => runningOn!.line.includes(id);
+
+  function* driveBothWays(position: Position, last?: Line): Generator<void, void> {
+    for (const heading of [LEFT, RIGHT])
+      yield* drive(position, heading, last?.heading === heading ? last : undefined);
+  }
+
+  return function expand(position: Position, lastMove: Move): Generator<void, void> {
+    counter.work += 15;
+    if (position.isRunningOn) return drive(position, SIDES.indexOf(runningOn!.go));
+    if (lastMove === NO_MOVE || lastMove === STAND_STILL) return driveBothWays(position);
+    const last = moves.lineOf(lastMove);
+    return yard.hasOval ? driveBothWays(position, last) : drive(position, 1 - last.heading);
+  };
+}
