@@ -102,9 +102,10 @@ const WORK_ORDER = `
 .free .box { visibility: hidden }
 .picture { flex: none; stroke-linejoin: round }
 .lineup { display: flex; flex-wrap: wrap; gap: 4pt; margin: 3pt 0; font-size: 7.5pt }
-.lineup div { display: flex; flex-wrap: wrap; gap: 1pt 6pt; padding: 3pt 5pt; border: 0.5pt solid; border-radius: 3pt }
-.lineup b { min-width: 100%; font-size: 8.5pt }
-.lineup span { display: flex; flex-direction: column; align-items: center }`;
+.lineup div { padding: 3pt 2pt; border: 0.5pt solid; border-radius: 3pt }
+.lineup b { display: block; margin: 0 3pt; font-size: 8.5pt }
+.lineup span { display: inline-flex; flex-direction: column; align-items: center; margin: 0 2pt }
+.from-right { flex-direction: row-reverse; justify-content: flex-end }`;
 
 // A phone has no room for columns: a diagram goes under its orders, and a step's cars under its tracks.
 const NARROW = `

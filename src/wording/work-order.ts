@@ -1,5 +1,5 @@
 /** A job in words, for somebody who has not seen the app. */
-import { LOCO, type Layout, type TrackId } from '@/yard/layout';
+import { asSeen, LOCO, type Layout, type Side, type TrackId } from '@/yard/layout';
 import { endOf, spotIndexOf, type Target } from '@/yard/target';
 import { describeEnd } from './rules';
 import { describeDestination, describePlace } from './targets';
@@ -12,8 +12,10 @@ export function describeErrand(layout: Layout, trackId: TrackId, target?: Target
 }
 
 export interface Lineup {
-  /** "From the left end. No other car may stand here." */
+  /** "Positions count cars alone, from the left end." */
   rule: string;
+  /** Where the first place lies, as it is seen. */
+  from: Side;
   places: { name: string; targets: Target[] }[];
 }
 
@@ -58,13 +60,18 @@ export const lineupsOf = (layout: Layout, targets: readonly Target[]): Lineup[] 
       (target) => (target.spotId === undefined ? endOf(target) : 'left') === side,
     );
     const end = describeEnd(layout, side);
+    const from = asSeen(layout, side);
     const front = fromSide.filter(({ carId, order }) => carId === LOCO && order !== null);
     const lineups = RANKINGS.map((ranking) => ({
       rule: `${ranking.rule} ${end}.`,
+      from,
       places: placesIn(layout, fromSide, ranking),
     })).filter(({ places }) => places.length > 0);
     if (front.length === 0) return lineups;
     const [first = { rule: '', places: [] }, ...others] = lineups;
     const rule = `${first.rule} The locomotive stands at ${end}.`.trimStart();
-    return [{ rule, places: [{ name: 'Front', targets: front }, ...first.places] }, ...others];
+    return [
+      { rule, from, places: [{ name: 'Front', targets: front }, ...first.places] },
+      ...others,
+    ];
   });
