@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'r
 import { fitsIn } from '@/drawing/box';
 import { SPACE, useTheme } from '@/ui/theme';
 import type { CarId, TrackId } from '@/yard/layout';
+import type { Replay } from '@/yard/replay';
 import type { Step } from '@/yard/step';
 import type { Job } from '@/yard/target';
 import { NONE, type BoardInput, type Verdict, type Ways } from './board-types';
@@ -32,6 +33,8 @@ export interface BoardProps extends Job {
   chosen?: readonly CarId[];
   /** The step that led here, or the one to make next. Its way is marked. */
   step?: Step;
+  /** All the steps that may be shown, so that one scale serves them all. */
+  replay?: Replay;
   /** Keeps `step` in view. */
   follows?: boolean;
   verdictFor?: (trackId: TrackId) => Verdict | undefined;
@@ -68,7 +71,10 @@ export function Board(props: BoardProps): ReactElement {
   const trayTop = height - (tray?.zone.area.height ?? 0);
   const room = { width, height: tray ? trayTop - MARGIN : height };
   const [zoom, setZoom] = useState(NATURAL);
-  const drawing = useDrawing(yard, room, zoom.zoom, input !== undefined);
+  const drawing = useDrawing(yard, room, zoom.zoom, {
+    isTouched: input !== undefined,
+    replay: props.replay,
+  });
   const { sizes } = drawing;
   const scene = useMemo(
     () => makeScene(layout, targets, sizes, theme),

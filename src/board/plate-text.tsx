@@ -1,9 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { badgeWidthOf, fitLine, fitPlate, spotChoices, STACKED_GAP } from '@/drawing/plate';
+import {
+  badgeWidthOf,
+  fitLine,
+  fitPlate,
+  spotChoices,
+  spotNamesOf,
+  STACKED_GAP,
+} from '@/drawing/plate';
 import { FONT_SIZE } from '@/drawing/sizes';
 import { FONT } from '@/ui/fonts';
-import { trackOf, hasTrack, type Layout, type TrackId } from '@/yard/layout';
+import type { TrackId } from '@/yard/layout';
 import { useScene } from './scene';
 
 export interface PlateWords {
@@ -22,16 +29,13 @@ export interface PlateWords {
 
 type PlateTextProps = { trackId: TrackId; width: number };
 
-const spotsOf = (layout: Layout, id: TrackId): string[] =>
-  ((hasTrack(layout, id) && trackOf(layout, id).spots) || []).map(({ name }) => name);
-
 /** For a track that has a row to itself: all in one line, or in two on a narrow board. */
 export function WideText(props: PlateTextProps & PlateWords): ReactElement {
   const { trackId, width, name, used, free, verdict, fits } = props;
   const { layout, sizes, type, colors, badges } = useScene();
   const badge = badges.get(trackId);
   const choices = [`${used} cm used · ${free}`, `${used} used · ${free}`, free];
-  const spots = spotsOf(layout, trackId);
+  const spots = spotNamesOf(layout, trackId);
   const [shortName, figures] = fitPlate(
     { badge: badge?.mark, name, figures: choices, verdict, spots },
     width,
@@ -89,7 +93,7 @@ export function StackedText(props: PlateTextProps & StackedWords): ReactElement 
   const said = verdict ?? note;
   const line = fitLine([said, said.replace(/\scm/, '')], FONT_SIZE.stackedNote * text, width);
   const colour = fits ? colors.good : verdict || isOverfull ? colors.bad : colors.muted;
-  const spotNames = spotsOf(layout, trackId);
+  const spotNames = spotNamesOf(layout, trackId);
   const spots =
     spotNames.length > 0 && fitLine(spotChoices(spotNames), FONT_SIZE.caption * text, width);
   return (

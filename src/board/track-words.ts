@@ -1,4 +1,5 @@
 import type { DrawnTrack } from '@/drawing/drawing';
+import { spotNamesOf } from '@/drawing/plate';
 import { formalTitle, listOf, trackName } from '@/wording/names';
 import { countOf, formatLength } from '@/wording/numbers';
 import { termsFor } from '@/wording/rules';
@@ -14,7 +15,8 @@ const MOST_LISTED = 6;
 /** What a screen reader's user cannot see of a track: its hatching, its spots and its ends. */
 export function factsOf(layout: Layout, { id, joins }: DrawnTrack): string[] {
   if (!hasTrack(layout, id)) return [];
-  const { keepClear, spots = [] } = trackOf(layout, id);
+  const { keepClear } = trackOf(layout, id);
+  const spots = spotNamesOf(layout, id);
   const endOf = (side: Side, trackIds: readonly string[]): string => {
     const names = trackIds.map((each) => trackName(layout, each));
     return `${side} end ${names.length > 0 ? `joins ${listOf(names, MOST_LISTED)}` : 'is a buffer'}`;
@@ -22,14 +24,7 @@ export function factsOf(layout: Layout, { id, joins }: DrawnTrack): string[] {
   return [
     ...(joins ? [endOf('left', joins.left), endOf('right', joins.right)] : []),
     ...(keepClear ? ['keep clear'] : []),
-    ...(spots.length > 0
-      ? [
-          `spots ${listOf(
-            spots.map(({ name }) => name),
-            MOST_LISTED,
-          )}`,
-        ]
-      : []),
+    ...(spots.length > 0 ? [`spots ${listOf(spots, MOST_LISTED)}`] : []),
   ];
 }
 

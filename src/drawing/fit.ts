@@ -1,3 +1,6 @@
+import type { Replay } from '@/yard/replay';
+import { carsOn, type YardState } from '@/yard/state';
+import type { Step } from '@/yard/step';
 import { fitsIn, type Size } from './box';
 import type { Drawing, Subject } from './drawing';
 import { letteredSizes, pictureSizes } from './sizes';
@@ -32,6 +35,12 @@ export function fittingPitch(subject: Subject, room: Room, most = Infinity): num
   const pitches = PITCHES.map((pitch) => pitch * text).filter((pitch) => pitch <= most);
   const mayFit = fits(pitches[pitches.length - 1]!);
   return (mayFit && pitches.find(fits)) || PANNED_PITCH * text;
+}
+
+/** The position after the step that leaves most cars on one track. */
+export function mostCrowded({ steps, start }: Replay): YardState {
+  const crowd = ({ after, to }: Step): number => carsOn(after, to).length;
+  return steps.length ? steps.reduce((a, b) => (crowd(b) > crowd(a) ? b : a)).after : start;
 }
 
 /** A little less than 1 where that shows the whole yard, and otherwise 1. */

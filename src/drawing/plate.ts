@@ -1,4 +1,5 @@
 import { countOf } from '@/wording/numbers';
+import { hasTrack, trackOf, type Layout, type TrackId } from '@/yard/layout';
 import { BADGE_SIZE, FONT_SIZE, type Sizes } from './sizes';
 import { shortenToFit, textWidth } from './text-width';
 
@@ -62,6 +63,13 @@ export function fitLine(choices: readonly string[], fontSize: number, width: num
 /** The room that a badge takes before a name. */
 export const badgeWidthOf = (mark: string, { text }: Sizes): number =>
   Math.max(BADGE_SIZE * text, textWidth(mark, FONT_SIZE.badge * text) + 4) + STACKED_GAP;
+
+/** From left to right, as they are seen. */
+export function spotNamesOf(layout: Layout, trackId: TrackId): string[] {
+  const spots = hasTrack(layout, trackId) ? trackOf(layout, trackId).spots : undefined;
+  const names = (spots ?? []).map(({ name }) => name);
+  return layout.isFlipped ? names.reverse() : names;
+}
 
 /** "Door 1, Door 2, Coal", "Door 1, Door 2 +1" and so on, down to "3 spots". */
 export const spotChoices = (names: readonly string[]): string[] => [

@@ -1,3 +1,4 @@
+import { mostCrowded } from '@/drawing/fit';
 import { describeCar } from '@/wording/cars';
 import { describeBlocked } from '@/wording/faults';
 import type { Instruction } from '@/wording/instruction';
@@ -9,7 +10,7 @@ import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { replayPlan, type Replay } from '@/yard/replay';
 import { tightFits } from '@/yard/rules';
-import { carsOn, type Yard, type YardState } from '@/yard/state';
+import type { Yard, YardState } from '@/yard/state';
 import type { Step } from '@/yard/step';
 import { inYardOrder, isMet } from '@/yard/target';
 import { diagram, sizesFor } from './diagram';
@@ -37,12 +38,6 @@ function stepBlock(
   return markup`<div class="step"><h3>${TICK_BOX}${unbroken(headingOfStep(layout, number, step))}</h3>
 <div class="orders">${orders.map(orderLines)}<p>${describeTrainLength(layout, step)}</p>${cautions(layout, step).map((text) => markup`<p class="warning">${unbroken(text)}</p>`)}</div>
 <div class="after">${after}</div></div>`;
-}
-
-/** The position after the step that leaves most cars on one track. */
-function mostCrowded({ steps, start }: Replay): YardState {
-  const crowd = ({ after, to }: Step): number => carsOn(after, to).length;
-  return steps.length ? steps.reduce((a, b) => (crowd(b) > crowd(a) ? b : a)).after : start;
 }
 
 /** A plan that needs review cannot be run, so it meets no target. */

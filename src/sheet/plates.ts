@@ -1,5 +1,5 @@
 import type { DrawnTrack } from '@/drawing/drawing';
-import { fitLine, spotChoices } from '@/drawing/plate';
+import { fitLine, spotChoices, spotNamesOf } from '@/drawing/plate';
 import { shortenToFit, textWidth } from '@/drawing/text-width';
 import { isolated } from '@/wording/names';
 import { cm, countOf } from '@/wording/numbers';
@@ -33,11 +33,12 @@ export function widePlate(yard: Yard, track: TrackLine): Html {
 
 /** Under the rail: the name, and as many of its figures and its spots as there are lines for. */
 export function stackedPlate(yard: Yard, { id, plate }: DrawnTrack): Html {
-  const { name, keepClear, spots = [] } = trackOf(yard.layout, id);
+  const { name, keepClear } = trackOf(yard.layout, id);
+  const spots = spotNamesOf(yard.layout, id);
   const lines = [
     [name],
     [keepClear ? 'Keep clear' : describeFree(yard, id)],
-    ...(spots.length > 0 ? [spotChoices(spots.map((spot) => spot.name))] : []),
+    ...(spots.length > 0 ? [spotChoices(spots)] : []),
   ];
   const shown = lines.slice(0, Math.max(1, Math.floor(plate.height / TYPE.line)));
   return markup`${shown.map((choices, index) => {

@@ -86,6 +86,15 @@ test('a track that is added moves no other while there is a free cell for it', (
   }, shapeOf([]));
 });
 
+test('a loop round the first track leaves the main line straight', () => {
+  const joins = joinsOf('West-Main Main-East West-Loop Loop-East');
+  const plan = withRowsKept(
+    shapeOf([], ['Main']),
+    shapeOf(joins, ['Main', 'West', 'East', 'Loop']),
+  );
+  expect(pictureOf(plan)).toEqual(['West Main East', '. Loop .']);
+});
+
 test('a moved track changes places with its neighbour, and later edits keep a crossing that this makes', () => {
   const moved = withTrackMoved(shapeOf(joinsOf(TIMESAVER)), 'Main', -1);
   expect(pictureOf(moved)).toEqual(['Inbound North .', 'West Main East', 'South Loop .']);

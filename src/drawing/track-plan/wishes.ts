@@ -1,4 +1,4 @@
-import { walk, type Graph, type Node, type Visit } from './graph';
+import { neighboursOf, walk, type Graph, type Node, type Visit } from './graph';
 
 /** How far from its neighbour's row a node looks for a free cell, downwards first. */
 const NEARBY = [0, 1, -1, 2, -2];
@@ -18,9 +18,11 @@ function mainLineFirst(next: Node, [node, from]: Visit): number {
  */
 export function wishRows({ nodes }: Graph): Visit[] {
   const taken = new Set<string>();
+  const done = new Set<Node>();
   const lowest = new Map<number, number>();
   function take(node: Node, row: number): void {
     node.wished = row;
+    done.add(node);
     if (node.isTurn) return;
     taken.add(`${node.column} ${row}`);
     lowest.set(node.column, Math.max(row, lowest.get(node.column) ?? row));
@@ -35,7 +37,10 @@ export function wishRows({ nodes }: Graph): Visit[] {
     if (!from) top = Math.max(-1, ...lowest.values()) + 1;
     const isFree = (row: number): boolean => row >= top && !taken.has(`${node.column} ${row}`);
     const beside = from?.wished ?? top;
-    const nearby = node.isTurn ? beside : NEARBY.map((by) => beside + by).find(isFree);
+    // Of the joins at an end, the first is the line straight on.
+    const level = neighboursOf(node).filter((other) => done.has(other));
+    const rows = [...level.map(({ wished }) => wished), ...NEARBY.map((by) => beside + by)];
+    const nearby = node.isTurn ? beside : rows.find(isFree);
     take(node, nearby ?? (lowest.get(node.column) ?? top) + 1);
   }
   return visits;

@@ -100,6 +100,7 @@ function History({ layout, plan }: PlanProps): ReactElement {
         targets: plan.targets,
         needsReview,
         step: replay.steps[step - 1],
+        replay,
         follows: true,
       }}
       fillsPanel

@@ -107,6 +107,7 @@ function Run({ layout, plan }: PlanProps): ReactElement {
         needsReview: replay.fault !== null && done >= replay.fault.step,
         chosen: step?.carIds,
         step,
+        replay,
         follows: true,
         verdictFor: (id) => (id === step?.to ? { fits: true, text: 'To here' } : undefined),
       }}
