@@ -19,7 +19,7 @@ const spotLists = (layout: Layout): Html[] =>
   layout.tracks.flatMap(({ name, spots = [] }) => {
     const names = spots.map((spot) => isolated(spot.name)).join(', ');
     const text = `Spots on ${titleOfTrack(name)}, from ${describeEnd(layout, 'left')}: ${names}`;
-    return names ? markup`<p>${unbroken(text)}</p>` : [];
+    return names ? markup`<p class="spots">${unbroken(text)}</p>` : [];
   });
 
 /** The cars are listed as they stand, which spells out the labels that a diagram shortens. */

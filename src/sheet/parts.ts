@@ -1,9 +1,10 @@
 import { describePlanFault } from '@/wording/faults';
 import type { Instruction } from '@/wording/instruction';
-import { countOf } from '@/wording/numbers';
-import { describeRules } from '@/wording/rules';
+import { cm, countOf } from '@/wording/numbers';
+import { describeRules, termsFor } from '@/wording/rules';
 import { REAL_LAYOUT_REMINDER } from '@/wording/steps';
 import type { CarId, Layout, TrackId } from '@/yard/layout';
+import { longestTrain } from '@/yard/metrics';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
 import { carsOn, type YardState } from '@/yard/state';
@@ -34,7 +35,13 @@ export function entry(name: string, value: string, details: readonly string[] = 
 
 export function masthead(layout: Layout, plan: Plan): Html {
   const { fault } = replayPlan(layout, plan);
-  const facts = [layout.name, countOf(plan.moves.length, 'step'), ...describeRules(plan)];
+  const longest = longestTrain(layout, plan);
+  const facts = [
+    layout.name,
+    countOf(plan.moves.length, 'step'),
+    ...(longest > 0 ? [`${termsFor(layout).longestTrain} ${cm(longest)}`] : []),
+    ...describeRules(plan),
+  ];
   return markup`<h1>${plan.name}</h1>
 <p>${facts.join(' · ')}</p>
 ${fault && markup`<p class="warning">Needs review. ${describePlanFault(layout, fault)}</p>`}`;

@@ -55,6 +55,7 @@ h3 { margin: 7pt 0 2pt; font-size: 9pt; font-weight: normal; break-after: avoid 
 .list p { display: grid; grid-template-columns: 1fr auto; align-content: start; column-gap: 6pt; margin: 0; padding: 1.5pt 0; border-bottom: 0.5pt dotted #777; font-size: 8.5pt; break-inside: avoid }
 .list span { max-width: 100pt; text-align: right }
 .list small { grid-column: 1 / -1; font-size: 7.5pt }
+p.spots { margin-top: 4pt; font-size: 8.5pt }
 .cars { display: flex; flex-wrap: wrap; column-gap: 6pt; border-top: 0.5pt solid; break-inside: avoid }
 .cars h4 { margin: 1.5pt 0 0; font-size: 8.5pt }
 .cars .list { width: calc(100% - 66pt); margin-left: auto }

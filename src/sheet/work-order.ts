@@ -77,7 +77,7 @@ export function workOrder(layout: Layout, plan: Plan, width: number): Html {
   return markup`<div class="work"><h2 class="sort">Work order</h2><h1>${plan.name}</h1><p>${facts.join(' · ')}</p>
 ${fault?.step === 0 && markup`<p class="warning">Needs review. ${describePlanFault(layout, fault)}</p>`}
 <h2>At the start <small>${bearings} Not to scale.</small></h2>
-${diagram(yard, sizesFor([yard], { ...BESIDE_ORDERS, pitch: WHOLE_WIDTH.pitch, width }), page.stencils)}
+${diagram(yard, sizesFor([yard], { ...WHOLE_WIDTH, carHeight: BESIDE_ORDERS.carHeight, width }), page.stencils)}
 <h2>Where each car goes <small>By the track where it stands, from ${firstEnd}.</small></h2><div class="errands">${errands}</div>
 ${finish.some(Boolean) && markup`<h2>Order at the finish</h2>${finish}`}
 <section><h2>Rules and lengths</h2><p>${unbroken(describeWorking(layout, plan).join(' '))}</p>

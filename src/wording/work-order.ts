@@ -67,9 +67,9 @@ export const lineupsOf = (layout: Layout, targets: readonly Target[]): Lineup[] 
       from,
       places: placesIn(layout, fromSide, ranking),
     })).filter(({ places }) => places.length > 0);
-    if (front.length === 0) return lineups;
-    const [first = { rule: '', places: [] }, ...others] = lineups;
-    const rule = `${first.rule} The locomotive stands at ${end}.`.trimStart();
+    const [first, ...others] = lineups;
+    if (!first || front.length === 0) return lineups;
+    const rule = `${first.rule} The locomotive stands at ${end}.`;
     return [
       { rule, from, places: [{ name: 'Front', targets: front }, ...first.places] },
       ...others,

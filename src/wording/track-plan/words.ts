@@ -1,5 +1,6 @@
 import { asSeen, type Layout, type Side, type Track } from '@/yard/layout';
 import { joinedAt } from '@/yard/track-plan/joins';
+import { lengthOfTrain } from '@/yard/track-plan/tasks';
 import { listOf, titleOfTrack, trackTitle } from '../names';
 import { cm } from '../numbers';
 import type { Measurement, Words } from '../words';
@@ -46,5 +47,5 @@ export const TRACK_PLAN_WORDS: Words = {
     `from ${trackTitle(layout, from)} to ${trackTitle(layout, to)}`,
   describeWorking,
   instructionsFor,
-  describeTrainLength: (_, { trainLength }) => `Train: ${cm(trainLength)}`,
+  describeTrainLength: (layout, step) => `Train: ${cm(lengthOfTrain(layout, step))}`,
 };

@@ -1,4 +1,5 @@
-import { LOCO, type CarId, type TrackId } from '../layout';
+import { lengthOfCars, LOCO, type CarId, type Layout, type TrackId } from '../layout';
+import type { Millimetres } from '../length';
 import { carsOn, straddledTracks } from '../state';
 import type { Leg, Step, Uncoupling } from '../step';
 import { coveredTracks, facing } from './train';
@@ -12,6 +13,10 @@ export type Task = { trackId: TrackId } & (
   /** The train does not fit its last track, and its tail stands on this one. */
   | { kind: 'overhang'; next: TrackId }
 );
+
+/** Of all that rides, even the cars that stay on their track and so count in no plan's figures. */
+export const lengthOfTrain = (layout: Layout, { legs }: Step): Millimetres =>
+  lengthOfCars(layout, legs[0]?.carIds ?? []);
 
 function partingsOn(leg: Leg, trackId: TrackId): Task[] {
   const parts = leg.uncouplings.find((each) => each.trackId === trackId);
