@@ -124,7 +124,8 @@ thead th:not(.cut) { display: none }
 tbody tr:not(:last-child) { padding-bottom: 0; border: 0 }
 .cut, .note, .words { width: 100% }
 .cut, .note { order: 1 }
-.words + .length { margin: 0 }`;
+.words + .length { margin: 0 }
+.words + .length::before { content: 'Train: ' }`;
 
 export const STYLE = `${SHARED}${FULL}${DIAGRAM}${COMPACT}${WORK_ORDER}
 @media screen { body { max-width: ${WIDEST_SCREEN}px; margin: auto; padding: ${SCREEN_MARGIN}px } .compact { margin-bottom: 18pt } }

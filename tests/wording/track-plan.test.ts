@@ -1,5 +1,5 @@
 import { measurementsOf } from '@/wording/rules';
-import { describeMove } from '@/wording/steps';
+import { describeMove, phrasesOfStep } from '@/wording/steps';
 import { applyMoves, DEFAULT_RULES } from '@/yard/rules';
 import { drive, runRound, standing } from '../support/track-plans';
 
@@ -14,6 +14,16 @@ test('orders come as they are done: couple, drive, push, leave', () => {
   expect(say(runRound(roomy), { West: 'X *', Main: 'Y' }, ...moves)).toEqual([
     'Couple to X. Right to East by Main, pulling X. Couple to Y on Main and push it ahead. Leave X on Main.',
     'Left to West by Loop, pulling Y.',
+  ]);
+});
+
+test('a row of History leads with all as far as the way to go', () => {
+  const moves = [drive('right', 'West Main East', { Main: 1 }), drive('left', 'East Loop West')];
+  const layout = runRound(roomy);
+  const steps = applyMoves(layout, DEFAULT_RULES, standing({ West: 'X *' }), moves);
+  expect(steps.map((step) => phrasesOfStep(layout, step))).toEqual([
+    ['Couple to X. Right to East by Main,', 'pulling X. Leave X on Main.'],
+    ['Left to West by Loop.', ''],
   ]);
 });
 

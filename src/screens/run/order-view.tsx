@@ -52,7 +52,11 @@ function Direction({ title, text, arrow }: Placard): ReactElement {
       </View>
       <Fill>
         <Heading variant={isTall ? 'display' : 'title'}>{title}</Heading>
-        {text ? <Text variant={isTall ? 'body' : 'bar'}>{text}</Text> : null}
+        {text ? (
+          <Text variant={isTall ? 'button' : 'bar'}>
+            {text.replace(/(\d) (?=cars?\b)/g, '$1\u00a0')}
+          </Text>
+        ) : null}
       </Fill>
     </Row>
   );

@@ -43,9 +43,17 @@ function describeLoad({ layout, name }: Context, task: Extract<Task, { kind: 'dr
   return listOf([...clause('pulling', task.pulled), ...clause('pushing', task.pushed)]);
 }
 
+/** ["Right to East", "by Main"] */
+function describeWay(layout: Layout, { legs, to }: Step): [where: string, by: string] {
+  const { direction, tracks } = legs[0]!;
+  const by = listOf(tracks.slice(1, -1).map((id) => trackTitle(layout, id)));
+  const side = SIDE_NAMES[asSeen(layout, direction)];
+  return [`${side} to ${trackTitle(layout, to)}`, by && `by ${by}`];
+}
+
 function instructionFor(context: Context, task: Task): Instruction {
   const { layout, step, name } = context;
-  const { direction, tracks } = step.legs[0]!;
+  const { direction } = step.legs[0]!;
   const arrow = asSeen(layout, direction);
   const { trackId } = task;
   const track = trackTitle(layout, trackId);
@@ -57,9 +65,8 @@ function instructionFor(context: Context, task: Task): Instruction {
 
   switch (task.kind) {
     case 'drive': {
-      const title = `${SIDE_NAMES[arrow]} to ${track}`;
-      const by = listOf(tracks.slice(1, -1).map((id) => trackTitle(layout, id)));
-      const text = [by && `by ${by}`, describeLoad(context, task)].filter(Boolean).join(', ');
+      const [title, by] = describeWay(layout, step);
+      const text = [by, describeLoad(context, task)].filter(Boolean).join(', ');
       const train = [...task.pulled].reverse().concat(LOCO, task.pushed);
       const said = say(text ? `${title}${by ? '' : ','} ${text}` : title, title, text, train);
       return { ...said, placard: { ...said.placard, arrow } };
@@ -101,11 +108,15 @@ function instructionFor(context: Context, task: Task): Instruction {
 export const instructionsFor = (layout: Layout, step: Step, name = carInOrder): Instruction[] =>
   tasksOf(step).map((task) => instructionFor({ layout, step, name }, task));
 
-/** All up to the drive, and then what is done on the way. Cars go by their labels. */
+/** All as far as the way to go, and then the rest. Cars go by their labels. */
 export function phrasesFor(layout: Layout, step: Step): [string, string] {
   const instructions = instructionsFor(layout, step, carLabel);
-  const onTheWay = instructions.findIndex(({ placard }) => placard?.arrow) + 1;
-  const sentences = (some: Instruction[]): string =>
-    some.map(({ action }) => `${action}.`).join(' ');
-  return [sentences(instructions.slice(0, onTheWay)), sentences(instructions.slice(onTheWay))];
+  const sentences = instructions.map(({ action }) => `${action}.`);
+  const drive = instructions.findIndex(({ placard }) => placard?.arrow);
+  if (drive < 0) return ['This move cannot be made.', ''];
+  const way = describeWay(layout, step).join(' ').trimEnd();
+  // One character more takes in the comma or the full stop.
+  const first = [...sentences.slice(0, drive), way].join(' ').length + 1;
+  const all = sentences.join(' ');
+  return [all.slice(0, first), all.slice(first + 1)];
 }
