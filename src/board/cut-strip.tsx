@@ -1,22 +1,20 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, Text as NativeText, View, type ScrollViewInstance } from 'react-native';
 import { paintVehicles, type Vehicle } from '@/drawing/layers';
-import { shortenToFit, textWidth } from '@/drawing/text-width';
 import { FONT } from '@/ui/fonts';
 import { Icon } from '@/ui/icon';
-import { font, Text } from '@/ui/text';
+import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE, TOUCH, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { trackName } from '@/wording/names';
 import { carOf, type CarId } from '@/yard/layout';
 import type { Target } from '@/yard/target';
 import { Gauge, type GaugeProps } from './gauge';
 import { Layers } from './layers';
 import { groundOf } from './scene';
+import { stripFont, wordsUnder } from './strip-words';
 
 const CAR = { height: 31, leastWidth: 58 };
 const LOCO_WIDTH = 56;
-const TEXT = { size: 11, mostScale: 1.4, gap: 6, mostEms: 10 };
 /** Of a longer train, the cars nearest the locomotive are only counted. */
 const MOST_SHOWN = 16;
 
@@ -54,7 +52,7 @@ export function CutStrip(props: CutStripProps): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
   const scroller = useRef<ScrollViewInstance>(null);
-  const fontSize = TEXT.size * Math.min(theme.textScale, TEXT.mostScale);
+  const fontSize = stripFont(theme).fontSize!;
   const hidden = Math.max(0, train.carIds.length - MOST_SHOWN);
 
   const loco: Vehicle = {
@@ -67,14 +65,9 @@ export function CutStrip(props: CutStripProps): ReactElement {
   const cars: (Vehicle & { id: CarId; label: string; bound: string })[] = [];
   let width = LOCO_WIDTH;
   for (const id of train.carIds.slice(hidden)) {
-    const { label, kind, colour } = carOf(layout, id);
-    const target = targets.find(({ carId }) => carId === id);
-    const order = target?.order ? ` · ${target.order}` : '';
-    const name = target ? trackName(layout, target.trackId) : 'no target';
-    const bound =
-      shortenToFit(name, fontSize, TEXT.mostEms * fontSize - textWidth(order, fontSize)) + order;
-    const words = Math.max(textWidth(label, fontSize), 0.9 * textWidth(bound, fontSize));
-    const carWidth = Math.ceil(Math.max(CAR.leastWidth, words + TEXT.gap));
+    const { kind, colour } = carOf(layout, id);
+    const { label, bound, ...words } = wordsUnder(layout, targets, id, fontSize);
+    const carWidth = Math.max(CAR.leastWidth, words.width);
     cars.push({ ...loco, id, label, bound, kind, colour, x: width, width: carWidth });
     width += carWidth;
   }
@@ -137,8 +130,9 @@ export function CutStrip(props: CutStripProps): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors, textScale }) => {
-  const label = font(FONT.bold, TEXT.size, textScale, TEXT.mostScale);
+const useStyles = makeStyles((theme) => {
+  const { colors } = theme;
+  const label = stripFont(theme);
   return {
     strip: { flexDirection: 'row', gap: SPACE.s },
     main: { flex: 1, gap: SPACE.xs },

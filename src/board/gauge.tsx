@@ -4,7 +4,7 @@ import { Text } from '@/ui/text';
 import { makeStyles, SPACE } from '@/ui/theme';
 import { trackName } from '@/wording/names';
 import { cm, formatLength, percent } from '@/wording/numbers';
-import type { Layout } from '@/yard/layout';
+import { hasTrack, type Layout } from '@/yard/layout';
 import type { Millimetres } from '@/yard/length';
 import { percentOf } from '@/yard/metrics';
 import type { Train } from '@/yard/step';
@@ -23,7 +23,11 @@ export function Gauge({ layout, train, peak }: GaugeProps): ReactElement {
   const shareOf = (length: Millimetres): DimensionValue =>
     `${Math.min(100, percentOf(length, room))}%`;
   const name = trackName(layout, trackId);
-  const atPeak = peak > 0 && `peak ${cm(peak)} (${percent(Math.round(percentOf(peak, room)))})`;
+  // A train that roams the yard may have been at its longest on another track.
+  const marksPeak = peak > 0 && !hasTrack(layout, trackId);
+  const atPeak = marksPeak
+    ? `peak ${cm(peak)} (${percent(Math.round(percentOf(peak, room)))})`
+    : peak > 0 && `longest train ${cm(peak)}`;
   const figures = [`${formatLength(used)} of ${cm(room)}`, atPeak].filter(Boolean);
   return (
     <View accessible role="img" aria-label={[name, ...figures].join(', ')} style={styles.gauge}>
@@ -40,7 +44,7 @@ export function Gauge({ layout, train, peak }: GaugeProps): ReactElement {
       </View>
       <View style={styles.well}>
         <View style={[styles.level, used > room && styles.over, { width: shareOf(used) }]} />
-        {peak > 0 && <View style={[styles.peak, { left: shareOf(peak) }]} />}
+        {marksPeak && <View style={[styles.peak, { left: shareOf(peak) }]} />}
       </View>
     </View>
   );

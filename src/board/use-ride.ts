@@ -20,10 +20,16 @@ const backwards = ({ tracks, direction }: Leg): Line => ({
   direction: opposite(direction),
 });
 
+/** Whether one step is the other before it was driven on. */
+const isPartOf = (part: Step | undefined, whole: Step): boolean =>
+  part?.before === whole.before && !!whole.legs[0]?.tracks.slice(0, -1).includes(part.to);
+
 function rideFrom(last: Shown, now: Shown): Ride | undefined {
   const steps = [now.step, last.step];
   const done = steps.find((step) => step?.after === now.state);
-  const undone = steps.find((step) => step?.after === last.state && step.before === now.state);
+  const undone = steps.find(
+    (step) => step?.after === last.state && (step.before === now.state || isPartOf(now.step, step)),
+  );
   const step = undone ?? done;
   if (!step || last.state === now.state || step.carIds.length > LONGEST_RIDE) return undefined;
   const lines = undone ? step.legs.map(backwards).reverse() : step.legs;

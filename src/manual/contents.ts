@@ -2,6 +2,7 @@ import { ACCESS_TOPIC } from './topics/access';
 import { BACKUPS_TOPIC } from './topics/backups';
 import { COMPARE_TOPIC } from './topics/compare';
 import { DEAL_TOPIC } from './topics/deal';
+import { DRIVING_TOPIC } from './topics/driving';
 import { EVENING_TOPIC } from './topics/evening';
 import { HISTORY_TOPIC } from './topics/history';
 import { IMPORT_TOPIC } from './topics/import';
@@ -31,6 +32,7 @@ export const TOPICS = {
   evening: EVENING_TOPIC,
   'lead-rules': LEAD_RULES_TOPIC,
   planner: PLANNER_TOPIC,
+  driving: DRIVING_TOPIC,
   solve: SOLVE_TOPIC,
   history: HISTORY_TOPIC,
   compare: COMPARE_TOPIC,

@@ -1,7 +1,8 @@
 import archive from '@lucide/icons/icons/archive';
-import check from '@lucide/icons/icons/check';
 import arrowLeft from '@lucide/icons/icons/arrow-left';
+import arrowLeftRight from '@lucide/icons/icons/arrow-left-right';
 import arrowRight from '@lucide/icons/icons/arrow-right';
+import check from '@lucide/icons/icons/check';
 import chevronDown from '@lucide/icons/icons/chevron-down';
 import chevronLeft from '@lucide/icons/icons/chevron-left';
 import chevronRight from '@lucide/icons/icons/chevron-right';
@@ -32,6 +33,7 @@ import plus from '@lucide/icons/icons/plus';
 import redo2 from '@lucide/icons/icons/redo-2';
 import rotateCcwClock from '@lucide/icons/icons/rotate-ccw-clock';
 import ruler from '@lucide/icons/icons/ruler';
+import scissors from '@lucide/icons/icons/scissors';
 import share2 from '@lucide/icons/icons/share-2';
 import skipBack from '@lucide/icons/icons/skip-back';
 import skipForward from '@lucide/icons/icons/skip-forward';
@@ -55,6 +57,7 @@ export const ICONS = {
   back: chevronLeft,
   backUp: archive,
   branch: gitBranch,
+  change: arrowLeftRight,
   check,
   close: x,
   collapse: chevronUp,
@@ -82,6 +85,7 @@ export const ICONS = {
   next: fastForward,
   open: circle,
   paint,
+  part: scissors,
   pause,
   plans: listOrdered,
   play,

@@ -1,8 +1,10 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
 /** A function that never changes, and does what the last render's `action` does. */
-export function useLatest(action: () => void): () => void {
+export function useLatest<Given extends unknown[]>(
+  action: (...given: Given) => void,
+): (...given: Given) => void {
   const latest = useRef(action);
   useLayoutEffect(() => void (latest.current = action));
-  return useCallback(() => latest.current(), []);
+  return useCallback((...given) => latest.current(...given), []);
 }

@@ -1,5 +1,5 @@
 import { lengthOfCars, type Layout } from '@/yard/layout';
-import type { Par } from '@/yard/plan';
+import type { Par, Plan } from '@/yard/plan';
 import type { RunPlace } from '@/yard/run-place';
 import type { Cut, Step, Train } from '@/yard/step';
 import { notesOn } from './cars';
@@ -37,6 +37,19 @@ export function describeHint(layout: Layout, step: Step): string {
     ? phrasesFor(layout, step, countOf(step.carIds.length, 'car'))
     : phrasesOfStep(layout, step);
   return `Hint: ${phrases.join(' ')}`;
+}
+
+/** "Added 4 steps", or "Extended step 3" where that was all. */
+export function describeAdded(before: Plan, after: Plan): string {
+  const added = after.moves.length - before.moves.length;
+  return added > 0 ? `Added ${countOf(added, 'step')}` : `Extended step ${after.moves.length}`;
+}
+
+/** "step 3", "steps 3 to 6" or "the end of step 3": what the longer of two plans has more. */
+export function describeFurtherSteps(shorter: Plan, longer: Plan): string {
+  const [first, last] = [shorter.moves.length + 1, longer.moves.length];
+  if (first > last) return `the end of step ${last}`;
+  return first === last ? `step ${last}` : `steps ${first} to ${last}`;
 }
 
 export function describeRunPlace({ kind, done }: RunPlace, stepCount: number): string {

@@ -1,5 +1,6 @@
 /** Whole jobs beyond the acceptance checks, written once for Jest and the browser. */
 import { car, enterLayout, move, seeCars, seeSteps, startPlan, track } from './drivers';
+import { DRIVING_FLOWS } from './driving-flows';
 import { PLANNER_FLOWS } from './planner-flows';
 import { TRANSFER_FLOWS } from './transfer-flows';
 
@@ -54,6 +55,7 @@ async function spendEvening(user, yardName) {
 export const FLOWS = Object.entries({
   ...TRANSFER_FLOWS,
   ...PLANNER_FLOWS,
+  ...DRIVING_FLOWS,
 
   async 'the example opens with its targets still to meet'(user) {
     await user.tap('Try an example');

@@ -17,7 +17,7 @@ export const ACCESS_TOPIC: Topic = {
       heading: 'Without dragging',
       points: [
         'Whatever a drag or a swipe does, taps do too.',
-        'A screen reader names each car and track, and says what each move did.',
+        'A screen reader names each car and track, and says what each move did. On a track plan it also names each coupling, and the buttons under the train drive it.',
         'In a browser, Tab reaches every control, cars and tracks included. Enter or the space bar presses it, and Escape closes a dialog.',
       ],
     },

@@ -60,5 +60,5 @@ export const PLANNER_TOPIC: Topic = {
       ],
     },
   ],
-  related: ['solve', 'history', 'lead-rules', 'run'],
+  related: ['solve', 'history', 'lead-rules', 'driving', 'run'],
 };

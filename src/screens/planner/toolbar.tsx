@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PlanProps } from '@/parts/plan-views/plan-gate';
 import { EditLayoutButton } from '@/parts/plan-views/review-banner';
 import { routes } from '@/parts/navigation/routes';
 import { useExportPdf } from '@/parts/plan-views/use-export-pdf';
@@ -9,26 +8,25 @@ import { Button, ToolButton } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { SPACE, TOUCH } from '@/ui/theme';
 import { REAL_LAYOUT_REMINDER } from '@/wording/steps';
-import type { PlanFault } from '@/yard/replay';
-import type { Planner } from './use-planner';
+import type { Offer } from './planning';
+import type { Editing } from './use-editing';
 
-interface ToolbarProps extends PlanProps {
-  planner: Planner;
+interface ToolbarProps {
+  editing: Editing;
   /** Takes the reminder's place. */
   status: string | undefined;
   /** There are targets to meet, from a position that the steps can really reach. */
   hasWorkLeft: boolean;
-  fault: PlanFault | null;
   isThinking: boolean;
   onHint: () => void;
-  /** Makes the hinted move, whose track may be far out of view. */
-  onTakeHint: (() => void) | undefined;
+  offer: Offer | undefined;
+  onCancel: (() => void) | undefined;
   onSolve: () => void;
 }
 
 export function Toolbar(props: ToolbarProps): ReactElement {
-  const { layout, plan, planner, status, hasWorkLeft, fault } = props;
-  const { isThinking, onHint, onTakeHint, onSolve } = props;
+  const { editing, status, hasWorkLeft, isThinking, offer, onHint, onCancel, onSolve } = props;
+  const { layout, plan, fault, undo, redo } = editing;
   const { id } = plan;
   const { exportPdf, isBusy } = useExportPdf(layout, plan);
   return (
@@ -43,11 +41,9 @@ export function Toolbar(props: ToolbarProps): ReactElement {
             {status ?? REAL_LAYOUT_REMINDER}
           </Text>
         </View>
-        {onTakeHint && (
-          <Button label="Move" name="Move as hinted" kind="quiet" onPress={onTakeHint} />
-        )}
-        {planner.cut ? (
-          <Button label="Cancel" kind="quiet" onPress={() => planner.choose(null)} />
+        {offer && <Button {...offer} kind="quiet" />}
+        {onCancel ? (
+          <Button label="Cancel" kind="quiet" onPress={onCancel} />
         ) : fault ? (
           <EditLayoutButton layout={layout} fault={fault} />
         ) : (
@@ -62,15 +58,9 @@ export function Toolbar(props: ToolbarProps): ReactElement {
           icon="undo"
           repeats
           disabled={plan.moves.length === 0}
-          onPress={planner.undo}
+          onPress={undo}
         />
-        <ToolButton
-          label="Redo"
-          icon="redo"
-          repeats
-          disabled={!planner.redo}
-          onPress={() => planner.redo?.()}
-        />
+        <ToolButton label="Redo" icon="redo" repeats disabled={!redo} onPress={() => redo?.()} />
         <ToolButton
           label="History"
           icon="history"

@@ -3,7 +3,7 @@ import { runSliced } from '@/device/run-sliced';
 import { hasPlan } from '@/solver/answer';
 import { solve } from '@/solver/solve';
 import { applyMoves } from '@/yard/rules';
-import { sameState } from '@/yard/state';
+import { samePosition } from '@/yard/state';
 import type { Step } from '@/yard/step';
 import type { Job } from '@/yard/target';
 
@@ -42,7 +42,7 @@ export function useHint(job: Job, onHint: (step: Step | undefined) => void): Hin
       route.job.targets === job.targets &&
       route.job.rules === job.rules;
     const next = holds
-      ? route.steps.filter((step) => sameState(step.before, job.state)).pop()
+      ? route.steps.filter((step) => samePosition(step.before, job.state)).pop()
       : undefined;
     if (next) onHint(next);
     else setAsked(job);

@@ -1,0 +1,30 @@
+import { expect, test } from '../support/browser/test';
+
+test('the Timesaver is begun by a hint, solved in the fewest moves, and run', async ({
+  page,
+  user,
+}) => {
+  await page.goto('/');
+  await user.tap('Timesaver and other track plans');
+  await user.tap(/^Add Timesaver/);
+  await user.tap('Hint');
+  await user.tap('Move as hinted');
+  await user.sees(/^Step 1 · /);
+  await user.tap('Undo');
+
+  await user.tap('Solve');
+  await user.sees('Shortest possible');
+  const moves = parseInt(await page.getByRole('heading', { name: /more moves$/ }).textContent());
+  await user.tap(/^Step 3: /);
+  await user.sees(/^Preview of step 3 · /);
+  await user.tap('Add to this plan');
+  await user.sees(new RegExp(`^All targets met in ${moves} moves`));
+
+  await user.tap('Run');
+  for (let step = 1; step <= moves; step++) {
+    await page.getByRole('button', { name: 'Done, next' }).press('Enter');
+    await user.sees(`Step ${step} of ${moves}`);
+  }
+  await page.getByRole('button', { name: 'Done, next' }).press('Enter');
+  await expect(page.getByText('Finished', { exact: true }).first()).toBeVisible();
+});
