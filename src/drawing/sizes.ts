@@ -21,7 +21,7 @@ const LEAST_CAR_WIDTH = 24;
 export interface Sizes {
   /** The room to fill. A drawing is wider only where its cars need more. */
   width: number;
-  /** What the user has enlarged it by. The other sizes include that, but for `width`. */
+  /** Enlarges the room for tracks that lie side by side. The other sizes are enlarged already. */
   zoom: number;
   /** The width of a car of the usual length. */
   pitch: number;

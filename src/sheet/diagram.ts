@@ -10,7 +10,7 @@ import type { Step } from '@/yard/step';
 import { markup, type Html } from './html';
 import { stackedPlate, widePlate } from './plates';
 import { path, type Stencils } from './stencils';
-import { scaleOf, stripsOf, type Strip } from './strips';
+import { LEAST_SCALE, scaleOf, stripsOf, type Strip } from './strips';
 import { wrapped } from './wrap';
 
 /** A step seldom changes the far end of a very long track, which would fill pages. */
@@ -80,9 +80,10 @@ export function diagram(subject: Subject, sizes: Sizes, stencils: Stencils, step
   }
 
   // Rails are drawn whole, since a track's last line may have room for them.
-  const whole = drawYard(subject, { ...sizes, spare: Infinity });
-  if (!whole.hasColumns)
-    return inStrips(wrapped(whole, step ? CARS_IN_A_STEP : Infinity), widePlate, false);
+  const drawn = drawYard(subject, { ...sizes, spare: Infinity });
+  if (!drawn.hasColumns) return inStrips(wrapped(drawn, step ? CARS_IN_A_STEP : Infinity), widePlate, false);
+  // Columns that are too wide for the page may still be squeezed onto it, if it is all printed smaller.
+  const whole = drawn.width > sizes.width ? drawYard(subject, { ...sizes, zoom: 1 / LEAST_SCALE }) : drawn;
   const way = step
     ? [paintRoute(whole, '#000', step.legs), paintDirection(whole, '#000', step)]
     : [];

@@ -10,7 +10,7 @@ export interface Strip<Track> {
 /** Any taller, and a strip that has to start a new page would leave a large gap. */
 const TALLEST = 470;
 /** Any smaller, and the cars' labels could not be read. */
-const LEAST_SCALE = 0.75;
+export const LEAST_SCALE = 0.75;
 
 /** Where to cut a drawing across: at the tops of tracks, from 0 to its foot. */
 function cutsAcross({ tracks, height }: Drawing): number[] {
@@ -21,11 +21,11 @@ function cutsAcross({ tracks, height }: Drawing): number[] {
   return [...cuts, height];
 }
 
-/** Where to cut it down: between tracks, or failing that between the cars of one too long for a page. */
+/** Where to cut it down: before a column's turnouts, or failing that between the cars of one too long for a page. */
 function cutsDown({ tracks, width }: Drawing, widest: number): number[] {
-  const ends = tracks.map(({ area }) => area.x + area.width);
+  const ends = tracks.map(({ plate }) => plate.x + plate.width);
   const isClear = (x: number): boolean =>
-    tracks.every(({ cars }) => cars.every((car) => x <= car.x || x >= car.x + car.width));
+    tracks.every(({ plate, cars }) => [plate, ...cars].every((box) => x <= box.x || x >= box.x + box.width));
   const couplings = tracks.flatMap(({ cars }) => cars.map(({ x }) => x));
   const cuts = [0];
   for (let left = 0; width - left > widest; cuts.push(left)) {

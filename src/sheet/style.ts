@@ -22,7 +22,7 @@ export const BESIDE_ORDERS = {
   pitch: 45,
   carHeight: 20,
   plateHeight: 18,
-  lineHeight: 5.5,
+  lineHeight: 6,
 };
 
 const SCREEN_MARGIN = 12;
