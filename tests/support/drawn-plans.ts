@@ -9,7 +9,8 @@ import { NOW } from './yards';
 
 /** Each ready-made track plan as a yard at its start, with its plan. */
 export const READY_MADE = READY_MADE_TRACK_PLANS.map(({ name, build }) => {
-  const { layout, plan } = build(() => ({ id: 'id', now: NOW }));
+  let count = 0;
+  const { layout, plan } = build(() => ({ id: `id${++count}`, now: NOW }));
   return { name, layout, plan, rules: plan, state: plan.start };
 });
 
