@@ -9,6 +9,7 @@ import {
   paintRoute,
   paintTrainLinks,
 } from '@/drawing/paint-yard';
+import { boxOfLink } from '@/drawing/paths';
 import type { Palette } from '@/ui/palette';
 import type { TrackId } from '@/yard/layout';
 import type { Yard } from '@/yard/state';
@@ -40,10 +41,11 @@ export function PaintedRails(props: PaintedRailsProps): ReactElement {
   const { drawing, box, yard, step, fitting, ways = [] } = props;
   const { colors } = useScene();
   const tracks = drawing.tracks.filter(({ area }) => overlap(area, box));
+  const links = drawing.links.filter((link) => overlap(boxOfLink(link), box));
   const open = [...ways, ...fitting.map((id) => [id])].map((line) => ({ tracks: line }));
   const isMarked = step && (step.before === yard.state || open.length === 0);
   const layers = [
-    paintRails(drawing, colors.rail, { tracks, links: drawing.links }),
+    paintRails(drawing, colors.rail, { tracks, links }),
     paintRoute(drawing, colors.good, open),
     ...(isMarked ? paintStep(yard, drawing, step, colors) : []),
     paintTrainLinks(drawing, colors.ink),

@@ -33,8 +33,15 @@ export function fittingPitch(subject: Subject, room: Room, most = Infinity): num
     return isSteady && (isLow ? drawing.width <= room.width : fitsIn(drawing, room));
   }
   const pitches = PITCHES.map((pitch) => pitch * text).filter((pitch) => pitch <= most);
-  const mayFit = fits(pitches[pitches.length - 1]!);
-  return (mayFit && pitches.find(fits)) || PANNED_PITCH * text;
+  // Whatever fits does so with narrower cars too, so the choices can be halved.
+  let [tooWide, narrowEnough] = [-1, pitches.length - 1];
+  if (narrowEnough < 0 || !fits(pitches[narrowEnough]!)) return PANNED_PITCH * text;
+  while (narrowEnough - tooWide > 1) {
+    const middle = (tooWide + narrowEnough) >> 1;
+    if (fits(pitches[middle]!)) narrowEnough = middle;
+    else tooWide = middle;
+  }
+  return pitches[narrowEnough]!;
 }
 
 /** The position after the step that leaves most cars on one track. */

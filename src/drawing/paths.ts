@@ -68,3 +68,9 @@ export function pathOfArrow({ corners }: DrawnLink, size: number): string {
 
 export const pathOfBox = ({ width, height, ...corner }: Box): string =>
   `M${pair(corner)}h${round(width)}v${round(height)}h${round(-width)}z`;
+
+export function boxOfLink({ corners }: DrawnLink): Box {
+  const [xs, ys] = [corners.map(({ x }) => x), corners.map(({ y }) => y)];
+  const [x, y] = [Math.min(...xs), Math.min(...ys)];
+  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+}

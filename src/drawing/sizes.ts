@@ -39,6 +39,8 @@ export interface Sizes {
   plateLines: number;
   /** That of each line of a plate that lies under its rail. */
   lineHeight: number;
+  /** The most air between two rows of tracks that lie side by side. */
+  rowGap: number;
   badgeHeight: number;
   /** From the rail down to the foot of the area. */
   captionHeight: number;
@@ -92,6 +94,7 @@ export function letteredSizes(cars: readonly Car[], choices: Choices): Sizes {
     ),
     plateLines,
     lineHeight: Math.round(15 * text),
+    rowGap: hasBadges ? 30 * shrink ** 4 : 0,
     badgeHeight: hasBadges ? Math.round(15 * text) : 0,
     captionHeight: Math.round(3 + 13 * text),
     margin: 6,
@@ -115,6 +118,7 @@ export function pictureSizes(cars: readonly Car[], pitch: number, rowHeight: num
     plateHeight: rowHeight - carHeight,
     plateLines: 0,
     lineHeight: 0,
+    rowGap: 0,
     badgeHeight: 0,
     captionHeight: 0,
     margin: 2,

@@ -1,10 +1,10 @@
-import { asSeen, type Side, type TrackId } from '@/yard/layout';
+import { asSeen } from '@/yard/layout';
 import { straddledTracks } from '@/yard/state';
 import { coveredTracks } from '@/yard/track-plan/train';
-import type { Drawing, DrawnLink, Subject } from '../drawing';
+import type { Drawing, Subject } from '../drawing';
 import type { Sizes } from '../sizes';
 import { gridFor, rowsFor } from './frame';
-import { bendsOf, easingOf } from './links';
+import { linksOf } from './links';
 import { pieceOf, placeTrack, type Piece, type Plot } from './track';
 import { widthsOf, type Span } from './widths';
 
@@ -16,7 +16,6 @@ export function drawTrackPlan(subject: Subject, sizes: Sizes): Drawing {
   const pieces = Array.from(grid.cells.keys(), (id) => pieceOf(subject, id, sizes));
   const { columns, width, share, wantedWidth } = widthsOf(grid, pieces, sizes);
 
-  const seenX = (x: number): number => (layout.isFlipped ? width - x : x);
   const seen = ({ left, right }: Span): Span =>
     layout.isFlipped ? { left: width - right, right: width - left } : { left, right };
   const middleOfGutter = (gutter: number): number => {
@@ -37,19 +36,7 @@ export function drawTrackPlan(subject: Subject, sizes: Sizes): Drawing {
   }
   const tracks = pieces.map((piece) => placeTrack(subject, piece, plotOf(piece), sizes));
 
-  const rails = new Map(tracks.map(({ id, rail }) => [id, rail]));
-  const endOf = (id: TrackId, side: Side) => ({
-    x: rails.get(id)![asSeen(layout, side)],
-    y: rails.get(id)!.y,
-  });
-  const frame = { grid, sizes, columns, ys: rows.map(({ y }) => y) };
-  const easing = { level: easingOf(sizes), slope: 3 * easingOf(sizes) };
-  const links = grid.ways.map((way): DrawnLink => {
-    const { left: from, right: to } = way.join;
-    const bends = bendsOf(frame, way).map(({ x, y }) => ({ x: seenX(x), y }));
-    return { from, to, corners: [endOf(from, 'right'), ...bends, endOf(to, 'left')], easing };
-  });
-
+  const frame = { grid, sizes, columns, width, ys: rows.map(({ y }) => y) };
   const lastRow = rows[rows.length - 1];
   return {
     sizes,
@@ -58,7 +45,7 @@ export function drawTrackPlan(subject: Subject, sizes: Sizes): Drawing {
     steadyWidth: wantedWidth,
     hasColumns: true,
     tracks,
-    links,
+    links: linksOf(layout, frame, tracks),
     underTrain: straddledTracks(state).length > 0 ? coveredTracks(state) : undefined,
   };
 }

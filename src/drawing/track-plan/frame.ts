@@ -1,4 +1,5 @@
 import { trackOf, type Layout, type TrackId } from '@/yard/layout';
+import { clamp } from '../box';
 import type { Sizes } from '../sizes';
 import { arrangementOf } from './arrange';
 import { gridOf, type Grid } from './gutters';
@@ -30,12 +31,15 @@ export function rowsFor(layout: Layout, grid: Grid, sizes: Sizes): Row[] {
     lineCounts.set(row, Math.max(lines, lineCounts.get(row) ?? 0));
   }
   const above = (text > 0 ? margin : sizes.plateHeight) + badgeHeight + carHeight;
+  // A plan of few rows has height to spare.
+  const gap = Math.round(sizes.rowGap * clamp((5 - grid.rowCount) / 3, 0.2, 1));
   let bottom = margin / 2;
   return Array.from({ length: grid.rowCount }, (_, row) => {
     const lines = lineCounts.get(row);
     const top = bottom;
-    const height = lines ? above + captionHeight + lines * sizes.lineHeight : 2.5 * curve;
+    const railDown = above + (row > 0 ? gap : gap / 3);
+    const height = lines ? railDown + captionHeight + lines * sizes.lineHeight : 2.5 * curve;
     bottom += height;
-    return { top, height, y: top + (lines ? above : height * 0.6) };
+    return { top, height, y: top + (lines ? railDown : height * 0.6) };
   });
 }

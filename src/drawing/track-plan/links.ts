@@ -1,41 +1,33 @@
+import { asSeen, type Layout, type Side, type TrackId } from '@/yard/layout';
 import type { Point } from '../box';
+import type { DrawnLink, DrawnTrack } from '../drawing';
 import type { Sizes } from '../sizes';
 import type { Cell, Way } from './arrange';
-import { riseOf, type Grid, type Gutter, type Hop } from './gutters';
+import { keyOf, type Grid, type Hop } from './gutters';
 import { turnoutWidthOf, turnWidthOf, type Span } from './widths';
 
 /** Where the grid lies in the drawing. */
-export interface Frame {
+interface Frame {
   grid: Grid;
   sizes: Sizes;
   columns: readonly Span[];
+  width: number;
   /** Each row's rail. */
   ys: readonly number[];
 }
 
 /** How far a turnout's curve runs along the level. */
-export const easingOf = (sizes: Sizes): number => 0.34 * turnoutWidthOf(sizes);
+const easingOf = (sizes: Sizes): number => 0.34 * turnoutWidthOf(sizes);
 
-/** The longest slope that leaves from this one's end, or arrives at it, on the same side of its row. */
-function ladderAt(end: keyof Hop, hop: Hop, { slopes }: Gutter): Hop {
-  const isAlongside = (other: Hop): boolean =>
-    other[end] === hop[end] && (other.to - other.from) * (hop.to - hop.from) > 0;
-  return slopes.reduce((a, b) => (isAlongside(b) && riseOf(b) > riseOf(a) ? b : a), hop);
-}
-
-/** Slopes from one end share the line of the longest, which makes a ladder of them. */
 function slope({ grid, sizes, columns, ys }: Frame, left: Cell, right: Cell): Point[] {
   if (left.row === right.row) return [];
   const gutter = grid.gutters[right.column]!;
-  const hop = { from: left.row, to: right.row };
+
   const inset = (turns: readonly Hop[]): number =>
     turns.length * turnWidthOf(sizes) + easingOf(sizes);
   const start = columns[left.column]!.right + inset(gutter.turns.left);
   const end = columns[right.column]!.left - inset(gutter.turns.right);
-  const fan = ladderAt('from', hop, gutter);
-  // To leave late from a row that another slope has joined would show a way that is not there.
-  const isJoined = gutter.slopes.some(({ from, to }) => to === hop.from && from !== to);
-  const { from, to } = fan !== hop || isJoined ? fan : ladderAt('to', hop, gutter);
+  const { from, to } = gutter.ladders.get(keyOf({ from: left.row, to: right.row }))!;
   return [left, right].map(({ row }) => ({
     x: start + ((end - start) * (ys[row]! - ys[from]!)) / (ys[to]! - ys[from]!),
     y: ys[row]!,
@@ -54,7 +46,7 @@ function turn({ grid, sizes, columns, ys }: Frame, a: Cell, b: Cell, isRight: bo
 }
 
 /** The corners of a link between its two tracks' ends. All of them lie between the columns. */
-export const bendsOf = (frame: Frame, { cells }: Way): Point[] =>
+const bendsOf = (frame: Frame, { cells }: Way): Point[] =>
   cells.slice(1).flatMap((cell, index) => {
     const last = cells[index]!;
     if (last.column === cell.column) return turn(frame, last, cell, index === 0);
@@ -62,3 +54,38 @@ export const bendsOf = (frame: Frame, { cells }: Way): Point[] =>
       ? slope(frame, last, cell)
       : slope(frame, cell, last).reverse();
   });
+
+function drawLinks(layout: Layout, frame: Frame, tracks: readonly DrawnTrack[]): DrawnLink[] {
+  const { grid, sizes, width } = frame;
+  const rails = new Map(tracks.map(({ id, rail }) => [id, rail]));
+  function endOf(id: TrackId, side: Side): Point {
+    const rail = rails.get(id)!;
+    return { x: rail[asSeen(layout, side)], y: rail.y };
+  }
+  const seen = ({ x, y }: Point): Point => ({ x: layout.isFlipped ? width - x : x, y });
+  const easing = { level: easingOf(sizes), slope: 3 * easingOf(sizes) };
+  return grid.ways.map((way) => {
+    const { left: from, right: to } = way.join;
+    const corners = [endOf(from, 'right'), ...bendsOf(frame, way).map(seen), endOf(to, 'left')];
+    return { from, to, corners, easing };
+  });
+}
+
+const lastDrawn = new WeakMap<
+  Sizes,
+  { layout: Layout; grid: Grid; xs: number[]; links: DrawnLink[] }
+>();
+
+/** Every join's link. Few moves shift a rail, so the links are usually those of the last drawing. */
+export function linksOf(layout: Layout, frame: Frame, tracks: readonly DrawnTrack[]): DrawnLink[] {
+  const { grid, sizes, columns } = frame;
+  const xs: number[] = [];
+  for (const { left, right } of [...columns, ...tracks.map(({ rail }) => rail)])
+    xs.push(left, right);
+  const last = lastDrawn.get(sizes);
+  if (last?.layout === layout && last.grid === grid && last.xs.every((x, at) => x === xs[at]))
+    return last.links;
+  const links = drawLinks(layout, frame, tracks);
+  lastDrawn.set(sizes, { layout, grid, xs, links });
+  return links;
+}

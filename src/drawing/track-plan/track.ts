@@ -25,7 +25,7 @@ export interface Piece extends Demand {
   joins: Record<Side, readonly TrackId[]>;
   railWidth: number;
   plateWidth: number;
-  /** From 0. */
+  /** From 0, until `placeTrack` moves them. */
   cars: DrawnCar[];
   /** Where its cars stand, from 0 at the left to 1 at the right. */
   stand: number;
@@ -89,15 +89,19 @@ function railOf(piece: Piece, { span, edge, share }: Plot, sizes: Sizes): Span {
 
 export function placeTrack(subject: Subject, piece: Piece, plot: Plot, sizes: Sizes): DrawnTrack {
   const { layout } = subject;
-  const { id, joins, stand } = piece;
+  const { id, joins, cars, stand } = piece;
   const { span, area, row } = plot;
   const { keepClear } = trackOf(layout, id);
   const rail = railOf(piece, plot, sizes);
   const buffers = (['left', 'right'] as const).filter((side) => joins[side].length === 0);
-  const width = widthOfCars(piece.cars);
-  const bounds = { ...area, ...Object.fromEntries(buffers.map((side) => [side, rail[side]])) };
-  const start = clamp(startOfCars(rail, stand, width), bounds.left, bounds.right - width);
+  const width = widthOfCars(cars);
+  const limitAt = (side: Side): number => (joins[side].length > 0 ? area : rail)[side];
+  const start = clamp(startOfCars(rail, stand, width), limitAt('left'), limitAt('right') - width);
   const carsLeft = Math.max(area.left, start);
+  for (const car of cars) {
+    car.x += carsLeft;
+    car.y = row.y;
+  }
   const plateLeft = Math.max(span.left, Math.min(rail.left, span.right - piece.plateWidth));
   const plateTop = row.y + sizes.captionHeight;
   return {
@@ -109,10 +113,16 @@ export function placeTrack(subject: Subject, piece: Piece, plot: Plot, sizes: Si
       width: span.right - plateLeft + SPILL,
       height: row.top + row.height - plateTop,
     },
-    rail: { ...rail, y: row.y, isShortened: false, look: keepClear ? 'hatched' : 'heavy' },
+    rail: {
+      left: rail.left,
+      right: rail.right,
+      y: row.y,
+      isShortened: false,
+      look: keepClear ? 'hatched' : 'heavy',
+    },
     buffers,
     joins,
-    cars: piece.cars.map((car) => ({ ...car, x: car.x + carsLeft, y: row.y })),
+    cars,
     carsLeft,
     stand,
     isReversed: layout.isFlipped,

@@ -1,7 +1,7 @@
 import type { TrackId } from '@/yard/layout';
 import { clamp } from '../box';
 import type { Sizes } from '../sizes';
-import { riseOf, type Grid, type Gutter } from './gutters';
+import type { Grid, Gutter } from './gutters';
 
 /** How wide a track would like to be, and how narrow it can be. */
 export interface Demand {
@@ -33,13 +33,10 @@ export const turnWidthOf = ({ curve }: Sizes): number => 1.5 * curve;
 export const turnoutWidthOf = ({ pitch, text }: Sizes): number =>
   text > 0 ? clamp(0.8 * pitch, 24, 56) : 0.9 * pitch;
 
-const steepestOf = ({ slopes }: Gutter): number =>
-  slopes.reduce((most, hop) => Math.max(most, riseOf(hop)), 0);
-
 /** A ladder gets more room than a turnout, so that it leans. */
 function gutterWidth(gutter: Gutter, sizes: Sizes, share: number): number {
   const { left, right } = gutter.turns;
-  const rise = steepestOf(gutter);
+  const { rise } = gutter;
   const turnouts = rise === 0 ? 0.4 : 1 + share * Math.min(2, 0.3 * (rise - 1));
   return turnouts * turnoutWidthOf(sizes) + (left.length + right.length) * turnWidthOf(sizes);
 }
@@ -69,7 +66,7 @@ function stripsFor(grid: Grid, demands: readonly Demand[], sizes: Sizes, share: 
 
 /** Spare room eases the turnouts first, and the columns share the rest. */
 function spread(strips: readonly number[], grid: Grid, spare: number, most: number): number[] {
-  const isSloped = grid.gutters.map((gutter) => steepestOf(gutter) > 0);
+  const isSloped = grid.gutters.map(({ rise }) => rise > 0);
   const slopedCount = isSloped.filter(Boolean).length;
   const eased = Math.min(most, spare / (slopedCount || 1));
   const widened = (spare - eased * slopedCount) / grid.columnCount;

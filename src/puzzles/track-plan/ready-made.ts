@@ -147,7 +147,8 @@ const SWITCHBACK = trackPlan({
   },
   details: {
     Mine: { takes: ['open-hopper', 'gondola'] },
-    Store: { takes: ['boxcar'] },
+    Upper: { row: 1 },
+    Store: { takes: ['boxcar'], row: 0 },
     Grade: { keepClear: true },
   },
   joins: { Upper: ['Mine', 'Store', 'Grade'], Grade: ['Lower'], Valley: ['Lower', 'Mill'] },
