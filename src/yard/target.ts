@@ -110,10 +110,10 @@ export const isSolved = (aim: Aim): boolean =>
 /** False with no targets, since there is then nothing to have finished. */
 export const allMet = (aim: Aim): boolean => aim.targets.length > 0 && isSolved(aim);
 
-/** The cars that stand on the track of a train in blocks, and are no part of it. */
+/** The cars on a track that have no target. A train in blocks allows none. */
 export function strangersOn({ state, targets }: Aim, trackId: TrackId): CarId[] {
   const byCar = targetsByCar(targets);
-  return withoutLoco(carsOn(state, trackId)).filter((id) => byCar.get(id)?.trackId !== trackId);
+  return withoutLoco(carsOn(state, trackId)).filter((id) => !byCar.has(id));
 }
 
 /** By track, and on each the locomotive and then the cars, as their places are counted. */

@@ -15,7 +15,7 @@ import { nameKey } from '@/yard/names';
 type ListedCar = Omit<Car, 'length' | 'clearance'>;
 
 const looksOf = (car: ListedCar): string =>
-  car.id === LOCO ? 'if it comes with the cars' : describeLooks(car) || 'plain';
+  car.id === LOCO ? 'if it comes too' : describeLooks(car) || 'plain';
 
 /** The cars in whose label, looks or note every word is found. A label's spaces may be left out. */
 export function carsMatching<Listed extends ListedCar>(

@@ -27,7 +27,7 @@ export function LocoDialog({ draft: { job, setup }, targeting }: LocoDialogProps
   ];
   function choose(trackId: TrackId | null): void {
     targeting.stopEditing();
-    if (trackId === null || trackId === home) targeting.freeLoco(trackId === null);
+    if (trackId === null) targeting.letLocoEndAnywhere();
     else targeting.setTarget(LOCO, anywhereOn(trackId, LOCO));
   }
   return (

@@ -16,7 +16,7 @@ interface PlacingPromptProps {
   draft: SetupDraft;
   placing: Placing;
   note: Note | undefined;
-  /** The cars stood in the yard before this visit, so it is trains that come and go. */
+  /** The cars stand as an earlier plan left them, so it is trains that come and go. */
   isCarryingOn: boolean;
 }
 

@@ -6,40 +6,33 @@ import { HelpButton } from '@/parts/navigation/help';
 import { routes, showInPlanner } from '@/parts/navigation/routes';
 import { usePlanNames } from '@/parts/plan-views/use-plan-names';
 import { useLibrary } from '@/storage/hooks';
-import { Button, ButtonRow } from '@/ui/button';
-import { Choice } from '@/ui/choice';
+import { Button } from '@/ui/button';
 import { Banner } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { dismissToast } from '@/ui/toast';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
 import { describeNameFault } from '@/wording/faults';
 import { isolated } from '@/wording/names';
-import { LOCO, type Layout } from '@/yard/layout';
+import type { Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { isAmong, parseName } from '@/yard/names';
 import type { Plan } from '@/yard/plan';
 import { planFieldsOf } from '@/yard/setup/setup';
 import { carsAway } from '@/yard/setup/trains';
 import { placedCars, sameState } from '@/yard/state';
-import { LocoDialog } from './loco-dialog';
-import { PlacingPrompt } from './placing-prompt';
 import { saveSetup } from './save-setup';
+import { SetupControls, type Tab } from './setup-controls';
 import { SetupOptions } from './setup-options';
-import { TargetDialog } from './target-dialog';
-import { SendingTools, TargetingPrompt } from './targeting-prompt';
 import { usePlacing } from './use-placing';
 import { useSetupDraft } from './use-setup-draft';
 import { useTargeting } from './use-targeting';
 import { warningsFor } from './warnings';
 
-const TABS = (['Cars', 'Targets', 'Options'] as const).map((tab) => ({ value: tab, label: tab }));
 const MOST_WARNINGS = 10;
 const TRACK_MARKS = {
   Cars: { fits: true, text: 'Chosen' },
   Targets: { fits: true, text: 'Send here' },
 };
-
-type Tab = (typeof TABS)[number]['value'];
 
 interface SetupFormProps {
   layout: Layout;
@@ -62,7 +55,6 @@ export function SetupForm(props: SetupFormProps): ReactElement {
   const release = useLeaveGuard(draft.hasChanges, draft.forget);
   const placing = usePlacing(draft);
   const targeting = useTargeting(draft, earlier?.targets ?? []);
-  const { sending, edited } = targeting;
   // One from the last screen would cover the tray.
   useEffect(dismissToast, []);
 
@@ -92,7 +84,6 @@ export function SetupForm(props: SetupFormProps): ReactElement {
     showInPlanner(saved.id);
   }
 
-  const caution = warning === undefined ? undefined : { text: warning, isProblem: true };
   const screen = {
     title: 'Plan setup',
     subtitle: [setup.name, layout.name].map(isolated).join(' · '),
@@ -100,52 +91,24 @@ export function SetupForm(props: SetupFormProps): ReactElement {
     actions: <HelpButton topic="setup" />,
   };
   const controls = (
-    <>
-      {warning && tab !== 'Cars' && <Banner mood={hasFaults ? 'bad' : 'caution'} title={warning} />}
-      {tab === 'Cars' && (
-        <PlacingPrompt
-          draft={draft}
-          placing={placing}
-          note={isBlocked && !draft.note?.isProblem ? caution : (draft.note ?? caution)}
-          isCarryingOn={placedCars(initial.start).length > 0}
-        />
-      )}
-      {tab === 'Targets' && !sending && <TargetingPrompt draft={draft} />}
-      {sending ? (
-        <SendingTools draft={draft} sender={targeting} sending={sending} />
-      ) : (
-        <Choice
-          label="What to set up"
-          caption={null}
-          options={TABS}
-          value={tab}
-          onChange={turnTo}
-        />
-      )}
-      <ButtonRow>
-        {tab !== 'Options' && (
-          <Button
-            label="Undo"
-            name="Undo last change"
-            icon="undo"
-            repeats
-            disabled={!draft.undo}
-            onPress={() => draft.undo?.()}
-          />
-        )}
-        <Button
-          label={initial.moves.length > 0 ? 'Save' : 'Start'}
-          kind="signal"
-          grow={1}
-          disabled={isBlocked}
-          onPress={() => void save()}
-        />
-      </ButtonRow>
-      {edited === LOCO && <LocoDialog draft={draft} targeting={targeting} />}
-      {edited && edited !== LOCO && (
-        <TargetDialog draft={draft} targeting={targeting} carId={edited} />
-      )}
-    </>
+    <SetupControls
+      draft={draft}
+      placing={placing}
+      targeting={targeting}
+      tab={tab}
+      onTurn={turnTo}
+      warning={warning}
+      isFault={hasFaults}
+      isCarryingOn={earlier !== undefined && placedCars(initial.start).length > 0}
+    >
+      <Button
+        label={initial.moves.length > 0 ? 'Save' : 'Start'}
+        kind="signal"
+        grow={1}
+        disabled={isBlocked}
+        onPress={() => void save()}
+      />
+    </SetupControls>
   );
 
   if (tab === 'Options') {
@@ -160,7 +123,7 @@ export function SetupForm(props: SetupFormProps): ReactElement {
     );
   }
   const isPlacing = tab === 'Cars';
-  const chosenTrack = isPlacing ? placing.trackId : sending?.trackId;
+  const chosenTrack = isPlacing ? placing.trackId : targeting.sending?.trackId;
   return (
     <BoardScreen
       {...screen}

@@ -9,6 +9,7 @@ import { carOf, type CarId, type TrackId } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { placesOf, whyNoCarsOn } from '@/yard/rules';
 import { countBlocks, frontOfTrain, isCaboose } from '@/yard/setup/blocks';
+import { turnedAsSeen } from '@/yard/setup/placing';
 import { countedEndOf, rivalFor } from '@/yard/setup/sending';
 import { anywhereOn, countedFrom, spotOf, spotsOf, targetsByCar, type Target } from '@/yard/target';
 import type { SetupDraft } from './use-setup-draft';
@@ -53,7 +54,7 @@ export function TargetDialog({ draft, targeting, carId }: TargetDialogProps): Re
     targeting.stopEditing();
   }
   const spotsOn = (to: TrackId) =>
-    spotsOf(layout, to).map(({ id, name }) => {
+    turnedAsSeen(layout, spotsOf(layout, to)).map(({ id, name }) => {
       const rival = rivalFor(targets, { ...anywhereOn(to, carId), spotId: id });
       return {
         value: id,

@@ -38,13 +38,18 @@ export function useSending(draft: SetupDraft, earlier: readonly Target[]): Sende
   } = draft;
   const [wish, setWish] = useState<Wish | null>(null);
 
+  function wishFor(next: Wish | null): void {
+    draft.clearNote();
+    setWish(next);
+  }
+
   const hasOrders = (trackId: TrackId): boolean =>
     boundFor(targets, trackId).some(({ order }) => order !== null);
 
   function chooseTrack(trackId: TrackId | null): void {
-    if (trackId === null) return setWish(null);
+    if (trackId === null) return wishFor(null);
     const way = hasOrders(trackId) || wish?.way === 'in-order' ? 'in-order' : 'any-order';
-    setWish({ trackId, way: spotsOf(layout, trackId).length > 0 ? 'spots' : way });
+    wishFor({ trackId, way: spotsOf(layout, trackId).length > 0 ? 'spots' : way });
   }
   if (!wish) return { sending: null, chooseTrack, setWay() {}, setFront() {}, next: undefined };
 
@@ -64,13 +69,13 @@ export function useSending(draft: SetupDraft, earlier: readonly Target[]): Sende
     chooseTrack,
     setWay(chosen: Way) {
       if (chosen === way) return;
-      setWish({ trackId, way: chosen });
+      wishFor({ trackId, way: chosen });
       if (chosen === 'blocks')
         rearrange(inBlocks(layout, targets, trackId, front), `A train in blocks on ${title}`);
       else rearrange(withoutBlocks(targets, trackId), `No blocks on ${title}`);
     },
     setFront(side: Side) {
-      setWish({ ...wish, way, front: side });
+      wishFor({ ...wish, way, front: side });
       const words = `The train leaves ${title} to the ${asSeen(layout, side)}`;
       rearrange(inBlocks(layout, targets, trackId, side), words);
     },
@@ -79,14 +84,14 @@ export function useSending(draft: SetupDraft, earlier: readonly Target[]): Sende
   if (way === 'blocks') {
     const count = countBlocks(layout, targets, trackId);
     const block = (wish.block ?? 1) > count ? count + 1 : count;
-    const next = (): void => setWish({ ...wish, way, block: count + 1 });
+    const next = (): void => wishFor({ ...wish, way, block: count + 1 });
     const sending = { trackId, way, block, front };
     return { ...controls, sending, next: block <= count ? next : undefined };
   }
   if (way === 'spots') {
     const free = freeSpotsOn(layout, targets, trackId);
     const [spot = free[0], later] = free.filter(({ id }) => !skipped.includes(id));
-    const next = (): void => setWish({ ...wish, skipped: later ? [...skipped, spot!.id] : [] });
+    const next = (): void => wishFor({ ...wish, skipped: later ? [...skipped, spot!.id] : [] });
     return { ...controls, sending: { trackId, way, spot }, next: free[1] && next };
   }
   return { ...controls, sending: { trackId, way }, next: undefined };

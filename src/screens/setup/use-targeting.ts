@@ -7,6 +7,7 @@ import { describeTarget } from '@/wording/targets';
 import { LOCO, type CarId, type TrackId } from '@/yard/layout';
 import { whyNoCarsOn } from '@/yard/rules';
 import { isSent, nextTarget, rivalFor, withTarget } from '@/yard/setup/sending';
+import { carsOn } from '@/yard/state';
 import { anywhereOn, isPlain, sameTargets, targetsByCar, type Target } from '@/yard/target';
 import { useSending, type Sender } from './use-sending';
 import type { SetupDraft } from './use-setup-draft';
@@ -15,8 +16,7 @@ export interface Targeting extends Sender {
   edited: CarId | null;
   stopEditing(): void;
   setTarget(carId: CarId, target: Target | null): void;
-  /** Leaves the locomotive with no target of its own choosing. */
-  freeLoco(locoAnywhere: boolean): void;
+  letLocoEndAnywhere(): void;
   input: BoardInput;
 }
 
@@ -29,6 +29,8 @@ export function useTargeting(draft: SetupDraft, earlier: readonly Target[]): Tar
   const [edited, setEdited] = useState<CarId | null>(null);
 
   function setTarget(carId: CarId, target: Target | null, isNoted = false): void {
+    const isWayHome = carId === LOCO && target && carsOn(job.state, target.trackId).includes(LOCO);
+    if (isWayHome) return freeLoco(false);
     const next = withTarget(layout, targets, carId, target);
     if (sameTargets(next, targets)) return;
     const set = targetsByCar(next).get(carId);
@@ -40,6 +42,7 @@ export function useTargeting(draft: SetupDraft, earlier: readonly Target[]): Tar
     change({ targets: next }, words, isNoted || Boolean(rival));
   }
 
+  /** Leaves the locomotive with no target of the user's choosing. */
   function freeLoco(locoAnywhere: boolean): void {
     const next = withTarget(layout, targets, LOCO, null);
     if (locoAnywhere === setup.locoAnywhere && sameTargets(next, targets)) return;
@@ -62,8 +65,8 @@ export function useTargeting(draft: SetupDraft, earlier: readonly Target[]): Tar
       setTarget(carId, isTappedAgain ? null : nextTarget(layout, targets, carId, sending));
     },
     onTapTrack(tapped) {
-      clearNote();
-      sender.chooseTrack(tapped !== sending?.trackId && takesCars(tapped) ? tapped : null);
+      if (tapped === sending?.trackId) sender.chooseTrack(null);
+      else if (takesCars(tapped)) sender.chooseTrack(tapped);
     },
     onPickUp: () => announce('Drop it on its target track'),
     // A swipe that was meant to scroll can end here, so what it did is said.
@@ -78,5 +81,12 @@ export function useTargeting(draft: SetupDraft, earlier: readonly Target[]): Tar
       setTarget(carId, target, true);
     },
   };
-  return { ...sender, edited, stopEditing: () => setEdited(null), setTarget, freeLoco, input };
+  return {
+    ...sender,
+    edited,
+    stopEditing: () => setEdited(null),
+    setTarget,
+    letLocoEndAnywhere: () => freeLoco(true),
+    input,
+  };
 }

@@ -5,8 +5,8 @@ import { carsOn, positionOf, type Position, type Yard, type YardState } from '..
 import { anywhereOn, countedFrom, type Target } from '../target';
 
 /** Turns a list from left to right as it is seen into one as it is stored, and back again. */
-export const turnedAsSeen = (layout: Layout, carIds: readonly CarId[]): readonly CarId[] =>
-  layout.isFlipped ? [...carIds].reverse() : carIds;
+export const turnedAsSeen = <Item>(layout: Layout, items: readonly Item[]): readonly Item[] =>
+  layout.isFlipped ? [...items].reverse() : items;
 
 /** Just left of a car, or with none, right of all that stands there. */
 export function placeLeftOf({ layout, state }: Yard, trackId: TrackId, carId?: CarId): Position {

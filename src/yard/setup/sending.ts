@@ -3,6 +3,7 @@ import { LOCO, type CarId, type Layout, type Side, type Spot, type TrackId } fro
 import { firstEndOf } from '../rules';
 import { anywhereOn, countedFrom, endOf, spotsOf, targetsByCar, type Target } from '../target';
 import { boundFor, frontOfTrain, inBlocks, isCaboose } from './blocks';
+import { turnedAsSeen } from './placing';
 
 type Targets = readonly Target[];
 
@@ -22,9 +23,10 @@ export function countedEndOf(layout: Layout, targets: Targets, trackId: TrackId)
   return counted ? endOf(counted) : firstEndOf(layout, trackId);
 }
 
+/** From left to right, as they are seen. */
 export function freeSpotsOn(layout: Layout, targets: Targets, trackId: TrackId): Spot[] {
   const taken = new Set(boundFor(targets, trackId).map(({ spotId }) => spotId));
-  return spotsOf(layout, trackId).filter(({ id }) => !taken.has(id));
+  return turnedAsSeen(layout, spotsOf(layout, trackId)).filter(({ id }) => !taken.has(id));
 }
 
 export function nextTarget(

@@ -71,7 +71,7 @@ export function ArriveDialog(props: ArriveDialogProps): ReactElement {
         <Field
           label="Find cars"
           caption={null}
-          placeholder="Find by any part of a label"
+          placeholder="Find by part of a label"
           autoCapitalize="none"
           enterKeyHint="next"
           submitBehavior="submit"
@@ -90,7 +90,14 @@ export function ArriveDialog(props: ArriveDialogProps): ReactElement {
   );
   const actions = (
     <>
-      <ArrivingTrain {...{ layout, trackId, free, refusal }} carIds={chosen} />
+      <ArrivingTrain
+        layout={layout}
+        trackId={trackId}
+        free={free}
+        refusal={refusal}
+        // The keyboard leaves a small phone no room for both the picture and what is found.
+        carIds={search ? [] : chosen}
+      />
       <Button
         label="Turn round"
         disabled={chosen.length < 2}
