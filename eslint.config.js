@@ -46,11 +46,11 @@ const KNOW_THE_LEAD = [
   'solver/{one-lead/*,solver-for.ts}',
   'wording/one-lead.ts',
   'records/{layout,plan}.ts',
-  'transfer/backup/check-layout.ts',
+  'transfer/{backup/check-layout,roster/preview}.ts',
   'storage/documents/layout-documents.ts',
   'puzzles/ready-made*.ts',
   'parts/layout-form/{basics.tsx,draft.ts,read-draft.ts}',
-  'screens/layout-editor/track-row.tsx',
+  'screens/layout-editor/{track-row.tsx,track-plan/*}',
 ];
 const OF_THE_LEAD = [
   'Identifier[name=/^(LEAD|leadLength|connected|holdOnLead|countLocoOnLead)$/]',

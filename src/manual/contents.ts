@@ -18,6 +18,7 @@ import { SETUP_TOPIC } from './topics/setup';
 import { SHEETS_TOPIC } from './topics/sheets';
 import { SOLVE_TOPIC } from './topics/solve';
 import { START_TOPIC } from './topics/start';
+import { TRACK_PLAN_TOPIC } from './topics/track-plan';
 import { WORDS_TOPIC } from './topics/words';
 
 /** In reading order. After a change here or to a topic, `npm run manual` rewrites docs/manual.md. */
@@ -25,6 +26,7 @@ export const TOPICS = {
   start: START_TOPIC,
   words: WORDS_TOPIC,
   layout: LAYOUT_TOPIC,
+  'track-plan': TRACK_PLAN_TOPIC,
   import: IMPORT_TOPIC,
   jmri: JMRI_TOPIC,
   plans: PLANS_TOPIC,

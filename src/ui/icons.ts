@@ -1,7 +1,9 @@
 import archive from '@lucide/icons/icons/archive';
+import arrowDown from '@lucide/icons/icons/arrow-down';
 import arrowLeft from '@lucide/icons/icons/arrow-left';
 import arrowLeftRight from '@lucide/icons/icons/arrow-left-right';
 import arrowRight from '@lucide/icons/icons/arrow-right';
+import arrowUp from '@lucide/icons/icons/arrow-up';
 import check from '@lucide/icons/icons/check';
 import chevronDown from '@lucide/icons/icons/chevron-down';
 import chevronLeft from '@lucide/icons/icons/chevron-left';
@@ -23,7 +25,10 @@ import gitBranch from '@lucide/icons/icons/git-branch';
 import house from '@lucide/icons/icons/house';
 import info from '@lucide/icons/icons/info';
 import lightbulb from '@lucide/icons/icons/lightbulb';
+import link from '@lucide/icons/icons/link';
+import list from '@lucide/icons/icons/list';
 import listOrdered from '@lucide/icons/icons/list-ordered';
+import mapPin from '@lucide/icons/icons/map-pin';
 import minus from '@lucide/icons/icons/minus';
 import paint from '@lucide/icons/icons/palette';
 import pause from '@lucide/icons/icons/pause';
@@ -31,12 +36,14 @@ import pencil from '@lucide/icons/icons/pencil';
 import play from '@lucide/icons/icons/play';
 import plus from '@lucide/icons/icons/plus';
 import redo2 from '@lucide/icons/icons/redo-2';
+import repeat from '@lucide/icons/icons/repeat';
 import rotateCcwClock from '@lucide/icons/icons/rotate-ccw-clock';
 import ruler from '@lucide/icons/icons/ruler';
 import scissors from '@lucide/icons/icons/scissors';
 import share2 from '@lucide/icons/icons/share-2';
 import skipBack from '@lucide/icons/icons/skip-back';
 import skipForward from '@lucide/icons/icons/skip-forward';
+import split from '@lucide/icons/icons/split';
 import square from '@lucide/icons/icons/square';
 import squareCheck from '@lucide/icons/icons/square-check';
 import star from '@lucide/icons/icons/star';
@@ -66,9 +73,11 @@ export const ICONS = {
   deal: dices,
   delete: trash,
   done: circleCheck,
+  down: arrowDown,
   edit: pencil,
   expand: chevronDown,
   first: skipBack,
+  flip: arrowLeftRight,
   forward: chevronRight,
   goLeft: arrowLeft,
   goRight: arrowRight,
@@ -78,12 +87,15 @@ export const ICONS = {
   home: house,
   importFile: download,
   info,
+  join: link,
   last: skipForward,
+  list,
   measure: ruler,
   minus,
   more: ellipsis,
   next: fastForward,
   open: circle,
+  oval: repeat,
   paint,
   part: scissors,
   pause,
@@ -94,13 +106,16 @@ export const ICONS = {
   share: share2,
   sheet: fileText,
   solve: wandSparkles,
+  spot: mapPin,
   star,
   table,
   target: flag,
   ticked: squareCheck,
+  trackPlan: split,
   train: trainFront,
   undo: undo2,
   unticked: square,
+  up: arrowUp,
   zoomIn,
   zoomOut,
 };

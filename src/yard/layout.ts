@@ -92,7 +92,7 @@ export const isTrackPlan = (layout: Layout): boolean => layout.joins !== undefin
 export const opposite = (side: Side): Side => (side === 'left' ? 'right' : 'left');
 
 /** A stored side as the user sees it, or the other way about. */
-export const asSeen = (layout: Layout, side: Side): Side =>
+export const asSeen = (layout: Pick<Layout, 'isFlipped'>, side: Side): Side =>
   layout.isFlipped ? opposite(side) : side;
 
 /** On a track plan the locomotive stands among the cars, under an id that no car can have. */

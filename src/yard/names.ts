@@ -33,9 +33,10 @@ export function parseName(
 export function parseTrackName(
   text: string,
   isTaken: (key: string) => boolean,
+  hasLead = true,
 ): Result<string, NameFault> {
   const key = trackNameKey(text);
-  if (key === LEAD_KEY) return fail({ kind: 'is-the-lead' });
+  if (hasLead && key === LEAD_KEY) return fail({ kind: 'is-the-lead' });
   return parseName(text, LIMITS.trackName, () => isTaken(key));
 }
 

@@ -1,29 +1,33 @@
 import { solve } from '@/solver/solve';
 import { replayPlan } from '@/yard/replay';
 import { carsOn } from '@/yard/state';
-import { countMet } from '@/yard/target';
+import { countMet, isSolved } from '@/yard/target';
 import { stepsFrom, walk } from '../support/search';
 import { NOW } from '../support/yards';
-import { EXAMPLE_YARD, READY_MADE_YARDS } from '@/puzzles/ready-made';
+import { EXAMPLE_YARD, READY_MADE_TRACK_PLANS, READY_MADE_YARDS } from '@/puzzles/ready-made';
 
 const build = (yard) => yard.build(() => ({ id: 'id', now: NOW }));
 
-test.each(READY_MADE_YARDS)('$name fits and can be solved', (yard) => {
-  const { layout, plan } = build(yard);
-  const search = solve({ layout, rules: plan, state: plan.start, targets: plan.targets });
-  let answer = search.next().value;
-  while (answer.status === 'unknown') answer = search.next().value;
-  const { fault, end } = replayPlan(layout, { ...plan, moves: answer.moves });
-  expect([fault, countMet({ layout, state: end, targets: plan.targets })]).toEqual([
-    null,
-    plan.targets.length,
-  ]);
-});
+test.each([...READY_MADE_YARDS, ...READY_MADE_TRACK_PLANS])(
+  '$name fits, has work to do, and can be solved',
+  (yard) => {
+    const { layout, plan } = build(yard);
+    const isSolvedAt = (state) => isSolved({ layout, state, targets: plan.targets });
+    const search = solve({ layout, rules: plan, state: plan.start, targets: plan.targets });
+    let answer = search.next().value;
+    while (answer.status === 'unknown') answer = search.next().value;
+    const { fault, end } = replayPlan(layout, { ...plan, moves: answer.moves });
+    expect([fault, isSolvedAt(plan.start), isSolvedAt(end)]).toEqual([null, false, true]);
+  },
+);
 
-test.each(READY_MADE_YARDS)('no two cars of $name look alike', (yard) => {
-  const { cars } = build(yard).layout;
-  expect(new Set(cars.map(({ colour, kind }) => `${colour} ${kind}`)).size).toBe(cars.length);
-});
+test.each([...READY_MADE_YARDS, ...READY_MADE_TRACK_PLANS])(
+  'no two cars of $name look alike',
+  (yard) => {
+    const { cars } = build(yard).layout;
+    expect(new Set(cars.map(({ colour, kind }) => `${colour} ${kind}`)).size).toBe(cars.length);
+  },
+);
 
 test('the example has six targets, none yet met', () => {
   const { plan } = build(EXAMPLE_YARD);

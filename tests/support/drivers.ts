@@ -5,7 +5,18 @@ import { writeBackup } from '@/transfer/backup/backup';
 export const car = (label) => new RegExp(`^Car ${label},`);
 export const track = (name) => new RegExp(`^Track ${name},`);
 
-/** Fills in a new layout from the home screen. Every car is 12 cm, with 1 cm of clearance. */
+/** Every car is 12 cm, with 1 cm of clearance. */
+export async function enterCars(user, cars) {
+  for (const [index, label] of [...cars].entries()) {
+    await user.tap('Add car');
+    await user.fill(`Car ${index + 1} label`, label);
+    if (index > 0) continue;
+    await user.fill('Car 1 length', '12');
+    await user.fill('Car 1 clearance', '1');
+  }
+}
+
+/** Fills in a new layout from the home screen. */
 export async function enterLayout(
   user,
   { lead = 60, tracks = { A: 100, B: 80 }, disconnected = [], cars = 'XYZ' } = {},
@@ -21,13 +32,7 @@ export async function enterLayout(
     await user.fill(`${row} length`, String(length));
     if (disconnected.includes(name)) await user.tap(`${row} connected to lead`, 'switch');
   }
-  for (const [index, label] of [...cars].entries()) {
-    await user.tap('Add car');
-    await user.fill(`Car ${index + 1} label`, label);
-    if (index > 0) continue;
-    await user.fill('Car 1 length', '12');
-    await user.fill('Car 1 clearance', '1');
-  }
+  await enterCars(user, cars);
   await user.tap('Save');
 }
 

@@ -1,6 +1,7 @@
 /** Whole jobs beyond the acceptance checks, written once for Jest and the browser. */
 import { car, enterLayout, move, seeCars, seeSteps, startPlan, track } from './drivers';
 import { DRIVING_FLOWS } from './driving-flows';
+import { EDITOR_FLOWS } from './editor-flows';
 import { PLANNER_FLOWS } from './planner-flows';
 import { TRANSFER_FLOWS } from './transfer-flows';
 
@@ -56,6 +57,7 @@ export const FLOWS = Object.entries({
   ...TRANSFER_FLOWS,
   ...PLANNER_FLOWS,
   ...DRIVING_FLOWS,
+  ...EDITOR_FLOWS,
 
   async 'the example opens with its targets still to meet'(user) {
     await user.tap('Try an example');

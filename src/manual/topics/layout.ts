@@ -40,6 +40,15 @@ export const LAYOUT_TOPIC: Topic = {
       ],
     },
     {
+      heading: 'Named spots, and what a track takes',
+      text: 'Tap the pin under a track, or **Spots and kinds** on a track plan.',
+      points: [
+        `**Add spot** names a place for one car, such as “Door 1”. A track has up to ${LIMITS.spots}, in the order that they lie. A plan can then send a car to one.`,
+        'The arrows change the order. You are asked first if a plan sends cars to both spots, and a spot that a plan uses cannot be deleted.',
+        '**Kinds of car it takes** tells Deal what to send there, such as tank cars to the fuel dealer. It never blocks a move.',
+      ],
+    },
+    {
       heading: 'Inches and prototype lengths',
       steps: [
         'Tap **Convert**, the ruler beside a length.',
@@ -61,5 +70,5 @@ export const LAYOUT_TOPIC: Topic = {
       text: 'A change that breaks a plan marks it **Needs review**. The plan keeps all its steps, and is well again once the layout fits it.',
     },
   ],
-  related: ['import', 'jmri', 'plans'],
+  related: ['track-plan', 'import', 'jmri', 'plans'],
 };

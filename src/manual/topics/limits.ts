@@ -15,13 +15,14 @@ export const LIMITS_TOPIC: Topic = {
       points: [
         'The diagram is not to scale.',
         'Couplers, turnouts and the way that cars roll are left out.',
-        'There is one locomotive, and every track is a dead end off one lead.',
+        'There is one locomotive, and nothing turns a train round: no reversing loop, wye or turntable.',
       ],
     },
     {
       heading: 'How much it holds',
       points: [
         `A layout holds ${LIMITS.tracks} tracks and ${LIMITS.cars} cars, and a plan ${LIMITS.steps} steps.`,
+        `A track plan holds ${LIMITS.joins} joins, and a track ${LIMITS.spots} named spots.`,
         `A spreadsheet or a JMRI file may be ${megabytes(LIMITS.rosterBytes)}.`,
         `A backup may be ${megabytes(LIMITS.backupBytes)}. Past that, share the layouts one at a time.`,
       ],

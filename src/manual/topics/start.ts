@@ -8,7 +8,7 @@ export const START_TOPIC: Topic = {
   sections: [
     {
       heading: 'See it work',
-      text: 'With no layouts yet, tap **Try an example**. Or pick one of the **Ready-made yards** on the home screen: a shelf yard, two Inglenooks and a club yard. Each comes with a job to do, and is yours to change.',
+      text: 'With no layouts yet, tap **Try an example**. Or pick one of the **Ready-made yards** on the home screen: a shelf yard, two Inglenooks and a club yard. **Timesaver and other track plans** shows five more, with run-rounds and spurs both ways. Each comes with a job to do, and is yours to change.',
     },
     {
       heading: 'Plan for your own yard',

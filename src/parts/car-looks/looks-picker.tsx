@@ -20,41 +20,65 @@ interface LooksPickerProps {
   onChange: (change: CarLooks) => void;
 }
 
-/** Every kind or every colour, each as a picture with its name. It is made for a dialog. */
-export function LooksPicker({ trait, looks, isMixed, onChange }: LooksPickerProps): ReactElement {
+interface LooksTilesProps {
+  label: string;
+  trait: Trait;
+  role: 'radio' | 'checkbox';
+  choices: readonly (string | undefined)[];
+  looks?: CarLooks;
+  isChosen: (choice: string | undefined) => boolean;
+  onPress: (change: CarLooks) => void;
+}
+
+/** Kinds or colours, each as a picture with its name. It is made for a dialog. */
+export function LooksTiles(props: LooksTilesProps): ReactElement {
+  const { label, trait, role, choices, looks, isChosen, onPress } = props;
   const styles = useStyles();
   const { least, picture } = TILES[trait];
   const room = useWindowDimensions().width - 2 * SPACE.l;
   const fitting = Math.floor(room / (least * Math.min(useTheme().textScale, 1.4)));
   const width = `${100 / Math.min(fitting, MOST_COLUMNS[trait])}%` as const;
   return (
-    <View style={styles.picker}>
+    <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={styles.tiles}>
+      {choices.map((value) => {
+        const change: CarLooks = { [trait]: value };
+        const name = nameOfTrait(change, trait);
+        return (
+          <View key={name} style={[styles.cell, { width }]}>
+            <Touchable
+              role={role}
+              label={name}
+              aria-checked={isChosen(value)}
+              style={[styles.tile, isChosen(value) && styles.chosen]}
+              onPress={() => onPress(change)}
+            >
+              <CarPicture car={{ ...looks, ...change }} width={picture} />
+              <Text variant="bar" style={styles.name}>
+                {name}
+              </Text>
+            </Touchable>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+/** One of every kind or every colour, or none. */
+export function LooksPicker({ trait, looks, isMixed, onChange }: LooksPickerProps): ReactElement {
+  return (
+    <View style={useStyles().picker}>
       <Text variant="smallStrong" tone="muted" aria-hidden>
         {TRAIT_NAMES[trait]}
       </Text>
-      <View role="radiogroup" aria-label={TRAIT_NAMES[trait]} style={styles.tiles}>
-        {[undefined, ...CHOICES[trait]].map((value) => {
-          const change: CarLooks = { [trait]: value };
-          const name = nameOfTrait(change, trait);
-          const isChosen = !isMixed && value === looks[trait];
-          return (
-            <View key={name} style={[styles.cell, { width }]}>
-              <Touchable
-                role="radio"
-                label={name}
-                aria-checked={isChosen}
-                style={[styles.tile, isChosen && styles.chosen]}
-                onPress={() => onChange(change)}
-              >
-                <CarPicture car={{ ...looks, ...change }} width={picture} />
-                <Text variant="bar" style={styles.name}>
-                  {name}
-                </Text>
-              </Touchable>
-            </View>
-          );
-        })}
-      </View>
+      <LooksTiles
+        label={TRAIT_NAMES[trait]}
+        role="radio"
+        choices={[undefined, ...CHOICES[trait]]}
+        {...{ trait, looks }}
+        isChosen={(value) => !isMixed && value === looks[trait]}
+        onPress={onChange}
+      />
     </View>
   );
 }

@@ -1,16 +1,26 @@
 import * as v from 'valibot';
-import { shallow } from 'zustand/vanilla/shallow';
+
 import { formatLength } from '@/wording/numbers';
 import { CAR_COLOURS, CAR_KINDS } from '@/yard/car-looks';
 import { SCALES, type Scale } from '@/yard/convert';
-import type { Car, Layout, TrackId } from '@/yard/layout';
+import { newTrack, type Car, type Layout, type TrackId } from '@/yard/layout';
 import { LEAD } from '@/yard/one-lead/places';
+import type { PlanFault } from '@/yard/replay';
+
+const listOf = <Item extends v.GenericSchema>(item: Item) =>
+  v.optional(v.pipe(v.array(item), v.readonly()));
+
+const Tick = v.optional(v.literal(true));
 
 const TrackDraft = v.object({
   id: v.string(),
   name: v.string(),
   length: v.string(),
   connected: v.boolean(),
+  keepClear: Tick,
+  row: v.optional(v.number()),
+  spots: listOf(v.object({ id: v.string(), name: v.string() })),
+  takes: listOf(v.picklist(CAR_KINDS)),
 });
 
 const CarDraft = v.object({
@@ -28,7 +38,10 @@ const CarDraft = v.object({
 export const Draft = v.object({
   name: v.string(),
   loco: v.string(),
-  lead: v.string(),
+  /** A track plan has joins instead. */
+  lead: v.optional(v.string()),
+  joins: listOf(v.object({ left: v.string(), right: v.string() })),
+  isFlipped: Tick,
   scale: v.optional(v.picklist(Object.keys(SCALES) as Scale[])),
   tracks: v.array(TrackDraft),
   cars: v.array(CarDraft),
@@ -40,15 +53,41 @@ export type CarDraft = v.InferOutput<typeof CarDraft>;
 
 export const fieldKey = (rowId: string, field: string): string => `${rowId}.${field}`;
 
+export const spotKey = (trackId: TrackId, spotId: string): string =>
+  fieldKey(trackId, `spots.${spotId}`);
+
+export const isKeyOf = (rowId: string, key = ''): boolean => key.startsWith(fieldKey(rowId, ''));
+
 /** The key of the field for the length of a track or the lead. */
 export const lengthField = (trackId: TrackId): string =>
   trackId === LEAD ? 'lead' : fieldKey(trackId, 'length');
+
+/** Where to begin mending a fault. One that no length cures only shows its track, with no keyboard. */
+export const fieldAtFault = ({ kind, trackId }: PlanFault['cause']): string =>
+  kind === 'not-joined' || kind === 'keep-clear' ? fieldKey(trackId, '') : lengthField(trackId);
 
 /** A field that the change sets to undefined goes altogether, as it does in storage. */
 export const changed = <Row extends object>(row: Row, change: Partial<NoInfer<Row>>): Row =>
   Object.fromEntries(
     Object.entries({ ...row, ...change }).filter(([, value]) => value !== undefined),
   ) as Row;
+
+export const withRow = <Whole extends Draft, List extends 'tracks' | 'cars'>(
+  draft: Whole,
+  list: List,
+  id: string,
+  change: (row: Draft[List][number]) => Draft[List][number],
+): Whole => ({ ...draft, [list]: draft[list].map((row) => (row.id === id ? change(row) : row)) });
+
+/** A track plan keeps no join to a track that has gone, and always has a track to build on. */
+export function tidied(draft: Draft): Draft {
+  if (!draft.joins) return draft;
+  if (draft.tracks.length === 0)
+    return { ...draft, tracks: [newTrack('main', 'Main', '')], joins: [] };
+  const ids = new Set(draft.tracks.map(({ id }) => id));
+  const joins = draft.joins.filter(({ left, right }) => ids.has(left) && ids.has(right));
+  return joins.length < draft.joins.length ? { ...draft, joins } : draft;
+}
 
 export const carDraftOf = (car: Car): CarDraft => ({
   ...car,
@@ -59,28 +98,31 @@ export const carDraftOf = (car: Car): CarDraft => ({
 export const draftOf = (layout: Layout | undefined): Draft => ({
   name: layout?.name ?? '',
   loco: layout ? formatLength(layout.locoLength) : '',
-  lead: layout ? formatLength(layout.leadLength) : '',
+  ...(layout?.joins
+    ? { joins: layout.joins, isFlipped: layout.isFlipped }
+    : { lead: layout ? formatLength(layout.leadLength) : '' }),
   scale: layout?.scale,
   tracks: (layout?.tracks ?? []).map((track) => ({ ...track, length: formatLength(track.length) })),
   cars: (layout?.cars ?? []).map(carDraftOf),
 });
 
-const sameRows = (a: readonly object[], b: readonly object[]): boolean =>
-  a.length === b.length && a.every((row, index) => row === b[index] || shallow(row, b[index]));
+export const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null;
 
-export const sameDraft = (a: Draft, b: Draft): boolean =>
-  a.name === b.name &&
-  a.loco === b.loco &&
-  a.lead === b.lead &&
-  a.scale === b.scale &&
-  sameRows(a.tracks, b.tracks) &&
-  sameRows(a.cars, b.cars);
+/** Compares drafts, or any parts of them. A field that is undefined is as good as left out. */
+export function isSame(a: unknown, b: unknown): boolean {
+  if (a === b) return true;
+  if (Array.isArray(a) && Array.isArray(b))
+    return a.length === b.length && a.every((item, index) => isSame(item, b[index]));
+  if (!isObject(a) || !isObject(b)) return false;
+  return Object.keys({ ...a, ...b }).every((key) => isSame(a[key], b[key]));
+}
 
 export const BASIC_FIELDS = ['name', 'loco', 'lead'];
 
 /** Every field's key, in the order that Next visits them. */
-export const fieldOrder = ({ tracks, cars }: Draft): string[] => [
-  ...BASIC_FIELDS,
+export const fieldOrder = ({ lead, tracks, cars }: Draft): string[] => [
+  ...BASIC_FIELDS.filter((key) => key !== 'lead' || lead !== undefined),
   ...tracks.flatMap(({ id }) => ['name', 'length'].map((field) => fieldKey(id, field))),
   ...cars.flatMap(({ id }) => ['label', 'length', 'clearance'].map((field) => fieldKey(id, field))),
 ];

@@ -1,7 +1,7 @@
 import { createContext, use, useState, type ReactElement } from 'react';
 import { Platform, type TextInputInstance } from 'react-native';
 import { Field, type FieldProps } from '@/ui/field';
-import { useTheme } from '@/ui/theme';
+import { makeStyles, SPACE, TOUCH, useTheme } from '@/ui/theme';
 import { ConvertButton } from './convert';
 import { useHasPaused } from './use-pause';
 
@@ -18,7 +18,7 @@ export const FormContext = createContext<Form | null>(null);
 const LENGTH_KEYS = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad';
 // A new car comes with the last one's lengths, which typing must replace and not add to. On the
 // web `selectTextOnFocus` acts a moment late, and would swallow a quick first key.
-const TYPED_OVER: Partial<FieldProps> =
+export const TYPED_OVER: Partial<FieldProps> =
   Platform.OS === 'web'
     ? { onFocus: ({ target }) => (target as unknown as HTMLInputElement).select() }
     : { selectTextOnFocus: true };
@@ -64,8 +64,11 @@ export function FormField(props: FormFieldProps & { isLength?: boolean }): React
 }
 
 /** Centimetres, with Convert beside them. */
-export function LengthField(props: FormFieldProps): ReactElement {
-  const isCompact = useTheme().textScale > 1.3 || props.caption === null;
+export function LengthField({
+  isCompact,
+  ...props
+}: FormFieldProps & { isCompact?: boolean }): ReactElement {
+  const isLarge = useTheme().textScale > 1.3;
   return (
     <FormField
       {...props}
@@ -74,10 +77,17 @@ export function LengthField(props: FormFieldProps): ReactElement {
       accessory={
         <ConvertButton
           of={props.label}
-          isCompact={isCompact}
+          isCompact={isCompact || isLarge || props.caption === null}
           fills={[{ onFill: props.onChangeText }]}
         />
       }
     />
   );
 }
+
+/** Styles for a name and a length that share a line while there is room. */
+export const useNameAndLength = makeStyles(({ textScale }) => ({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACE.xs },
+  name: { flexGrow: 3, flexBasis: 76 * textScale },
+  length: { flexGrow: 1, flexBasis: 96 * textScale + TOUCH },
+}));

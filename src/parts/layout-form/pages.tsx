@@ -3,7 +3,7 @@ import { IconButton } from '@/ui/button';
 import { Fill, Row } from '@/ui/card';
 import { Select } from '@/ui/select';
 import { Text } from '@/ui/text';
-import { fieldKey } from './draft';
+import { isKeyOf } from './draft';
 import type { Wanted } from './use-form';
 
 /** Every row on the page adds to what a key press costs. */
@@ -25,7 +25,7 @@ export function Pages<Item extends { id: string }>(props: PagesProps<Item>): Rea
   const [followed, setFollowed] = useState<Wanted>();
   if (wanted !== followed) {
     setFollowed(wanted);
-    const index = items.findIndex(({ id }) => wanted?.key.startsWith(fieldKey(id, '')));
+    const index = items.findIndex(({ id }) => isKeyOf(id, wanted?.key));
     if (index >= 0) setChosen(Math.floor(index / PAGE));
   }
   const count = Math.max(1, Math.ceil(items.length / PAGE));

@@ -1,11 +1,11 @@
 import { describeLengthFault, describeNameFault } from '@/wording/faults';
 import { tidyNote } from '@/yard/car-looks';
-import type { Car, Layout, Stamp, Track } from '@/yard/layout';
+import type { Car, Layout, Spot, Stamp, Track } from '@/yard/layout';
 import { CLEARANCE_RANGE, LENGTH_RANGE, parseLength, type Millimetres } from '@/yard/length';
 import { LIMITS } from '@/yard/limits';
 import { nameKey, parseName, parseTrackName, trackNameKey, type NameFault } from '@/yard/names';
 import type { Result } from '@/yard/result';
-import { fieldKey, type CarDraft, type Draft, type TrackDraft } from './draft';
+import { changed, fieldKey, spotKey, type CarDraft, type Draft, type TrackDraft } from './draft';
 
 export interface Reading {
   /** Sound only when there are no errors. */
@@ -58,14 +58,27 @@ function listReader<Row extends object, Value>(
   };
 }
 
-const readTracks = listReader<TrackDraft, Track>(
-  ({ name }) => trackNameKey(name),
-  (track, fields, isTaken) => ({
-    ...track,
-    name: fields.name(fieldKey(track.id, 'name'), parseTrackName(track.name, isTaken)),
-    length: fields.length(fieldKey(track.id, 'length'), track.length),
-  }),
-);
+function readSpots({ id, spots = [] }: TrackDraft, fields: Fields): Spot[] {
+  return spots.map((spot) => {
+    const isTaken = (key: string): boolean =>
+      spots.some((other) => other !== spot && nameKey(other.name) === key);
+    const name = parseName(spot.name, LIMITS.spotName, isTaken);
+    return { ...spot, name: fields.name(spotKey(id, spot.id), name) };
+  });
+}
+
+const trackReader = (hasLead: boolean) =>
+  listReader<TrackDraft, Track>(
+    ({ name }) => trackNameKey(name),
+    (track, fields, isTaken) => ({
+      ...track,
+      name: fields.name(fieldKey(track.id, 'name'), parseTrackName(track.name, isTaken, hasLead)),
+      length: fields.length(fieldKey(track.id, 'length'), track.length),
+      ...(track.spots && { spots: readSpots(track, fields) }),
+    }),
+  );
+
+const [readYardTracks, readJoinedTracks] = [trackReader(true), trackReader(false)];
 
 const readCars = listReader<CarDraft, Car>(
   ({ label }) => nameKey(label),
@@ -85,14 +98,15 @@ const readCars = listReader<CarDraft, Car>(
 );
 
 export function readDraft(draft: Draft, isNameTaken?: (key: string) => boolean): Reading {
+  const { name, loco, lead, tracks, cars, ...untyped } = draft;
   const fields = new Fields();
   const measured = {
-    name: fields.name('name', parseName(draft.name, LIMITS.layoutName, isNameTaken)),
-    locoLength: fields.length('loco', draft.loco),
-    leadLength: fields.length('lead', draft.lead),
-    ...(draft.scale && { scale: draft.scale }),
-    tracks: readTracks(draft.tracks, fields),
-    cars: readCars(draft.cars, fields),
+    name: fields.name('name', parseName(name, LIMITS.layoutName, isNameTaken)),
+    locoLength: fields.length('loco', loco),
+    leadLength: lead === undefined ? 0 : fields.length('lead', lead),
+    ...changed(untyped, {}),
+    tracks: (lead === undefined ? readJoinedTracks : readYardTracks)(tracks, fields),
+    cars: readCars(cars, fields),
   };
   return { measured, errors: new Map(fields.errors) };
 }

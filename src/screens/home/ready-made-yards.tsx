@@ -50,21 +50,18 @@ function YardCard({ yard }: { yard: ReadyMadeYard }): ReactElement {
 export function ReadyMadeYards(): ReactElement {
   const styles = useStyles();
   const [showsAll, setShowsAll] = useState(false);
-  const yards = showsAll ? [...READY_MADE_YARDS, ...READY_MADE_TRACK_PLANS] : READY_MADE_YARDS;
+  const cardOf = (yard: ReadyMadeYard): ReactElement => <YardCard key={yard.key} yard={yard} />;
   return (
     <Column style={styles.section}>
       <Heading style={styles.heading}>Ready-made yards</Heading>
-      {yards.map((yard) => (
-        <YardCard key={yard.key} yard={yard} />
-      ))}
-      {!showsAll && (
-        <Button
-          label="Timesaver and other track plans"
-          icon="add"
-          kind="quiet"
-          onPress={() => setShowsAll(true)}
-        />
-      )}
+      {READY_MADE_YARDS.map(cardOf)}
+      <Button
+        label="Timesaver and other track plans"
+        icon={showsAll ? 'collapse' : 'expand'}
+        kind="quiet"
+        onPress={() => setShowsAll(!showsAll)}
+      />
+      {showsAll && READY_MADE_TRACK_PLANS.map(cardOf)}
     </Column>
   );
 }

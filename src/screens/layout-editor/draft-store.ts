@@ -2,19 +2,31 @@ import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { keepDraft, loadDraft } from '@/parts/drafts/drafts';
-import { Draft, sameDraft } from '@/parts/layout-form/draft';
+import { Draft, isSame, tidied } from '@/parts/layout-form/draft';
 import { readDraft, type Reading } from '@/parts/layout-form/read-draft';
 import { dismissToast } from '@/ui/toast';
 import { rebaseDraft } from './rebase';
 
-export type Edit = (change: (draft: Draft) => Draft) => void;
+export type Change = (draft: Draft) => Draft;
+export type Edit = (change: Change) => void;
+
+interface Undoable {
+  message: string;
+  /** Takes that one edit back, and leaves whatever was typed since. */
+  undo(): void;
+}
 
 interface DraftState extends Reading {
   draft: Draft;
   hasChanges: boolean;
   /** It holds changes from before this visit. */
   isRestored: boolean;
+  /** The latest last. */
+  undoables: readonly Undoable[];
   edit: Edit;
+  editUndoably(message: string, change: Change): Undoable;
+  /** Goes back to what is saved. */
+  discard(): void;
   /** Stops keeping the draft, once it is saved or discarded. */
   forget(): void;
 }
@@ -32,16 +44,17 @@ export function makeDraftStore(
 ): DraftStore {
   const kept = loadDraft(key, Kept);
   const first = kept ? rebaseDraft(kept.base, kept.draft, base) : base;
-  const isRestored = !sameDraft(first, base);
+  const isRestored = !isSame(first, base);
   return createStore((set, get) => ({
     ...readDraft(first, isNameTaken),
     draft: first,
     hasChanges: isRestored,
     isRestored,
+    undoables: [],
     edit(change) {
       const old = get();
       const draft = change(old.draft);
-      const hasChanges = !sameDraft(draft, base);
+      const hasChanges = !isSame(draft, base);
       const { errors, measured } = readDraft(draft, isNameTaken);
       keepDraft(key, hasChanges ? { base, draft } : undefined);
       set({
@@ -51,6 +64,25 @@ export function makeDraftStore(
         isRestored: old.isRestored && hasChanges,
         errors: shallow(errors, old.errors) ? old.errors : errors,
       });
+    },
+    editUndoably(message, change) {
+      const { draft: before, edit, undoables } = get();
+      const after = tidied(change(before));
+      const undoable: Undoable = {
+        message,
+        undo() {
+          if (!get().undoables.includes(undoable)) return;
+          edit((draft) => rebaseDraft(after, before, draft));
+          set({ undoables: get().undoables.filter((other) => other !== undoable) });
+        },
+      };
+      edit(() => after);
+      set({ undoables: [...undoables, undoable] });
+      return undoable;
+    },
+    discard() {
+      get().edit(() => base);
+      set({ undoables: [] });
     },
     forget() {
       // An Undo still on offer would begin the draft again.

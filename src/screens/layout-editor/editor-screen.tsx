@@ -1,133 +1,56 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { newStamp, now } from '@/device/stamp';
+import { newStamp } from '@/device/stamp';
 import { RestoredBanner } from '@/parts/drafts/draft-banner';
 import { draftKeys } from '@/parts/drafts/drafts';
-import { BasicFields, warningOn } from '@/parts/layout-form/basics';
 import { ScaleContext } from '@/parts/layout-form/convert';
-import { draftOf, fieldKey, fieldOrder, type Draft } from '@/parts/layout-form/draft';
+import { draftOf } from '@/parts/layout-form/draft';
 import { FormScroll } from '@/parts/layout-form/form-scroll';
-import { useForm } from '@/parts/layout-form/use-form';
 import { HelpButton } from '@/parts/navigation/help';
 import { Missing } from '@/parts/navigation/missing';
 import { routes } from '@/parts/navigation/routes';
 import { useLibrary } from '@/storage/hooks';
 import { Button, ButtonRow } from '@/ui/button';
-import { Card } from '@/ui/card';
 import { Banner } from '@/ui/notice';
 import { goBack, Screen } from '@/ui/screen';
-import { showProblem } from '@/ui/toast';
-import { useLeaveGuard } from '@/ui/use-leave-guard';
 import type { Scale } from '@/yard/convert';
 import { isAmong } from '@/yard/names';
+import { BasicsCard } from './basics-card';
 import { CarsCard } from './cars-card';
-import { keepUsedRows } from './deleting';
-import { makeDraftStore, type DraftStore } from './draft-store';
-import { exportRoster } from './export-roster';
+import { keepUsedParts } from './deleting';
+import { makeDraftStore } from './draft-store';
+import { WantedSpots } from './spots/spots-dialog';
+import { TrackPlanOffer } from './track-plan/offer';
+import { TrackPlanCards } from './track-plan/track-plan-cards';
 import { TracksCard } from './tracks-card';
-
-function BasicsCard({ store }: { store: DraftStore }): ReactElement {
-  const { edit, errors, ...basics } = useStore(
-    store,
-    useShallow(({ draft: { name, loco, lead }, errors, edit }) => ({
-      name,
-      loco,
-      lead,
-      errors,
-      edit,
-    })),
-  );
-  return (
-    <Card>
-      <BasicFields
-        value={basics}
-        errors={errors}
-        onChange={(change) => edit((draft) => ({ ...draft, ...change }))}
-      />
-    </Card>
-  );
-}
-
-/** Next on the last car adds a row, which is no car until something is typed in it. */
-function withoutSpareRow(draft: Draft, saved: Draft): Draft {
-  const [before, last] = draft.cars.slice(-2);
-  const isSpare =
-    last?.label === '' &&
-    !(last.kind ?? last.colour ?? last.note) &&
-    last.length === before?.length &&
-    last.clearance === before.clearance &&
-    !saved.cars.some(({ id }) => id === last.id);
-  return isSpare ? { ...draft, cars: draft.cars.slice(0, -1) } : draft;
-}
+import { useSaving } from './use-saving';
 
 function Editor({ id }: { id: string }): ReactElement {
   const library = useLibrary();
   const { field, note } = useLocalSearchParams<{ field?: string; note?: string }>();
-  const [{ layout: basedOn, saved, store }] = useState(() => {
+  const [{ basedOn, saved, editing }] = useState(() => {
     const { layouts } = library.store.getState();
     const layout = layouts.get(id);
     const saved = draftOf(layout);
     const names = [...layouts.values()].map(({ name }) => name);
-    const key = draftKeys.layout(layout?.id);
-    return { layout, saved, store: makeDraftStore(key, saved, isAmong(names, layout?.name)) };
+    const store = makeDraftStore(draftKeys.layout(layout?.id), saved, isAmong(names, layout?.name));
+    return { basedOn: layout, saved, editing: { library, layoutId: id, store } };
   });
-  const { edit, forget, hasChanges, isRestored, scale } = useStore(
+  const { store } = editing;
+  const { edit, discard, isRestored, scale, hasLead } = useStore(
     store,
-    useShallow(({ edit, forget, hasChanges, isRestored, draft: { scale } }) => ({
+    useShallow(({ edit, discard, isRestored, draft: { scale, lead } }) => ({
       edit,
-      forget,
-      hasChanges,
+      discard,
       isRestored,
       scale,
+      hasLead: lead !== undefined,
     })),
   );
-  const [isChecked, setChecked] = useState(false);
-  const { form, wanted, goTo } = useForm(
-    () => fieldOrder(store.getState().draft),
-    isChecked,
-    field,
-  );
-  // The guard draws the navigator again, which need not hold up the key that set it.
-  const release = useLeaveGuard(useDeferredValue(hasChanges), forget);
-  useEffect(
-    () => void keepUsedRows({ library, layoutId: id, store }, saved),
-    [library, id, store, saved],
-  );
-
-  /** Shows the first of these fields that needs mending, if any does. */
-  function showMistake(keys: Iterable<string>): boolean {
-    const [mistake] = keys;
-    if (mistake === undefined) return false;
-    setChecked(true);
-    goTo(mistake);
-    return true;
-  }
-
-  function exportCars(): void {
-    edit((typed) => withoutSpareRow(typed, saved));
-    const { draft, errors, measured } = store.getState();
-    const carKeys = [...errors.keys()].filter((key) =>
-      draft.cars.some((car) => key.startsWith(fieldKey(car.id, ''))),
-    );
-    if (!showMistake(carKeys)) void exportRoster(draft.name, measured.cars);
-  }
-
-  /** False when a field needs mending. */
-  function save(): boolean {
-    edit((draft) => withoutSpareRow(draft, saved));
-    const { draft, errors, measured, hasChanges: isChanged } = store.getState();
-    if (showMistake(errors.keys())) return false;
-    release();
-    forget();
-    if (!isChanged) return true;
-    const warning = warningOn(draft);
-    if (warning) showProblem(warning);
-    const createdAt = basedOn?.createdAt ?? now();
-    library.saveLayout({ ...measured, id, createdAt, updatedAt: now() }, basedOn);
-    return true;
-  }
+  const { form, wanted, goTo, save, exportCars, ...leaving } = useSaving(editing, basedOn, field);
+  useEffect(() => void keepUsedParts(editing, saved), [editing, saved]);
 
   const footer = (
     <>
@@ -149,16 +72,19 @@ function Editor({ id }: { id: string }): ReactElement {
     <Screen
       title={basedOn ? 'Edit layout' : 'New layout'}
       subtitle={basedOn?.name}
-      actions={<HelpButton topic="layout" />}
+      actions={<HelpButton topic={hasLead ? 'layout' : 'track-plan'} />}
       footer={footer}
     >
       <ScaleContext value={{ scale, onScale }}>
         <FormScroll form={form}>
-          {isRestored && <RestoredBanner onDiscard={() => edit(() => saved)} />}
-          <BasicsCard store={store} />
-          <TracksCard {...list} />
+          {isRestored && <RestoredBanner onDiscard={discard} />}
+          <BasicsCard store={store}>
+            {hasLead && <TrackPlanOffer editing={editing} isSaved={!!basedOn} {...leaving} />}
+          </BasicsCard>
+          {hasLead ? <TracksCard {...list} /> : <TrackPlanCards {...list} />}
           <CarsCard {...list} onExport={exportCars} />
         </FormScroll>
+        <WantedSpots editing={editing} wanted={wanted} />
       </ScaleContext>
     </Screen>
   );

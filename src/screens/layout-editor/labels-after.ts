@@ -2,7 +2,12 @@ import { LIMITS } from '@/yard/limits';
 import { nameKey } from '@/yard/names';
 
 /** Labels that count on from `label`: "SP 09" gives "SP 10", and "Box" gives "Box 2". */
-export function labelsAfter(label: string, count: number, taken: readonly string[]): string[] {
+export function labelsAfter(
+  label: string,
+  count: number,
+  taken: readonly string[],
+  max: number = LIMITS.carLabel,
+): string[] {
   const [, stem = `${label.trim() || 'Car'} `, digits = '1'] =
     /^(.*?)(\d{1,9})$/.exec(label.trim()) ?? [];
   const keys = new Set(taken.map(nameKey));
@@ -11,7 +16,7 @@ export function labelsAfter(label: string, count: number, taken: readonly string
     const suffix = String(number).padStart(digits.length, '0');
     const next =
       Array.from(stem)
-        .slice(0, LIMITS.carLabel - suffix.length)
+        .slice(0, max - suffix.length)
         .join('') + suffix;
     if (!keys.has(nameKey(next))) labels.push(next);
   }

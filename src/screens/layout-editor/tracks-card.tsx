@@ -33,7 +33,9 @@ export function TracksCard(props: ListCardProps): ReactElement {
         noun="Tracks"
         items={rows}
         wanted={wanted}
-        renderRow={({ id }, index) => <TrackRow key={id} {...{ layoutId, store, id, index }} />}
+        renderRow={({ id }, index) => (
+          <TrackRow key={id} {...{ layoutId, store, id, index, goTo }} />
+        )}
       />
       <Button label="Add track" icon="add" onPress={add} />
     </Card>

@@ -1,10 +1,12 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { changed, fieldKey, type Draft } from '@/parts/layout-form/draft';
+import { changed, fieldKey, withRow, type Draft } from '@/parts/layout-form/draft';
 import type { Wanted } from '@/parts/layout-form/use-form';
 import { useLibrary } from '@/storage/hooks';
-import { deleteRow, type List } from './deleting';
+import { carPart, deletePart, trackPart } from './deleting';
 import type { DraftStore } from './draft-store';
+
+type List = 'tracks' | 'cars';
 
 interface InLayout {
   layoutId: string;
@@ -48,10 +50,10 @@ export function useRow<Name extends List>(
   return {
     item,
     change: (change) =>
-      store.getState().edit((draft) => ({
-        ...draft,
-        [list]: draft[list].map((old) => (old.id === id ? changed(old, change) : old)),
-      })),
-    remove: () => void deleteRow({ library, layoutId, store }, list, id),
+      store.getState().edit((draft) => withRow(draft, list, id, (old) => changed(old, change))),
+    remove() {
+      const row = store.getState().draft[list][index]!;
+      void deletePart({ library, layoutId, store }, 'label' in row ? carPart(row) : trackPart(row));
+    },
   };
 }

@@ -26,6 +26,8 @@ type Faults = Partial<Record<keyof CarText | 'row', string>>;
 export interface Existing {
   cars: readonly NewCar[];
   tracks: readonly Pick<Track, 'name' | 'length'>[];
+  /** 0 where there is no lead, so that a track may have its name. */
+  leadLength?: number;
 }
 
 export type PreviewRow = { row: Row; text: CarText; looks: ReturnType<LooksReader['looksOf']> } & (
@@ -137,7 +139,7 @@ export function previewRoster(
     const isRepeat = (key: string): boolean => seen.size === seen.add(key).size;
     const label = isOfCars
       ? parseName(text.label, LIMITS.carLabel, isRepeat)
-      : parseTrackName(text.label, isRepeat);
+      : parseTrackName(text.label, isRepeat, existing.leadLength !== 0);
     const { length, clearance } = measure(row, text);
     const faults: Faults = {};
     if (!label.ok) faults.label = describeNameFault(label.fault, isOfCars ? 'label' : 'name');

@@ -19,7 +19,11 @@ function indexEnds(joins: readonly Join[]): Map<TrackId, Ends> {
 }
 
 /** The tracks that one end of a track leads to. With none, that end is a buffer. */
-export function joinedAt({ joins = [] }: Layout, trackId: TrackId, side: Side): readonly TrackId[] {
+export function joinedAt(
+  { joins = [] }: Pick<Layout, 'joins'>,
+  trackId: TrackId,
+  side: Side,
+): readonly TrackId[] {
   const ends = endsByJoins.get(joins) ?? indexEnds(joins);
   return (ends.get(trackId) ?? BUFFERS)[side];
 }

@@ -7,7 +7,7 @@ export type Unsoundness =
   | { kind: 'join-to-unknown' | 'joined-to-itself'; trackId: TrackId }
   | { kind: 'joined-twice'; join: Join };
 
-export const joinKey = ({ left, right }: Join): string => `${left} ${right}`;
+const joinKey = ({ left, right }: Join): string => `${left} ${right}`;
 
 export function findUnsoundness(layout: Layout): Unsoundness | null {
   const { joins, tracks } = layout;

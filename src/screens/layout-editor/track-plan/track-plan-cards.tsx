@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { PlanPicture } from '@/board/track-plan/plan-picture';
+import { newId } from '@/device/stamp';
+import { draftOf, fieldKey } from '@/parts/layout-form/draft';
+import { asSeen, type Layout, type TrackId } from '@/yard/layout';
+import { parseLength } from '@/yard/length';
+import type { ListCardProps } from '../use-rows';
+import { addAtEnd, nameIn, type PlanDraft } from './edits';
+import { PlanTools } from './plan-tools';
+import { TrackPanel } from './track-panel';
+import { useBuilding } from './use-building';
+
+/** Of the window's height, so that the chosen track's fields show under the drawing. */
+const DRAWING_SHARE = 0.45;
+
+const BLANK = {
+  id: '',
+  name: '',
+  locoLength: 0,
+  leadLength: 0,
+  cars: [],
+  createdAt: '',
+  updatedAt: '',
+};
+
+/** What there is to draw, however little has been typed. */
+const sketchOf = (plan: PlanDraft): Layout => ({
+  ...BLANK,
+  joins: plan.joins,
+  isFlipped: plan.isFlipped,
+  tracks: plan.tracks.map((track) => {
+    const length = parseLength(track.length);
+    return { ...track, name: nameIn(plan, track.id), length: length.ok ? length.value : 0 };
+  }),
+});
+
+/** The drawing, and under it all that can be said of the chosen track or added to it. */
+export function TrackPlanCards({ layoutId, store, wanted, goTo }: ListCardProps): ReactElement {
+  // Only these, so that typing elsewhere in the form draws nothing here again.
+  const {
+    tracks,
+    joins = [],
+    isFlipped,
+  } = useStore(
+    store,
+    useShallow(({ draft: { tracks, joins, isFlipped } }) => ({ tracks, joins, isFlipped })),
+  );
+  const misnamed = useStore(
+    store,
+    useShallow(({ errors }) =>
+      tracks.map(({ id }) => id).filter((id) => errors.has(fieldKey(id, 'name'))),
+    ),
+  );
+  const plan = { ...draftOf(undefined), tracks, joins, isFlipped };
+  const layout = sketchOf(plan);
+  const building = useBuilding(store, plan, wanted);
+  const { chosenId: id, choose, build } = building;
+  const index = tracks.findIndex((track) => track.id === id);
+  const verdictFor = (other: TrackId) =>
+    other !== id && misnamed.includes(other) ? { fits: false, text: 'Needs a name' } : undefined;
+  return (
+    <>
+      <View>
+        <PlanPicture
+          layout={layout}
+          chosen={id}
+          maxHeight={useWindowDimensions().height * DRAWING_SHARE}
+          verdictFor={verdictFor}
+          ends={{
+            labelFor: (side) => `Add a track at the ${asSeen(layout, side)} end`,
+            onPress: (side) => build((draft) => addAtEnd(draft, { id, side }, newId)),
+          }}
+          onTapTrack={choose}
+        />
+        <PlanTools store={store} layout={layout} {...building} />
+      </View>
+      <TrackPanel {...{ layoutId, store, id, index, layout, build, goTo }} />
+    </>
+  );
+}
