@@ -8,7 +8,7 @@ import { drawPicture } from '@/drawing/fit';
 import { carsOf, paintYard } from '@/drawing/paint-yard';
 import { pathOfBox } from '@/drawing/paths';
 import { FONT_SIZE } from '@/drawing/sizes';
-import { shortenToFit } from '@/drawing/text-width';
+import { shortenToFit, textWidth } from '@/drawing/text-width';
 import { Touchable } from '@/ui/touchable';
 import type { CarId, TrackId } from '@/yard/layout';
 import { placeOf } from '@/yard/rules';
@@ -22,19 +22,18 @@ import { useScene } from './scene';
 const TALLEST_ROW = 44;
 const NAMES_WIDTH = 84;
 const LINE = 12;
-const LEAST_NAME = 36;
 
 /** As many names as there is room for: in a margin of `namesWidth`, or with none each under its rail. */
-function namesOf({ layout }: Yard, { tracks }: Drawing, namesWidth: number) {
+function namesOf({ layout }: Yard, drawing: Drawing, namesWidth: number) {
   const names: (Box & { id: TrackId; name: string })[] = [];
-  for (const { id, plate, rail, area } of tracks) {
+  for (const { id, plate, rail } of drawing.tracks) {
+    const name = shortenToFit(placeOf(layout, id).name, FONT_SIZE.leastCaption, NAMES_WIDTH - 6);
+    const width = namesWidth || textWidth(name, FONT_SIZE.leastCaption) + 4;
     const box = namesWidth
-      ? { x: 0, y: rail.y - LINE * 0.75, width: namesWidth, height: LINE }
-      : { x: rail.left, y: rail.y + 1, width: area.x + area.width - rail.left, height: LINE };
-    if (plate.isBrief || box.width < LEAST_NAME || names.some((other) => overlap(other, box)))
-      continue;
-    const name = shortenToFit(placeOf(layout, id).name, FONT_SIZE.leastCaption, box.width - 6);
-    names.push({ ...box, id, name });
+      ? { x: 0, y: rail.y - LINE * 0.75, width, height: LINE }
+      : { x: Math.min(rail.left, drawing.width - width), y: rail.y + 2, width, height: LINE };
+    if (!plate.isBrief && !names.some((other) => overlap(other, box)))
+      names.push({ ...box, id, name });
   }
   return names;
 }
@@ -90,7 +89,12 @@ export function Overview(props: OverviewProps): ReactElement {
           {namesOf(yard, drawing, namesWidth).map(({ id, name, ...box }) => (
             <Text
               key={id}
-              style={[type.figures, styles.name, placeAt(box), !hasColumns && styles.beside]}
+              style={[
+                type.figures,
+                styles.name,
+                placeAt(box),
+                hasColumns ? { backgroundColor: colors.surface } : styles.beside,
+              ]}
               numberOfLines={1}
               allowFontScaling={false}
             >

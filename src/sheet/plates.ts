@@ -43,6 +43,6 @@ export function stackedPlate(yard: Yard, { id, plate }: DrawnTrack): Html {
   const shown = lines.slice(0, Math.max(1, Math.floor(plate.height / TYPE.line)));
   return markup`${shown.map((choices, index) => {
     const { text, size } = fitLine(choices, index ? TYPE.figures : TYPE.name, plate.width);
-    return markup`<text class="plate" x="${plate.x}" y="${plate.y + (index + 0.85) * TYPE.line}" font-size="${size}"${index === 0 && markup` font-weight="bold"`}>${isolated(text)}</text>`;
+    return markup`<text class="plate" x="${plate.x}" y="${plate.y + (index + 0.75) * TYPE.line}" font-size="${size}"${index === 0 && markup` font-weight="bold"`}>${isolated(text)}</text>`;
   })}`;
 }

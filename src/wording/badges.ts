@@ -15,30 +15,39 @@ const isNumber = (part: string[]): boolean => /\d/.test(part[0]!);
 const isShort = (parts: string[][]): boolean => parts.flat().length <= SHORT;
 
 /** The best first: "F1" for "Freight 1", then "F", "FH" for "Freight house", "Fu" for "Fuel". */
-function* candidatesFor(parts: string[][], isInitialShared: boolean): Generator<string> {
+function* candidatesFor(parts: string[][], rivals: string[][][]): Generator<string> {
   const [first = [], ...others] = parts;
   const initial = initialOf(parts);
   const number = parts.find(isNumber)?.slice(-3).join('');
   if (isShort(parts)) yield parts.flat().join('');
   if (number) yield isNumber(first) || number.length > SHORT ? number : initial + number;
-  if (!isInitialShared) yield initial;
+  if (rivals.length === 0) yield initial;
   for (const word of others)
     yield (number && isNumber(first) ? number : initial) + initialOf([word]);
-  for (const letter of parts.flat().slice(1)) yield initial + letter.toLowerCase();
+  const letters = parts.flat();
+  // "Mn" and "Ml" for Mine and Mill, since "Mi" could be either.
+  const spelt = rivals.map((rival) => rival.flat());
+  const telling = letters.filter(
+    (letter, at) => at > 0 && spelt.every((rival) => rival[at] !== letter),
+  );
+  for (const letter of [...telling, ...letters.slice(1)]) yield initial + letter.toLowerCase();
   for (let count = 1; ; count++) yield `${initial}${count}`;
 }
 
 /** A mark of a few characters for each track, unlike every other whatever the letter case. */
 export function badgesOf(tracks: readonly Pick<Track, 'id' | 'name'>[]): Map<TrackId, string> {
   const named = tracks.map(({ id, name }) => ({ id, parts: partsOf(name) }));
-  const initials = named.map(({ parts }) => initialOf(parts));
+
+  const all = named.map(({ parts }) => parts);
+  const initials = all.map(initialOf);
   const badges = new Map<TrackId, string>();
   const taken = new Set<string>();
   // A track called "F1" has first claim to that badge.
   named.sort((a, b) => Number(isShort(b.parts)) - Number(isShort(a.parts)));
   for (const { id, parts } of named) {
-    const isInitialShared = initials.filter((each) => each === initialOf(parts)).length > 1;
-    for (const badge of candidatesFor(parts, isInitialShared)) {
+    const initial = initialOf(parts);
+    const rivals = all.filter((other, at) => other !== parts && initials[at] === initial);
+    for (const badge of candidatesFor(parts, rivals)) {
       if (taken.has(badge.toLowerCase())) continue;
       taken.add(badge.toLowerCase());
       badges.set(id, badge);

@@ -8,9 +8,9 @@ import { makeTrackPlan } from './track-plans';
 import { NOW } from './yards';
 
 /** Each ready-made track plan as a yard at its start, with its plan. */
-export const READY_MADE = READY_MADE_TRACK_PLANS.map(({ name, build }) => {
+export const READY_MADE = READY_MADE_TRACK_PLANS.map(({ key, name, build }) => {
   let count = 0;
-  const { layout, plan } = build(() => ({ id: `id${++count}`, now: NOW }));
+  const { layout, plan } = build(() => ({ id: `${key}-${++count}`, now: NOW }));
   return { name, layout, plan, rules: plan, state: plan.start };
 });
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { badgesOf } from '@/wording/badges';
+import { badgesOf, markOfPlace } from '@/wording/badges';
 import { shortLabelsOf } from '@/wording/short-labels';
+import { LOCO } from '@/yard/layout';
 
 const endings = (...labels) => {
   const short = shortLabelsOf(labels.map((label) => ({ id: label, label })));
@@ -59,6 +60,10 @@ test.each([
     ['F1', 'F2', 'Fu'],
   ],
   [
+    ['Mine', 'Mill'],
+    ['Mn', 'Ml'],
+  ],
+  [
     ['Arrival', 'Track 2', '12', 'B'],
     ['A', '2', '12', 'B'],
   ],
@@ -78,4 +83,17 @@ test('no two tracks share a badge', () => {
     }),
     { seed: 1 },
   );
+});
+
+test.each([
+  [{}, ''],
+  [{ order: 2 }, '·2'],
+  [{ block: 2 }, '(2)'],
+  [{ spotId: 'Door 2' }, '·D2'],
+  [{ spotId: 'Coal' }, '·C'],
+  [{ carId: LOCO, order: 1 }, ''],
+])('the target %j is marked “%s”', (fields, mark) => {
+  const spots = ['Door 1', 'Door 2', 'Coal'].map((name) => ({ id: name, name }));
+  const target = { carId: 'X', trackId: 'A', order: null, ...fields };
+  expect(markOfPlace({ tracks: [{ id: 'A', spots }] }, target)).toBe(mark);
 });

@@ -15,6 +15,10 @@ export function gridFor(layout: Layout, only?: readonly TrackId[]): Grid {
   return gridOf(arrangementOf({ tracks, joins: [...layout.joins!] }));
 }
 
+/** From a rail to its plate: past the captions, and the ring that may be drawn round them. */
+export const plateDownOf = ({ captionHeight, text }: Sizes): number =>
+  captionHeight + 2 * Math.sign(text);
+
 export interface Row {
   top: number;
   height: number;
@@ -24,7 +28,7 @@ export interface Row {
 
 /** Each row is as high as its tallest plate. One that only links pass through is narrow. */
 export function rowsFor(layout: Layout, grid: Grid, sizes: Sizes): Row[] {
-  const { text, badgeHeight, carHeight, captionHeight, margin, curve } = sizes;
+  const { text, badgeHeight, carHeight, margin, curve } = sizes;
   const lineCounts = new Map<number, number>();
   for (const [id, { row }] of grid.cells) {
     const lines = trackOf(layout, id).spots?.length ? 3 : 2;
@@ -38,7 +42,7 @@ export function rowsFor(layout: Layout, grid: Grid, sizes: Sizes): Row[] {
     const lines = lineCounts.get(row);
     const top = bottom;
     const railDown = above + (row > 0 ? gap : gap / 3);
-    const height = lines ? railDown + captionHeight + lines * sizes.lineHeight : 2.5 * curve;
+    const height = lines ? railDown + plateDownOf(sizes) + lines * sizes.lineHeight : 2.5 * curve;
     bottom += height;
     return { top, height, y: top + (lines ? railDown : height * 0.6) };
   });

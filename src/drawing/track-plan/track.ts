@@ -8,7 +8,7 @@ import { drawCut, startOfCars, widthOfCars } from '../cars';
 import type { DrawnCar, DrawnTrack, Subject } from '../drawing';
 import { FONT_SIZE, type Sizes } from '../sizes';
 import { textWidth } from '../text-width';
-import type { Row } from './frame';
+import { plateDownOf, type Row } from './frame';
 import { turnoutWidthOf, type Demand, type Span } from './widths';
 
 /** In cars. More of an empty rail would only push the rest out of view. */
@@ -103,7 +103,7 @@ export function placeTrack(subject: Subject, piece: Piece, plot: Plot, sizes: Si
     car.y = row.y;
   }
   const plateLeft = Math.max(span.left, Math.min(rail.left, span.right - piece.plateWidth));
-  const plateTop = row.y + sizes.captionHeight;
+  const plateTop = row.y + plateDownOf(sizes);
   return {
     id,
     area: { x: area.left, y: row.top, width: area.right - area.left, height: row.height },

@@ -146,7 +146,7 @@ const SWITCHBACK = trackPlan({
     Mill: [47],
   },
   details: {
-    Mine: { takes: ['open-hopper', 'gondola'] },
+    Mine: { takes: ['open-hopper', 'gondola'], row: 1 },
     Upper: { row: 1 },
     Store: { takes: ['boxcar'], row: 0 },
     Grade: { keepClear: true },
