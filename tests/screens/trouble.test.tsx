@@ -4,6 +4,7 @@ import { readBackup } from '@/transfer/backup/backup';
 import { FORMAT_1 } from '../transfer/format-1';
 import { failWrites, openDatabaseAsync, pathOf } from '../storage/expo-sqlite';
 import { backupOf, car, move, seeCars, track } from '../support/drivers';
+import { arriveOn, departFrom } from '../support/evenings';
 import { renderApp, restartScreens, runningLibrary, seed } from '../support/jest/app';
 import { expoPrint, expoSharing, phone, setLocale } from '../support/jest/phone';
 import { user } from '../support/jest/user';
@@ -162,6 +163,20 @@ test('changing the start of a plan with steps offers a copy, and keeps the steps
   await user.tap('Save as a copy');
   await user.relaunch('/plans?layout=layout');
   await user.hearsOnly(/\d steps?/, ['1 step', '0 steps']);
+});
+
+test('a train departs, is found by a label, and is told at once that it does not fit', async () => {
+  await openOn('/setup?plan=plan&step=0', { tracks: { A: 100, B: 30 } });
+  await departFrom(user, 'A');
+  await user.sees('3 cars departed from Track A');
+  await arriveOn(user, 'B', async (choose) => {
+    await choose('3 cars that left Track A');
+    await user.sees('Track B lacks 9 cm');
+    await user.tap('Turn round');
+    await user.fill('Find cars', 'y');
+    await choose('Y');
+  });
+  await seeCars(user, { B: 'ZX' });
 });
 
 test('setup warns of two cars with one order, and makes up a train by taps', async () => {

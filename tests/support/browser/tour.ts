@@ -83,6 +83,17 @@ export async function tour(page, user, item, look) {
   await first(/^Car /);
   await look('target');
   await closeDialog();
+  await first(/^Track /);
+  await stop('Blocks', 'blocks', 'radio');
+  await user.tap(/^Done with /);
+  await user.tap('Cars', 'radio');
+  await first(/^Track /);
+  await user.tap('Depart');
+  await first(/^Track /);
+  await user.tap('Arrive');
+  await stop(/ that left /, 'arrive', 'checkbox');
+  await closeDialog();
+  for (let changes = 0; changes < 2; changes++) await user.tap('Undo last change');
   await stop('Options', 'setup options', 'radio');
   await user.tap('Back');
   await user.tap('More');
