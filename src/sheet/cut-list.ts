@@ -12,7 +12,7 @@ import { heightOf, LINE_FILL, ROW_HEIGHT, TYPE, type ListForm } from './list';
 import { unbroken } from './parts';
 import { END_COLUMN, TEXT_WIDTH } from './style';
 
-const TRACK_COLUMN = { least: 50, most: 105 };
+const TRACK_COLUMN = { least: 50, most: 113 };
 
 /** Text too long for its cell is set in two small lines, so that every row keeps its height. */
 const cell = (column: 'from' | 'cut' | 'to', text: string, width: number): Html =>

@@ -3,6 +3,7 @@ import { car, enterLayout, move, seeCars, seeSteps, startPlan, track } from './d
 import { DRIVING_FLOWS } from './driving-flows';
 import { EDITOR_FLOWS } from './editor-flows';
 import { PLANNER_FLOWS } from './planner-flows';
+import { TERMINUS_FLOWS } from './terminus-flows';
 import { TRANSFER_FLOWS } from './transfer-flows';
 
 const LEAD = /^Lead, /;
@@ -58,6 +59,7 @@ export const FLOWS = Object.entries({
   ...PLANNER_FLOWS,
   ...DRIVING_FLOWS,
   ...EDITOR_FLOWS,
+  ...TERMINUS_FLOWS,
 
   async 'the example opens with its targets still to meet'(user) {
     await user.tap('Try an example');
