@@ -74,7 +74,9 @@ export const PlanRecord = recordOf<Omit<Plan, 'layoutId'>>()({
   othersStay: Tick,
   locoAnywhere: Tick,
   departed: Departed,
-  par: nullable(recordOf<Par>()({ moves: wholeNumber(), proven: Flag })),
+  par: nullable(
+    recordOf<Par>()({ moves: wholeNumber(), proven: Flag, dealNumber: optional(wholeNumber()) }),
+  ),
   stepsRun: nullable(wholeNumber()),
   hasRunFurther: Tick,
   createdAt: Time,

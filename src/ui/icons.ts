@@ -51,6 +51,7 @@ import table from '@lucide/icons/icons/table';
 import trainFront from '@lucide/icons/icons/train-front';
 import trash from '@lucide/icons/icons/trash';
 import triangleExclamationPoint from '@lucide/icons/icons/triangle-exclamation-point';
+import trophy from '@lucide/icons/icons/trophy';
 import undo2 from '@lucide/icons/icons/undo-2';
 import wandSparkles from '@lucide/icons/icons/wand-sparkles';
 import x from '@lucide/icons/icons/x';
@@ -113,6 +114,7 @@ export const ICONS = {
   ticked: squareCheck,
   trackPlan: split,
   train: trainFront,
+  trophy,
   undo: undo2,
   unticked: square,
   up: arrowUp,

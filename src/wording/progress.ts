@@ -13,13 +13,18 @@ const LONGEST_LIST = 26;
 export const describePar = ({ moves, proven }: Par): string =>
   `Par ${moves}${proven ? '' : ' (unproven)'}`;
 
+/** "on par", or "2 over par". */
+export function describeScore(moveCount: number, par: Par): string {
+  const over = moveCount - par.moves;
+  return over === 0 ? 'on par' : `${Math.abs(over)} ${over > 0 ? 'over' : 'under'} par`;
+}
+
 /** How the user did, once every target is met. */
 export function describeFinish(moveCount: number, par: Par | null): string {
   const finish = `All targets met in ${countOf(moveCount, 'move')}`;
   if (!par) return finish;
-  const over = moveCount - par.moves;
-  if (over === 0) return `${finish}: on par${par.proven ? ', the shortest possible' : ''}`;
-  return `${finish}: ${Math.abs(over)} ${over > 0 ? 'over' : 'under'} par`;
+  const isBest = par.proven && moveCount === par.moves;
+  return `${finish}: ${describeScore(moveCount, par)}${isBest ? ', the shortest possible' : ''}`;
 }
 
 /** What has been chosen, and then the most pressing of: a refusal to come, a note, what to do next. */

@@ -11,6 +11,8 @@ import { spotIndexOf, type Target } from './target';
 export interface Par {
   moves: number;
   proven: boolean;
+  /** Deals the same job again. Jobs from before deals were numbered have none. */
+  dealNumber?: number;
 }
 
 /** Never changed in place: replays are cached by identity. */

@@ -23,7 +23,7 @@ export { applyChanges, extraLength, isLayoutChange } from './change';
 export type { Change, Remedy } from './change';
 export { cutAt, sendCut } from './one-lead/cut';
 export { DEFAULT_RULES, rulesNeededFor, rulesOf } from './one-lead/options';
-export { sameRules, sameStepKind } from './one-lead/options';
+export { EVERY_RULES, sameRules, sameStepKind } from './one-lead/options';
 export { placeOf } from './one-lead/places';
 export { findUnsoundness, type Unsoundness } from './track-plan/soundness';
 export type { RuleOption, Rules };

@@ -1,45 +1,31 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
-import { newStamp } from '@/device/stamp';
-import { dealJob, type Deal, type DealRefusal, type JobKind, type Level } from '@/puzzles/deal';
-import { spreadCars } from '@/puzzles/spread';
-import { BoardScreen } from '@/parts/plan-views/board-screen';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useDealing } from '@/parts/deal/use-dealing';
+import { KIND_NAMES, LEVEL_NAMES } from '@/parts/deal/words';
 import { HelpButton } from '@/parts/navigation/help';
 import { Missing } from '@/parts/navigation/missing';
+import { routes } from '@/parts/navigation/routes';
+import { BoardScreen } from '@/parts/plan-views/board-screen';
 import { PlanGate } from '@/parts/plan-views/plan-gate';
 import { EditLayoutButton, ReviewBanner } from '@/parts/plan-views/review-banner';
-import { routes, showInPlanner } from '@/parts/navigation/routes';
-import { runSliced } from '@/device/run-sliced';
-import { usePlanNames } from '@/parts/plan-views/use-plan-names';
-import { useLayout, useLibrary, usePlanEntries, usePlans } from '@/storage/hooks';
-import { Button } from '@/ui/button';
+import { JOB_KINDS, LEVELS, type DealChoices } from '@/puzzles/deal/request';
+import { spreadCars } from '@/puzzles/deal/spread';
+import { useLayout, usePlanEntries, usePlans } from '@/storage/hooks';
+import { Button, ButtonRow } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Screen } from '@/ui/screen';
-import { showProblem } from '@/ui/toast';
-import { termsFor, type Terms } from '@/wording/rules';
 import type { Layout } from '@/yard/layout';
-import { LIMITS } from '@/yard/limits';
-import { unusedName } from '@/yard/names';
-import { newPlan, type Plan } from '@/yard/plan';
+import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
-import type { Result } from '@/yard/result';
-import { DEFAULT_RULES, rulesOf } from '@/yard/rules';
+import { DEFAULT_RULES, rulesNeededFor, rulesOf } from '@/yard/rules';
 import { placedCars, type YardState } from '@/yard/state';
 import type { Target } from '@/yard/target';
+import { NumberDialog } from './number-dialog';
+import { OptionsDialog } from './options-dialog';
 
-const KINDS: Record<JobKind, string> = { train: 'Build a train', sort: 'Sort the yard' };
-const LEVELS: Record<Level, string> = { easy: 'Easy', medium: 'Medium', hard: 'Hard' };
-const refusalsIn = (terms: Terms): Record<DealRefusal, string> => ({
-  'no-cars': 'There are no cars in the yard to deal a job with',
-  'too-few-tracks': terms.tooFewTracks,
-  'no-room': `No job was found: ${terms.noRoom}`,
-});
+const KINDS = JOB_KINDS.map((value) => ({ value, label: KIND_NAMES[value] }));
+const LEVEL_OPTIONS = LEVELS.map((value) => ({ value, label: LEVEL_NAMES[value] }));
 const NO_TARGETS: readonly Target[] = [];
-
-const optionsOf = <Key extends string>(
-  labels: Record<Key, string>,
-): { value: Key; label: string }[] =>
-  (Object.keys(labels) as Key[]).map((value) => ({ value, label: labels[value] }));
 
 function describeSpread({ cars }: Layout, state: YardState): string {
   const placed = placedCars(state).length;
@@ -49,61 +35,83 @@ function describeSpread({ cars }: Layout, state: YardState): string {
 }
 
 function Dealer({ layout, plan }: { layout: Layout; plan?: Plan }): ReactElement {
-  const library = useLibrary();
-  const names = usePlanNames(layout.id);
-  const [kind, setKind] = useState<JobKind>('train');
-  const [level, setLevel] = useState<Level>('medium');
-  const [isDealing, setDealing] = useState(false);
-  const fault = plan && replayPlan(layout, plan).fault;
-  const yard = useMemo(() => {
-    const rules = rulesOf(plan ?? DEFAULT_RULES);
-    return { layout, rules, state: plan ? replayPlan(layout, plan).end : spreadCars(layout) };
-  }, [layout, plan]);
-
-  const finish = useEffectEvent((dealt: Result<Deal, DealRefusal>) => {
-    setDealing(false);
-    if (!dealt.ok) return showProblem(refusalsIn(termsFor(layout))[dealt.fault]);
-    const name = unusedName(`${KINDS[kind]} (${level})`, names, LIMITS.planName);
-    const job = newPlan(newStamp(), {
-      ...yard.rules,
-      ...dealt.value,
-      layoutId: layout.id,
-      name,
-      start: yard.state,
-    });
-    library.savePlan(job);
-    showInPlanner(job.id);
+  const { isDealing, deal, dealNumber } = useDealing(layout, plan);
+  const [dialog, setDialog] = useState<'options' | 'number' | null>(null);
+  const [chosen, setChosen] = useState<DealChoices>({
+    kind: 'train',
+    level: 'medium',
+    rules: rulesOf(plan ?? DEFAULT_RULES),
+    isShuffled: false,
   });
-  useEffect(() => {
-    if (!isDealing) return;
-    return runSliced(
-      dealJob(yard, kind, level, Math.random),
-      (latest) => latest.done && finish(latest.value),
-    );
-  }, [isDealing, yard, kind, level]);
+  const choose = (change: Partial<DealChoices>): void => setChosen({ ...chosen, ...change });
+  const { kind, level, isShuffled } = chosen;
+  const state = useMemo(
+    () => (plan ? replayPlan(layout, plan).end : spreadCars(layout)),
+    [layout, plan],
+  );
+  const fault = plan && !isShuffled ? replayPlan(layout, plan).fault : null;
+  const start = isShuffled ? {} : state;
+  const rules = rulesOf({ ...chosen.rules, ...rulesNeededFor(start) });
+  const choices = { ...chosen, rules };
+  const origin = plan ? `From the end of ${plan.name}` : describeSpread(layout, state);
+
+  const close = (): void => setDialog(null);
 
   return (
     <BoardScreen
       title="Deal a job"
-      subtitle={plan ? `From the end of ${plan.name}` : describeSpread(layout, yard.state)}
+      subtitle={isShuffled ? 'The cars will be placed afresh' : origin}
       parent={routes.plans(layout.id)}
       actions={<HelpButton topic="deal" />}
       notice={fault && <ReviewBanner layout={layout} fault={fault} />}
-      board={{ ...yard, targets: NO_TARGETS }}
+      board={{
+        layout,
+        rules: rulesOf({ ...rules, ...rulesNeededFor(state) }),
+        state,
+        targets: NO_TARGETS,
+      }}
       controls={
         <>
-          <Choice label="Job" options={optionsOf(KINDS)} value={kind} onChange={setKind} />
-          <Choice label="Level" options={optionsOf(LEVELS)} value={level} onChange={setLevel} />
-          {fault ? (
-            <EditLayoutButton layout={layout} fault={fault} />
-          ) : (
-            <Button
-              label={isDealing ? 'Dealing…' : 'Deal'}
-              icon="deal"
-              kind="signal"
-              disabled={isDealing}
-              onPress={() => setDealing(true)}
+          <Choice
+            label="Job"
+            caption={null}
+            options={KINDS}
+            value={kind}
+            onChange={(kind) => choose({ kind })}
+          />
+          <Choice
+            label="Level"
+            caption={null}
+            options={LEVEL_OPTIONS}
+            value={level}
+            onChange={(level) => choose({ level })}
+          />
+          <ButtonRow>
+            <Button label="Options" kind="quiet" onPress={() => setDialog('options')} />
+            <Button label="By number" kind="quiet" onPress={() => setDialog('number')} />
+            {fault ? (
+              <EditLayoutButton layout={layout} fault={fault} />
+            ) : (
+              <Button
+                label={isDealing ? 'Dealing…' : 'Deal'}
+                icon="deal"
+                kind="signal"
+                grow={1}
+                disabled={isDealing}
+                onPress={() => deal(state, choices)}
+              />
+            )}
+          </ButtonRow>
+          {dialog === 'options' && (
+            <OptionsDialog
+              yard={{ layout, rules, state: start }}
+              isShuffled={isShuffled}
+              onChange={choose}
+              onClose={close}
             />
+          )}
+          {dialog === 'number' && (
+            <NumberDialog layout={layout} state={state} onDeal={dealNumber} onClose={close} />
           )}
         </>
       }

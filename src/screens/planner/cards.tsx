@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { NumberCard } from '@/parts/deal/number-card';
 import { routes } from '@/parts/navigation/routes';
 import type { PlanProps } from '@/parts/plan-views/plan-gate';
 import { TargetsCard } from '@/parts/plan-views/targets-card';
@@ -31,6 +32,7 @@ export function Cards({ layout, plan, state, needsReview }: CardsProps): ReactEl
           onPress={() => router.push(routes.setup(plan.id))}
         />
       </TargetsCard>
+      {plan.par?.dealNumber !== undefined && <NumberCard number={plan.par.dealNumber} />}
     </>
   );
 }

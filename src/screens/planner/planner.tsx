@@ -2,6 +2,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import type { BoardProps } from '@/board/board';
 import type { TopicId } from '@/manual/contents';
+import { Finish } from '@/parts/deal/finish';
 import { helpItem } from '@/parts/navigation/help';
 import { routes } from '@/parts/navigation/routes';
 import { BoardScreen } from '@/parts/plan-views/board-screen';
@@ -145,7 +146,11 @@ export function Planner({ editing, planning, help }: PlannerProps): ReactElement
       controls={
         panel ?? (
           <>
-            {planning.strip}
+            {isFinished && plan.par && !planning.cancel ? (
+              <Finish layout={layout} plan={plan} par={plan.par} state={state} />
+            ) : (
+              planning.strip
+            )}
             <Toolbar
               editing={editing}
               status={describeStatus()}

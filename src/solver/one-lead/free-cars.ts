@@ -1,4 +1,5 @@
 import type { Millimetres } from '@/yard/length';
+import { sortedBy } from '@/yard/sorted-by';
 import { gapsOf, type Place } from './place';
 import { NO_TARGET, type CarClass, type Yard } from './yard';
 
@@ -8,9 +9,10 @@ const isFree = ({ target }: CarClass): boolean => target === NO_TARGET;
 export function targetFreeCars({ places }: Yard, standings: CarClass[][]): CarClass[][] | null {
   const spare: Millimetres[] = places.map((place) => (place.isBlocked ? 0 : place.spareLength));
   const standing = standings.map((cars) => cars.map((car) => (isFree(car) ? { ...car } : car)));
-  const longestFirst = standing
-    .flatMap((cars) => cars.filter(isFree))
-    .sort((a, b) => b.length - a.length);
+  const longestFirst = sortedBy(
+    standing.flatMap((cars) => cars.filter(isFree)),
+    ({ length }) => -length,
+  );
 
   function house(car: CarClass, track: number): boolean {
     if (car.length > spare[track]!) return false;
@@ -20,7 +22,7 @@ export function targetFreeCars({ places }: Yard, standings: CarClass[][]): CarCl
   }
 
   const roomAGap = (track: Place): number => track.spareLength / gapsOf(track);
-  for (const track of places.filter(gapsOf).sort((a, b) => roomAGap(a) - roomAGap(b))) {
+  for (const track of sortedBy(places.filter(gapsOf), roomAGap)) {
     const fillers = longestFirst.splice(-gapsOf(track));
     if (!fillers.every((car) => house(car, track.index))) return null;
   }

@@ -1,4 +1,5 @@
 import type { Change } from '@/yard/rules';
+import { sortedBy } from '@/yard/sorted-by';
 
 /** One thing to change, by degrees. Whatever works at one degree works at the next. */
 export interface Candidate {
@@ -11,8 +12,4 @@ export const only = (change: Change): Candidate => ({ degrees: 1, at: () => chan
 export const likeliestFirst = <Item>(
   items: readonly Item[],
   odds: (item: Item) => number,
-): Item[] =>
-  items
-    .map((item, index) => ({ item, index, odds: odds(item) }))
-    .sort((a, b) => b.odds - a.odds || a.index - b.index)
-    .map(({ item }) => item);
+): Item[] => sortedBy(items, (item) => -odds(item));

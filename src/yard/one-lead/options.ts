@@ -10,7 +10,8 @@ export interface Rules {
 
 export const DEFAULT_RULES: Rules = { countLocoOnLead: true, holdOnLead: false };
 
-const EVERY_RULES = [true, false].flatMap((countLocoOnLead) =>
+/** A deal's number counts on this order. */
+export const EVERY_RULES = [true, false].flatMap((countLocoOnLead) =>
   [false, true].map((holdOnLead): Rules => ({ countLocoOnLead, holdOnLead })),
 );
 

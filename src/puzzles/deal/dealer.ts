@@ -1,0 +1,15 @@
+import type { Car, CarId } from '@/yard/layout';
+import type { Job } from '@/yard/target';
+
+/** Draws jobs of one kind at random. Only the solver can tell whether one can be done. */
+export interface Dealer {
+  /** A job's size is about the number of cars that it moves. */
+  least: number;
+  most: number;
+  /** Null when the cars that were drawn do not fit. */
+  draw(size: number): Job | null;
+}
+
+export const idsOf = (cars: readonly Car[]): CarId[] => cars.map(({ id }) => id);
+
+export const isCaboose = ({ kind }: Car): boolean => kind === 'caboose';
