@@ -10,6 +10,9 @@ import { GesturesContext, useScene } from './scene';
 
 interface PlateProps extends PlateWords {
   trackId: TrackId;
+  /** In the drawing. */
+  x: number;
+  /** In its track's area. */
   left: number;
   top: number;
   width: number;
@@ -21,35 +24,60 @@ interface PlateProps extends PlateWords {
   scrollX?: SharedValue<number>;
 }
 
-function InView(props: {
+/** What a plate under its rail needs for its words. Any more of it is theirs to slide along. */
+const STACKED_WIDTH = 140;
+
+interface InViewProps {
   scrollX: SharedValue<number>;
-  line: StyleProp<ViewStyle>;
+  /** It begins to slide when the view has panned this far, and slides no more than `most`. */
+  from?: number;
+  most?: number;
+  line?: StyleProp<ViewStyle>;
   children: ReactNode;
-}): ReactElement {
-  const { scrollX, line, children } = props;
-  const shift = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
+}
+
+function InView({ scrollX, from = 0, most = Infinity, line, children }: InViewProps): ReactElement {
+  const shift = useAnimatedStyle(() => ({
+    transform: [{ translateX: Math.max(0, Math.min(most, scrollX.get() - from)) }],
+  }));
   return <Animated.View style={[line, styles.fill, shift]}>{children}</Animated.View>;
+}
+
+function Words(props: PlateProps & { line: StyleProp<ViewStyle> }): ReactElement {
+  const { x, width, isBrief, isStacked, scrollX, line } = props;
+  const { sizes, type } = useScene();
+  if (isBrief)
+    return (
+      <Text style={type.figures} allowFontScaling={false}>
+        {props.name}
+      </Text>
+    );
+  if (!isStacked) {
+    const words = <WideText {...props} />;
+    return scrollX ? (
+      <InView scrollX={scrollX} line={line}>
+        {words}
+      </InView>
+    ) : (
+      words
+    );
+  }
+  const needs = STACKED_WIDTH * sizes.text;
+  if (!scrollX || width <= needs) return <StackedText {...props} />;
+  return (
+    <InView scrollX={scrollX} from={x - sizes.margin} most={width - needs}>
+      <StackedText {...props} width={needs} />
+    </InView>
+  );
 }
 
 /** A track's badge, name, figures and verdict, and the button that stands for the track. */
 export const Plate = memo(function Plate(props: PlateProps): ReactElement {
-  const { trackId, left, top, width, height, isBrief, isStacked, verdict, scrollX } = props;
-  const { sizes, type } = useScene();
+  const { trackId, left, top, width, height, isStacked, verdict } = props;
+  const { sizes } = useScene();
   const gestures = use(GesturesContext);
   const line = [styles.line, sizes.plateLines > 1 && styles.wraps];
-  const content = isStacked ? (
-    <StackedText {...props} />
-  ) : isBrief ? (
-    <Text style={type.figures} allowFontScaling={false}>
-      {props.name}
-    </Text>
-  ) : scrollX ? (
-    <InView scrollX={scrollX} line={line}>
-      <WideText {...props} />
-    </InView>
-  ) : (
-    <WideText {...props} />
-  );
+  const content = <Words {...props} line={line} />;
   const label = verdict ? `${props.label}, ${verdict}` : props.label;
   // The button reaches behind the cars, so that it is tall enough for a thumb.
   const [above, below] = isStacked ? [sizes.captionHeight, 0] : [0, height - 2];

@@ -48,6 +48,7 @@ export const TrackView = memo(function TrackView(props: TrackViewProps): ReactEl
       <Plate
         {...words}
         trackId={id}
+        x={plate.x}
         left={plate.x - area.x}
         top={plate.y - area.y}
         height={plate.height}

@@ -96,7 +96,7 @@ export function YardView(props: YardViewProps): ReactElement {
         near={isLong ? near : undefined}
         carried={holdsCarried ? carried : undefined}
         isStacked={hasColumns}
-        scrollX={width > view.width && !hasColumns ? scrollX : undefined}
+        scrollX={width > view.width ? scrollX : undefined}
         {...wordsFor(later.yard, track, verdict)}
       />
     );

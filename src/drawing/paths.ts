@@ -1,12 +1,12 @@
 import type { Box, Point } from './box';
 import type { DrawnLink, DrawnTrack, Rail } from './drawing';
 
-export const round = (value: number): number => Math.round(value * 10) / 10;
-export const pair = ({ x, y }: Point): string => `${round(x)} ${round(y)}`;
+const round = (value: number): number => Math.round(value * 10) / 10;
+const pair = ({ x, y }: Point): string => `${round(x)} ${round(y)}`;
 export const distance = (a: Point, b: Point): number => Math.hypot(b.x - a.x, b.y - a.y);
 
 /** The point `length` from `corner` on the way to `other`, and no more than a share of that way. */
-export function towards(corner: Point, other: Point, length: number, mostShare = 0.5): Point {
+function towards(corner: Point, other: Point, length: number, mostShare = 0.5): Point {
   const share = Math.min(mostShare, length / (distance(corner, other) || 1));
   return { x: corner.x + (other.x - corner.x) * share, y: corner.y + (other.y - corner.y) * share };
 }

@@ -16,6 +16,7 @@ import { wrapped } from './wrap';
 /** A step seldom changes the far end of a very long track, which would fill pages. */
 const CARS_IN_A_STEP = 30;
 const CAPTION = 10;
+const ROW_GAP = 9;
 
 /** In CSS pixels, as is all of a diagram. */
 export interface DiagramRoom {
@@ -40,6 +41,7 @@ export function sizesFor(yards: readonly [Yard, ...Yard[]], most: DiagramRoom): 
     carHeight,
     plateHeight: most.plateHeight,
     lineHeight: most.lineHeight,
+    rowGap: ROW_GAP,
     railWidth: 1.5,
   };
 }
@@ -81,9 +83,11 @@ export function diagram(subject: Subject, sizes: Sizes, stencils: Stencils, step
 
   // Rails are drawn whole, since a track's last line may have room for them.
   const drawn = drawYard(subject, { ...sizes, spare: Infinity });
-  if (!drawn.hasColumns) return inStrips(wrapped(drawn, step ? CARS_IN_A_STEP : Infinity), widePlate, false);
+  if (!drawn.hasColumns)
+    return inStrips(wrapped(drawn, step ? CARS_IN_A_STEP : Infinity), widePlate, false);
   // Columns that are too wide for the page may still be squeezed onto it, if it is all printed smaller.
-  const whole = drawn.width > sizes.width ? drawYard(subject, { ...sizes, zoom: 1 / LEAST_SCALE }) : drawn;
+  const whole =
+    drawn.width > sizes.width ? drawYard(subject, { ...sizes, zoom: 1 / LEAST_SCALE }) : drawn;
   const way = step
     ? [paintRoute(whole, '#000', step.legs), paintDirection(whole, '#000', step)]
     : [];

@@ -32,7 +32,7 @@ export function widePlate(yard: Yard, track: TrackLine): Html {
 }
 
 /** Under the rail: the name, and as many of its figures and its spots as there are lines for. */
-export function stackedPlate(yard: Yard, { id, plate }: DrawnTrack): Html {
+export function stackedPlate(yard: Yard, { id, plate, rail, cars }: DrawnTrack): Html {
   const { name, keepClear } = trackOf(yard.layout, id);
   const spots = spotNamesOf(yard.layout, id);
   const lines = [
@@ -40,9 +40,11 @@ export function stackedPlate(yard: Yard, { id, plate }: DrawnTrack): Html {
     [keepClear ? 'Keep clear' : describeFree(yard, id)],
     ...(spots.length > 0 ? [spotChoices(spots)] : []),
   ];
+  // With no captions between, a name keeps to its rail, and is not taken for the next row's.
+  const top = cars.length > 0 ? plate.y : rail.y + 6;
   const shown = lines.slice(0, Math.max(1, Math.floor(plate.height / TYPE.line)));
   return markup`${shown.map((choices, index) => {
     const { text, size } = fitLine(choices, index ? TYPE.figures : TYPE.name, plate.width);
-    return markup`<text class="plate" x="${plate.x}" y="${plate.y + (index + 0.75) * TYPE.line}" font-size="${size}"${index === 0 && markup` font-weight="bold"`}>${isolated(text)}</text>`;
+    return markup`<text class="plate" x="${plate.x}" y="${top + (index + 0.75) * TYPE.line}" font-size="${size}"${index === 0 && markup` font-weight="bold"`}>${isolated(text)}</text>`;
   })}`;
 }

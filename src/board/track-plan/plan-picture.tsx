@@ -1,25 +1,20 @@
 import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CORNER } from '@/drawing/box';
+import { CORNER, grown, overlap, within } from '@/drawing/box';
 import type { DrawnTrack } from '@/drawing/drawing';
 import { paintRails, paintRoute } from '@/drawing/paint-yard';
 import { drawBarePlan } from '@/drawing/track-plan/bare';
-import { Icon } from '@/ui/icon';
-import { RADIUS, SPACE, TOUCH, useTheme } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
-import { formalTitle } from '@/wording/names';
-import { cm } from '@/wording/numbers';
-import { asSeen, trackOf, type Layout, type Side, type TrackId } from '@/yard/layout';
+import { RADIUS, SPACE, useTheme } from '@/ui/theme';
+import type { Layout, TrackId } from '@/yard/layout';
 import type { Verdict } from '../board-types';
 import { PaintedAt } from '../layers';
-import { placeAt } from '../place';
-import { StackedText } from '../plate-text';
-import { makeScene, SceneContext, useScene } from '../scene';
-import { factsOf, verdictOn } from '../track-words';
+import { makeScene, SceneContext } from '../scene';
 import { textScaleIn } from '../use-drawing';
-import { cornerToShow, useViewport } from '../use-viewport';
+import { cornerToShow, STRIDE, useViewport } from '../use-viewport';
+import { EndButton, TrackButton, type Ends } from './plan-buttons';
 
-const DISC = 24;
+/** Only what is this near to the view is drawn, since all of it is drawn again as a name is typed. */
+const NEAR = 3 * STRIDE;
 const SIDES = ['left', 'right'] as const;
 
 interface PlanPictureProps {
@@ -28,38 +23,10 @@ interface PlanPictureProps {
   chosen?: TrackId;
   onTapTrack(trackId: TrackId): void;
   verdictFor?: (trackId: TrackId) => Verdict | undefined;
-  /** A button on each end of the chosen track. The sides are as they are stored. */
-  ends?: { labelFor(side: Side): string; onPress(side: Side): void };
+  /** A button on each end of the chosen track. */
+  ends?: Ends;
   /** A higher drawing pans. */
   maxHeight: number;
-}
-
-interface TrackButtonProps {
-  track: DrawnTrack;
-  isChosen: boolean;
-  given: Verdict | undefined;
-  onTap(trackId: TrackId): void;
-}
-
-function TrackButton({ track, isChosen, given, onTap }: TrackButtonProps): ReactElement {
-  const { layout } = useScene();
-  const { id, area, plate } = track;
-  const { name, length } = trackOf(layout, id);
-  const note = length > 0 ? cm(length) : 'No length';
-  const said = verdictOn(layout, track, given);
-  const facts = [formalTitle(name), note, ...factsOf(layout, track), said.verdict];
-  return (
-    <Touchable
-      label={facts.filter(Boolean).join(', ')}
-      selected={isChosen}
-      style={[styles.over, placeAt(area)]}
-      onPress={() => onTap(id)}
-    >
-      <View style={[styles.over, placeAt(plate, area)]}>
-        <StackedText trackId={id} width={plate.width} name={name} note={note} {...said} />
-      </View>
-    </Touchable>
-  );
 }
 
 /** A track plan as it is being built. It is as high as it needs, and keeps the chosen track in view. */
@@ -77,7 +44,7 @@ export function PlanPicture(props: PlanPictureProps): ReactElement {
   const height = Math.min(maxHeight, drawing.height);
   const chosenTrack = drawing.tracks.find(({ id }) => id === chosen);
 
-  const [viewport] = useViewport();
+  const [viewport, corner] = useViewport();
   const { across, down, onScrollAcross, onScrollDown } = viewport;
   function showChosen(): void {
     if (!chosenTrack) return;
@@ -97,6 +64,10 @@ export function PlanPicture(props: PlanPictureProps): ReactElement {
     paintRoute(drawing, colors.signal, alone(chosenTrack ? [chosenTrack] : [])),
   ];
   const size = { width: drawing.width, height: drawing.height };
+  const near = within(grown({ ...corner, width, height }, NEAR), { ...CORNER, ...size });
+  const shown = drawing.tracks.filter(
+    (track) => track === chosenTrack || overlap(track.area, near),
+  );
   const scrolling = {
     scrollEventThrottle: 16,
     keyboardShouldPersistTaps: 'handled',
@@ -119,8 +90,8 @@ export function PlanPicture(props: PlanPictureProps): ReactElement {
             {...scrolling}
           >
             <View style={size}>
-              <PaintedAt layers={layers} box={{ ...CORNER, ...size }} />
-              {drawing.tracks.map((track) => (
+              <PaintedAt layers={layers} box={near} />
+              {shown.map((track) => (
                 <TrackButton
                   key={track.id}
                   track={track}
@@ -132,22 +103,7 @@ export function PlanPicture(props: PlanPictureProps): ReactElement {
               {chosenTrack &&
                 ends &&
                 SIDES.map((seen) => (
-                  <Touchable
-                    key={seen}
-                    label={ends.labelFor(asSeen(layout, seen))}
-                    style={[
-                      styles.end,
-                      {
-                        left: chosenTrack.rail[seen] - TOUCH / 2,
-                        top: chosenTrack.rail.y - TOUCH / 2,
-                      },
-                    ]}
-                    onPress={() => ends.onPress(asSeen(layout, seen))}
-                  >
-                    <View style={[styles.disc, { backgroundColor: colors.signal }]}>
-                      <Icon name="add" size={16} tone="onSignal" />
-                    </View>
-                  </Touchable>
+                  <EndButton key={seen} rail={chosenTrack.rail} seen={seen} ends={ends} />
                 ))}
             </View>
           </ScrollView>
@@ -157,10 +113,4 @@ export function PlanPicture(props: PlanPictureProps): ReactElement {
   );
 }
 
-const centred = { alignItems: 'center', justifyContent: 'center' } as const;
-const styles = StyleSheet.create({
-  card: { overflow: 'hidden', borderRadius: RADIUS.card },
-  over: { position: 'absolute' },
-  end: { position: 'absolute', width: TOUCH, height: TOUCH, ...centred },
-  disc: { width: DISC, height: DISC, borderRadius: DISC / 2, ...centred },
-});
+const styles = StyleSheet.create({ card: { overflow: 'hidden', borderRadius: RADIUS.card } });
