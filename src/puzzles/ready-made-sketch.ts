@@ -11,8 +11,13 @@ export interface ReadyMadeYard {
   build(newStamp: () => Stamp): { layout: Layout; plan: Plan };
 }
 
-/** An order counts from the start of the track's list, or from its end when it is negative. */
-type CarSketch = [label: string, centimetres: number, target?: string, order?: number];
+/** Its place on the target track is an order, or anything else that a target can say. */
+type CarSketch = [
+  label: string,
+  centimetres: number,
+  target?: string,
+  place?: number | Partial<Target>,
+];
 
 /** Lengths are in centimetres, and each track lists its cars as a state does. */
 export interface Sketch {
@@ -35,14 +40,9 @@ const CLEARANCE = fromCentimetres(0.5);
 
 export const idOf = (name: string): string => (name === LOCO ? LOCO : name.replace(/\W/g, ''));
 
-function targetsOf([label, , track, order]: CarSketch): Target[] {
-  if (!track) return [];
-  const target = {
-    carId: idOf(label),
-    trackId: idOf(track),
-    order: order ? Math.abs(order) : null,
-  };
-  return [order && order < 0 ? { ...target, fromRight: true } : target];
+function targetsOf([label, , track, place]: CarSketch): Target[] {
+  const where = typeof place === 'number' ? { order: place } : place;
+  return track ? [{ carId: idOf(label), trackId: idOf(track), order: null, ...where }] : [];
 }
 
 export function readyMade(sketch: Sketch): ReadyMadeYard {

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
+import { track } from '../support/drivers';
 import { renderApp, runningLibrary, seed, settle } from '../support/jest/app';
 import { items } from '../support/jest/kv-store';
 import { user } from '../support/jest/user';
+import { makeTrackPlan, runRound, standing } from '../support/track-plans';
 import { crowdedYard, makeLayout, makePlan } from '../support/yards';
 
 async function edit(layout = makeLayout()) {
@@ -185,4 +187,31 @@ test('at the limits, Next and Save turn to the right page, and no more rows are 
   await user.sees('A layout holds 1000 cars at most');
   await user.tap('Add track');
   await user.sees('A layout holds 100 tracks at most');
+});
+
+test('a deleted track comes back with its joins, by Undo or for a plan that has come to use it', async () => {
+  await edit(runRound());
+  const JOINED = /^Track Loop, 40.cm, left end joins West, right end joins East/;
+  await user.tap(track('Loop'));
+  await user.tap('Delete track');
+  await user.hearsOnly(track('Loop'), []);
+  await user.tap('Undo');
+  await user.hears(JOINED);
+  await user.tap('Delete track');
+  await settle(300);
+  await user.relaunch();
+  const library = await runningLibrary();
+  await act(() => library.savePlan(makePlan({ start: standing({ Loop: '*' }) })));
+  await user.tap(/^Mill Yard, /);
+  await user.sees('A plan now uses “Loop”, which cannot be deleted');
+  await user.hears(JOINED);
+});
+
+test('a track plan takes no join past the limit', async () => {
+  const [lefts, rights] = [...'LR'].map((side) => Array.from({ length: 20 }, (_, at) => side + at));
+  const tracks = Object.fromEntries([...lefts, ...rights].map((name) => [name, 30]));
+  const joins = lefts.flatMap((left) => rights.map((right) => `${left}-${right}`)).join(' ');
+  await edit(makeTrackPlan({ tracks, joins }));
+  await user.tap('Extend left');
+  await user.sees('A layout holds 400 joins at most');
 });

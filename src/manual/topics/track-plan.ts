@@ -12,7 +12,7 @@ export const TRACK_PLAN_TOPIC: Topic = {
       points: [
         'In **New layout**, tap **Draw a track plan**. What you have typed is kept.',
         'In the editor of a layout with one lead, tap **Copy as a track plan**. The lead becomes a track. The cars come too, with the start and targets of your latest plan.',
-        'On the home screen, tap **Timesaver and other track plans**. Add the one most like yours, and change its lengths.',
+        'On the home screen, tap **Timesaver and other track plans**. Add the one most like yours, and change its lengths. To delete its tracks or cars, first delete the plan that came with it.',
       ],
     },
     {

@@ -56,7 +56,7 @@ const TERMINUS = trackPlan({
   tracks: {
     Branch: [
       50,
-      ['B954521', 10, 'Branch', -1],
+      ['B954521', 10, 'Branch', { block: 2 }],
       ['B786393', 8.5, 'Goods'],
       ['B229015', 8.5, 'Coal'],
       [LOCO, 12, 'Branch', 1],
@@ -64,8 +64,8 @@ const TERMINUS = trackPlan({
     Platform: [42],
     Loop: [42],
     Release: [24],
-    Coal: [32, ['M411459', 8.5, 'Branch']],
-    Goods: [32, ['B893343', 8.5, 'Branch']],
+    Coal: [32, ['M411459', 8.5, 'Branch', { block: 1 }]],
+    Goods: [32, ['B893343', 8.5, 'Branch', { block: 1 }]],
   },
   details: {
     Coal: { takes: ['open-hopper', 'gondola'] },
@@ -94,16 +94,16 @@ const THROUGH_STATION = trackPlan({
   tracks: {
     West: [
       66,
-      ['ATSF 999507', 12, 'East', 1],
+      ['ATSF 999507', 12, 'East', { block: 2, fromRight: true }],
       ['UTLX 77412', 14, 'Fuel'],
-      ['ATSF 142857', 15, 'Freight'],
-      [LOCO, 16, 'East', -1],
+      ['ATSF 142857', 15, 'Freight', { spotId: idOf('Door 2') }],
+      [LOCO, 16, 'East', { order: 1, fromRight: true }],
     ],
     Main: [50],
     East: [66],
-    Fuel: [48, ['GATX 20316', 14, 'East']],
+    Fuel: [48, ['GATX 20316', 14, 'East', { block: 1, fromRight: true }]],
     Siding: [50],
-    Freight: [50, ['GN 27024', 15, 'East']],
+    Freight: [50, ['GN 27024', 15, 'East', { block: 1, fromRight: true }]],
   },
   details: {
     Main: { keepClear: true },
@@ -131,11 +131,6 @@ const SWITCHBACK = trackPlan({
     'SOO 4451': ['white', 'boxcar'],
   },
   tracks: {
-    Mine: [24, ['LS&I 7415', 10, 'Mill'], ['LS&I 7962', 10, 'Mill']],
-    Upper: [36],
-    Store: [14],
-    Grade: [20],
-    Lower: [36],
     Valley: [
       48,
       [LOCO, 13, 'Valley'],
@@ -144,12 +139,21 @@ const SWITCHBACK = trackPlan({
       ['DM&IR 3277', 10, 'Mine'],
     ],
     Mill: [47],
+    Lower: [36],
+    Grade: [20],
+    Upper: [36],
+    Store: [14],
+    Mine: [24, ['LS&I 7415', 10, 'Mill'], ['LS&I 7962', 10, 'Mill']],
   },
+  // The rows make it climb the page.
   details: {
-    Mine: { takes: ['open-hopper', 'gondola'], row: 1 },
+    Valley: { row: 3 },
+    Mill: { row: 3 },
+    Lower: { row: 2 },
+    Grade: { row: 2, keepClear: true },
     Upper: { row: 1 },
-    Store: { takes: ['boxcar'], row: 0 },
-    Grade: { keepClear: true },
+    Store: { row: 1, takes: ['boxcar'] },
+    Mine: { row: 0, takes: ['open-hopper', 'gondola'] },
   },
   joins: { Upper: ['Mine', 'Store', 'Grade'], Grade: ['Lower'], Valley: ['Lower', 'Mill'] },
 });

@@ -27,6 +27,13 @@ export async function tour(page, user, item, look) {
   await look('empty home');
   await stop('Help', 'help');
   await user.tap('Back');
+  await user.tap('New layout');
+  await user.tap('Draw a track plan');
+  await stop('Add a loop', 'track plan editor');
+  await user.tap('Spots and kinds');
+  await dialog('Add spot', 'spots');
+  await user.tap('Back');
+  await user.tap('Discard');
   await user.choosesFiles('Import', [{ name: 'notes.pdf', text: '%PDF' }]);
   await look('refusal');
   await user.choosesFiles('Choose other files', ALDER);

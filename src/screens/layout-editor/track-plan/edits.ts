@@ -27,7 +27,7 @@ export const nameIn = ({ tracks }: Draft, id: TrackId): string =>
 export const titleIn = (draft: Draft, id: TrackId): string => titleOfTrack(nameIn(draft, id));
 
 /** "the left end of Main" */
-export const describeEnd = (draft: Draft, { id, side }: End): string =>
+const describeEnd = (draft: Draft, { id, side }: End): string =>
   `the ${asSeen(draft, side)} end of ${titleIn(draft, id)}`;
 
 const joinOf = ({ id, side }: End, other: TrackId): Join =>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -56,6 +56,8 @@ export function TrackPlanCards({ layoutId, store, wanted, goTo }: ListCardProps)
   );
   const plan = { ...draftOf(undefined), tracks, joins, isFlipped };
   const layout = sketchOf(plan);
+  // A key press shows in its field first, however large the drawing is.
+  const drawn = useDeferredValue(layout);
   const building = useBuilding(store, plan, wanted);
   const { chosenId: id, choose, build } = building;
   const index = tracks.findIndex((track) => track.id === id);
@@ -65,12 +67,12 @@ export function TrackPlanCards({ layoutId, store, wanted, goTo }: ListCardProps)
     <>
       <View>
         <PlanPicture
-          layout={layout}
+          layout={drawn}
           chosen={id}
           maxHeight={useWindowDimensions().height * DRAWING_SHARE}
           verdictFor={verdictFor}
           ends={{
-            labelFor: (side) => `Add a track at the ${asSeen(layout, side)} end`,
+            labelFor: (side) => `Add a track at the ${asSeen(drawn, side)} end`,
             onPress: (side) => build((draft) => addAtEnd(draft, { id, side }, newId)),
           }}
           onTapTrack={choose}
