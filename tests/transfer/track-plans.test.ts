@@ -5,8 +5,9 @@ import { readBackup, writeBackup } from '@/transfer/backup/backup';
 import { describeRefusal } from '@/transfer/refusal';
 import { LOCO } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
-import { duplicatePlan, withinLayout } from '@/yard/plan';
+import { duplicatePlan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
+import { setupOf, withinLayout } from '@/yard/setup/setup';
 import { cleanUp, open, openWith, relaunch, storedContents } from '../storage/harness';
 import { drive, runRound, standing } from '../support/track-plans';
 import { makeLayout, makePlan, move, NOW, target } from '../support/yards';
@@ -151,7 +152,8 @@ describe('a spot that a plan uses', () => {
   });
 
   test('gives way to its track in an unsaved setup, once it has gone', () => {
-    expect(withinLayout(yard, item.plans[0]).targets).toEqual([target('X', 'B')]);
-    expect(withinLayout(item.layout, item.plans[0]).targets).toEqual(targets);
+    const setup = setupOf(item.layout, item.plans[0]);
+    expect(withinLayout(yard, setup).targets).toEqual([target('X', 'B')]);
+    expect(withinLayout(item.layout, setup).targets).toEqual(targets);
   });
 });
