@@ -46,7 +46,7 @@ export function PaintedRails(props: PaintedRailsProps): ReactElement {
   const isMarked = step && (step.before === yard.state || open.length === 0);
   const layers = [
     paintRails(drawing, colors.rail, { tracks, links }),
-    paintRoute(drawing, colors.good, open),
+    paintRoute(drawing, colors.good, open, { tracks, links }),
     ...(isMarked ? paintStep(yard, drawing, step, colors) : []),
     paintTrainLinks(drawing, colors.ink),
   ];

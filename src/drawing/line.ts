@@ -7,22 +7,46 @@ export interface Line {
   direction?: Side;
 }
 
-const indexes = new WeakMap<readonly DrawnLink[], Map<string, DrawnLink>>();
+type LinksByEnds = Map<TrackId, Map<TrackId, DrawnLink>>;
 
-function linkFrom(links: readonly DrawnLink[], from: TrackId, to: TrackId): DrawnLink | undefined {
-  let index = indexes.get(links);
-  if (!index) {
-    index = new Map(links.map((link) => [`${link.from} ${link.to}`, link]));
-    indexes.set(links, index);
-  }
-  return index.get(`${from} ${to}`);
+const indexes = new WeakMap<readonly DrawnLink[], LinksByEnds>();
+
+function indexOf(links: readonly DrawnLink[]): LinksByEnds {
+  const index: LinksByEnds = new Map();
+  for (const link of links)
+    index.set(link.from, (index.get(link.from) ?? new Map()).set(link.to, link));
+  indexes.set(links, index);
+  return index;
 }
 
-/** The links by which a train runs along a line, each turned the way that it goes. */
-export const linksAlong = ({ links }: Drawing, { tracks, direction }: Line): DrawnLink[] =>
-  tracks.slice(1).flatMap((to, index) => {
-    const from = tracks[index]!;
-    const [link, back] = [linkFrom(links, from, to), linkFrom(links, to, from)];
-    if (!back || (link && direction !== 'left')) return link ?? [];
-    return { ...back, from, to, corners: [...back.corners].reverse() };
+/** Visits each link by which a train runs along a line. */
+function follow(
+  { links }: Drawing,
+  { tracks, direction }: Line,
+  visit: (link: DrawnLink, isBack: boolean) => void,
+): void {
+  const index = indexes.get(links) ?? indexOf(links);
+  for (let place = 1; place < tracks.length; place++) {
+    const link = index.get(tracks[place - 1]!)?.get(tracks[place]!);
+    const back = index.get(tracks[place]!)?.get(tracks[place - 1]!);
+    if (back && (!link || direction === 'left')) visit(back, true);
+    else if (link) visit(link, false);
+  }
+}
+
+/** Those of a line, each turned the way that the train goes. */
+export function linksAlong(drawing: Drawing, line: Line): DrawnLink[] {
+  const links: DrawnLink[] = [];
+  follow(drawing, line, (link, isBack) => {
+    const { from, to, corners } = link;
+    links.push(isBack ? { ...link, from: to, to: from, corners: [...corners].reverse() } : link);
   });
+  return links;
+}
+
+/** Those of any of these lines. */
+export function linksUsedBy(drawing: Drawing, lines: readonly Line[]): Set<DrawnLink> {
+  const used = new Set<DrawnLink>();
+  for (const line of lines) follow(drawing, line, (link) => used.add(link));
+  return used;
+}

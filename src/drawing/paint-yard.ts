@@ -1,17 +1,20 @@
+import type { TrackId } from '@/yard/layout';
 import type { Step } from '@/yard/step';
 import { clamp, type Box } from './box';
 import { drawCut, startOfCars, widthOfCars } from './cars';
 import type { Drawing, DrawnCar, Subject } from './drawing';
 import { paintVehicles, type Layer } from './layers';
-import { linksAlong, type Line } from './line';
+import { linksAlong, linksUsedBy, type Line } from './line';
 import type { Ground } from './paints';
 import { pathOfArrow, pathOfBox, pathOfLink, pathOfTrack } from './paths';
+
+type Rails = Pick<Drawing, 'tracks' | 'links'>;
 
 /** Rails, turnouts and buffers as one path: all of a drawing's, or those given. */
 export function paintRails(
   drawing: Drawing,
   stroke: string,
-  { tracks, links }: Pick<Drawing, 'tracks' | 'links'> = drawing,
+  { tracks, links }: Rails = drawing,
 ): Layer {
   const { railWidth, curve } = drawing.sizes;
   const strokeWidth = drawing.hasColumns ? 0.8 * railWidth : railWidth;
@@ -23,12 +26,18 @@ export function paintRails(
 }
 
 /** The rails of these lines. Among tracks that lie side by side they are bolder too, for the eye to follow. */
-export function paintRoute(drawing: Drawing, stroke: string, lines: readonly Line[]): Layer {
-  const trackIds = new Set(lines.flatMap(({ tracks }) => tracks));
-  const links = lines.flatMap((line) => linksAlong(drawing, line));
+export function paintRoute(
+  drawing: Drawing,
+  stroke: string,
+  lines: readonly Line[],
+  among: Rails = drawing,
+): Layer {
+  const trackIds = new Set<TrackId>();
+  for (const { tracks } of lines) for (const id of tracks) trackIds.add(id);
+  const used = linksUsedBy(drawing, lines);
   const layer = paintRails(drawing, stroke, {
-    tracks: drawing.tracks.filter(({ id }) => trackIds.has(id)),
-    links: [...new Map(links.map((link) => [`${link.from} ${link.to}`, link])).values()],
+    tracks: among.tracks.filter(({ id }) => trackIds.has(id)),
+    links: among.links.filter((link) => used.has(link)),
   });
   return drawing.hasColumns ? { ...layer, strokeWidth: 1.25 * drawing.sizes.railWidth } : layer;
 }
