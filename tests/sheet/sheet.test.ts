@@ -1,5 +1,6 @@
 import { fileName } from '@/wording/file-name';
 import { freightYard } from '../support/freight-yard';
+import { drive, runRound, standing } from '../support/track-plans';
 import { makeLayout, makePlan, move } from '../support/yards';
 import { previewHtml, sheetHtml } from '@/sheet/sheet';
 
@@ -160,4 +161,14 @@ test.each(['W', 'Ж', '貨', '🚂'])(
 
 test('a file name cannot name a folder', () => {
   expect(fileName(['../Mill: Yard', 'a/b?'], 'pdf')).toBe('Mill Yard - a b.pdf');
+});
+
+test.each(['full', 'compact'])('the %s sheet names a join that has been removed', (kind) => {
+  const layout = runRound({ joins: 'West-Main West-Loop Main-East' });
+  const moves = [drive('right', 'West Loop East'), drive('left', 'East Main')];
+  const driven = makePlan({ start: standing({ West: '*' }), moves });
+  const text = textOf(sheetHtml(layout, driven, kind, 'A4'));
+  expect(text).toContain('Needs review. Step 1: Loop is not joined to East');
+  expect(text).toContain('Left to Main');
+  expect(text).not.toMatch(/\blead\b/i);
 });
