@@ -4,12 +4,12 @@ import { carInOrder } from '@/wording/instruction';
 import { carLabel, trackName } from '@/wording/names';
 import { cm } from '@/wording/numbers';
 import { describeSpotting } from '@/wording/orders';
+import { unbroken } from '@/wording/unbroken';
 import { lengthOfCars, type CarId, type Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { spottingsOf } from '@/yard/spotting';
 import { markup, type Html } from './html';
 import { heightOf, LINE_FILL, ROW_HEIGHT, TYPE, type ListForm } from './list';
-import { unbroken } from './parts';
 import { END_COLUMN, TEXT_WIDTH } from './style';
 
 const TRACK_COLUMN = { least: 50, most: 113 };

@@ -6,6 +6,7 @@ import { ordersOf } from '@/wording/orders';
 import { describeTrainLength, termsFor } from '@/wording/rules';
 import { describeTightFit, headingOfStep } from '@/wording/steps';
 import { describeDestination, finalStatus } from '@/wording/targets';
+import { unbroken } from '@/wording/unbroken';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { replayPlan, type Replay } from '@/yard/replay';
@@ -16,7 +17,7 @@ import { inYardOrder, isMet } from '@/yard/target';
 import { diagram, sizesFor } from './diagram';
 import { markup, type Html } from './html';
 import { measurements } from './measurements';
-import { actionOf, entry, masthead, REMINDER, TICK_BOX, unbroken } from './parts';
+import { actionOf, entry, masthead, REMINDER, TICK_BOX } from './parts';
 import { makeStencils } from './stencils';
 import { BESIDE_ORDERS, WHOLE_WIDTH } from './style';
 

@@ -2,11 +2,12 @@ import { describeLooks } from '@/wording/cars';
 import { isolated, titleOfTrack, trackTitle } from '@/wording/names';
 import { cm, formatLength } from '@/wording/numbers';
 import { describeEnd, measurementsOf, termsFor } from '@/wording/rules';
+import { unbroken } from '@/wording/unbroken';
 import { carOf, LOCO, type Car, type Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { placesOf } from '@/yard/rules';
 import { markup, type Html } from './html';
-import { entry, standingAsSeen, unbroken } from './parts';
+import { entry, standingAsSeen } from './parts';
 
 /** The colour is in words too, so that a sheet printed in grey loses nothing. */
 const carEntry = (car: Car): Html =>

@@ -3,6 +3,7 @@ import type { Instruction } from '@/wording/instruction';
 import { cm, countOf } from '@/wording/numbers';
 import { describeRules, termsFor } from '@/wording/rules';
 import { REAL_LAYOUT_REMINDER } from '@/wording/steps';
+import { unbroken } from '@/wording/unbroken';
 import type { CarId, Layout, TrackId } from '@/yard/layout';
 import { longestTrain } from '@/yard/metrics';
 import type { Plan } from '@/yard/plan';
@@ -12,10 +13,6 @@ import { markup, type Html } from './html';
 
 export const TICK_BOX = markup`<span class="box"></span>`;
 export const REMINDER = markup`<p class="reminder">${REAL_LAYOUT_REMINDER}</p>`;
-
-/** Keeps "Freight 2", "Track A" and "ATSF 142857" each on one line. */
-export const unbroken = (text: string): string =>
-  text.replace(/([^\s,.:+]) (?=#?\d|[A-Z]\d*(?:[\s,.]|$))/g, '$1\u00a0');
 
 /** Which way to drive stands out from what is done before and after. */
 export const actionOf = ({ action, placard }: Instruction): Html =>

@@ -3,6 +3,7 @@ import { describePlanFault } from '@/wording/faults';
 import { carLabel, trackTitle } from '@/wording/names';
 import { describePar } from '@/wording/progress';
 import { describeWorking, measurementsOf, termsFor } from '@/wording/rules';
+import { unbroken } from '@/wording/unbroken';
 import { describeErrand, lineupsOf } from '@/wording/work-order';
 import { carOf, LOCO, type CarId, type Layout, type TrackId } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
@@ -11,7 +12,7 @@ import { placesOf } from '@/yard/rules';
 import { targetsByCar } from '@/yard/target';
 import { diagram, sizesFor } from './diagram';
 import { markup, type Html } from './html';
-import { entry, REMINDER, standingAsSeen, TICK_BOX, unbroken } from './parts';
+import { entry, REMINDER, standingAsSeen, TICK_BOX } from './parts';
 import { makeStencils, type Stencils } from './stencils';
 import { BESIDE_ORDERS, WHOLE_WIDTH } from './style';
 

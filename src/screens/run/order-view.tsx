@@ -6,6 +6,7 @@ import { Icon } from '@/ui/icon';
 import { Heading, Text } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE, useIsTall, useTheme } from '@/ui/theme';
 import type { Placard } from '@/wording/instruction';
+import { unbroken } from '@/wording/unbroken';
 import type { Layout } from '@/yard/layout';
 import type { Order } from './briefing';
 import { PlacardPicture } from './placard-picture';
@@ -52,11 +53,7 @@ function Direction({ title, text, arrow }: Placard): ReactElement {
       </View>
       <Fill>
         <Heading variant={isTall ? 'display' : 'title'}>{title}</Heading>
-        {text ? (
-          <Text variant={isTall ? 'button' : 'bar'}>
-            {text.replace(/(\d) (?=cars?\b)/g, '$1\u00a0')}
-          </Text>
-        ) : null}
+        {text ? <Text variant={isTall ? 'button' : 'bar'}>{unbroken(text)}</Text> : null}
       </Fill>
     </Row>
   );
@@ -75,7 +72,7 @@ function Task({ layout, placard, detail }: OrderProps & { placard: Placard }): R
         <Heading variant={isTall ? 'title' : 'button'} tone="caution">
           {placard.title}
         </Heading>
-        <Text variant={isTall ? 'button' : 'barStrong'}>{placard.text}</Text>
+        <Text variant={isTall ? 'button' : 'barStrong'}>{unbroken(placard.text)}</Text>
         {detail ? (
           <Text variant="bar" tone="muted">
             {detail}
