@@ -47,10 +47,9 @@ const trackGroup = ({ layout }: Page, trackId: TrackId, lines: Html[]): Html | f
 
 function lineups(page: Page, trackId: TrackId): Html[] {
   const { layout, plan } = page;
-  const sent = plan.targets.filter((target) => target.trackId === trackId);
   const vehicle = (carId: CarId): Html =>
     markup`<span>${picture(page, carId)} ${unbroken(carLabel(layout, carId))}</span> `;
-  return lineupsOf(layout, sent).map(
+  return lineupsOf(layout, trackId, plan.targets).map(
     ({ rule, from, places }) =>
       markup`<section><p>${rule}</p><div class="lineup from-${from}">${places.map(
         ({ name, targets }) =>

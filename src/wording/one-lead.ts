@@ -144,7 +144,8 @@ const describeWorking = (layout: Layout, rules: Rules): string[] => [
 export const LEAD_WORDS: Words = {
   terms: LEAD_TERMS,
   trackAsSubject,
-  describeEnd: (_, side) => (side === 'left' ? LEAD_TERMS.firstEnd : 'the far end'),
+  describeEnd: (_, side, trackId) =>
+    side === 'right' ? 'the far end' : trackId === LEAD ? 'the locomotive' : LEAD_TERMS.firstEnd,
   measurementsOf,
   phrasesFor,
   headingFor: (...step) => phrasesFor(...step).join(' '),

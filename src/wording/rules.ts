@@ -17,8 +17,8 @@ export const trackAsSubject: Words['trackAsSubject'] = (layout, trackId) =>
   wordsFor(layout).trackAsSubject(layout, trackId);
 
 /** A stored side of a track as the user sees it: "the right end", or "the lead end". */
-export const describeEnd: Words['describeEnd'] = (layout, side) =>
-  wordsFor(layout).describeEnd(layout, side);
+export const describeEnd: Words['describeEnd'] = (layout, side, trackId) =>
+  wordsFor(layout).describeEnd(layout, side, trackId);
 
 /** The locomotive and the tracks. */
 export const measurementsOf: Words['measurementsOf'] = (layout, rules) =>

@@ -20,7 +20,7 @@ export type Measurement = [name: string, value: string, details?: string[]];
 export interface Words {
   terms: Terms;
   trackAsSubject(layout: Layout, trackId: TrackId): string;
-  describeEnd(layout: Layout, side: Side): string;
+  describeEnd(layout: Layout, side: Side, trackId?: TrackId): string;
   measurementsOf(layout: Layout, rules: Rules): Measurement[];
   phrasesFor(layout: Layout, step: Step, cars: string): [string, string];
   headingFor(layout: Layout, step: Step, cars: string): string;

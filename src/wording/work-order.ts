@@ -53,13 +53,15 @@ function placesIn(layout: Layout, targets: Target[], { rank, name }: Ranking): L
     .map((alike) => ({ name: name(alike[0]!, layout), targets: alike }));
 }
 
-/** The order that these targets ask for on their one track. None, where any order will do. */
-export const lineupsOf = (layout: Layout, targets: readonly Target[]): Lineup[] =>
+/** The order that these targets ask for on one track. None, where any order will do. */
+export const lineupsOf = (layout: Layout, trackId: TrackId, targets: readonly Target[]): Lineup[] =>
   (['left', 'right'] as const).flatMap((side) => {
     const fromSide = targets.filter(
-      (target) => (target.spotId === undefined ? endOf(target) : 'left') === side,
+      (target) =>
+        target.trackId === trackId &&
+        (target.spotId === undefined ? endOf(target) : 'left') === side,
     );
-    const end = describeEnd(layout, side);
+    const end = describeEnd(layout, side, trackId);
     const from = asSeen(layout, side);
     const front = fromSide.filter(({ carId, order }) => carId === LOCO && order !== null);
     const lineups = RANKINGS.map((ranking) => ({

@@ -60,6 +60,13 @@ describe('the work order', () => {
     expect(text).toContain('Keep Loop clear');
   });
 
+  test('counts the lead’s positions from the locomotive', () => {
+    const plan = makePlan({ holdOnLead: true, targets: [target('Y', 'lead', 1)] });
+    expect(textOf(makeLayout(), plan, 'work-order')).toContain(
+      'Lead Positions count cars alone, from the locomotive. Position 1 Y',
+    );
+  });
+
   test('lists spots in their order', () => {
     const plan = makePlan({ targets: atDoors('B') });
     expect(textOf(withDoors(makeLayout(), 'B'), plan, 'work-order')).toContain(

@@ -176,6 +176,35 @@ describe('the stars of Compare', () => {
     expect(stars(meeting(3, 4), meeting(3, 3)).targetsMet).toEqual([false, true]);
   });
 
+  test('heed blocks, spots and the lead as a target', () => {
+    const spots = ['1', '2'].map((id) => ({ id, name: `Door ${id}` }));
+    const doors = { ...layout, tracks: layout.tracks.map((track) => ({ ...track, spots })) };
+    const pull = move('A', 'lead', 'X', 'Y', 'Z');
+    const together = [pull, move('lead', 'B', 'Y', 'Z')];
+    const oneByOne = [
+      pull,
+      move('lead', 'A', 'Z'),
+      move('lead', 'B', 'Y'),
+      move('A', 'lead', 'Z'),
+      move('lead', 'B', 'Z'),
+    ];
+    for (const placeAt of [(block) => ({ block }), (spot) => ({ spotId: `${spot}` })]) {
+      const onB = [...'ZY'].map((id, at) => ({ ...target(id, 'B'), ...placeAt(at + 1) }));
+      const targets = [target('X', 'lead'), ...onB];
+      const plans = [together, oneByOne].map((moves) => ({
+        ...plan,
+        holdOnLead: true,
+        targets,
+        moves,
+      }));
+      const met = comparePlans(doors, plans).rows.at(-1).cells;
+      expect(met.map(({ metrics, isBest }) => [metrics.targetsMet, isBest])).toEqual([
+        [1, false],
+        [3, true],
+      ]);
+    }
+  });
+
   test('never go to a plan that has done nothing', () => {
     const thereAndBack = [move('B', 'A', 'V'), move('A', 'B', 'V')];
     const idle = [[], thereAndBack].map((moves) => ({ ...meeting(2, 2), moves }));

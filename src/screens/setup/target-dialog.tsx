@@ -69,7 +69,7 @@ export function TargetDialog({ draft, targeting, carId }: TargetDialogProps): Re
       {takesOrder && (
         <Field
           label="Target order"
-          hint={`Optional. 1 is closest to ${describeEnd(layout, countedEndOf(layout, targets, trackId))}.`}
+          hint={`Optional. 1 is closest to ${describeEnd(layout, countedEndOf(layout, targets, trackId), trackId)}.`}
           error={isValid ? null : `Enter a whole number from 1 to ${LIMITS.cars}`}
           inputMode="numeric"
           style={{ width: '100%' }}

@@ -43,7 +43,11 @@ function adviceFor(layout: Layout, targets: readonly Target[], sending: Sending)
     case 'any-order':
       return `Tap the cars to send to ${title}.`;
     case 'in-order': {
-      const end = describeEnd(layout, countedEndOf(layout, targets, sending.trackId));
+      const end = describeEnd(
+        layout,
+        countedEndOf(layout, targets, sending.trackId),
+        sending.trackId,
+      );
       return `Tap the cars in order, from ${end} of ${title}.`;
     }
     case 'blocks':
