@@ -41,6 +41,7 @@ import rotateCcwClock from '@lucide/icons/icons/rotate-ccw-clock';
 import ruler from '@lucide/icons/icons/ruler';
 import scissors from '@lucide/icons/icons/scissors';
 import share2 from '@lucide/icons/icons/share-2';
+import signpost from '@lucide/icons/icons/signpost';
 import skipBack from '@lucide/icons/icons/skip-back';
 import skipForward from '@lucide/icons/icons/skip-forward';
 import split from '@lucide/icons/icons/split';
@@ -106,6 +107,7 @@ export const ICONS = {
   redo: redo2,
   share: share2,
   sheet: fileText,
+  signpost,
   solve: wandSparkles,
   spot: mapPin,
   star,

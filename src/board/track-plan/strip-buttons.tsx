@@ -6,12 +6,12 @@ import { Icon } from '@/ui/icon';
 import { makeStyles, RADIUS, TOUCH, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { trackName } from '@/wording/names';
+import { describeStay } from '@/wording/track-plan/driving';
 import type { Layout, Side } from '@/yard/layout';
 import type { Stay } from '@/yard/track-plan/lines';
 import { stripFont } from '../strip-words';
+import { KNOB } from './train-slots';
 
-/** The room for a coupling between two vehicles. */
-export const KNOB = 22;
 const PILL = { padding: 5, icon: 12 };
 
 interface CouplingProps {
@@ -45,7 +45,6 @@ export function Coupling({ label, x, isParted, canPart, onPress }: CouplingProps
 interface StayButtonProps {
   layout: Layout;
   stay: Stay;
-  label: string;
   left: number;
   width: number;
   /** The end at which the words stand, so that they show beside the parting. */
@@ -56,10 +55,11 @@ interface StayButtonProps {
 
 /** Lies over the cars that will stay, and says where. */
 export function StayButton(props: StayButtonProps): ReactElement {
-  const { layout, stay, label, left, width, locoSide, onPress } = props;
+  const { layout, stay, left, width, locoSide, onPress } = props;
   const styles = useStyles();
   const fontSize = 0.9 * stripFont(useTheme()).fontSize!;
   const room = width - (onPress ? 2 * PILL.padding + PILL.icon : 0);
+  const label = describeStay(layout, stay);
   const name = trackName(layout, stay.trackId);
   const text =
     [`${stay.carIds.length > 1 ? 'stay' : 'stays'} on ${name}`, `on ${name}`].find(

@@ -20,7 +20,7 @@ export const DRIVING_TOPIC: Topic = {
       steps: [
         'To leave cars behind, tap their coupling in the train at the bottom. They fade, and say where they stay.',
         'Each track within one run says **Fits**, or what it lacks.',
-        'Tap a track, or its button under the train. Where two lines lead there, the train takes the one that disturbs no cars, or else you are asked. For a track further off, the app offers the moves that lead there.',
+        'Tap a track, or its button under the train (on a small phone, the signpost). Where two lines lead there, the train takes the one that disturbs no cars, or else you are asked. For a track further off, the app offers the moves that lead there.',
       ],
     },
     {

@@ -11,7 +11,7 @@ import { ReviewBanner } from '@/parts/plan-views/review-banner';
 import { solve } from '@/solver/solve';
 import { announce } from '@/ui/announce';
 import { dismissToast } from '@/ui/toast';
-import { describeFinish, describeHint, describePar } from '@/wording/progress';
+import { describeFinish, describePar } from '@/wording/progress';
 import { describeMove, REAL_LAYOUT_REMINDER } from '@/wording/steps';
 import type { Plan } from '@/yard/plan';
 import { allMet } from '@/yard/target';
@@ -59,7 +59,6 @@ export function Planner({ editing, planning, help }: PlannerProps): ReactElement
   });
 
   function describeStatus(): string | undefined {
-    if (hint) return describeHint(layout, hint);
     if (hints.isThinking) return 'Looking for a hint…';
     if (planning.status || !isFinished) return planning.status;
     return `${describeFinish(steps.length, plan.par)}. ${REAL_LAYOUT_REMINDER}`;

@@ -3,7 +3,7 @@ import { NONE, type Verdict } from '@/board/board-types';
 import { CutStrip } from '@/board/cut-strip';
 import { describeBlocked, describeVerdict } from '@/wording/faults';
 import { carLabels, trackTitle } from '@/wording/names';
-import { describeChoice } from '@/wording/progress';
+import { describeChoice, describeHint } from '@/wording/progress';
 import { describeHowToMove } from '@/wording/rules';
 import type { CarId, TrackId } from '@/yard/layout';
 import { longestTrain } from '@/yard/metrics';
@@ -29,6 +29,7 @@ export function useCuts(editing: Editing): Planning {
   const { layout, plan, job } = editing;
   const { choice: cut, choose: hold, refuse, make } = useChoice<Cut>(editing);
   const [hinted, setHinted] = useState<Step>();
+  const hint = hinted === cut ? hinted : undefined;
   const train = trainOf(job, cut?.carIds);
 
   const choose = (chosen: Cut | null): void =>
@@ -89,9 +90,13 @@ export function useCuts(editing: Editing): Planning {
         onFewer={resizing(-1)}
       />
     ),
-    status: cut ? describeChoice(layout, cut, train) : undefined,
+    status: hint
+      ? describeHint(layout, hint)
+      : cut
+        ? describeChoice(layout, cut, train)
+        : undefined,
     cancel: cut ? () => choose(null) : undefined,
-    hint: hinted === cut ? hinted : undefined,
+    hint,
     showHint(step) {
       choose(step);
       setHinted(step);

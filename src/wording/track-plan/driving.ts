@@ -4,7 +4,7 @@ import type { Plan } from '@/yard/plan';
 import type { Replay } from '@/yard/replay';
 import { carsOn, straddledTracks, type Yard, type YardState } from '@/yard/state';
 import type { Step } from '@/yard/step';
-import { allMet, type Job } from '@/yard/target';
+import { allMet } from '@/yard/target';
 import type { DriveBlocked } from '@/yard/track-plan/drive';
 import type { Parting, Stay } from '@/yard/track-plan/lines';
 import { whyNotStay } from '@/yard/track-plan/parting';
@@ -16,7 +16,7 @@ import { carLabel, listOf, trackTitle } from '../names';
 import { cm, countOf } from '../numbers';
 import { describeFinish } from '../progress';
 import { describeStep } from '../steps';
-import { SIDE_NAMES } from './orders';
+import { phrasesFor, SIDE_NAMES } from './orders';
 
 const MOST_NAMED = 2;
 
@@ -79,18 +79,15 @@ export function describeParting(layout: Layout, parting: Parting | null): string
   return `${stays.join(', ')}. Now drive ${asSeen(layout, parting.go)}.`;
 }
 
-function describeStraddle(layout: Layout, state: YardState): string | undefined {
+export function describeStraddle(layout: Layout, state: YardState): string | undefined {
   const tracks = straddledTracks(state);
   if (tracks.length === 0) return undefined;
-  return `The train stands on a turnout, over ${nameTracks(layout, tracks)}. A plan cannot end so.`;
+  return `The train stands on a turnout, over ${nameTracks(layout, tracks)}. It must be clear to finish.`;
 }
 
-/** Nothing, for a whole train on one track. */
-export const describeTrain = (
-  { layout, state }: Job,
-  parting: Parting | null,
-): string | undefined =>
-  parting ? describeParting(layout, parting) : describeStraddle(layout, state);
+/** Only up to the drive, since the board and the train show the rest. */
+export const describeHintedDrive = (layout: Layout, step: Step): string =>
+  `Hint: ${phrasesFor(layout, step)[0]}`;
 
 export const describeCarChosen = (layout: Layout, carId: CarId): string =>
   `${carLabel(layout, carId)} chosen. ${notesOn(layout, [carId])[0] ?? 'Now choose the track to leave it on.'}`;

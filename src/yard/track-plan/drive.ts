@@ -76,7 +76,11 @@ function whyNoFit(layout: Layout, after: YardState, { line, leave }: Drive): Dri
 }
 
 /** The fewest last tracks of `beyond` that hold the train, or all of them. */
-function tracksToHold(layout: Layout, beyond: readonly TrackId[], length: Millimetres): TrackId[] {
+export function tracksToHold(
+  layout: Layout,
+  beyond: readonly TrackId[],
+  length: Millimetres,
+): TrackId[] {
   let rear = beyond.length;
   for (let room = 0; room < length && rear > 0;) room += trackOf(layout, beyond[--rear]!).length;
   return beyond.slice(rear);

@@ -1,6 +1,6 @@
 import { lengthOfCars, trackOf, type CarId, type Side, type TrackId } from '../layout';
 import type { Millimetres } from '../length';
-import { carsOn, usedLength, type Yard } from '../state';
+import { carsOn, freeLength, usedLength, type Yard } from '../state';
 import { joinedAt } from './joins';
 import { coveredTracks, facing } from './train';
 
@@ -32,6 +32,8 @@ export interface Line {
 
 /** Ladders in a row have more lines than could ever be listed. Any other is driven in two taps. */
 const MOST_LINES_A_TRACK = 8;
+/** Round an oval, the best line so far may have used up a track that is needed further on. */
+const LEAST_LINES_A_TRACK = 3;
 
 export const endOf = ({ tracks }: Line): TrackId => tracks[tracks.length - 1]!;
 
@@ -39,63 +41,89 @@ export const lackOf = ({ trainLength, room }: Line): Millimetres => Math.max(0, 
 
 const NO_LINE = { tracks: [], disturbs: [], staysPassed: 0, trainLength: 0, room: 0 };
 
-function leadOn(yard: Yard, stays: readonly Stay[], line: Line, next: TrackId): Line {
-  const { layout, state } = yard;
+/** The train as it leaves the line's last track. */
+function leaving({ layout, state }: Yard, stays: readonly Stay[], line: Line): Line {
   const last = endOf(line);
   const stay = stays[line.staysPassed];
   const left = stay && stay.trackId === last ? stay.carIds : undefined;
   const gathers = line.tracks.length > line.ownCount && carsOn(state, last).length > 0;
   return {
-    tracks: [...line.tracks, next],
+    tracks: line.tracks,
     ownCount: line.ownCount,
-    disturbs: gathers ? [...line.disturbs, last] : line.disturbs,
+    disturbs: gathers ? line.disturbs.concat(last) : line.disturbs,
     staysPassed: line.staysPassed + (left ? 1 : 0),
-    trainLength:
-      line.trainLength + usedLength(layout, state, next) - (left ? lengthOfCars(layout, left) : 0),
-    room: (left ? 0 : line.room) + trackOf(layout, next).length,
+    trainLength: line.trainLength - (left ? lengthOfCars(layout, left) : 0),
+    room: left ? 0 : line.room,
   };
 }
+
+const entering = ({ layout, state }: Yard, line: Line, next: TrackId): Line => ({
+  tracks: line.tracks.concat(next),
+  ownCount: line.ownCount,
+  disturbs: line.disturbs,
+  staysPassed: line.staysPassed,
+  trainLength: line.trainLength + usedLength(layout, state, next),
+  room: line.room + trackOf(layout, next).length,
+});
 
 /** The train's own tracks, with which every line begins, or else those of `tracks`. */
 export function lineAlong(yard: Yard, { go, stays }: Parting, tracks?: readonly TrackId[]): Line {
   const own = facing(go, coveredTracks(yard.state));
-  const first: Line = { ...NO_LINE, ownCount: own.length };
-  return (tracks ?? own).reduce((line, next) => leadOn(yard, stays, line, next), first);
+  let line: Line = { ...NO_LINE, ownCount: own.length };
+  for (const next of tracks ?? own) line = entering(yard, leaving(yard, stays, line), next);
+  return line;
 }
 
-export const disturbAlike = (a: Line, b: Line): boolean =>
-  a.disturbs.length === b.disturbs.length && a.disturbs.every((id, at) => id === b.disturbs[at]);
-
-/** A line is worth following if it gathers other cars than its rivals do, or has more room. */
-function isNews(line: Line, rivals: readonly Line[]): boolean {
-  const lacksMore = (rival: Line): boolean => lackOf(rival) > lackOf(line);
-  const alike = rivals.filter((rival) => disturbAlike(rival, line));
-  if (alike.length > 0) return alike.every(lacksMore);
-  return (
-    line.disturbs.length === 0 || rivals.length < MOST_LINES_A_TRACK || rivals.every(lacksMore)
-  );
+export function disturbAlike({ disturbs: a }: Line, { disturbs: b }: Line): boolean {
+  if (a.length !== b.length) return false;
+  // Rival lines mostly part near their ends.
+  for (let at = a.length - 1; at >= 0; at--) if (a[at] !== b[at]) return false;
+  return true;
 }
 
-/** `first` and the lines that go on from it, those with the fewest tracks first. */
-function* linesFrom(yard: Yard, { go, stays }: Parting, first: Line): Generator<Line> {
-  const rivalsAt = new Map<string, Line[]>();
+/** The lines kept so far that end on one track, having passed the same stays. */
+interface Rivals {
+  lines: Line[];
+  free: Millimetres;
+  leastLack: Millimetres;
+}
+
+/** A line is worth following if it has more room than its rivals, or gathers other cars. */
+function isNews(line: Line, { lines, free, leastLack }: Rivals, mostKept: number): boolean {
+  const lack = Math.max(0, line.trainLength - line.room - free);
+  if (lack < leastLack || lines.length < LEAST_LINES_A_TRACK) return true;
+  if (line.disturbs.length > 0 && lines.length >= mostKept) return false;
+  return lines.every((rival) => lackOf(rival) > lack || !disturbAlike(rival, line));
+}
+
+/**
+ * Of `first` and the lines that go on from it, those that leave every stay behind, with the fewest
+ * tracks first. For each track they include a line that disturbs no cars, and the one with most room.
+ */
+export function* linesBeyond(
+  yard: Yard,
+  { go, stays }: Parting,
+  first: Line,
+  mostKept = MOST_LINES_A_TRACK,
+): Generator<Line> {
+  const { layout, state } = yard;
+  const rivalsAt: Map<TrackId, Rivals>[] = [];
   const lines = [first];
   for (const line of lines) {
-    yield line;
-    for (const next of joinedAt(yard.layout, endOf(line), go)) {
-      if (line.tracks.includes(next)) continue;
-      const longer = leadOn(yard, stays, line, next);
-      const place = `${longer.staysPassed} ${next}`;
-      const rivals = rivalsAt.get(place) ?? [];
-      if (!isNews(longer, rivals)) continue;
-      rivalsAt.set(place, [...rivals, longer]);
+    if (line.staysPassed === stays.length) yield line;
+    const onward = leaving(yard, stays, line);
+    const rivalsOn = (rivalsAt[onward.staysPassed] ??= new Map());
+    joinedAt(layout, endOf(line), go).forEach((next) => {
+      let rivals = rivalsOn.get(next);
+      if (!rivals) {
+        rivals = { lines: [], free: freeLength(layout, state, next), leastLack: Infinity };
+        rivalsOn.set(next, rivals);
+      }
+      if (!isNews(onward, rivals, mostKept) || line.tracks.includes(next)) return;
+      const longer = entering(yard, onward, next);
+      rivals.lines.push(longer);
+      rivals.leastLack = Math.min(rivals.leastLack, lackOf(longer));
       lines.push(longer);
-    }
+    });
   }
-}
-
-/** The lines of the runs that leave every stay behind. */
-export function* linesBeyond(yard: Yard, parting: Parting, first: Line): Generator<Line> {
-  for (const line of linesFrom(yard, parting, first))
-    if (line.staysPassed === parting.stays.length) yield line;
 }

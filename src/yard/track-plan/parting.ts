@@ -5,6 +5,9 @@ import type { Drive, DriveBlocked } from './drive';
 import { endOf, lackOf, lineAlong, linesBeyond, type Line, type Parting, type Stay } from './lines';
 import { coveredTracks, facing, vehiclesOfTrain } from './train';
 
+/** Each try is a search, and a train that gathers more cars seldom finds more room. */
+const MOST_FAR_FAILURES = 12;
+
 export function whyNotStay(layout: Layout, { carIds, trackId }: Stay): DriveBlocked | null {
   const { keepClear, length } = trackOf(layout, trackId);
   if (keepClear) return { kind: 'keep-clear', trackId };
@@ -23,9 +26,22 @@ export const stayingCars = (parting: Parting | null): CarId[] =>
 
 /** Whether the train can get clear of all its stays, by a line that begins with these tracks. */
 function getsClear(yard: Yard, parting: Parting, tracks: readonly TrackId[]): boolean {
-  for (const line of linesBeyond(yard, parting, lineAlong(yard, parting, tracks)))
+  for (const line of linesBeyond(yard, parting, lineAlong(yard, parting, tracks), 0))
     if (lackOf(line) === 0) return true;
   return false;
+}
+
+/** Tracks after the stays so far, each with a line that leads over it. */
+function* tracksOnward(yard: Yard, earlier: Parting): Generator<[TrackId, Line]> {
+  const own = lineAlong(yard, earlier);
+  const lastStay = earlier.stays[earlier.stays.length - 1];
+  if (own.staysPassed === earlier.stays.length) {
+    const first = lastStay ? own.tracks.indexOf(lastStay.trackId) + 1 : 0;
+    for (const trackId of own.tracks.slice(first)) yield [trackId, own];
+  }
+  const lines = [...linesBeyond(yard, earlier, own)];
+  lines.sort((a, b) => a.disturbs.length - b.disturbs.length);
+  for (const line of lines) yield [endOf(line), line];
 }
 
 /**
@@ -33,25 +49,15 @@ function getsClear(yard: Yard, parting: Parting, tracks: readonly TrackId[]): bo
  * reached without disturbing cars, then the rest.
  */
 function* tracksFor(yard: Yard, earlier: Parting, carIds: readonly CarId[]): Generator<TrackId> {
-  const { go, stays } = earlier;
-  const own = lineAlong(yard, earlier);
-  const lastStay = stays[stays.length - 1]?.trackId;
-  const ownOnward = own.staysPassed < stays.length ? [] : own.tracks;
-  const tries = [
-    ...ownOnward
-      .slice(lastStay === undefined ? 0 : ownOnward.indexOf(lastStay) + 1)
-      .map((trackId): [TrackId, Line] => [trackId, own]),
-    ...[...linesBeyond(yard, earlier, own)]
-      .sort((a, b) => a.disturbs.length - b.disturbs.length)
-      .map((line): [TrackId, Line] => [endOf(line), line]),
-  ];
   const found = new Set<TrackId>();
-  for (const [trackId, { tracks }] of tries) {
+  let farFailures = 0;
+  for (const [trackId, { tracks, disturbs }] of tracksOnward(yard, earlier)) {
     const stay = { carIds, trackId };
     if (found.has(trackId) || whyNotStay(yard.layout, stay)) continue;
-    if (!getsClear(yard, { go, stays: [...stays, stay] }, tracks)) continue;
-    found.add(trackId);
-    yield trackId;
+    if (getsClear(yard, { ...earlier, stays: [...earlier.stays, stay] }, tracks)) {
+      found.add(trackId);
+      yield trackId;
+    } else if (disturbs.length > 1 && ++farFailures > MOST_FAR_FAILURES) return;
   }
 }
 

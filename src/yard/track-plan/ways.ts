@@ -1,7 +1,7 @@
-import { trackOf, type Side, type TrackId } from '../layout';
+import { trackOf, type Layout, type Side, type TrackId } from '../layout';
 import type { Millimetres } from '../length';
 import { carsOn, type Yard } from '../state';
-import type { Drive, DriveBlocked } from './drive';
+import { tracksToHold, type Drive, type DriveBlocked } from './drive';
 import { disturbAlike, endOf, lackOf, lineAlong, linesBeyond } from './lines';
 import type { Line, Parting } from './lines';
 import { whyNotStay } from './parting';
@@ -24,20 +24,34 @@ const changesAnything = ({ layout }: Yard, { stays }: Parting, line: Line): bool
   stays.length > 0 ||
   line.trainLength <= roomOn(layout, line.tracks.slice(1));
 
-function waysOneWay(yard: Yard, parting: Parting): Way[] {
+type Ways = ReadonlyMap<TrackId, readonly Way[]>;
+
+/** By the stored direction of travel, and whichever way. */
+export type WaysFrom = Record<Side | 'either', Ways>;
+
+/** Of two lines that gather the same cars, the better has more room, or covers fewer turnouts. */
+function isBetter(layout: Layout, line: Line, other: Line): boolean {
+  const coversOf = ({ tracks, trainLength }: Line): number =>
+    tracksToHold(layout, tracks, trainLength).length;
+  return (lackOf(line) - lackOf(other) || coversOf(line) - coversOf(other)) < 0;
+}
+
+function waysOneWay(yard: Yard, parting: Parting): Ways {
   const { layout } = yard;
   const { go, stays } = parting;
   const linesTo = new Map<TrackId, Line[]>();
   for (const line of linesBeyond(yard, parting, lineAlong(yard, parting))) {
     if (!changesAnything(yard, parting, line)) continue;
-    // Of lines that gather the same cars, a later one has more room.
-    const others = linesTo.get(endOf(line))?.filter((other) => !disturbAlike(other, line));
-    linesTo.set(endOf(line), [...(others ?? []), line]);
+    const lines = linesTo.get(endOf(line)) ?? [];
+    const alike = lines.find((other) => disturbAlike(other, line));
+    if (!alike || isBetter(layout, line, alike))
+      linesTo.set(endOf(line), lines.filter((other) => other !== alike).concat(line));
   }
   const leave = Object.fromEntries(stays.map(({ trackId, carIds }) => [trackId, carIds.length]));
   const refusal = stays.map((stay) => whyNotStay(layout, stay)).find(Boolean);
-  return [...linesTo.values()].flat().map((line) => {
-    const [to, lacks] = [endOf(line), lackOf(line)];
+  function wayBy(line: Line): Way {
+    const to = endOf(line);
+    const lacks = lackOf(line);
     return {
       drive: { go, line: line.tracks, leave },
       to,
@@ -45,7 +59,10 @@ function waysOneWay(yard: Yard, parting: Parting): Way[] {
       overhang: Math.max(0, line.trainLength - trackOf(layout, to).length),
       blocked: refusal ?? (lacks > 0 ? { kind: 'cannot-clear', trackId: to, lacks } : null),
     };
-  });
+  }
+  const ways = new Map<TrackId, Way[]>();
+  linesTo.forEach((lines, trackId) => ways.set(trackId, narrow(yard, lines.map(wayBy))));
+  return ways;
 }
 
 const lacksOf = ({ blocked }: Way): Millimetres =>
@@ -53,9 +70,9 @@ const lacksOf = ({ blocked }: Way): Millimetres =>
 
 /** The way to take, or those to ask between, with the best first. All lead to the same track. */
 function narrow({ state }: Yard, ways: readonly Way[]): Way[] {
-  const ranked = [...ways].sort(
-    (a, b) => lacksOf(a) - lacksOf(b) || a.drive.line.length - b.drive.line.length,
-  );
+  const ranked = ways
+    .slice()
+    .sort((a, b) => lacksOf(a) - lacksOf(b) || a.drive.line.length - b.drive.line.length);
   const best = ranked[0]!;
   if (best.blocked) return [best];
   const clear = ranked.filter(({ blocked, disturbs }) => !blocked && disturbs.length === 0);
@@ -64,25 +81,15 @@ function narrow({ state }: Yard, ways: readonly Way[]): Way[] {
   return carsOn(state, best.to).length > 0 ? clear : clear.slice(0, 1);
 }
 
-type Ways = ReadonlyMap<TrackId, readonly Way[]>;
-
-/** By the stored direction of travel, and whichever way. */
-export type WaysFrom = Record<Side | 'either', Ways>;
-
-function byTrack(yard: Yard, ways: readonly Way[]): Ways {
-  const tracks = new Map<TrackId, Way[]>();
-  for (const way of ways) tracks.set(way.to, [...(tracks.get(way.to) ?? []), way]);
-  return new Map([...tracks].map(([trackId, rivals]) => [trackId, narrow(yard, rivals)]));
-}
-
 /** For each track within one run, the nearest first: the way there, or those to ask between. */
 export function waysFrom(yard: Yard, parting: Parting | null): WaysFrom {
-  const [left, right] = (['left', 'right'] as const).map((go) =>
-    parting && parting.go !== go ? [] : waysOneWay(yard, parting ?? { go, stays: [] }),
-  ) as [Way[], Way[]];
-  return {
-    left: byTrack(yard, left),
-    right: byTrack(yard, right),
-    either: byTrack(yard, [...left, ...right]),
-  };
+  const waysTo = (go: Side): Ways =>
+    parting && parting.go !== go ? new Map() : waysOneWay(yard, parting ?? { go, stays: [] });
+  const [left, right] = [waysTo('left'), waysTo('right')];
+  const either = new Map(left);
+  right.forEach((among, trackId) => {
+    const leftward = left.get(trackId);
+    either.set(trackId, leftward ? narrow(yard, leftward.concat(among)) : among);
+  });
+  return { left, right, either };
 }

@@ -2,15 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { TrainStrip } from '@/board/track-plan/train-strip';
 import { Menu } from '@/ui/menu';
 import { trackTitle } from '@/wording/names';
-import { describeDeadEnd, titleOfStay } from '@/wording/track-plan/driving';
-import { LOCO, type CarId, type Side, type TrackId } from '@/yard/layout';
+import { describeDeadEnd, describeWay, titleOfStay } from '@/wording/track-plan/driving';
+import { asSeen, LOCO, type CarId, type Side, type TrackId } from '@/yard/layout';
 import type { Job } from '@/yard/target';
 import { joinedAt } from '@/yard/track-plan/joins';
 import type { Parting } from '@/yard/track-plan/lines';
 import { moveStay, partAt, stayingCars, tracksForStay } from '@/yard/track-plan/parting';
 import { coveredTracks, vehiclesOfTrain } from '@/yard/track-plan/train';
 import type { Way, WaysFrom } from '@/yard/track-plan/ways';
-import { CarButtons, WayButtons, WayMenu } from './way-buttons';
+import { ARROWS, DestinationButtons } from './destination-buttons';
+import { destinationsOfCar, destinationsOfTrain } from './destinations';
 
 /** Among this many tracks a tap goes to the next. More are listed. */
 const MOST_IN_TURN = 3;
@@ -57,23 +58,41 @@ export function Cab(props: CabProps): ReactElement {
     return { ...stay, onChange: another ? () => changeStay(parting!, index) : undefined };
   });
 
+  const strip = (
+    <TrainStrip
+      layout={layout}
+      targets={job.targets}
+      vehicles={vehiclesOfTrain(state)}
+      stays={stays}
+      canLeave={{ left: canGo('right'), right: canGo('left') }}
+      focus={(isHinted && stayingCars(parting).pop()) || LOCO}
+      onTapCoupling={tapCoupling}
+    />
+  );
+  const destinations =
+    carId === undefined
+      ? destinationsOfTrain(layout, ways, onTake)
+      : destinationsOfCar(job, carId, ways, { take: onTake, send: props.onSend });
+
   return (
     <>
-      <TrainStrip
-        layout={layout}
-        targets={job.targets}
-        vehicles={vehiclesOfTrain(state)}
-        stays={stays}
-        canLeave={{ left: canGo('right'), right: canGo('left') }}
-        focus={(isHinted && stayingCars(parting).pop()) || LOCO}
-        onTapCoupling={tapCoupling}
-      />
-      {carId === undefined ? (
-        <WayButtons layout={layout} ways={ways} onTake={onTake} />
+      {/* A button for the hinted track might lead there by another line. */}
+      {isHinted ? (
+        strip
       ) : (
-        <CarButtons job={job} carId={carId} ways={ways} onTake={onTake} onSend={props.onSend} />
+        <DestinationButtons destinations={destinations}>{strip}</DestinationButtons>
       )}
-      {asked && <WayMenu job={job} among={asked} onTake={onTake} onClose={props.onAsked} />}
+      {asked && (
+        <Menu
+          title={`Which way to ${trackTitle(layout, asked[0]!.to)}?`}
+          items={asked.map((way) => ({
+            ...describeWay(job, way),
+            icon: ARROWS[asSeen(layout, way.drive.go)],
+            onPress: () => onTake([way]),
+          }))}
+          onClose={props.onAsked}
+        />
+      )}
       {listed?.of === parting && (
         <Menu
           title={titleOfStay(layout, listed.of.stays[listed.index]!)}

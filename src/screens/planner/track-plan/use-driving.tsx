@@ -120,6 +120,12 @@ export function useDriving(editing: Editing): Planning {
     return refusal ? words.verdictOnRefusal(refusal) : undefined;
   }
 
+  function describeStatus(): string | undefined {
+    if (hint) return words.describeHintedDrive(layout, hint);
+    if (carId !== undefined) return words.describeCarChosen(layout, carId);
+    return parting ? words.describeParting(layout, parting) : words.describeStraddle(layout, state);
+  }
+
   const faded = useMemo(() => stayingCars(parting), [parting]);
   const chosen = useMemo(() => {
     if (carId !== undefined) return [carId];
@@ -151,10 +157,7 @@ export function useDriving(editing: Editing): Planning {
         onSend={send}
       />
     ),
-    status:
-      carId === undefined
-        ? words.describeTrain(job, parting)
-        : words.describeCarChosen(layout, carId),
+    status: describeStatus(),
     offer: further
       ? { label: 'Leave more', name: 'Leave more cars further on', onPress: () => part(further) }
       : undefined,
