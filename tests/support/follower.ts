@@ -145,7 +145,7 @@ export function makeFollower({ tracks, lengths }, isCoupled) {
         /^Couple to (.+) on (.+) and push (?:it|them) ahead$/,
         (cars, name) => (driveTo(name), couple(cars)),
       ],
-      [/^Couple to (.+)$/, couple],
+      [/^(?:Couple|Start coupled) to (.+)$/, couple],
       [/^Leave (.+) on (.+)$/, leave],
       [
         /^Uncouple between (.+) and (.+)$/,

@@ -7,12 +7,12 @@ import { drive, runRound, standing } from './track-plans';
 import { makePlan, target } from './yards';
 
 const STEPS = [
-  'Couple to X. Right to Release by Platform, pulling X. Leave X on Platform.',
+  'Right to Release by Platform. Pull X. Leave X on Platform.',
   'Left to Branch by Loop.',
   'Right to Platform.',
-  'Couple to X. Left to Branch, pulling X.',
-  'Right to Goods, pushing X.',
-  'Leave X on Goods. Left to Branch.',
+  'Left to Branch. First couple to X. Then pull it.',
+  'Right to Goods. Push X.',
+  'Left to Branch. First leave X on Goods.',
 ];
 
 async function openPlans(user) {

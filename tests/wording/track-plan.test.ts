@@ -9,20 +9,20 @@ const say = (layout, rows, ...moves) =>
     describeMove(layout, step),
   );
 
-test('orders come as they are done: couple, drive, push, leave', () => {
+test('a step says the way to go, and then what is done, in its order', () => {
   const moves = [drive('right', 'West Main East', { Main: 1 }), drive('left', 'East Loop West')];
   expect(say(runRound(roomy), { West: 'X *', Main: 'Y' }, ...moves)).toEqual([
-    'Couple to X. Right to East by Main, pulling X. Couple to Y on Main and push it ahead. Leave X on Main.',
-    'Left to West by Loop, pulling Y.',
+    'Right to East by Main. Pull X. Couple to Y on Main and push it ahead. Leave X on Main.',
+    'Left to West by Loop. Pull Y.',
   ]);
 });
 
-test('a row of History leads with all as far as the way to go', () => {
+test('a row of History leads with the way to go', () => {
   const moves = [drive('right', 'West Main East', { Main: 1 }), drive('left', 'East Loop West')];
   const layout = runRound(roomy);
   const steps = applyMoves(layout, DEFAULT_RULES, standing({ West: 'X *' }), moves);
   expect(steps.map((step) => phrasesOfStep(layout, step))).toEqual([
-    ['Couple to X. Right to East by Main,', 'pulling X. Leave X on Main.'],
+    ['Right to East by Main.', 'Pull X. Leave X on Main.'],
     ['Left to West by Loop.', ''],
   ]);
 });
@@ -46,18 +46,21 @@ test('cars that the train only stops beside go unmentioned, until some are taken
       drive('left', 'Main West', { Main: count }),
     );
   expect(backFrom(2)).toEqual(['Right to Main.', 'Left to West.']);
-  expect(backFrom(1)[1]).toBe('Couple to X. Uncouple between X and Y. Left to West, pulling X.');
+  expect(backFrom(0)[1]).toBe('Left to West. First couple to X and Y. Then pull them.');
+  expect(backFrom(1)[1]).toBe(
+    'Left to West. First couple to X, and uncouple between X and Y. Then pull X.',
+  );
 });
 
 test('a car pushed in is left before the locomotive draws away', () => {
   const moves = [drive('right', 'West Main'), drive('left', 'Main West', { Main: 2 })];
   expect(say(runRound(roomy), { West: '* X', Main: 'Y' }, ...moves)[1]).toBe(
-    'Leave X on Main. Left to West.',
+    'Left to West. First leave X on Main.',
   );
 });
 
 test('a train too long for its last track is told so', () => {
   expect(say(runRound(), { Main: 'X *', East: 'Y' }, drive('right', 'Main East'))).toEqual([
-    'Couple to X. Right to East, pulling X. Stop across the turnout, with the tail on Main.',
+    'Right to East. Pull X. Stop across the turnout, with the tail on Main.',
   ]);
 });

@@ -6,7 +6,7 @@ import { tasksOf, type Task } from '@/yard/track-plan/tasks';
 import { facing } from '@/yard/track-plan/train';
 import { carInOrder, describeUncoupling, labelInOrder } from '../instruction';
 import type { Instruction, NameCar } from '../instruction';
-import { carLabel, listOf, trackTitle } from '../names';
+import { listOf, trackTitle } from '../names';
 import { countOf } from '../numbers';
 
 const MOST_LISTED = 3;
@@ -15,7 +15,7 @@ const MOST_LISTED_IN_TRAIN = 2;
 
 export const SIDE_NAMES: Record<Side, string> = { left: 'Left', right: 'Right' };
 
-interface Context {
+export interface Context {
   layout: Layout;
   step: Step;
   name: NameCar;
@@ -30,7 +30,11 @@ function nameCut({ layout, name }: Context, carIds: readonly CarId[]): string {
 }
 
 /** "pulling X and pushing 3 cars" */
-function describeLoad({ layout, name }: Context, task: Extract<Task, { kind: 'drive' }>): string {
+export function describeLoad(
+  { layout, name }: Context,
+  task: Extract<Task, { kind: 'drive' }>,
+  [pull, push]: [string, string],
+): string {
   const label = name === carInOrder ? labelInOrder : name;
   const isListed = task.pulled.length + task.pushed.length <= MOST_LISTED_IN_TRAIN;
   const clause = (verb: string, carIds: readonly CarId[]): string[] => {
@@ -40,18 +44,18 @@ function describeLoad({ layout, name }: Context, task: Extract<Task, { kind: 'dr
       : countOf(carIds.length, 'car');
     return [`${verb} ${cars}`];
   };
-  return listOf([...clause('pulling', task.pulled), ...clause('pushing', task.pushed)]);
+  return listOf([...clause(pull, task.pulled), ...clause(push, task.pushed)]);
 }
 
 /** ["Right to East", "by Main"] */
-function describeWay(layout: Layout, { legs, to }: Step): [where: string, by: string] {
+export function describeWay(layout: Layout, { legs, to }: Step): [where: string, by: string] {
   const { direction, tracks } = legs[0]!;
   const by = listOf(tracks.slice(1, -1).map((id) => trackTitle(layout, id)));
   const side = SIDE_NAMES[asSeen(layout, direction)];
   return [`${side} to ${trackTitle(layout, to)}`, by && `by ${by}`];
 }
 
-function instructionFor(context: Context, task: Task): Instruction {
+export function instructionFor(context: Context, task: Task): Instruction {
   const { layout, step, name } = context;
   const { direction } = step.legs[0]!;
   const arrow = asSeen(layout, direction);
@@ -66,16 +70,20 @@ function instructionFor(context: Context, task: Task): Instruction {
   switch (task.kind) {
     case 'drive': {
       const [title, by] = describeWay(layout, step);
-      const text = [by, describeLoad(context, task)].filter(Boolean).join(', ');
+      const text = [by, describeLoad(context, task, ['pulling', 'pushing'])]
+        .filter(Boolean)
+        .join(', ');
       const train = [...task.pulled].reverse().concat(LOCO, task.pushed);
       const said = say(text ? `${title}${by ? '' : ','} ${text}` : title, title, text, train);
       return { ...said, placard: { ...said.placard, arrow } };
     }
+    case 'start':
     case 'couple':
     case 'push': {
       const cars = nameCut(context, task.carIds);
       const pictured = task.isAhead ? task.carIds : [...task.carIds].reverse();
-      if (task.kind === 'couple') return say(`Couple to ${cars}`, 'Couple to', cars, pictured);
+      const title = task.kind === 'start' ? 'Start coupled to' : 'Couple to';
+      if (task.kind !== 'push') return say(`${title} ${cars}`, title, cars, pictured);
       const action = `Couple to ${cars} on ${track} and push ${task.carIds.length > 1 ? 'them' : 'it'} ahead`;
       return say(action, 'Couple and push ahead', `${cars} on ${track}`, pictured);
     }
@@ -107,16 +115,3 @@ function instructionFor(context: Context, task: Task): Instruction {
 
 export const instructionsFor = (layout: Layout, step: Step, name = carInOrder): Instruction[] =>
   tasksOf(step).map((task) => instructionFor({ layout, step, name }, task));
-
-/** All as far as the way to go, and then the rest. Cars go by their labels. */
-export function phrasesFor(layout: Layout, step: Step): [string, string] {
-  const instructions = instructionsFor(layout, step, carLabel);
-  const sentences = instructions.map(({ action }) => `${action}.`);
-  const drive = instructions.findIndex(({ placard }) => placard?.arrow);
-  if (drive < 0) return ['This move cannot be made.', ''];
-  const way = describeWay(layout, step).join(' ').trimEnd();
-  // One character more takes in the comma or the full stop.
-  const first = [...sentences.slice(0, drive), way].join(' ').length + 1;
-  const all = sentences.join(' ');
-  return [all.slice(0, first), all.slice(first + 1)];
-}

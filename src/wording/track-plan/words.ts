@@ -4,7 +4,8 @@ import { lengthOfTrain } from '@/yard/track-plan/tasks';
 import { listOf, titleOfTrack, trackTitle } from '../names';
 import { cm } from '../numbers';
 import type { Measurement, Words } from '../words';
-import { instructionsFor, phrasesFor, SIDE_NAMES } from './orders';
+import { instructionsFor, SIDE_NAMES } from './orders';
+import { phrasesFor } from './phrases';
 
 function measure(layout: Layout, { id, name, length, keepClear }: Track): Measurement {
   const describeJoins = (side: Side): string => {

@@ -1,18 +1,20 @@
 import { lengthOfCars, LOCO, type CarId, type Layout, type TrackId } from '../layout';
 import type { Millimetres } from '../length';
-import { carsOn, straddledTracks } from '../state';
+import { ARRIVAL, carsOn, straddledTracks } from '../state';
 import type { Leg, Step, Uncoupling } from '../step';
 import { coveredTracks, facing } from './train';
 
 /** One thing that the crew does on a drive. Cars are listed from the locomotive outwards. */
-export type Task = { trackId: TrackId } & (
-  | { kind: 'couple' | 'push'; carIds: CarId[]; isAhead: boolean }
-  | { kind: 'uncouple'; parts: Uncoupling }
-  | { kind: 'leave'; carIds: CarId[]; parts: Uncoupling }
-  | { kind: 'drive'; pulled: CarId[]; pushed: CarId[] }
-  /** The train does not fit its last track, and its tail stands on this one. */
-  | { kind: 'overhang'; next: TrackId }
-);
+export type Task = { trackId: TrackId } &
+  /** `start` is for the cars that a plan begins with, which may or may not be coupled yet. */
+  (
+    | { kind: 'start' | 'couple' | 'push'; carIds: CarId[]; isAhead: boolean }
+    | { kind: 'uncouple'; parts: Uncoupling }
+    | { kind: 'leave'; carIds: CarId[]; parts: Uncoupling }
+    | { kind: 'drive'; pulled: CarId[]; pushed: CarId[] }
+    /** The train does not fit its last track, and its tail stands on this one. */
+    | { kind: 'overhang'; next: TrackId }
+  );
 
 /** Of all that rides, even the cars that stay on their track and so count in no plan's figures. */
 export const lengthOfTrain = (layout: Layout, { legs }: Step): Millimetres =>
@@ -39,14 +41,14 @@ export function tasksOf({ legs: [leg], before, after, to }: Step): Task[] {
 
   const couplingsOn = (trackId: TrackId): Task[] => {
     const picked = new Set(leg.pickUps?.find(({ from }) => from === trackId)?.carIds);
-    const kind = covered.includes(trackId) ? 'couple' : 'push';
+    const kind = !covered.includes(trackId) ? 'push' : before[ARRIVAL] ? 'couple' : 'start';
     return [pulled, ahead].flatMap((side): Task[] => {
       const carIds = side.filter((id) => picked.has(id));
       return carIds.length > 0 ? [{ kind, trackId, carIds, isAhead: side === ahead }] : [];
     });
   };
   const isFirst = (task: Task): boolean =>
-    'parts' in task ? !pulled.includes(task.parts.far) : task.kind === 'couple';
+    'parts' in task ? !pulled.includes(task.parts.far) : task.kind !== 'push';
   const onLine = leg.tracks.flatMap((id) => [...couplingsOn(id), ...partingsOn(leg, id)]);
   const [tail, next] = straddledTracks(after);
   return [
