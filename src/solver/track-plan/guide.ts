@@ -7,7 +7,7 @@ import type { Line } from './lines';
 import { makeMove, STAND_STILL, UNLISTED } from './moves';
 import { finishes, handlingOf, hashOf, play, startOf } from './position';
 import type { Position, Railway, Workshop } from './position';
-import { makeRanking, type Ranking } from './ranking';
+import { kindOf, makeRanking, type Ranking } from './ranking';
 import { makeRowStore, type Row } from './rows';
 import { leaveAlso, makeExpand, stopsOf, type Leaving, type Run } from './runs';
 import { BYTE, makeStandings } from './standing';
@@ -38,7 +38,7 @@ function makeBeamSpace(
   const { byVisits, reliefOf, byRun, byLeaving, boundOf } = makeBounds(shop, single);
   const { visit } = visitor;
   const meanTrack = places.reduce((sum, { length }) => sum + length, 0) / places.length;
-  const perSquare = weights.trainLength / meanTrack ** 2;
+  const perSquare = weights.trainLength[0]! / meanTrack ** 2;
   const waysThrough = new Array<number>(2 * places.length).fill(0);
   const fewestGathered = waysThrough.slice();
 
@@ -96,12 +96,13 @@ function makeBeamSpace(
         if (visits >= visitor.boundCeiling && !hasOval) continue;
         cost = run.cost + leaving.cost + costOfSide(behind, 1 - heading, loco);
         cost += costsAhead[tracks] ??= costAhead(ahead, line, tracks);
-        cost += weights.visits * visits + perSquare * length * length;
-        if (tracks > 1) cost += weights.straddling;
+        cost += weights.visits[0]! * visits + perSquare * length * length;
+        cost += tracks > 1 ? weights.straddling[0]! : weights.standing[kindOf(place)]!;
+        if (ahead.count > 0 && behind.count > 0) cost += weights.sandwiched[0]!;
         if (cost >= visitor.costCeiling) continue;
         if (least === NONE) least = byRun(position, run);
         const farthest = byLeaving(run, leaving, least);
-        cost += weights.farthest * (farthest < FAR ? farthest : FAR);
+        cost += weights.farthest[0]! * (farthest < FAR ? farthest : FAR);
         bound = hasOval ? 1 : visits > farthest ? visits : farthest;
         counter.work += 4;
         if (cost >= visitor.costCeiling) continue;

@@ -1,7 +1,8 @@
+import type { Millimetres } from '@/yard/length';
 import type { SingleCars } from './distances';
 import { carsOf, type Row } from './rows';
-import { findSettled, type CostOf } from './standing';
-import type { Weights } from './weights';
+import { findSettled, type CostOf, type Settled } from './standing';
+import { FAN, ROAD, SPUR, TRAIN, type Weights } from './weights';
 import {
   LEFT,
   lengthOf,
@@ -16,9 +17,8 @@ import {
 /** The cars on one side of the locomotive, as the guess sees them. */
 export interface Load {
   cost: number;
-  /** For each run, its table of deliveries and what a move there counts for. */
+  /** Each run's table of deliveries, the outermost first. */
   tables: number[][];
-  weights: number[];
 }
 
 /** The guess at the moves that are left, as a sum over the tracks and the two sides of the train. */
@@ -30,6 +30,10 @@ export interface Ranking {
 
 /** Breaks ties in favour of leaving cars where they were. */
 const ASTRAY = 0.01;
+/** A car with no target among those that must leave a dead end. */
+const IN_THE_WAY = 0.1;
+/** More runs than this in one row are no harder to part. */
+const MANY = 8;
 
 /** Whether one car could stand next on the right of another for good. */
 const mayFollow = (left: CarClass, right: CarClass): boolean =>
@@ -38,122 +42,162 @@ const mayFollow = (left: CarClass, right: CarClass): boolean =>
     right.firstSlot === NONE ||
     (right.firstSlot >= left.firstSlot && right.firstSlot <= left.lastSlot + 1));
 
+interface Run {
+  first: CarClass;
+  count: number;
+  length: Millimetres;
+}
+
 /** Splits the cars that have targets. Those with none go along with any run. */
-function runsOf(cars: readonly CarClass[]): CarClass[][] {
-  const runs: CarClass[][] = [];
-  let run: CarClass[] = [];
-  for (const car of cars) {
+function runsOf(cars: readonly CarClass[]): Run[] {
+  const runs: Run[] = [];
+  let last: CarClass | undefined;
+  for (let index = 0; index < cars.length; index++) {
+    const car = cars[index]!;
     if (car.track === NONE) continue;
-    if (run.length > 0 && mayFollow(run[run.length - 1]!, car)) run.push(car);
-    else runs.push((run = [car]));
+    if (!last || !mayFollow(last, car)) runs.push({ first: car, count: 0, length: 0 });
+    const run = runs[runs.length - 1]!;
+    run.count++;
+    run.length += car.length;
+    last = car;
   }
   return runs;
 }
 
+const countFree = (cars: readonly CarClass[]): number =>
+  cars.reduce((count, { track }) => (track === NONE ? count + 1 : count), 0);
+
+export const kindOf = ({ buffer, joined }: Place): number =>
+  buffer === NONE ? ROAD : joined[1 - buffer]!.length > 1 ? FAN : SPUR;
+
 /** `emphasis` makes all that concerns some tracks count for more. */
 export function makeRanking(
-  yard: Yard,
+  { places }: Yard,
   { stride, toDeliver }: SingleCars,
   weights: Weights,
   emphasis: readonly number[],
 ): Ranking {
-  function costOfRuns(runs: CarClass[][], eachRun: number, eachCar: number): number {
-    let cost = 0;
+  const meanTrack = places.reduce((sum, { length }) => sum + length, 0) / places.length;
+
+  function costOfRuns(runs: Run[], kind: number, room: Millimetres): number {
+    if (runs.length === 0) return 0;
+    let cost = weights.any[kind]! + weights.runsSquared[kind]! * Math.min(runs.length, MANY) ** 2;
+    let length = 0;
     for (let index = 0; index < runs.length; index++) {
       const run = runs[index]!;
-      const { track, firstSlot } = run[0]!;
-      let own = eachRun + eachCar * run.length;
-      for (let earlier = index - 1; earlier >= 0; earlier--) {
-        const other = runs[earlier]![0]!;
+      const { track, firstSlot } = run.first;
+      let own = weights.run[kind]! + weights.car[kind]! * run.count;
+      if (firstSlot !== NONE) own += weights.ranked[kind]!;
+      for (let earlier = index - 1; earlier >= 0 && earlier >= index - MANY; earlier--) {
+        const other = runs[earlier]!.first;
         if (other.track !== track) continue;
-        const isOutOfOrder = firstSlot !== NONE && firstSlot < other.firstSlot;
-        own += isOutOfOrder ? weights.runOutOfOrder : weights.runAgain;
+        if (firstSlot === other.firstSlot) own += weights.again[kind]!;
+        else own += (firstSlot < other.firstSlot ? weights.outOfOrder : weights.inOrder)[kind]!;
         break;
       }
       cost += own * emphasis[track]!;
+      length += run.length;
     }
-    return cost;
+    return cost + weights.crowding[kind]! * Math.min(2, length / room) ** 2;
   }
 
   /** By the best way in, and the best way on from there. */
   function carryFrom({ index, buffer }: Place, track: number): number {
-    if (track === index) return weights.runAtHome;
     const table = toDeliver[track]!;
-    const [left, right] = [2 * index, stride + 2 * index];
-    const moves =
-      buffer === NONE
-        ? Math.min(table[left]!, table[left + 1]!, table[right]!, table[right + 1]!)
-        : table[buffer === LEFT ? left + RIGHT : right + LEFT]!;
-    return weights.carryStanding * moves * emphasis[track]!;
+    const left = 2 * index;
+    const right = stride + left;
+    return buffer === NONE
+      ? Math.min(table[left]!, table[left + 1]!, table[right]!, table[right + 1]!)
+      : table[buffer === LEFT ? left + RIGHT : right + LEFT]!;
   }
 
-  function costOfLeavers(place: Place, cars: CarClass[], runs: CarClass[][]): number {
-    const eachRun = place.buffer === NONE ? weights.runOnThrough : weights.runInDeadEnd;
-    let cost = costOfRuns(runs, eachRun, weights.carStanding);
-    for (const run of runs) cost += carryFrom(place, run[0]!.track);
-    return cost + weights.crowding * (lengthOf(cars) / place.length) ** 2;
+  function costOfLeavers(place: Place, runs: Run[], kind: number): number {
+    let cost = costOfRuns(runs, kind, place.length);
+    let worst = 0;
+    for (let index = 0; index < runs.length; index++) {
+      const { track } = runs[index]!.first;
+      const carry = track === place.index ? 0 : carryFrom(place, track);
+      cost += track === place.index ? weights.atHome[kind]! : weights.carry[kind]! * carry;
+      if (carry > worst) worst = carry;
+    }
+    return cost + weights.worstCarry[kind]! * worst;
+  }
+
+  function costOfStayers(place: Place, kind: number, length: Millimetres, isWhole: boolean): number {
+    const lacking = isWhole ? 0 : weights.lacking[kind]! + (length > 0 ? 0 : weights.bare[kind]!);
+    return lacking + (weights.filling[kind]! * length) / place.length;
+  }
+
+  function costInDeadEnd(place: Place, cars: CarClass[], { count, isWhole }: Settled): number {
+    const kind = kindOf(place);
+    const leavers = place.buffer === LEFT ? cars.slice(count) : cars.slice(0, cars.length - count);
+    const runs = runsOf(leavers);
+    const cost = costOfStayers(place, kind, lengthOf(cars) - lengthOf(leavers), isWhole);
+    // Cars with no target make no runs, though they may have to make room.
+    if (runs.length === 0) return leavers.length > 0 ? cost + weights.any[kind]! : cost;
+    return cost + costOfLeavers(place, runs, kind) + IN_THE_WAY * countFree(leavers);
   }
 
   /** The longest run of the track's own cars stays, and those on either side of it leave. */
-  function costOnThrough(place: Place, cars: CarClass[]): number {
-    const { index, targets } = place;
+  function costOnRoad(place: Place, cars: CarClass[]): number {
+    const wanted = place.targets.length;
     const runs = runsOf(cars);
-    let staying: CarClass[] = [];
-    for (const run of runs)
-      if (run[0]!.track === index && run.length > staying.length) staying = run;
-    const at = runs.indexOf(staying);
-    const ends = at < 0 ? Math.min(1, runs.length) : Number(at > 0) + Number(at < runs.length - 1);
-    if (at >= 0) runs.splice(at, 1);
-    let cost = costOfLeavers(place, runs.flat(), runs) + ends * weights.pullThrough;
-    if (targets.length === 0) return cost + (cars.length > 0 ? weights.blocking : 0);
-    if (staying.length < targets.length) cost += weights.pushThrough;
-    else if (ends === 0 && !isInPlace(place, cars)) cost += weights.runOnThrough;
-    return cost;
-  }
-
-  function isInPlace(place: Place, cars: CarClass[]): boolean {
-    const { count, isWhole } = findSettled(place, cars, LEFT);
-    return isWhole && count === cars.length;
+    let at = NONE;
+    for (let index = 0; index < runs.length; index++) {
+      const { first, count } = runs[index]!;
+      if (first.track === place.index && (at === NONE || count > runs[at]!.count)) at = index;
+    }
+    let cost = at > 0 && at < runs.length - 1 ? weights.bothEnds[0]! : 0;
+    const staying = at === NONE ? null : runs.splice(at, 1)[0]!;
+    const isWhole = (staying?.count ?? 0) === wanted;
+    cost += costOfStayers(place, ROAD, staying?.length ?? 0, isWhole);
+    if (wanted === 0 && cars.length > 0) cost += weights.blocking[0]!;
+    if (wanted > 0 && runs.length === 0) {
+      const settled = findSettled(place, cars, LEFT);
+      const isSpoilt = isWhole ? !settled.isWhole || settled.count < cars.length : false;
+      if (isSpoilt || lengthOf(cars) - (staying?.length ?? 0) > place.spare) cost += weights.run[ROAD]!;
+    }
+    return cost + costOfLeavers(place, runs, ROAD);
   }
 
   const costOf: CostOf = (place, cars, settled) => {
-    let cost: number;
-    if (settled) {
-      const { count, isWhole } = settled;
-      const leavers =
-        place.buffer === LEFT ? cars.slice(count) : cars.slice(0, cars.length - count);
-      cost = isWhole ? 0 : weights.pushDeadEnd;
-      if (leavers.length > 0)
-        cost += weights.pullDeadEnd + costOfLeavers(place, leavers, runsOf(leavers));
-    } else cost = costOnThrough(place, cars);
-    for (const { track, home, fondness } of cars)
+    let cost = settled ? costInDeadEnd(place, cars, settled) : costOnRoad(place, cars);
+    for (let index = 0; index < cars.length; index++) {
+      const { track, home, fondness } = cars[index]!;
       if (track === NONE && home !== place.index) cost += ASTRAY * fondness;
+    }
     return cost * emphasis[place.index]!;
   };
 
   function loadOf(beside: Row, side: End): Load {
-    const runs = runsOf(side === RIGHT ? carsOf(beside) : carsOf(beside).reverse());
-    const outermost = side === RIGHT ? runs.length - 1 : 0;
-    return {
-      cost: costOfRuns(runs, weights.runInTrain, weights.carInTrain),
-      tables: runs.map((run) => toDeliver[run[0]!.track]!),
-      weights: runs.map(
-        (run, index) =>
-          emphasis[run[0]!.track]! *
-          (weights.carryInTrain + (index === outermost ? weights.carryOutermost : 0)),
-      ),
-    };
+    const cars = carsOf(beside);
+    const runs = runsOf(side === RIGHT ? cars : cars.reverse());
+    const tables = runs.map(({ first }) => toDeliver[first.track]!);
+    const cost = costOfRuns(runs, TRAIN, meanTrack) + weights.passenger[0]! * countFree(cars);
+    return { cost, tables: side === RIGHT ? tables.reverse() : tables };
   }
+
+  const eachCarry = weights.carry[TRAIN]!;
+  const worstCarry = weights.worstCarry[TRAIN]!;
+  const [outermostBehind, outermostAhead] = weights.outermostCarry as [number, number];
+  const trailing = weights.trailing[0]!;
 
   function costOfSide(beside: Row, side: End, loco: number): number {
     if (beside.count === 0) return 0;
-    const load = ((beside.loads ??= [])[side] ??= loadOf(beside, side));
+    const { cost, tables } = ((beside.loads ??= [])[side] ??= loadOf(beside, side));
     const node = side * stride + loco;
-    const { tables, weights } = load;
-    let { cost } = load;
-    for (let index = tables.length - 1; index >= 0; index--)
-      cost += weights[index]! * tables[index]![node]!;
-    return cost;
+    let sum = 0;
+    let worst = 0;
+    let carry = 0;
+    for (let index = tables.length - 1; index >= 0; index--) {
+      sum += carry = tables[index]![node]!;
+      if (carry > worst) worst = carry;
+    }
+    const byHeading =
+      (loco & 1) === side
+        ? outermostAhead * carry
+        : outermostBehind * carry + trailing * tables.length;
+    return cost + eachCarry * sum + worstCarry * worst + byHeading;
   }
 
   return { costOf, costOfSide };
