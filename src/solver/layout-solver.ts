@@ -11,6 +11,8 @@ export interface JobModel extends Model {
   freeMoves?: number;
   /** Names the tracks and cars of a move that is made from this state. Null is for standing still. */
   readMove(move: ModelMove, state: YardState): Move | null;
+  /** An equally long plan with the same effect, as it should be shown. */
+  tidy?(plan: readonly ModelMove[]): Generator<void, ModelMove[]>;
   /** Proofs that the job is impossible which are too slow to try before searching. */
   findHiddenObstacles(): Generator<void, Obstacle[]>;
 }

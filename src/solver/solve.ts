@@ -15,7 +15,7 @@ const SLICES_BEFORE_DOUBT = 300;
 function* replay(job: Job, model: JobModel, plan: Progress['plan']): Generator<void, Move[]> {
   const moves: Move[] = [];
   let { state } = job;
-  for (const move of plan) {
+  for (const move of model.tidy ? yield* model.tidy(plan) : plan) {
     const read = model.readMove(move, state);
     if (!read) continue;
     const step = applyMove(job.layout, job.rules, state, read);

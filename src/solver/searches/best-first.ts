@@ -1,7 +1,6 @@
 import type { Model, Move, Visitor } from './model';
 import { makePositionTable, NONE } from './position-table';
 import { offerPlan, raiseLowerBound, type Progress } from './progress';
-import { endsSlice } from './slices';
 
 /** The mark of an entry that a shorter way has replaced. The others are marked with their depth. */
 const REPLACED = -1;
@@ -41,12 +40,6 @@ export function* searchBestFirst(model: Model, progress: Progress): Generator<vo
       parent = queue.pop()!;
       const mark = markOf(parent);
       if (mark === REPLACED) continue;
-      const estimate = mark + table.sharperBound(parent);
-      if (estimate > level) {
-        if (estimate < progress.upperBound) (queues[estimate] ??= []).push(parent);
-        if (endsSlice(space.counter)) yield;
-        continue;
-      }
       depth = mark + 1;
       visitor.boundCeiling = progress.upperBound - depth;
       yield* table.expand(parent);

@@ -24,7 +24,12 @@ export function* lighten<Position>(
   width: number,
 ): Generator<void, void> {
   const { plan } = progress;
-  const visitor: Visitor = { boundCeiling: Infinity, costCeiling: Infinity, visit };
+  const visitor: Visitor = {
+    boundCeiling: Infinity,
+    costCeiling: Infinity,
+    weighsHandling: true,
+    visit,
+  };
   const space = guide.makeSpace(visitor, width);
   let position = yield* space.positionAfter([]);
   let before: Path | null = null;

@@ -36,6 +36,8 @@ export interface Visitor {
   costCeiling: number;
   /** It wants every move, and reads no bound or cost, so the space need not work them out. */
   isExhaustive?: boolean;
+  /** It cares how much handling a move takes, so no move is as good as another that takes less. */
+  weighsHandling?: boolean;
   /** All but the move are of the position after it. Equal positions have equal hashes. */
   visit(move: Move, hash: number, bound: number, cost: number): void;
 }
@@ -59,8 +61,6 @@ export interface ProofSpace extends Space<Key> {
   start(): Generator<void, Key>;
   /** The memory that its caches take, roughly. Infinity once it has had to leave a move out. */
   bytes(): number;
-  /** A bound that is too slow to work out for every visit. */
-  sharperBound?(position: Key, last: Move): number;
   /** Only where moves can be undone, which the proof from both ends needs. */
   backwards?: {
     /** Every finished position, or null when they cannot be listed. */

@@ -18,7 +18,6 @@ export interface PositionTable {
   add(move: Move, hash: number, mark: number): number;
   markOf(entry: number): number;
   setMark(entry: number, mark: number): void;
-  sharperBound(entry: number): number;
   movesTo(entry: number): Move[];
   /** The moves that lead back to the entry's root, after undoing one that was made `from` it. */
   movesBack(entry: number, from?: Move): Move[];
@@ -54,19 +53,13 @@ export function makePositionTable(space: ProofSpace, keyLength: number): Positio
     pages[entry >> PAGE_BITS]![(entry & IN_PAGE) * stride + MARK] = mark;
   }
 
-  /** Sets the key to the entry's, and returns the move that led there. */
-  function load(entry: number): Move {
+  function expand(entry: number): Generator<void, void> {
     const page = pages[entry >> PAGE_BITS]!;
     const at = (entry & IN_PAGE) * stride;
     for (let index = keyLength - 1; index >= 0; index--) key[index] = page[at + KEY + index]!;
-    counter.work += stride;
-    return page[at + MOVE]!;
-  }
-
-  function expand(entry: number): Generator<void, void> {
     parent = entry;
-    counter.work += stride;
-    return space.expand(key, load(entry));
+    counter.work += 2 * stride;
+    return space.expand(key, page[at + MOVE]!);
   }
 
   function find(hash: number): number {
@@ -130,7 +123,6 @@ export function makePositionTable(space: ProofSpace, keyLength: number): Positio
     add,
     markOf: (entry) => pages[entry >> PAGE_BITS]![(entry & IN_PAGE) * stride + MARK]!,
     setMark,
-    sharperBound: (entry) => space.sharperBound?.(key, load(entry)) ?? 0,
     movesTo,
     movesBack,
   };

@@ -1,94 +1,109 @@
-import type { WorkCounter } from '../searches/slices';
+import { carsOn } from '@/yard/state';
+import { endsSlice } from '../searches/slices';
 import { findDistances, makeSketch, NEVER, type Distances, type Sketch } from './sketch';
-import { LEFT, NONE, RIGHT, type CarClass, type Place, type Yard } from './yard';
+import { findSettledAtBuffer, visitsOwed } from './standing';
+import { LEFT, NONE, RIGHT, type Place, type Yard } from './yard';
 
 /** Tables for one car at a time, by the track that it must end on. */
 export interface SingleCars {
-  /** A node is a car's spot times this, plus twice the locomotive's track, plus its heading. */
+  /** A node is the car's spot times this, plus twice the locomotive's track, plus its heading. */
   stride: number;
-  /** Lower bounds. A large yard has them for only some tracks. */
+  size: number;
+  /**
+   * Lower bounds, which a large yard has for only some tracks. Each has a layer of `size` nodes for
+   * each mix of visits that the locomotive owes to dead ends, and must make on its way.
+   */
   toFinish: (Distances | undefined)[];
   /**
-   * A guess at the moves beyond the first that it takes to leave a car there, for a car on the
-   * locomotive's left and then on its right, each laid out as above.
+   * A guess at the moves beyond the first that it takes to leave a car there. Its two spots are the
+   * locomotive's left and right.
    */
   toDeliver: number[][];
 }
 
-/** The nodes of all the tables in `toFinish` together. */
+/** The nodes of all the tables in `toFinish` together, with one layer each and with several. */
 const MOST_NODES = 200_000;
+const MOST_LAYERED_NODES = 80_000;
+const MOST_LAYERS = 255;
 /** What a delivery that cannot be made counts for. */
 const FAR = 20;
 
-/** Where a car that has reached its track is, when the locomotive ends on `ending`. */
-function finalSpots({ places }: Yard, track: number, ending: Place): number[] {
-  if (track !== ending.index) return [track];
-  return [LEFT, RIGHT].filter((side) => side !== ending.front).map((side) => places.length + side);
+/** The nodes where a car has reached its track, and the locomotive one of the `endings`. */
+function goalsOf({ spots, nodeOf }: Sketch, track: Place, endings: Place[]): number[] {
+  return endings.flatMap((ending) => {
+    const inTrain = [LEFT, RIGHT].filter((side) => side !== ending.front);
+    const finalSpots = ending === track ? inTrain.map((side) => spots - 2 + side) : [track.index];
+    return finalSpots.flatMap((spot) => [LEFT, RIGHT].map((way) => nodeOf(spot, ending, way)));
+  });
 }
 
-const bothHeadings = (node: number): number[] => [node, node + 1];
+/** Gives layers to the dead ends that are owed visits now, while they last. Returns those dead ends. */
+function shareLayers(yard: Yard, { fits, nodeOf }: Sketch, mostLayers: number): Place[] {
+  const { job, places, classOf, terminus } = yard;
+  let layers = 1;
+  return places.filter((place) => {
+    const holdsTrain = fits[nodeOf(places.length, place, LEFT)];
+    if (place.buffer === NONE || place === terminus || !holdsTrain) return false;
+    const cars = carsOn(job.state, place.id).flatMap((id) => classOf.get(id) ?? []);
+    const owed = visitsOwed(findSettledAtBuffer(place, cars), cars.length);
+    place.mostVisits = Math.min(owed, Math.floor(mostLayers / layers) - 1);
+    place.layersAVisit = layers;
+    layers *= place.mostVisits + 1;
+    return place.mostVisits > 0;
+  });
+}
 
-export function* measureSingleCars(yard: Yard): Generator<void, SingleCars> {
+/** In a layer where a dead end is owed a visit, arriving there leads on to the layer with one less. */
+function* measureLayers(
+  sketch: Sketch,
+  goals: number[],
+  deadEnds: Place[],
+): Generator<void, Distances> {
+  const { spots, size, nodeOf } = sketch;
+  const layers = deadEnds.reduce((count, { mostVisits }) => count * (mostVisits + 1), 1);
+  const table = new Uint8Array(layers * size);
+  const counter = { work: 0 };
+  table.set(findDistances(sketch, [goals]));
+  for (let layer = 1; layer < layers; layer++) {
+    const arrivals: number[][] = [];
+    for (const place of deadEnds) {
+      const { buffer, mostVisits, layersAVisit } = place;
+      if (Math.floor(layer / layersAVisit) % (mostVisits + 1) === 0) continue;
+      const below = (layer - layersAVisit) * size;
+      for (let spot = 0; spot < spots; spot++) {
+        const node = nodeOf(spot, place, buffer);
+        const left = below === 0 && goals.includes(node) ? 0 : table[below + (node ^ 1)]!;
+        if (left !== NEVER) (arrivals[left] ??= []).push(node);
+      }
+    }
+    table.set(findDistances(sketch, arrivals), layer * size);
+    if (endsSlice(counter, 3 * size)) yield;
+  }
+  return table;
+}
+
+export function* measureSingleCars(yard: Yard, hasLayers: boolean): Generator<void, SingleCars> {
   const { places, terminus } = yard;
   const stride = 2 * places.length;
-  const single: SingleCars = { stride, toFinish: [], toDeliver: [] };
+  const size = (places.length + 2) * stride;
+  const single: SingleCars = { stride, size, toFinish: [], toDeliver: [] };
   const wanting = places.filter(({ targets }) => targets.length > 0);
   if (wanting.length === 0) return single;
-  const sketch = yield* makeSketch(yard, 1);
-
-  function measure({ index }: Place, endings: Place[]): Distances {
-    const goals = endings.flatMap((ending) =>
-      finalSpots(yard, index, ending).flatMap((spot) =>
-        bothHeadings(sketch.nodeOf(spot, NONE, false, ending.index, LEFT)),
-      ),
-    );
-    return findDistances(sketch, goals);
-  }
-
+  const sketch = yield* makeSketch(yard);
+  const layers = Math.min(MOST_LAYERS, MOST_LAYERED_NODES / (size * wanting.length));
+  const deadEnds = hasLayers && layers > 1 ? shareLayers(yard, sketch, layers) : [];
   const endings = places.filter(({ mayEnd }) => mayEnd);
   for (const [rank, place] of wanting.entries()) {
-    if (rank * sketch.size < MOST_NODES) single.toFinish[place.index] = measure(place, endings);
+    const goals = goalsOf(sketch, place, endings);
+    if (rank * size < MOST_NODES)
+      single.toFinish[place.index] = yield* measureLayers(sketch, goals, deadEnds);
     yield;
     const clear = places.filter((ending) => ending !== place || place === terminus);
-    const inTrain = measure(place, clear).subarray(places.length * stride);
-    single.toDeliver[place.index] = Array.from(inTrain, (moves) =>
+    const distances = findDistances(sketch, [goalsOf(sketch, place, clear)]);
+    single.toDeliver[place.index] = Array.from(distances.subarray(-2 * stride), (moves) =>
       moves === NEVER ? FAR : moves - 1,
     );
     yield;
   }
   return single;
-}
-
-/** The table for two cars, of which the first is on the left when they are at one spot. */
-export interface PairsOfCars {
-  /** A node is the second car's spot times this, plus the first's node as a single car. */
-  stride: number;
-  tableOf(first: CarClass, second: CarClass): Distances;
-}
-
-export function* measurePairs(yard: Yard, counter: WorkCounter): Generator<void, PairsOfCars> {
-  const sketch: Sketch = yield* makeSketch(yard, 2);
-  const tables = new Map<string, Distances>();
-
-  function tableOf(first: CarClass, second: CarClass): Distances {
-    const isRanked = first.track === second.track && first.firstSlot >= 0 && second.firstSlot >= 0;
-    const rise = isRanked ? Math.sign(second.firstSlot - first.firstSlot) : 0;
-    const key = [first.track, second.track, rise].join();
-    if (tables.has(key)) return tables.get(key)!;
-    const goals: number[] = [];
-    for (const ending of yard.places.filter(({ mayEnd }) => mayEnd)) {
-      for (const a of finalSpots(yard, first.track, ending)) {
-        for (const b of finalSpots(yard, second.track, ending)) {
-          for (const isSwapped of a === b ? [false, true] : [false]) {
-            if (rise === (isSwapped || a > b ? 1 : -1)) continue;
-            goals.push(...bothHeadings(sketch.nodeOf(a, b, isSwapped, ending.index, LEFT)));
-          }
-        }
-      }
-    }
-    counter.work += sketch.size;
-    return tables.set(key, findDistances(sketch, goals)).get(key)!;
-  }
-
-  return { stride: sketch.nodeOf(0, 1, false, 0, LEFT), tableOf };
 }

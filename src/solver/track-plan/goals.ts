@@ -1,7 +1,7 @@
 import { endsSlice } from '../searches/slices';
 import { finishes, positionOf, type Position, type Workshop } from './position';
 import { carsOf, type Row } from './rows';
-import { BYTE, findSettled, type Standing } from './standing';
+import { UNFINISHED, findSettled, type Standing } from './standing';
 import { LEFT, NONE, type Place } from './yard';
 
 const MOST_GOALS = 3000;
@@ -39,7 +39,7 @@ export function* findGoals(shop: Workshop): Generator<void, Position[] | null> {
     const place = places[filled.length];
     if (!place) return unplaced.some(Boolean) ? undefined : placeLocomotive(draft);
     const standing = standingOf(row, place);
-    if ((standing.tally & BYTE) === 0)
+    if ((standing.tally & UNFINISHED) === 0)
       pending.push({ filled: [...filled, standing], row: rows.empty, unplaced, ending });
     const room = place === ending ? place.length - locoLength : place.keepClear ? 0 : place.length;
     for (const car of classes) {

@@ -5,14 +5,14 @@ import { makeBounds } from './bound';
 import type { SingleCars } from './distances';
 import type { Line } from './lines';
 import { makeMove, STAND_STILL, UNLISTED } from './moves';
-import { finishes, handlingOf, hashOf, play, startOf } from './position';
+import { handlingOf, hashOf, play, startOf } from './position';
 import type { Position, Railway, Workshop } from './position';
 import { kindOf, makeRanking, type Ranking } from './ranking';
 import { makeRowStore, type Row } from './rows';
-import { leaveAlso, makeExpand, stopsOf, type Leaving, type Run } from './runs';
-import { BYTE, makeStandings } from './standing';
+import { endsJob, leaveAlso, makeExpand, stopsOf, type Leaving, type Run } from './runs';
+import { UNFINISHED, makeStandings } from './standing';
 import { drawWeights, type Weights } from './weights';
-import { LEFT, NONE } from './yard';
+import { LEFT } from './yard';
 
 const MOST_ROWS = 12_000;
 const ADDED_EMPHASIS = 1;
@@ -30,12 +30,12 @@ function makeBeamSpace(
   visitor: Visitor,
 ): BeamSpace<Position> {
   const { yard, lines } = railway;
-  const { places, locoLength, hasOval } = yard;
+  const { places, locoLength } = yard;
   const rows = makeRowStore(yard, MOST_ROWS);
   const { counter, empty } = rows;
   const standingOf = makeStandings(yard, counter, costOf);
   const shop: Workshop = { ...railway, rows, standingOf };
-  const { byVisits, reliefOf, byRun, byLeaving, boundOf } = makeBounds(shop, single);
+  const { byVisits, reliefOf, boundAfter, boundOf } = makeBounds(shop, single);
   const { visit } = visitor;
   const meanTrack = places.reduce((sum, { length }) => sum + length, 0) / places.length;
   const perSquare = weights.trainLength[0]! / meanTrack ** 2;
@@ -76,34 +76,27 @@ function makeBeamSpace(
     const tally = run.tally - reliefOf(ahead, heading, place);
     const hash = run.hash ^ (heading === LEFT ? ahead.hash : ahead.otherHash);
     const costsAhead: number[] = [];
-    let least = NONE;
     counter.work += 6 + 4 * leavings.length;
     for (let index = 0; index < leavings.length; index++) {
       const leaving = leavings[index]!;
       const { behind } = leaving;
       if (behind.length + leaving.passed > room) continue;
       const length = locoLength + ahead.length + behind.length;
-      const cover = lines.coverAt(line, length);
+      const cover = (length <= place.length && line.covers[1]) || lines.coverAt(line, length);
       const tracks = cover.places.length;
       let bound = 0;
       let cost = 0;
-      if (
-        ((tally + leaving.tally) & BYTE) > 1 ||
-        tracks > 1 ||
-        !finishes(yard, tally + leaving.tally, place, heading ? [behind, ahead] : [ahead, behind])
-      ) {
-        const visits = byVisits(tally + leaving.tally, 1 - heading);
-        if (visits >= visitor.boundCeiling && !hasOval) continue;
+      const after = tally + leaving.tally;
+      if ((after & UNFINISHED) > 1 || !endsJob(yard, run, leaving, cover)) {
+        const visits = byVisits(after, 1 - heading);
         cost = run.cost + leaving.cost + costOfSide(behind, 1 - heading, loco);
         cost += costsAhead[tracks] ??= costAhead(ahead, line, tracks);
         cost += weights.visits[0]! * visits + perSquare * length * length;
         cost += tracks > 1 ? weights.straddling[0]! : weights.standing[kindOf(place)]!;
         if (ahead.count > 0 && behind.count > 0) cost += weights.sandwiched[0]!;
-        if (cost >= visitor.costCeiling) continue;
-        if (least === NONE) least = byRun(position, run);
-        const farthest = byLeaving(run, leaving, least);
-        cost += weights.farthest[0]! * (farthest < FAR ? farthest : FAR);
-        bound = hasOval ? 1 : visits > farthest ? visits : farthest;
+        if (cost + weights.farthest[0]! * visits >= visitor.costCeiling) continue;
+        bound = boundAfter(position, run, leaving, cover, after, visitor.boundCeiling);
+        cost += weights.farthest[0]! * (bound < FAR ? bound : FAR);
         counter.work += 4;
         if (cost >= visitor.costCeiling) continue;
       }
@@ -154,7 +147,7 @@ function makeBeamSpace(
     return more;
   }
 
-  const drive = makeExpand(shop, { stop, driveOn });
+  const drive = makeExpand(shop, { stop, driveOn, runsToBuffers: !visitor.weighsHandling });
 
   return {
     counter,
@@ -163,7 +156,7 @@ function makeBeamSpace(
       waysThrough.fill(0);
       if (position.isRunningOn) {
         const standing = play(shop, position, STAND_STILL);
-        visit(STAND_STILL, hashOf(standing), boundOf(standing, STAND_STILL), 0);
+        visit(STAND_STILL, hashOf(standing), boundOf(standing), 0);
       }
       return drive(position, last);
     },
@@ -193,7 +186,7 @@ export function makeGuide(railway: Railway, single: SingleCars, random: Random):
       return makeBeamSpace(railway, single, ranking, weights, visitor);
     },
     *learnFrom({ standings }) {
-      const unfinished = standings.filter(({ tally }) => tally & BYTE);
+      const unfinished = standings.filter(({ tally }) => tally & UNFINISHED);
       const chosen = unfinished[Math.floor(random() * unfinished.length)];
       if (chosen) emphasis[chosen.place.index]! += ADDED_EMPHASIS;
     },

@@ -1,6 +1,6 @@
 import type { Job } from '@/yard/target';
 import type { JobModel } from '../layout-solver';
-import { NO_MOVE, type Proof } from '../searches/model';
+import type { Proof } from '../searches/model';
 import { makeBounds } from './bound';
 import { measureSingleCars } from './distances';
 import { errandOf, type Errand } from './errand';
@@ -12,26 +12,42 @@ import { makeProofSpace } from './proof-space';
 import { makeRowStore } from './rows';
 import { findStranded } from './stranded';
 import { makeStandings } from './standing';
-import { reduceJob, SIDES } from './yard';
+import { trimOverruns } from './trim';
+import { lengthOf, reduceJob, SIDES, type Yard } from './yard';
 
-/** A proof is likelier with fewer cars. Only small yards have few enough positions to meet halfway. */
-export const EFFORTS: { mostCars: number; proofs: Proof[]; share: number }[] = [
-  { mostCars: 6, proofs: ['both-ends', 'best-first'], share: 0.8 },
-  { mostCars: 9, proofs: ['best-first'], share: 0.8 },
-  { mostCars: Infinity, proofs: ['best-first'], share: 0.05 },
-];
+interface Effort {
+  proofs: Proof[];
+  /** Their share of the work. */
+  share: number;
+}
+
+/** Cars that fill this share of all the track leave few moves, and few positions to meet in. */
+const CRAMPED = 0.3;
+const FEW_CARS = 7;
+const MOST_ROWS = 2000;
+
+function effortFor({ places, classOf, locoLength }: Yard): Effort {
+  const room = places.reduce((sum, { length }) => sum + length, 0);
+  const isCramped = lengthOf([...classOf.values()]) + locoLength >= CRAMPED * room;
+  const wanted = places.reduce((sum, { targets }) => sum + targets.length, 0);
+  if (classOf.size <= FEW_CARS) {
+    return isCramped && wanted > 1
+      ? { proofs: ['both-ends', 'best-first'], share: 0.96 }
+      : { proofs: ['best-first', 'both-ends'], share: 0.7 };
+  }
+  return { proofs: ['best-first'], share: wanted <= 9 ? 0.7 : wanted <= 14 ? 0.15 : 0.03 };
+}
 
 export function* makeModel(job: Job, errand: Errand = errandOf(job)): Generator<void, JobModel> {
   const yard = yield* reduceJob(job, errand);
   const lines = makeLineStore(yard);
   const moves = makeMoveTable(lines);
   const railway: Railway = { yard, lines, moves };
-  const single = yield* measureSingleCars(yard);
-  const rows = makeRowStore(yard);
+  const { proofs, share } = effortFor(yard);
+  const single = yield* measureSingleCars(yard, proofs[0] === 'best-first');
+  const rows = makeRowStore(yard, MOST_ROWS);
   const shop = { ...railway, rows, standingOf: makeStandings(yard, rows.counter) };
-  const bound = makeBounds(shop, single).boundOf(yield* startOf(shop), NO_MOVE);
-  const cars = errand.isGetaway ? 7 : yard.classOf.size;
-  const { proofs, share } = EFFORTS.find(({ mostCars }) => cars <= mostCars)!;
+  const bound = makeBounds(shop, single).boundOf(yield* startOf(shop));
   return {
     bound,
     freeMoves: yard.runningOn && bound > 0 ? 1 : 0,
@@ -40,6 +56,7 @@ export function* makeModel(job: Job, errand: Errand = errandOf(job)): Generator<
     proofShare: () => share,
     makeProofSpace: (visitor) => makeProofSpace(railway, single, visitor),
     makeGuide: (random) => makeGuide(railway, single, random),
+    tidy: (plan) => trimOverruns(shop, plan),
     *findHiddenObstacles() {
       return findStranded(yard, single);
     },

@@ -1,6 +1,7 @@
 import { LIMITS } from '@/yard/limits';
 import type { Move } from '../searches/model';
 import { MOST_LINES, type Line, type LineStore } from './lines';
+import type { End, Place } from './yard';
 
 /** A first move that adds nothing to the step under way. See `Job.runningOn`. */
 export const STAND_STILL: Move = -1;
@@ -12,6 +13,8 @@ export const STAND_STILL: Move = -1;
 export interface MoveTable {
   /** The list with one more stop, or `UNLISTED` when the table is full. No stops at all is 0. */
   withStop(stops: number, along: number, count: number): number;
+  /** `counts` are the cars left on each of the places. It too may be `UNLISTED`. */
+  numberOf(heading: End, places: Place[], counts: number[]): Move;
   lineOf(move: Move): Line;
   /** The cars left on each track of the line. */
   countsOf(move: Move): number[];
@@ -19,14 +22,14 @@ export interface MoveTable {
   hasRoom(): boolean;
 }
 
-export const UNLISTED = -1;
+export const UNLISTED = -2;
 const MOST_LISTS = 100_000;
 const COUNTS = LIMITS.cars + 1;
 const STOPS = LIMITS.tracks * COUNTS;
 
 export const makeMove = (line: Line, stops: number): Move => stops * MOST_LINES + line.id;
 
-export function makeMoveTable({ lines }: LineStore): MoveTable {
+export function makeMoveTable({ lines, from, onwardOf }: LineStore): MoveTable {
   const numbers = new Map<number, number>();
   const keys = [0];
 
@@ -37,6 +40,16 @@ export function makeMoveTable({ lines }: LineStore): MoveTable {
     if (stops === UNLISTED || keys.length >= MOST_LISTS) return UNLISTED;
     numbers.set(key, keys.length);
     return keys.push(key) - 1;
+  }
+
+  function numberOf(heading: End, places: Place[], counts: number[]): Move {
+    let line: Line | undefined = from(places[0]!, heading);
+    let stops = 0;
+    for (const [along, place] of places.entries()) {
+      if (along > 0) line = line && onwardOf(line).find((next) => next.place === place);
+      if (counts[along]! > 0) stops = withStop(stops, along, counts[along]!);
+    }
+    return line && stops !== UNLISTED ? makeMove(line, stops) : UNLISTED;
   }
 
   const lineOf = (move: Move): Line => lines[move % MOST_LINES]!;
@@ -54,5 +67,5 @@ export function makeMoveTable({ lines }: LineStore): MoveTable {
   // Half of each is kept for the beams.
   const hasRoom = (): boolean =>
     lines.length < MOST_LINES / 2 && keys.length < 2 ** 30 / MOST_LINES;
-  return { withStop, lineOf, countsOf, hasRoom };
+  return { withStop, numberOf, lineOf, countsOf, hasRoom };
 }

@@ -6,7 +6,7 @@ import { endsSlice } from '../searches/slices';
 import { placesOf, type Cover, type LineStore } from './lines';
 import { STAND_STILL, type MoveTable } from './moves';
 import { carsOf, type Row, type RowStore } from './rows';
-import { BYTE, isFinished, type Standing, type StandingOf } from './standing';
+import { UNFINISHED, isFinished, type Standing, type StandingOf } from './standing';
 import { LEFT, NONE, RIGHT, type CarClass, type Place, type Yard } from './yard';
 
 /** What all the searches of one job share. */
@@ -40,7 +40,9 @@ export interface Position extends Totals {
 }
 
 export function positionOf(standings: Standing[], sides: Row[], cover: Cover): Position {
-  let [tally, hash, cost] = [0, 0, 0];
+  let tally = 0;
+  let hash = 0;
+  let cost = 0;
   for (let index = standings.length - 1; index >= 0; index--) {
     const standing = standings[index]!;
     tally += standing.tally;
@@ -55,7 +57,7 @@ export const hashOf = ({ hash, sides, cover, isRunningOn }: Position): number =>
 
 /** Whether a train that stands on one track finishes the job. `tally` is that of all the tracks. */
 export function finishes(yard: Yard, tally: number, place: Place, sides: Row[]): boolean {
-  if (!place.mayEnd || (tally & BYTE) > (place.targets.length > 0 ? 1 : 0)) return false;
+  if (!place.mayEnd || (tally & UNFINISHED) > (place.targets.length > 0 ? 1 : 0)) return false;
   const ahead = sides[place.front];
   if (ahead && (yard.errand.isGetaway ? ahead.targets.length : ahead.count) > 0) return false;
   return isFinished(yard, place, carsOf(sides[LEFT]!).reverse().concat(carsOf(sides[RIGHT]!)));
@@ -88,7 +90,9 @@ export function play(shop: Workshop, position: Position, move: Move): Position {
   const standings = position.standings.slice();
   let ahead = position.sides[heading]!;
   let behind = position.sides[1 - heading]!;
-  for (const [along, place] of placesOf(line).entries()) {
+  const places = placesOf(line);
+  for (let along = 0; along < places.length; along++) {
+    const place = places[along]!;
     const { row } = standings[place.index]!;
     if (row.count > 0) ahead = rows.gather(ahead, row, heading);
     let count = counts[along]!;
@@ -108,6 +112,9 @@ function labourOf({ home, fondness, track }: CarClass, from: Place, to: Place): 
   return 1 + (from.index === home ? fondness : 0) - refund;
 }
 
+/** Between equals, the shorter run is better. */
+const EACH_TRACK = 1 / 64;
+
 /** One for each car that changes track, and more for those that were better left alone. */
 export function handlingOf({ moves, rows }: Workshop, position: Position, move: Move): number {
   if (move === STAND_STILL) return 0;
@@ -115,7 +122,7 @@ export function handlingOf({ moves, rows }: Workshop, position: Position, move: 
   const places = placesOf(line);
   const counts = moves.countsOf(move);
   let behind = position.sides[1 - line.heading]!;
-  let handling = 0;
+  let handling = EACH_TRACK * line.count;
   function carry(row: Row, count: number, from: Place, to: Place): Row {
     for (; count > 0; count--, row = row.rest) handling += labourOf(row.last, from, to);
     return row;

@@ -1,24 +1,21 @@
 import { findFouling, freeOn } from '@/yard/rules';
 import type { Key, Move, ProofSpace, Visitor } from '../searches/model';
 import { makeBounds } from './bound';
-import { measurePairs, type PairsOfCars, type SingleCars } from './distances';
+import { type SingleCars } from './distances';
 import { findGoals } from './goals';
 import { placesOf, type Line } from './lines';
 import { makeMove, STAND_STILL } from './moves';
-import { finishes, hashOf, positionOf, startOf } from './position';
+import { hashOf, positionOf, startOf } from './position';
 import type { Position, Railway, Workshop } from './position';
 import { makeRowStore } from './rows';
-import { leaveAlso, makeExpand, stopsOf, type Leaving, type Run } from './runs';
-import { BYTE, makeStandings } from './standing';
-import { LEFT, NONE, RIGHT, type Yard } from './yard';
+import { endsJob, leaveAlso, makeExpand, stopsOf, type Leaving, type Run } from './runs';
+import { UNFINISHED, makeStandings } from './standing';
+import { LEFT, RIGHT, type Yard } from './yard';
 
 const BYTES_A_ROW = 450;
 /** A proof gives up where a train has more cars to leave, or more ways to leave them. */
 const MOST_CARS_BEHIND = 40;
 const MOST_LEAVINGS = 2000;
-/** Tables for pairs of cars repay their cost only in small yards. */
-const MOST_FOR_PAIRS = { tracks: 16, cars: 16 };
-
 const MOST_MOVE = 2 ** 31 - 1;
 
 /** Cars that start where none may be left cannot be put back. Nor can every run round an oval. */
@@ -28,17 +25,16 @@ const canUndo = ({ hasOval, job }: Yard): boolean =>
 /** A position's key is the ids of its tracks' rows, of the train's two sides, and of its cover. */
 export function makeProofSpace(railway: Railway, single: SingleCars, visitor: Visitor): ProofSpace {
   const { yard, lines, moves } = railway;
-  const { places, locoLength, hasOval } = yard;
+  const { places, locoLength } = yard;
   const rows = makeRowStore(yard);
   const { counter, all, empty } = rows;
   const standingOf = makeStandings(yard, counter);
   const shop: Workshop = { ...railway, rows, standingOf };
-  const { byVisits, reliefOf, byRun, byLeaving, boundOf } = makeBounds(shop, single);
+  const { reliefOf, boundAfter, boundOf } = makeBounds(shop, single);
   const { visit, isExhaustive } = visitor;
   const SIDES_AT = places.length;
   const COVER_AT = SIDES_AT + 2;
   const standings = places.map((place) => standingOf(empty, place));
-  let pairs: PairsOfCars | undefined;
   let key: Key = [];
   let hasSkipped = false;
 
@@ -64,11 +60,9 @@ export function makeProofSpace(railway: Railway, single: SingleCars, visitor: Vi
   function stop(position: Position, run: Run): void {
     const { line, ahead, leavings } = run;
     const { heading, place } = line;
-    const hasBound = !isExhaustive && !hasOval;
     const room = line.room - locoLength - ahead.length;
-    const tally = run.tally - (hasBound ? reliefOf(ahead, heading, place) : 0);
+    const tally = run.tally - (isExhaustive ? 0 : reliefOf(ahead, heading, place));
     const hash = run.hash ^ (heading === LEFT ? ahead.hash : ahead.otherHash);
-    let least = NONE;
     for (let part: Line | null = line; part; part = part.before) key[part.place.index] = 0;
     key[SIDES_AT + heading] = ahead.id;
     counter.work += 6 + 2 * leavings.length;
@@ -77,23 +71,16 @@ export function makeProofSpace(railway: Railway, single: SingleCars, visitor: Vi
       const { behind } = leaving;
       if (behind.length + leaving.passed > room) continue;
       const length = locoLength + ahead.length + behind.length;
+      const cover = (length <= place.length && line.covers[1]) || lines.coverAt(line, length);
       let bound = 1;
-      if (
-        !isExhaustive &&
-        ((tally + leaving.tally) & BYTE) <= 1 &&
-        length <= place.length &&
-        finishes(yard, tally + leaving.tally, place, heading ? [behind, ahead] : [ahead, behind])
-      )
-        bound = 0;
-      else if (hasBound) {
-        bound = byVisits(tally + leaving.tally, 1 - heading);
-        if (bound >= visitor.boundCeiling) continue;
-        if (least === NONE) least = byRun(position, run);
-        if (least >= visitor.boundCeiling) continue;
-        bound = byLeaving(run, leaving, bound > least ? bound : least);
+      if (!isExhaustive) {
+        const after = tally + leaving.tally;
+        bound =
+          (after & UNFINISHED) <= 1 && endsJob(yard, run, leaving, cover)
+            ? 0
+            : boundAfter(position, run, leaving, cover, after, visitor.boundCeiling);
       }
       if (bound >= visitor.boundCeiling) continue;
-      const cover = lines.coverAt(line, length);
       key[SIDES_AT + 1 - heading] = behind.id;
       key[COVER_AT] = cover.id;
       for (let at = leaving; at.before; at = at.before)
@@ -131,29 +118,24 @@ export function makeProofSpace(railway: Railway, single: SingleCars, visitor: Vi
     return more;
   }
 
-  const drive = makeExpand(shop, { stop, driveOn });
+  const drive = makeExpand(shop, { stop, driveOn, runsToBuffers: true });
 
   function expand(from: Key, last: Move): Generator<void, void> {
     const position = read((key = from));
     if (position.isRunningOn) {
       const standing = { ...position, isRunningOn: false };
       key[COVER_AT] = position.cover.id;
-      visit(STAND_STILL, hashOf(standing), boundOf(standing, STAND_STILL), 0);
+      visit(STAND_STILL, hashOf(standing), boundOf(standing), 0);
     }
     return drive(position, last);
   }
 
   /** Back along the line, leaving on each track the cars that were gathered there. */
   function undo(move: Move, before: Key): Move {
-    const forth = moves.lineOf(move);
-    let line = lines.from(forth.place, 1 - forth.heading);
-    let stops = 0;
-    for (const [along, place] of placesOf(forth).reverse().entries()) {
-      if (along > 0) line = lines.onwardOf(line).find((next) => next.place === place)!;
-      const { count } = all[before[place.index]!]!;
-      if (count > 0) stops = moves.withStop(stops, along, count);
-    }
-    return makeMove(line, stops);
+    const line = moves.lineOf(move);
+    const back = placesOf(line).reverse();
+    const counts = back.map(({ index }) => all[before[index]!]!.count);
+    return moves.numberOf(1 - line.heading, back, counts);
   }
 
   function* goals(): Generator<void, Key[] | null> {
@@ -164,11 +146,7 @@ export function makeProofSpace(railway: Railway, single: SingleCars, visitor: Vi
     counter,
     hashOf: (from) => hashOf(read(from)),
     expand,
-    sharperBound: (from, last) => (pairs || hasOval ? boundOf(read(from), last, pairs) : 0),
     *start() {
-      const wanted = places.reduce((sum, { targets }) => sum + targets.length, 0);
-      const isSmall = places.length <= MOST_FOR_PAIRS.tracks && wanted <= MOST_FOR_PAIRS.cars;
-      if (!isExhaustive && wanted > 1 && isSmall) pairs = yield* measurePairs(yard, counter);
       return keyOf(yield* startOf(shop));
     },
     bytes: () => (hasSkipped ? Infinity : all.length * BYTES_A_ROW),

@@ -123,7 +123,12 @@ export function makeRanking(
     return cost + weights.worstCarry[kind]! * worst;
   }
 
-  function costOfStayers(place: Place, kind: number, length: Millimetres, isWhole: boolean): number {
+  function costOfStayers(
+    place: Place,
+    kind: number,
+    length: Millimetres,
+    isWhole: boolean,
+  ): number {
     const lacking = isWhole ? 0 : weights.lacking[kind]! + (length > 0 ? 0 : weights.bare[kind]!);
     return lacking + (weights.filling[kind]! * length) / place.length;
   }
@@ -155,7 +160,8 @@ export function makeRanking(
     if (wanted > 0 && runs.length === 0) {
       const settled = findSettled(place, cars, LEFT);
       const isSpoilt = isWhole ? !settled.isWhole || settled.count < cars.length : false;
-      if (isSpoilt || lengthOf(cars) - (staying?.length ?? 0) > place.spare) cost += weights.run[ROAD]!;
+      if (isSpoilt || lengthOf(cars) - (staying?.length ?? 0) > place.spare)
+        cost += weights.run[ROAD]!;
     }
     return cost + costOfLeavers(place, runs, ROAD);
   }

@@ -1,12 +1,12 @@
 import type { Millimetres } from '@/yard/length';
 import { NO_MOVE, type Move } from '../searches/model';
 import { endsSlice } from '../searches/slices';
-import { passes, type Line } from './lines';
+import { passes, type Cover, type Line } from './lines';
 import { STAND_STILL } from './moves';
-import type { Position, Totals, Workshop } from './position';
+import { finishes, type Position, type Totals, type Workshop } from './position';
 import type { Row } from './rows';
-import type { Standing } from './standing';
-import { LEFT, RIGHT, SIDES, type End, type Place } from './yard';
+import { UNFINISHED, type Standing } from './standing';
+import { LEFT, RIGHT, SIDES, type End, type Place, type Yard } from './yard';
 
 /** One way to leave cars along a line. Its totals are what that adds to the run's. */
 export interface Leaving extends Totals {
@@ -31,6 +31,11 @@ export interface Run extends Totals {
 
 /** What a search does with the runs from a position. */
 export interface Driver {
+  /**
+   * Except to finish, the train never stops where it could run on. Without an oval that loses no
+   * plan: on its way back it can leave the cars that it gathers there, and go on as from here.
+   */
+  runsToBuffers: boolean;
   /** The train stops at the line's end, after any leaving that it has room beyond. */
   stop(position: Position, run: Run): void;
   /** The run's leavings, and some that also leave cars on its last track. Null ends the run there. */
@@ -55,6 +60,12 @@ export const leaveAlso = (
   passed: at.room,
   stops: null,
 });
+
+export function endsJob(yard: Yard, run: Run, leaving: Leaving, { places }: Cover): boolean {
+  const { line, ahead } = run;
+  const sides = line.heading === RIGHT ? [leaving.behind, ahead] : [ahead, leaving.behind];
+  return places.length === 1 && finishes(yard, run.tally + leaving.tally, line.place, sides);
+}
 
 export function stopsOf(shop: Workshop, leaving: Leaving): number {
   const { before, at, standing } = leaving;
@@ -82,6 +93,7 @@ export function makeExpand(shop: Workshop, driver: Driver) {
   const { yard, lines, moves, rows, standingOf } = shop;
   const { counter, empty } = rows;
   const { runningOn } = yard;
+  const runsToBuffers = driver.runsToBuffers && !yard.hasOval;
 
   function enter(position: Position, from: Totals, ahead: Row, line: Line, leavings: Leaving[]) {
     let { tally, hash, cost } = from;
@@ -102,13 +114,28 @@ export function makeExpand(shop: Workshop, driver: Driver) {
     return false;
   }
 
+  function mayRunOn({ standings }: Position, onward: Line[]): boolean {
+    for (let index = onward.length - 1; index >= 0; index--) {
+      const { place } = onward[index]!;
+      if (standings[place.index]!.row.length <= (place.keepClear ? 0 : place.length)) return true;
+    }
+    return false;
+  }
+
+  function stopToFinish(position: Position, run: Run): void {
+    const leavings = run.leavings.filter(({ tally }) => ((run.tally + tally) & UNFINISHED) <= 1);
+    if (leavings.length > 0) driver.stop(position, { ...run, leavings });
+  }
+
   function follow(position: Position, run: Run, limits: Limits, pending: Run[]): void {
     const { line } = run;
     const { covered, avoids } = limits;
     const { count } = line;
-    if (count > 1 && count >= covered.length && (!limits.repeats || isRepeating(line, limits)))
-      driver.stop(position, run);
     const onward = line.onward ?? lines.onwardOf(line);
+    if (count > 1 && count >= covered.length && (!limits.repeats || isRepeating(line, limits))) {
+      if (!runsToBuffers || avoids || !mayRunOn(position, onward)) driver.stop(position, run);
+      else if (line.place.mayEnd) stopToFinish(position, run);
+    }
     counter.work += 6;
     const leavings = onward.length > 0 && driver.driveOn(position, run);
     if (!leavings) return;

@@ -1,139 +1,99 @@
 import { endsSlice } from '../searches/slices';
-import { NONE, RIGHT, type End, type Place, type Yard } from './yard';
+import { NONE, type End, type Place, type Yard } from './yard';
 
 /**
- * The yard with the locomotive and only one or two cars, all as short as the shortest. Whatever the
- * real train does can be done here, in as many moves, so distances here are lower bounds there.
+ * The yard with the locomotive and just one car, as short as the shortest. Whatever the real train
+ * does with a car can be done here in as many moves, so distances here are lower bounds there.
  *
- * A car's spot is its track's index, or the number of tracks plus its side of the locomotive. A node
- * is the cars' spots, the locomotive's track and its heading. An edge advances it by one track.
+ * The car's spot is its track's index, or the number of tracks plus its side of the locomotive. A
+ * node is that spot, the locomotive's track and its heading. An edge advances it by one track.
  */
 export interface Sketch {
+  spots: number;
   size: number;
-  /** `isSwapped` says that both cars are at one spot, the first on the right. */
-  nodeOf(first: number, second: number, isSwapped: boolean, place: number, heading: End): number;
+  nodeOf(spot: number, place: Place, heading: End): number;
   /** Whether the train fits its track there, so that it can turn back along any other. */
-  fits: Uint8Array;
-  /** The edges into each node, as linked lists that end with 0. */
-  firstEdge: Int32Array;
-  nextEdge: number[];
-  /** Twice the node that each edge comes from, plus 1 if it takes a move of its own. */
-  sources: number[];
+  fits: number[];
+  /** For each node, the edges into it: twice where each comes from, plus 1 if it takes a move. */
+  sources: number[][];
 }
 
-export function* makeSketch(yard: Yard, cars: 1 | 2): Generator<void, Sketch> {
-  const { places, classes, locoLength } = yard;
+export function* makeSketch({ places, classes, locoLength }: Yard): Generator<void, Sketch> {
   const tracks = places.length;
   const spots = tracks + 2;
+  const size = spots * 2 * tracks;
   const wanted = classes.filter(({ track }) => track !== NONE);
   const carLength = wanted.reduce((least, { length }) => Math.min(least, length), Infinity);
-  const size = (cars === 2 ? 2 * spots : 1) * spots * 2 * tracks;
-  const fits = new Uint8Array(size);
-  const firstEdge = new Int32Array(size);
-  const nextEdge = [0];
-  const sources = [0];
+  const fits = new Array<number>(size).fill(0);
+  const sources = fits.map((): number[] => []);
   const counter = { work: 0 };
 
-  const nodeOf: Sketch['nodeOf'] = (first, second, isSwapped, place, heading) => {
-    const others = second === NONE ? 0 : isSwapped ? spots + second : second;
-    return ((others * spots + first) * tracks + place) * 2 + heading;
-  };
-  const holds = ({ length }: Place, first: number, second: number): boolean =>
-    locoLength + (first >= tracks ? carLength : 0) + (second >= tracks ? carLength : 0) <= length;
+  const nodeOf = (spot: number, place: Place, heading: End): number =>
+    (spot * tracks + place.index) * 2 + heading;
+  const holds = ({ length }: Place, spot: number): boolean =>
+    locoLength + (spot >= tracks ? carLength : 0) <= length;
 
-  /**
-   * Adds the edges from `source` that pass from one track to the next. A train that is too long for
-   * the next can only turn back the way it came, which is an edge too.
-   */
-  function advance(
-    source: number,
-    [first, second, isSwapped]: [number, number, boolean],
-    from: Place,
-    to: Place,
-    heading: End,
-  ): void {
-    const [behind, ahead] = [tracks + 1 - heading, tracks + heading];
-    const hauled = Number(first === behind) + Number(second === behind);
-    const most = from.keepClear ? 0 : Math.min(hauled, Math.floor(from.length / carLength));
-    const isFirstLast = (heading === RIGHT) !== isSwapped;
-    for (let count = 0; count <= most; count++) {
-      let a = first === to.index ? ahead : first;
-      let b = second === to.index ? ahead : second;
-      if (first === behind && count > 0 && (count === hauled || isFirstLast)) a = from.index;
-      if (second === behind && count > 0 && (count === hauled || !isFirstLast)) b = from.index;
-      const isFirstOnRight =
-        first === second ? isSwapped : (first === to.index) === (heading === RIGHT);
-      const swapped = a === b && isFirstOnRight;
-      const node = nodeOf(a, b, swapped, to.index, heading);
-      nextEdge.push(firstEdge[node]!);
-      firstEdge[node] = sources.push(source) - 1;
-      if (count === 0 && source % 2 === 0 && !holds(to, a, b))
-        advance(source + 1, [a, b, swapped], to, from, 1 - heading);
-      counter.work += 10;
-    }
+  /** A train that is too long for the next track can only turn back the way that it came. */
+  function advance(source: number, spot: number, from: Place, to: Place, heading: End): void {
+    if (spot === tracks + 1 - heading && !from.keepClear && carLength <= from.length)
+      sources[nodeOf(from.index, to, heading)]!.push(source);
+    const next = spot === to.index ? tracks + heading : spot;
+    sources[nodeOf(next, to, heading)]!.push(source);
+    if (source % 2 === 0 && !holds(to, next)) advance(source + 1, next, to, from, 1 - heading);
+    counter.work += 6;
   }
 
-  function addNodes(first: number, second: number, isSwapped: boolean): void {
-    const arrangement: [number, number, boolean] = [first, second, isSwapped];
+  for (let spot = 0; spot < spots; spot++) {
     for (const place of places) {
-      if (first === place.index || second === place.index) continue;
-      const isHeld = holds(place, first, second);
-      for (let heading = 0; heading < 2; heading++) {
-        const node = nodeOf(first, second, isSwapped, place.index, heading);
-        if (isHeld) fits[node] = 1;
-        for (const next of place.joined[heading]!)
-          advance(2 * node, arrangement, place, next, heading);
+      for (let heading = 0; heading < 2 && spot !== place.index; heading++) {
+        const node = nodeOf(spot, place, heading);
+        fits[node] = Number(holds(place, spot));
+        for (const next of place.joined[heading]!) advance(2 * node, spot, place, next, heading);
       }
     }
-  }
-
-  for (let first = 0; first < spots; first++) {
-    if (cars === 1) addNodes(first, NONE, false);
-    else addNodes(first, first, true);
-    for (let second = 0; cars === 2 && second < spots; second++) addNodes(first, second, false);
     if (endsSlice(counter)) yield;
   }
-  return { size, nodeOf, fits, firstEdge, nextEdge, sources };
+  return { spots, size, nodeOf, fits, sources };
 }
 
 /** The fewest moves from each node to a goal, when the first sets off on the node's heading. */
 export type Distances = Uint8Array;
 export const NEVER = 255;
 
-/** Breadth first from the goals. Driving on is free, and turning back costs a move. */
-export function findDistances(sketch: Sketch, goals: number[]): Distances {
-  const { size, fits, firstEdge, nextEdge, sources } = sketch;
+/**
+ * Breadth first from the goals. Driving on is free, and turning back costs a move. `goals` lists the
+ * nodes where a move may end, by the number of moves that are then left.
+ */
+export function findDistances(sketch: Sketch, goals: (number[] | undefined)[]): Distances {
+  const { size, fits, sources } = sketch;
   const distances = new Uint8Array(size).fill(NEVER);
   const isReached = new Uint8Array(size);
-  /** Nodes where a move may end, and nodes whose next edge is a move of its own. */
-  let arrivals = goals.filter((node) => fits[node]);
-  let departures: number[] = [];
-  for (let moves = 1; arrivals.length + departures.length > 0; moves++) {
-    const distance = moves < NEVER ? moves : NEVER - 1;
-    const turns: number[] = [];
-    const returns: number[] = [];
-    while (arrivals.length + departures.length > 0) {
-      for (let index = departures.length - 1; index >= 0; index--) {
-        const node = departures[index]!;
+  // Twice a node where the train arrives, or that plus 1 for a node that it sets off from.
+  let pending: number[] = [];
+  let count = 0;
+  for (let left = 0; count > 0 || left < goals.length; left++) {
+    const distance = left < NEVER - 1 ? left + 1 : NEVER - 1;
+    const later: number[] = [];
+    for (const node of goals[left] ?? []) if (fits[node]) pending[count++] = 2 * node;
+    while (count > 0) {
+      const entry = pending[--count]!;
+      const node = entry >> 1;
+      if (entry & 1) {
         if (distances[node] !== NEVER) continue;
         distances[node] = distance;
-        arrivals.push(node);
-        if (fits[node]) turns.push(node ^ 1);
+        if (fits[node]) later[later.length] = 2 * (node ^ 1);
       }
-      departures = [];
-      for (let index = arrivals.length - 1; index >= 0; index--) {
-        const node = arrivals[index]!;
-        if (isReached[node]) continue;
-        isReached[node] = 1;
-        for (let edge = firstEdge[node]!; edge > 0; edge = nextEdge[edge]!) {
-          const source = sources[edge]!;
-          (source & 1 ? returns : departures).push(source >> 1);
-        }
+      if (isReached[node]) continue;
+      isReached[node] = 1;
+      const edges = sources[node]!;
+      for (let index = edges.length - 1; index >= 0; index--) {
+        const source = edges[index]!;
+        if (source & 1) later[later.length] = source;
+        else pending[count++] = source + 1;
       }
-      arrivals = [];
     }
-    arrivals = turns;
-    departures = returns;
+    pending = later;
+    count = later.length;
   }
   return distances;
 }

@@ -4,10 +4,14 @@ import type { WorkCounter } from '../searches/slices';
 import { carsOf, type Row } from './rows';
 import { LEFT, NONE, RIGHT, type CarClass, type End, type Place, type Yard } from './yard';
 
-/** A tally packs three counts, so that one addition sums them all: a byte for each. */
-export const BYTE = 0xff;
-/** The lowest counts unfinished tracks. The others count the visits owed to dead ends on one side. */
-export const shiftOfVisits = (side: End): number => 8 + 8 * side;
+/**
+ * A tally packs four counts, so that one addition sums them all: the unfinished tracks, the visits
+ * owed to dead ends on the left and on the right, and the layer of the tables of distances.
+ */
+export const UNFINISHED = 0x7f;
+export const VISITS = 0xff;
+export const shiftOfVisits = (side: End): number => 7 + 8 * side;
+export const SHIFT_OF_LAYER = 23;
 
 /** A row on a track. A position's tally, hash and cost are sums of these, so a move changes few terms. */
 export interface Standing {
@@ -21,7 +25,7 @@ export interface Standing {
 }
 
 /** The cars at one end of a track that might stay for good, and whether more must come. */
-interface Settled {
+export interface Settled {
   count: number;
   isWhole: boolean;
 }
@@ -32,7 +36,9 @@ export function findSettled(place: Place, cars: readonly CarClass[], end: End): 
   const isTaken = (order: number, from: End): boolean =>
     targets.some((each) => each.order === order && (each.fromRight ? RIGHT : LEFT) === from);
   let spare = targets.some(({ block }) => block !== undefined) ? 0 : place.spare;
-  let [count, wanted, ranked] = [0, 0, 0];
+  let count = 0;
+  let wanted = 0;
+  let ranked = 0;
   /** An order from the far end decides how many cars the track must end with. */
   let total = 0;
   for (; count < cars.length; count++) {
@@ -78,25 +84,31 @@ export function isFinished({ job }: Yard, place: Place, cars: readonly CarClass[
 export type StandingOf = (row: Row, place: Place) => Standing;
 export type CostOf = (place: Place, cars: CarClass[], settled: Settled | null) => number;
 
-/**
- * A visit to a dead end takes cars out or leaves cars there, never both, since those already there
- * stay deepest. The locomotive's own arrival at its target may be the visit that brings cars.
- */
+/** `cars` are listed from the left. */
+export const findSettledAtBuffer = (place: Place, cars: readonly CarClass[]): Settled =>
+  findSettled(place, place.buffer === LEFT ? cars : cars.slice().reverse(), place.buffer);
+
+/** A visit to a dead end takes cars out or leaves cars there, never both: those there stay deepest. */
+export const visitsOwed = ({ count, isWhole }: Settled, cars: number): number =>
+  Number(count < cars) + Number(!isWhole);
+
 export function makeStandings(yard: Yard, counter: WorkCounter, costOf?: CostOf): StandingOf {
+  const tallyOf = ({ buffer, mostVisits, layersAVisit }: Place, visits: number): number =>
+    (visits << shiftOfVisits(buffer)) +
+    ((Math.min(visits, mostVisits) * layersAVisit) << SHIFT_OF_LAYER);
+
   function makeStanding(row: Row, place: Place): Standing {
-    const { buffer } = place;
     const cars = carsOf(row);
+    const settled = place.buffer === NONE ? null : findSettledAtBuffer(place, cars);
     let tally = isFinished(yard, place, cars) ? 0 : 1;
     let relief = 0;
-    let settled: Settled | null = null;
-    if (buffer !== NONE) {
-      settled = findSettled(place, buffer === LEFT ? cars : cars.slice().reverse(), buffer);
-      const visit = 1 << shiftOfVisits(buffer);
-      if (settled.count < row.count) tally += visit;
-      if (!settled.isWhole || place === yard.terminus) tally += visit;
-      else if (place.targets.length > 0) relief = visit;
+    if (settled) {
+      // The locomotive's own arrival at its target may be the visit that brings cars.
+      const isLast = settled.isWhole && place === yard.terminus;
+      tally += tallyOf(place, visitsOwed(settled, row.count) + Number(isLast));
+      if (settled.isWhole && !isLast && place.targets.length > 0) relief = tallyOf(place, 1);
     }
-    counter.work += 25 + 6 * row.count;
+    counter.work += 25 + 6 * row.count + (costOf ? 25 + 6 * row.count : 0);
     const hash = row.count > 0 ? scramble(row.hash + place.index + 1) : 0;
     return { row, place, hash, tally, relief, cost: costOf ? costOf(place, cars, settled) : 0 };
   }

@@ -57,12 +57,12 @@ export const WEIGHTS = {
 
 export type Weights = typeof WEIGHTS;
 
-export const SPREAD = [0.5];
+const SPREAD = 0.4;
 
 /** Each beam has weights of its own, so that no two make the same mistakes. */
 export function drawWeights(random: Random): Weights {
   const weights = { ...WEIGHTS };
   for (const name of Object.keys(weights) as (keyof Weights)[])
-    weights[name] = weights[name].map((weight) => weight * (1 + SPREAD[0]! * (random() - 0.5)));
+    weights[name] = weights[name].map((weight) => weight * (1 + SPREAD * (random() - 0.5)));
   return weights;
 }

@@ -52,6 +52,9 @@ export interface Place {
   /** Whether the locomotive may end here, and at which end of the cars it must then be. */
   mayEnd: boolean;
   front: End;
+  /** For the tables of distances: how many visits owed here they tell apart, and the layers that each adds. */
+  mostVisits: number;
+  layersAVisit: number;
 }
 
 /** A job in numbers. */
@@ -90,6 +93,8 @@ function makePlaces({ layout, state, targets }: Job, errand: Errand): Map<TrackI
       spare: Math.max(length, used),
       mayEnd: errand.mayEndOn(id),
       front: front ? SIDES.indexOf(front) : NONE,
+      mostVisits: 0,
+      layersAVisit: 0,
     });
   });
   placeOf.forEach((place, id) => {
