@@ -60,6 +60,9 @@ export const DRIVING_FLOWS = {
     await user.tap('Cancel');
     await sendCar(user, 'X', 'Spur');
     await user.sees('1/1 met');
+    await driveTo(user, 'Main');
+    await user.hears(/^Car X, (Track )?Spur position/);
+    await user.tap('Undo');
     await user.tap('Undo');
     await isAtStep(user, 0);
     await user.hears(/^Car X, (Track )?West position/);
@@ -78,5 +81,7 @@ export const DRIVING_FLOWS = {
     await user.tap(/^Track Spur, .*On turnout$/);
     await user.sees(/^The train stands on a turnout, over Main and Spur/);
     await user.sees('0/1 met');
+    await user.tap(/^Track Spur, .*Lacks 11 cm$/);
+    await user.sees('Spur lacks 11 cm to clear the turnout');
   },
 };

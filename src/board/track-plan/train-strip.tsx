@@ -29,7 +29,7 @@ export function TrainStrip({
   focus,
   ...parting
 }: TrainStripProps): ReactElement {
-  const { layout, stays } = parting;
+  const { layout, stays, canLeave } = parting;
   const seen = layout.isFlipped ? [...vehicles].reverse() : vehicles;
   const train = `${focus} ${vehicles.join()}`;
   const [paged, setPaged] = useState<{ train: string; to: CarId }>();
@@ -48,6 +48,9 @@ export function TrainStrip({
 
   const staying = stays.flatMap(({ carIds }) => carIds);
   const length = lengthOfCars(layout, vehicles) - lengthOfCars(layout, staying);
+  const canPart =
+    (canLeave.left && vehicles[0] !== LOCO) ||
+    (canLeave.right && vehicles[vehicles.length - 1] !== LOCO);
   const pageButton = (count: number, to: CarId, side: Side): ReactElement | false =>
     count > 0 && (
       <Button
@@ -62,7 +65,7 @@ export function TrainStrip({
     <View role="group" aria-label="Train" style={styles.strip}>
       <Text variant="bar" tone="muted" numberOfLines={1}>
         <Text variant="barStrong">{`Train ${cm(length)}`}</Text>
-        {` · ${seen.length > 1 && stays.length === 0 ? 'Tap a track or a coupling' : HOW_TO_DRIVE}`}
+        {` · ${canPart && stays.length === 0 ? 'Tap a track or a coupling' : HOW_TO_DRIVE}`}
       </Text>
       <ScrollView
         ref={scroller}

@@ -37,7 +37,7 @@ export const DRIVING_TOPIC: Topic = {
       steps: [
         'Tap any car and then a track, or drag it there.',
         'The app works out the fewest moves that leave it there with the locomotive free, running round if need be. Other cars may be moved too. Tap a step to see it.',
-        'Tap **Add these moves**. One **Undo** takes them all back.',
+        'Tap **Add these moves**. The car is then parted from the train, ready for you to drive away. One **Undo** takes all the moves back.',
       ],
     },
     {

@@ -14,12 +14,12 @@ import type { Editing } from './use-editing';
 import type { Solving } from './use-solving';
 
 function summarise(errand: Errand, solving: Solving): { detail: string; tone?: Tone } {
-  const { search, added, lowerBound } = solving;
+  const { search, steps, added, lowerBound } = solving;
   if (search.latest?.status === 'impossible') return { detail: errand.refusal, tone: 'bad' };
   if (search.isWorking) return { detail: 'Working out the moves…' };
   if (!hasPlan(search.latest)) return { detail: 'No way has been found yet.' };
   if (added === 0) return { detail: 'By driving on', tone: 'good' };
-  const moves = countOf(added, 'move');
+  const moves = countOf(added, added < steps.length ? 'more move' : 'move');
   return added === lowerBound
     ? { detail: `${moves}, the fewest possible`, tone: 'good' }
     : { detail: moves };
@@ -42,6 +42,7 @@ export function ErrandPanel({ editing, errand, solving, onClose }: ErrandPanelPr
     const moves = steps.map(({ move }) => move);
     const next = editing.add(moves, { isOneUndo: true });
     if (!next) return;
+    errand.onAdded(next);
     feelMove();
     announce(`${describeAdded(plan, next)}: ${errand.title}`);
   }

@@ -97,6 +97,7 @@ export function Planner({ editing, planning, help }: PlannerProps): ReactElement
         step: hint ?? steps[steps.length - 1],
         follows: hint !== undefined,
         ...(hint && {
+          ways: undefined,
           verdictFor: (id) => (id === hint.to ? { fits: true, text: 'Move here' } : undefined),
         }),
       };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { BoardProps } from '@/board/board';
 import type { BoardInput } from '@/board/board-types';
+import type { Plan } from '@/yard/plan';
 import type { Step } from '@/yard/step';
 import type { Search } from './use-solving';
 
@@ -18,6 +19,7 @@ export interface Errand {
   /** What is said if no moves can do it. */
   refusal: string;
   search: Search;
+  onAdded(plan: Plan): void;
 }
 
 /** A way of making moves by hand. Each kind of layout has its own. */

@@ -25,12 +25,12 @@ export function useChoice<Choice>({ plan, job, add }: Editing): Choosing<Choice>
 
   return {
     choice: held?.state === state && held.moves === moves ? held.choice : null,
-    choose(choice, spoken = 'Nothing chosen') {
+    choose(choice, spoken = choice ? undefined : 'Nothing chosen') {
       // A refusal is about what was chosen before.
       if (wasRefused.current) dismissToast();
       wasRefused.current = false;
       setHeld({ choice, state, moves });
-      announce(spoken);
+      if (spoken) announce(spoken);
     },
     refuse(reason) {
       wasRefused.current = true;

@@ -16,7 +16,8 @@ import { carLabel, listOf, trackTitle } from '../names';
 import { cm, countOf } from '../numbers';
 import { describeFinish } from '../progress';
 import { describeStep } from '../steps';
-import { phrasesFor, SIDE_NAMES } from './orders';
+import { SIDE_NAMES } from './orders';
+import { phrasesFor } from './phrases';
 
 const MOST_NAMED = 2;
 
@@ -35,17 +36,15 @@ const nameCars = (layout: Layout, carIds: readonly CarId[]): string =>
 const nameTracks = (layout: Layout, trackIds: readonly TrackId[]): string =>
   listOf(trackIds.map((id) => trackTitle(layout, id)));
 
-export const verdictOnRefusal = (blocked: DriveBlocked): Verdict => ({
-  fits: false,
-  text: 'lacks' in blocked ? `Lacks ${cm(blocked.lacks)}` : 'Keep clear',
-});
+export function verdictOnRefusal(blocked: DriveBlocked | null): Verdict | undefined {
+  if (!blocked) return undefined;
+  return { fits: false, text: 'lacks' in blocked ? `Lacks ${cm(blocked.lacks)}` : 'Keep clear' };
+}
 
 /** Nothing, where the fault lies with the track that cars would stay on. */
-export function verdictOnWay(way: Way | undefined): Verdict | undefined {
-  if (!way) return undefined;
-  if (way.blocked)
-    return way.blocked.trackId === way.to ? verdictOnRefusal(way.blocked) : undefined;
-  return { fits: true, text: way.overhang > 0 ? 'On turnout' : 'Fits' };
+export function verdictOnWay({ blocked, to, overhang }: Way): Verdict | undefined {
+  if (blocked) return blocked.trackId === to ? verdictOnRefusal(blocked) : undefined;
+  return { fits: true, text: overhang > 0 ? 'On turnout' : 'Fits' };
 }
 
 /** "Right to East" */
@@ -85,9 +84,11 @@ export function describeStraddle(layout: Layout, state: YardState): string | und
   return `The train stands on a turnout, over ${nameTracks(layout, tracks)}. It must be clear to finish.`;
 }
 
-/** Only up to the drive, since the board and the train show the rest. */
-export const describeHintedDrive = (layout: Layout, step: Step): string =>
-  `Hint: ${phrasesFor(layout, step)[0]}`;
+/** The way, and what stays. The board shows the rest. */
+export function describeHintedDrive(layout: Layout, step: Step, parting: Parting | null): string {
+  const stays = (parting?.stays ?? []).map((stay) => `${describeStay(layout, stay)}.`);
+  return ['Hint:', phrasesFor(layout, step)[0], ...stays].join(' ');
+}
 
 export const describeCarChosen = (layout: Layout, carId: CarId): string =>
   `${carLabel(layout, carId)} chosen. ${notesOn(layout, [carId])[0] ?? 'Now choose the track to leave it on.'}`;

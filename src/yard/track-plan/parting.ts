@@ -1,4 +1,4 @@
-import { lengthOfCars, LOCO, trackOf } from '../layout';
+import { lengthOfCars, LOCO, trackOf, withoutLoco } from '../layout';
 import type { CarId, Layout, Side, TrackId } from '../layout';
 import type { Yard, YardState } from '../state';
 import type { Drive, DriveBlocked } from './drive';
@@ -98,6 +98,12 @@ export function partAt(yard: Yard, parting: Parting | null, carId: CarId): Parti
     withStay(yard, earlier, whole.slice(stayingCars(earlier).length)) ??
     withStay(yard, { go, stays: [] }, whole) ?? { go, stays: [{ carIds: whole, trackId }] }
   );
+}
+
+/** The parting that leaves a car of the train where it stands. Null for any other car. */
+export function partToLeave(yard: Yard, carId: CarId): Parting | null {
+  const isAboard = withoutLoco(vehiclesOfTrain(yard.state)).includes(carId);
+  return isAboard ? partAt(yard, null, carId) : null;
 }
 
 /** Leaves the next car too, further on in the same run. Null where it cannot be. */

@@ -1,11 +1,11 @@
 import { trackOf, type Layout, type Side, type TrackId } from '../layout';
 import type { Millimetres } from '../length';
-import { carsOn, type Yard } from '../state';
+import { carsOn, straddledTracks, type Yard } from '../state';
 import { tracksToHold, type Drive, type DriveBlocked } from './drive';
 import { disturbAlike, endOf, lackOf, lineAlong, linesBeyond } from './lines';
 import type { Line, Parting } from './lines';
 import { whyNotStay } from './parting';
-import { roomOn } from './train';
+import { roomOn, trainOf } from './train';
 
 /** A drive that is within one run, and how it would go. */
 export interface Way {
@@ -92,4 +92,11 @@ export function waysFrom(yard: Yard, parting: Parting | null): WaysFrom {
     either.set(trackId, leftward ? narrow(yard, leftward.concat(among)) : among);
   });
   return { left, right, either };
+}
+
+/** What one of the tracks under a train on a turnout lacks to hold it all. Null for any other track. */
+export function whyNotClear(yard: Yard, trackId: TrackId): DriveBlocked | null {
+  if (!straddledTracks(yard.state).includes(trackId)) return null;
+  const lacks = trainOf(yard).used - trackOf(yard.layout, trackId).length;
+  return lacks > 0 ? { kind: 'cannot-clear', trackId, lacks } : null;
 }

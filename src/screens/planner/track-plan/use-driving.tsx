@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import type { BoardInput, Verdict } from '@/board/board-types';
 import { sendCar } from '@/solver/send-car';
 import { announce } from '@/ui/announce';
 import { useLatest } from '@/ui/use-latest';
@@ -8,44 +7,44 @@ import * as words from '@/wording/track-plan/driving';
 import { LOCO, type CarId, type TrackId } from '@/yard/layout';
 import { replayPlan } from '@/yard/replay';
 import { applyMove, type Move } from '@/yard/rules';
-import { positionOf, straddledTracks } from '@/yard/state';
-import type { Step } from '@/yard/step';
 import type { Drive } from '@/yard/track-plan/drive';
 import type { Parting } from '@/yard/track-plan/lines';
-import { partAgain, partingOf, stayingCars, whyNotStay } from '@/yard/track-plan/parting';
-import { coveredTracks, vehiclesOfTrain } from '@/yard/track-plan/train';
-import { waysFrom, type Way } from '@/yard/track-plan/ways';
+import { partAgain, partingOf, partToLeave, whyNotStay } from '@/yard/track-plan/parting';
+import { coveredTracks } from '@/yard/track-plan/train';
+import { waysFrom, whyNotClear, type Way } from '@/yard/track-plan/ways';
 import type { Errand, Planning } from '../planning';
 import { useChoice } from '../use-choice';
 import type { Editing } from '../use-editing';
 import { Cab } from './cab';
-
-/** Either where the train is parted, perhaps by a hint, or a car to send and perhaps where to. */
-interface Choice {
-  parting?: Parting | null;
-  hint?: Step;
-  carId?: CarId;
-  errand?: Errand;
-}
+import { readGestures, type Choice } from './gestures';
+import { marksOfCar, marksOfTrain } from './marks';
 
 /** Planning on a track plan: drive the train, or choose a car and then its track. */
 export function useDriving(editing: Editing): Planning {
-  const { layout, job } = editing;
+  const { layout, plan, job } = editing;
   const { state } = job;
   const { choice, choose, refuse, make } = useChoice<Choice>(editing);
   const { hint, carId, errand } = choice ?? {};
-  const parting = choice?.parting ?? null;
+
+  // A car that has just been sent is parted from the train, or the next drive would take it away.
+  const [sent, setSent] = useState<{ carId: CarId; by: Move | undefined }>();
+  const setOut = sent && sent.by === plan.moves[plan.moves.length - 1] ? sent.carId : undefined;
+  const parting = useMemo(() => {
+    if (choice) return choice.parting ?? null;
+    return setOut === undefined ? null : partToLeave(job, setOut);
+  }, [choice, job, setOut]);
   const ways = useMemo(() => waysFrom(job, parting), [job, parting]);
   const [asked, setAsked] = useState<{ among: readonly Way[]; ways: unknown }>();
 
-  const part = (next: Parting | null): void =>
+  function part(next: Parting | null): void {
+    if (!next) setSent(undefined);
     choose(next && { parting: next }, words.describeParting(layout, next));
-  const chooseCar = (id: CarId): void => choose({ carId: id }, words.describeCarChosen(layout, id));
+  }
 
   function drive(move: Move): void {
     const step = applyMove(layout, job.rules, state, move);
     if (step.blocked) return refuse(describeBlocked(layout, step.blocked));
-    make([move], (plan) => words.describeDriven(layout, plan, replayPlan(layout, plan), step));
+    make([move], (next) => words.describeDriven(layout, next, replayPlan(layout, next), step));
   }
 
   function take(among: readonly Way[]): void {
@@ -54,23 +53,25 @@ export function useDriving(editing: Editing): Planning {
   }
 
   function propose(id: CarId, trackId: TrackId): void {
-    const said = words.describeErrand(layout, id, trackId);
-    const search: Errand['search'] = (from) => sendCar(from, id, trackId);
-    choose({ carId: id, errand: { ...said, search } }, said.title);
+    const proposed: Errand = {
+      ...words.describeErrand(layout, id, trackId),
+      search: (from) => sendCar(from, id, trackId),
+      onAdded: ({ moves }) => setSent({ carId: id, by: moves[moves.length - 1] }),
+    };
+    choose({ carId: id, errand: proposed }, proposed.title);
   }
 
   function driveTo(trackId: TrackId): void {
     const among = ways.either.get(trackId);
+    const refusal = whyNotClear(job, trackId);
     if (hint?.to === trackId) drive(hint.move);
     else if (among) take(among);
-    else if (parting) refuse(words.describeWrongWay(layout, parting));
+    else if (choice?.parting) refuse(words.describeWrongWay(layout, choice.parting));
+    else if (refusal) refuse(describeBlocked(layout, refusal));
     else if (coveredTracks(state).includes(trackId))
       refuse(words.describeOwnTrack(layout, trackId));
     else propose(LOCO, trackId);
   }
-
-  const standsOn = (id: CarId, trackId: TrackId): boolean =>
-    positionOf(state, id)?.trackId === trackId && !straddledTracks(state).includes(trackId);
 
   function send(id: CarId, trackId: TrackId): void {
     const refusal = whyNotStay(layout, { carIds: [id], trackId });
@@ -78,70 +79,31 @@ export function useDriving(editing: Editing): Planning {
     else propose(id, trackId);
   }
 
-  function takeLocomotive(): void {
-    if (carId === undefined) announce(words.HOW_TO_DRIVE);
-    else choose(null, words.HOW_TO_DRIVE);
-  }
-
-  function tapTrack(trackId: TrackId): void {
-    if (carId === undefined) driveTo(trackId);
-    else if (standsOn(carId, trackId)) choose(null);
-    else send(carId, trackId);
-  }
-
-  const input: BoardInput = {
-    onTapTrack: tapTrack,
-    // Once something is chosen, a car on another track stands for that track.
-    onTapCar(id, trackId) {
-      const isOtherTrack =
-        carId === undefined
-          ? choice !== null && !vehiclesOfTrain(state).includes(id)
-          : positionOf(state, carId)?.trackId !== trackId;
-      if (isOtherTrack) tapTrack(trackId);
-      else if (id === LOCO) takeLocomotive();
-      else if (id === carId) choose(null);
-      else chooseCar(id);
-    },
-    onPickUp(id) {
-      if (id === LOCO) takeLocomotive();
-      else chooseCar(id);
-      return () => choose(choice);
-    },
-    onDrop({ trackId }, id) {
-      if (standsOn(id, trackId)) return;
-      if (id === LOCO) driveTo(trackId);
-      else send(id, trackId);
-    },
-  };
-
-  function verdictFor(trackId: TrackId): Verdict | undefined {
-    if (carId === undefined) return words.verdictOnWay(ways.either.get(trackId)?.[0]);
-    const refusal = whyNotStay(layout, { carIds: [carId], trackId });
-    return refusal ? words.verdictOnRefusal(refusal) : undefined;
-  }
+  const input = readGestures(state, choice, {
+    choose,
+    chooseCar: (id) => choose({ carId: id }, words.describeCarChosen(layout, id)),
+    takeLocomotive: () =>
+      carId === undefined ? announce(words.HOW_TO_DRIVE) : choose(null, words.HOW_TO_DRIVE),
+    driveTo,
+    send,
+  });
 
   function describeStatus(): string | undefined {
-    if (hint) return words.describeHintedDrive(layout, hint);
+    if (hint) return words.describeHintedDrive(layout, hint, parting);
     if (carId !== undefined) return words.describeCarChosen(layout, carId);
-    return parting ? words.describeParting(layout, parting) : words.describeStraddle(layout, state);
+    return choice ? words.describeParting(layout, parting) : words.describeStraddle(layout, state);
   }
 
-  const faded = useMemo(() => stayingCars(parting), [parting]);
-  const chosen = useMemo(() => {
-    if (carId !== undefined) return [carId];
-    return parting ? vehiclesOfTrain(state).filter((id) => !faded.includes(id)) : undefined;
-  }, [carId, parting, state, faded]);
-  const isDriving = carId === undefined && !hint;
-  const openLines = useMemo(() => {
-    const open = isDriving ? [...ways.either.values()].flat() : [];
-    return open.filter(({ blocked }) => !blocked).map((way) => way.drive.line);
-  }, [ways, isDriving]);
+  const marks = useMemo(
+    () => (carId === undefined ? marksOfTrain(job, parting, ways) : marksOfCar(job, carId)),
+    [job, parting, ways, carId],
+  );
   // The buttons may be a frame behind the plan, and must still act on it as it is now.
   const takeNow = useLatest(take);
-  const further = parting && !hint ? partAgain(job, parting) : null;
+  const further = choice?.parting && !hint ? partAgain(job, choice.parting) : null;
 
   return {
-    board: { input, verdictFor, chosen, faded, ways: openLines },
+    board: { ...marks, input },
     strip: (
       <Cab
         job={job}
@@ -164,6 +126,6 @@ export function useDriving(editing: Editing): Planning {
     errand,
     cancel: choice ? () => choose(null) : undefined,
     hint,
-    showHint: (step) => choose({ hint: step, parting: partingOf(state, step.move as Drive) }, ''),
+    showHint: (step) => choose({ hint: step, parting: partingOf(state, step.move as Drive) }),
   };
 }
