@@ -13,6 +13,8 @@ export type Ways = readonly (readonly TrackId[])[];
 /** What a row says about the chosen cars. */
 export interface Verdict {
   fits: boolean;
+  /** It fits, but with a drawback. */
+  isCaution?: boolean;
   text: string;
 }
 

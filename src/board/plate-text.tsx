@@ -24,14 +24,15 @@ export interface PlateWords {
   note: string;
   isOverfull: boolean;
   verdict?: string;
-  fits?: boolean;
+  /** The verdict's. */
+  tone: 'good' | 'caution' | 'bad';
 }
 
 type PlateTextProps = { trackId: TrackId; width: number };
 
 /** For a track that has a row to itself: all in one line, or in two on a narrow board. */
 export function WideText(props: PlateTextProps & PlateWords): ReactElement {
-  const { trackId, width, name, used, free, verdict, fits } = props;
+  const { trackId, width, name, used, free, verdict, tone } = props;
   const { layout, sizes, type, colors, badges } = useScene();
   const badge = badges.get(trackId);
   const choices = [`${used} cm used · ${free}`, `${used} used · ${free}`, free];
@@ -66,10 +67,7 @@ export function WideText(props: PlateTextProps & PlateWords): ReactElement {
       </Text>
       {!isTwoLines && figuresText}
       {verdict && (
-        <Text
-          style={[type.name, styles.verdict, { color: fits ? colors.good : colors.bad }]}
-          allowFontScaling={false}
-        >
+        <Text style={[type.name, styles.verdict, { color: colors[tone] }]} allowFontScaling={false}>
           {verdict}
         </Text>
       )}
@@ -78,13 +76,13 @@ export function WideText(props: PlateTextProps & PlateWords): ReactElement {
   );
 }
 
-type StackedWords = Pick<PlateWords, 'name' | 'note' | 'verdict' | 'fits'> & {
+type StackedWords = Pick<PlateWords, 'name' | 'note' | 'verdict' | 'tone'> & {
   isOverfull?: boolean;
 };
 
 /** For a track with others beside it: its name, then its note or its verdict, then any spots. */
 export function StackedText(props: PlateTextProps & StackedWords): ReactElement {
-  const { trackId, width, note, verdict, fits, isOverfull } = props;
+  const { trackId, width, note, verdict, tone, isOverfull } = props;
   const { layout, sizes, type, colors, badges } = useScene();
   const { text, lineHeight } = sizes;
   const badge = badges.get(trackId)!;
@@ -92,7 +90,7 @@ export function StackedText(props: PlateTextProps & StackedWords): ReactElement 
   const name = fitLine([props.name], FONT_SIZE.stackedName * text, nameRoom);
   const said = verdict ?? note;
   const line = fitLine([said, said.replace(/\scm/, '')], FONT_SIZE.stackedNote * text, width);
-  const colour = fits ? colors.good : verdict || isOverfull ? colors.bad : colors.muted;
+  const colour = verdict ? colors[tone] : isOverfull ? colors.bad : colors.muted;
   const spotNames = spotNamesOf(layout, trackId);
   const spots =
     spotNames.length > 0 && fitLine(spotChoices(spotNames), FONT_SIZE.caption * text, width);

@@ -1,7 +1,10 @@
 import { memo, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { clamp } from '@/drawing/box';
 import { PLATE_GAP } from '@/drawing/plate';
+import { FONT_SIZE } from '@/drawing/sizes';
+import { textWidth } from '@/drawing/text-width';
 import { Touchable } from '@/ui/touchable';
 import { useIsFirstFrame } from '@/ui/use-first-frame';
 import type { TrackId } from '@/yard/layout';
@@ -25,7 +28,7 @@ interface PlateProps extends PlateWords {
 }
 
 /** What a plate under its rail needs for its words. Any more of it is theirs to slide along. */
-const STACKED_WIDTH = 140;
+const STACKED = { least: 84, most: 140, badge: 26 };
 
 interface InViewProps {
   scrollX: SharedValue<number>;
@@ -62,7 +65,8 @@ function Words(props: PlateProps & { line: StyleProp<ViewStyle> }): ReactElement
       words
     );
   }
-  const needs = STACKED_WIDTH * sizes.text;
+  const nameWidth = STACKED.badge + textWidth(props.name, FONT_SIZE.stackedName);
+  const needs = sizes.text * clamp(nameWidth, STACKED.least, STACKED.most);
   if (!scrollX || width <= needs) return <StackedText {...props} />;
   return (
     <InView scrollX={scrollX} from={x - sizes.margin} most={width - needs}>

@@ -29,9 +29,13 @@ export function factsOf(layout: Layout, { id, joins }: DrawnTrack): string[] {
 }
 
 /** The verdict that was given, or else that nothing can reach the track. */
-export const verdictOn = (layout: Layout, { id }: DrawnTrack, given?: Verdict) => ({
+export const verdictOn = (
+  layout: Layout,
+  { id }: DrawnTrack,
+  given?: Verdict,
+): Pick<PlateWords, 'verdict' | 'tone'> => ({
   verdict: given?.text ?? (isInReach(layout, id) ? undefined : termsFor(layout).outOfReach),
-  fits: given?.fits,
+  tone: !given?.fits ? 'bad' : given.isCaution ? 'caution' : 'good',
 });
 
 export function wordsFor(yard: Yard, track: DrawnTrack, given: Verdict | undefined): PlateWords {

@@ -2,7 +2,7 @@ import type { TrackId } from '@/yard/layout';
 import type { Step } from '@/yard/step';
 import { clamp, type Box } from './box';
 import { drawCut, startOfCars, widthOfCars } from './cars';
-import type { Drawing, DrawnCar, Subject } from './drawing';
+import type { Drawing, DrawnCar, DrawnTrack, Subject } from './drawing';
 import { paintVehicles, type Layer } from './layers';
 import { linksAlong, linksUsedBy, type Line } from './line';
 import type { Ground } from './paints';
@@ -25,6 +25,10 @@ export function paintRails(
   return { d: paths.join(''), stroke, strokeWidth };
 }
 
+/** Bold hatching would be a blur, and the plain kind shows from beneath. */
+const unhatched = (track: DrawnTrack): DrawnTrack =>
+  track.rail.look === 'hatched' ? { ...track, rail: { ...track.rail, look: undefined } } : track;
+
 /** The rails of these lines. Among tracks that lie side by side they are bolder too, for the eye to follow. */
 export function paintRoute(
   drawing: Drawing,
@@ -36,7 +40,7 @@ export function paintRoute(
   for (const { tracks } of lines) for (const id of tracks) trackIds.add(id);
   const used = linksUsedBy(drawing, lines);
   const layer = paintRails(drawing, stroke, {
-    tracks: among.tracks.filter(({ id }) => trackIds.has(id)),
+    tracks: among.tracks.filter(({ id }) => trackIds.has(id)).map(unhatched),
     links: among.links.filter((link) => used.has(link)),
   });
   return drawing.hasColumns ? { ...layer, strokeWidth: 1.25 * drawing.sizes.railWidth } : layer;

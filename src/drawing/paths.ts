@@ -30,8 +30,8 @@ export function pathOfLink(link: Pick<DrawnLink, 'corners' | 'easing'>, radius: 
 function pathOfLook({ left, right, y, look }: Rail, railWidth: number): string {
   if (!look) return '';
   if (look === 'heavy') return `M${pair({ x: left, y: y + 0.95 * railWidth })}H${round(right)}`;
-  const size = round(2.8 * railWidth);
-  const count = Math.max(1, Math.round((right - left) / (2 * size)));
+  const size = round(4 * railWidth);
+  const count = Math.max(1, Math.round((right - left) / (1.5 * size)));
   const gap = round((right - left - size) / count - size);
   const hatch = `l${size} ${-size}m${gap} ${size}`;
   return `M${pair({ x: left, y: y + size / 2 })}${hatch.repeat(count + 1)}`;

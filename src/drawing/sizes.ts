@@ -39,7 +39,7 @@ export interface Sizes {
   plateLines: number;
   /** That of each line of a plate that lies under its rail. */
   lineHeight: number;
-  /** The most air between two rows of tracks that lie side by side. */
+  /** The most air between two rows of tracks that lie side by side. A small phone has little. */
   rowGap: number;
   badgeHeight: number;
   /** From the rail down to the foot of the area. */
@@ -94,7 +94,7 @@ export function letteredSizes(cars: readonly Car[], choices: Choices): Sizes {
     ),
     plateLines,
     lineHeight: Math.round(15 * text),
-    rowGap: hasBadges ? 30 * shrink ** 4 : 0,
+    rowGap: hasBadges ? clamp((width - 300) / 2.5, 4, 30) * shrink ** 4 : 0,
     badgeHeight: hasBadges ? Math.round(15 * text) : 0,
     captionHeight: Math.round(3 + 13 * text),
     margin: 6,

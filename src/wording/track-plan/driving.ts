@@ -25,6 +25,7 @@ export const HOW_TO_DRIVE = 'Tap a track to drive there';
 
 interface Verdict {
   fits: boolean;
+  isCaution?: boolean;
   text: string;
 }
 
@@ -44,7 +45,7 @@ export function verdictOnRefusal(blocked: DriveBlocked | null): Verdict | undefi
 /** Nothing, where the fault lies with the track that cars would stay on. */
 export function verdictOnWay({ blocked, to, overhang }: Way): Verdict | undefined {
   if (blocked) return blocked.trackId === to ? verdictOnRefusal(blocked) : undefined;
-  return { fits: true, text: overhang > 0 ? 'On turnout' : 'Fits' };
+  return { fits: true, isCaution: overhang > 0, text: overhang > 0 ? 'On turnout' : 'Fits' };
 }
 
 /** "Right to East" */
