@@ -18,7 +18,9 @@ export function PanelHeading(props: PanelHeadingProps): ReactElement {
   return (
     <Row>
       <Fill aria-live="polite">
-        <Heading variant="title">{title}</Heading>
+        <Heading variant="title" numberOfLines={2}>
+          {title}
+        </Heading>
         <Text variant="barStrong" tone={tone}>
           {detail}
         </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { BoardProps } from '@/board/board';
 import type { BoardInput } from '@/board/board-types';
+import type { IconName } from '@/ui/icon';
 import type { Plan } from '@/yard/plan';
 import type { Step } from '@/yard/step';
 import type { Search } from './use-solving';
@@ -9,6 +10,8 @@ import type { Search } from './use-solving';
 export interface Offer {
   label: string;
   name: string;
+  /** Takes the label's place where large text leaves no room for it. */
+  icon?: IconName;
   onPress: () => void;
 }
 

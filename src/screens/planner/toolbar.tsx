@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { EditLayoutButton } from '@/parts/plan-views/review-banner';
 import { routes } from '@/parts/navigation/routes';
 import { useExportPdf } from '@/parts/plan-views/use-export-pdf';
-import { Button, ToolButton } from '@/ui/button';
+import { Button, IconButton, ToolButton } from '@/ui/button';
 import { Text } from '@/ui/text';
-import { SPACE, TOUCH } from '@/ui/theme';
+import { SPACE, TOUCH, useTheme } from '@/ui/theme';
 import { REAL_LAYOUT_REMINDER } from '@/wording/steps';
 import type { Offer } from './planning';
 import type { Editing } from './use-editing';
@@ -22,6 +22,17 @@ interface ToolbarProps {
   offer: Offer | undefined;
   onCancel: (() => void) | undefined;
   onSolve: () => void;
+}
+
+const LARGE_TEXT = 1.2;
+
+function OfferButton({ icon, label, name, onPress }: Offer): ReactElement {
+  const isLarge = useTheme().textScale > LARGE_TEXT;
+  return icon && isLarge ? (
+    <IconButton icon={icon} label={name} onPress={onPress} />
+  ) : (
+    <Button label={label} name={name} kind="quiet" onPress={onPress} />
+  );
 }
 
 export function Toolbar(props: ToolbarProps): ReactElement {
@@ -41,7 +52,7 @@ export function Toolbar(props: ToolbarProps): ReactElement {
             {status ?? REAL_LAYOUT_REMINDER}
           </Text>
         </View>
-        {offer && <Button {...offer} kind="quiet" />}
+        {offer && <OfferButton {...offer} />}
         {onCancel ? (
           <Button label="Cancel" kind="quiet" onPress={onCancel} />
         ) : fault ? (

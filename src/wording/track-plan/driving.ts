@@ -71,12 +71,18 @@ export const describeStay = (layout: Layout, { carIds, trackId }: Stay): string 
 export const titleOfStay = (layout: Layout, { carIds }: Stay): string =>
   `Leave ${nameCars(layout, carIds)} on`;
 
+/** Brief, since the train shows what stays, and a longer status would move it under the thumb. */
+export function describeNextForParting(layout: Layout, { go, stays }: Parting): string {
+  const refusal = stays.map((stay) => whyNotStay(layout, stay)).find(Boolean);
+  return refusal
+    ? `${describeBlocked(layout, refusal)}, and no track further on will do.`
+    : `Now drive ${asSeen(layout, go)}.`;
+}
+
 export function describeParting(layout: Layout, parting: Parting | null): string {
   if (!parting) return 'Coupled again';
-  const refusal = parting.stays.map((stay) => whyNotStay(layout, stay)).find(Boolean);
-  if (refusal) return `${describeBlocked(layout, refusal)}, and no track further on will do.`;
   const stays = parting.stays.map((stay) => describeStay(layout, stay));
-  return `${stays.join(', ')}. Now drive ${asSeen(layout, parting.go)}.`;
+  return `${stays.join(', ')}. ${describeNextForParting(layout, parting)}`;
 }
 
 export function describeStraddle(layout: Layout, state: YardState): string | undefined {

@@ -91,7 +91,8 @@ export function useDriving(editing: Editing): Planning {
   function describeStatus(): string | undefined {
     if (hint) return words.describeHintedDrive(layout, hint, parting);
     if (carId !== undefined) return words.describeCarChosen(layout, carId);
-    return choice ? words.describeParting(layout, parting) : words.describeStraddle(layout, state);
+    if (choice?.parting) return words.describeNextForParting(layout, choice.parting);
+    return words.describeStraddle(layout, state);
   }
 
   const marks = useMemo(
@@ -121,7 +122,12 @@ export function useDriving(editing: Editing): Planning {
     ),
     status: describeStatus(),
     offer: further
-      ? { label: 'Leave more', name: 'Leave more cars further on', onPress: () => part(further) }
+      ? {
+          label: 'Leave more',
+          name: 'Leave more cars further on',
+          icon: 'part',
+          onPress: () => part(further),
+        }
       : undefined,
     errand,
     cancel: choice ? () => choose(null) : undefined,
