@@ -37,7 +37,7 @@ async function spendEvening(user, yardName) {
   await user.tap('Solve');
   await user.sees('Shortest possible');
   await user.tap('Add to this plan');
-  await user.sees(/All targets met in \d+ moves?: (on|\d+ under) par/);
+  await user.sees(/^(On|\d+ under) par$/);
   await user.tap('Run');
   await user.tap('Done, next');
   await user.relaunch();

@@ -19,7 +19,7 @@ export const DEAL_TOPIC: Topic = {
       heading: 'A local freight',
       points: [
         'A train arrives with cars to set out. It picks up others, and leaves with its caboose last. The rest stay.',
-        'The cars at the industries stand where they stood. The train is made up from the layout’s other cars, and those that it does not need are left out of the plan.',
+        'The cars at the industries stand where they stood. The train is made up from the layout’s other cars, and those that it does not need are left out of the plan. So are those at the industries, if they leave no room to work.',
         'Give cars a kind, and say in the layout which kinds a track takes: tank cars then go to the fuel dealer. A track that names no kinds takes whatever no other track asks for.',
       ],
     },

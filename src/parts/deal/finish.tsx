@@ -9,7 +9,7 @@ import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE } from '@/ui/theme';
 import { countOf } from '@/wording/numbers';
-import { describeScore } from '@/wording/progress';
+import { describePar, describeScore } from '@/wording/progress';
 import type { Par } from '@/yard/plan';
 import type { YardState } from '@/yard/state';
 import { useDealing } from './use-dealing';
@@ -37,7 +37,7 @@ export function Finish({ layout, plan, par, state }: FinishProps): ReactElement 
         <Text variant="title" tone="good" role="heading" aria-level={2}>
           {score[0]!.toUpperCase() + score.slice(1)}
         </Text>
-        <Text variant="bar">{`${countOf(moves, 'move')} · par ${par.moves}`}</Text>
+        <Text variant="bar">{par.proven && moves === par.moves ? `${countOf(moves, 'move')}, the fewest possible` : `${countOf(moves, 'move')} · ${describePar(par)}`}</Text>
       </View>
       <Button
         label={isDealing ? 'Dealing…' : 'Deal another'}
@@ -49,7 +49,7 @@ export function Finish({ layout, plan, par, state }: FinishProps): ReactElement 
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, textScale }) => ({
   finish: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -60,5 +60,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.goodWash,
   },
-  score: { flexGrow: 1 },
+  score: { flexGrow: 1, flexBasis: 90 * textScale },
 }));

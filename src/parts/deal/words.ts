@@ -9,6 +9,11 @@ export const KIND_NAMES: Record<JobKind, string> = {
   sort: 'Sort the yard',
   local: 'Local freight',
 };
+const BRIEFS: Record<JobKind, string> = {
+train: 'Put a few cars in order on one track.',
+sort: 'Send each car to a given track, in any order.',
+local: 'A train arrives with cars to set out, picks up others, and leaves. The rest stay.',
+};
 export const LEVEL_NAMES: Record<Level, string> = { easy: 'Easy', medium: 'Medium', hard: 'Hard' };
 
 export const nameOfDeal = ({ kind, level }: DealChoices): string =>
@@ -22,6 +27,11 @@ export const titleOfDeal = (number: number): string =>
 export function notesOnDeal(layout: Layout, { rules, isShuffled }: DealChoices): string[] {
   const hasOptions = optionsOf({ layout, rules, state: {}, targets: [] }, false).length > 0;
   return [...(hasOptions ? describeRules(rules) : []), ...(isShuffled ? ['cars shuffled'] : [])];
+}
+
+export function describeDeal(layout: Layout, choices: DealChoices): string {
+const notes = notesOnDeal(layout, choices);
+return BRIEFS[choices.kind] + (notes.length > 0 ? ` Options: ${notes.join(', ')}.` : '');
 }
 
 export function describeRefusal(layout: Layout, refusal: DealRefusal): string {

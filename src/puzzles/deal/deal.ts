@@ -4,11 +4,12 @@ import { fail, succeed, type Result } from '@/yard/result';
 import { placesOf } from '@/yard/rules';
 import { carsOn, straddledTracks, type Yard, type YardState } from '@/yard/state';
 import type { Job } from '@/yard/target';
-import type { Dealer } from './dealer';
+import type { Dealers } from './dealer';
 import { makeDice, type Dice } from './dice';
 import { findJob } from './levels';
-import { localDealer } from './local';
+
 import { requestOf, type JobKind } from './request';
+import { localDealers } from './service';
 import { sortDealer } from './sort';
 import { spreadCars } from './spread';
 import { carsInReach, sidingsOf } from './station';
@@ -20,9 +21,9 @@ export interface Deal extends Job {
   par: Par;
 }
 
-/** Each is tried only if those before it deal nothing. */
-function* dealersOf(kind: JobKind, yard: Yard, dice: Dice): Generator<void, Dealer[]> {
-  if (kind === 'local') return [yield* localDealer(yard, dice)];
+
+function* dealersOf(kind: JobKind, yard: Yard, dice: Dice): Generator<void, Dealers> {
+  if (kind === 'local') return yield* localDealers(yard, dice);
   if (kind === 'sort') return [sortDealer(yard, dice)];
   return [trainDealer(yard, dice), trainDealer(yard, dice, 1)];
 }
@@ -53,11 +54,8 @@ export function* dealJob(
   const cars = kind === 'local' ? layout.cars.length : carsInReach(yard).length;
   if (cars === 0) return fail('no-cars');
 
-  for (const dealer of yield* dealersOf(kind, yard, dice)) {
-    const found = yield* findJob(dealer, level, cars);
-    if (!found) continue;
-    const par = { moves: found.moves(), proven: found.isProven(), dealNumber: number };
-    return succeed({ ...found.job, par });
-  }
-  return fail(kind === 'local' ? 'no-freight' : 'no-room');
+  const found = yield* findJob(yield* dealersOf(kind, yard, dice), level, cars);
+  if (!found) return fail(kind === 'local' ? 'no-freight' : 'no-room');
+  const par = { moves: found.moves(), proven: found.isProven(), dealNumber: number };
+  return succeed({ ...found.job, par });
 }

@@ -10,6 +10,9 @@ export interface Dealer {
   draw(size: number): Job | null;
 }
 
+/** The fallback asks for less, in the same sizes. It takes over when the first deals nothing. */
+export type Dealers = [usual: Dealer, fallback?: Dealer];
+
 export const idsOf = (cars: readonly Car[]): CarId[] => cars.map(({ id }) => id);
 
 export const isCaboose = ({ kind }: Car): boolean => kind === 'caboose';

@@ -1,3 +1,4 @@
+import { groupBy } from '@/yard/group-by';
 import { lengthOfCars, spaceFor, type Car, type CarId, type Track } from '@/yard/layout';
 import { isInReach } from '@/yard/rules';
 import type { Yard, YardState } from '@/yard/state';
@@ -6,14 +7,14 @@ import { standAt, type Berth, type Service } from './berths';
 import { idsOf, isCaboose, type Dealer } from './dealer';
 import type { Dice } from './dice';
 import { makeRooms, tracksFor, type Rooms } from './rooms';
-import { carsAt, locoOf, stationOf } from './station';
-import { solveWithin } from './trial';
+import { carsAt, locoOf } from './station';
+
 
 const MOST_WORKED = 12;
-/** So many pick-ups leave in two blocks. */
-const TWO_BLOCKS = 4;
-const PROBES = 3;
-const SLICES_A_PROBE = 20;
+/** From this size on, the pick-ups leave in several blocks. */
+const BLOCKED = 4;
+const MOST_BLOCKS = 3;
+
 
 /** `blocks` are listed from the front, where the locomotive stands if it is one of the vehicles. */
 function leavingFrom({ track, front }: Berth, loco: CarId[], blocks: Car[][]): Target[] {
@@ -44,7 +45,7 @@ function makeUp(cars: Car[], count: number, room: number, accepts = (_: Car) => 
  * A train arrives with cars to set out, and leaves with those that it picks up. The cars at the
  * industries stand as they do in the yard, and the train is made up from all the rest.
  */
-function dealerFor(
+export function localDealer(
   yard: Yard,
   { arrival, departure }: Service,
   industries: Track[],
@@ -116,8 +117,8 @@ function dealerFor(
     );
     if (pickUps.length === 0 || setOuts.length === 0) return null;
 
-    const split = pickUps.length >= TWO_BLOCKS ? pickUps.length >> 1 : 0;
-    const blocks = [pickUps.slice(0, split), pickUps.slice(split), caboose];
+    const count = size >= BLOCKED ? MOST_BLOCKS : 1;
+ const blocks = [...groupBy(pickUps, (car) => pickUps.indexOf(car) % count).values(), caboose];
     const spots = new Map(industries.map((track) => [track, dice.shuffle(track.spots ?? [])]));
     const spotting = [...ends].map(([car, track]): Target => {
       const spot = setOuts.includes(car) && spots.get(track)!.pop();
@@ -131,16 +132,3 @@ function dealerFor(
   return { least: 2, most: Math.max(2, Math.min(MOST_WORKED, freight.length)), draw };
 }
 
-/** Runs the most lifelike service that the layout does not rule out. */
-export function* localDealer(yard: Yard, dice: Dice): Generator<void, Dealer> {
-  const { services, industries } = stationOf(yard.layout);
-  const dealers = services.map((service) => dealerFor(yard, service, industries, dice));
-  for (const dealer of dealers.length > 1 ? dealers : []) {
-    for (let probe = 0; probe < PROBES; probe++) {
-      const job = dealer.draw(dealer.least);
-      const trial = job && (yield* solveWithin(job, SLICES_A_PROBE));
-      if (trial && (trial.moves() < Infinity || !trial.isProven())) return dealer;
-    }
-  }
-  return dealers[0]!;
-}

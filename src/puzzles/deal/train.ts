@@ -25,7 +25,7 @@ const withCabooseLast = (cars: Car[]): Car[] => [
 
 /**
  * Asks for a few cars in order on one track. In a small job, its rear stands there already.
- * The locomotive heads it, where there is room.
+ * The locomotive heads all but the smallest, where there is room.
  */
 export function trainDealer(yard: Yard, dice: Dice, fewest = usualFewest(yard)): Dealer {
   const { layout, state } = yard;
@@ -71,7 +71,7 @@ export function trainDealer(yard: Yard, dice: Dice, fewest = usualFewest(yard)):
         order: index + 1,
         ...countedFrom(front),
       }));
-    const leader = lengthOf(train) + layout.locoLength <= track.length ? loco : [];
+    const leader = size > 1 && lengthOf(train) + layout.locoLength <= track.length ? loco : [];
     return train.length > 0
       ? { ...yard, targets: [...inOrder(leader), ...inOrder(idsOf(train))] }
       : null;

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useDealing } from '@/parts/deal/use-dealing';
-import { KIND_NAMES, LEVEL_NAMES } from '@/parts/deal/words';
+import { describeDeal, KIND_NAMES, LEVEL_NAMES, nameOfDeal } from '@/parts/deal/words';
 import { HelpButton } from '@/parts/navigation/help';
 import { Missing } from '@/parts/navigation/missing';
 import { routes } from '@/parts/navigation/routes';
@@ -12,8 +12,10 @@ import { JOB_KINDS, LEVELS, type DealChoices } from '@/puzzles/deal/request';
 import { spreadCars } from '@/puzzles/deal/spread';
 import { useLayout, usePlanEntries, usePlans } from '@/storage/hooks';
 import { Button, ButtonRow } from '@/ui/button';
+import { Card } from '@/ui/card';
 import { Choice } from '@/ui/choice';
 import { Screen } from '@/ui/screen';
+import { Heading, Text } from '@/ui/text';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
@@ -70,18 +72,17 @@ function Dealer({ layout, plan }: { layout: Layout; plan?: Plan }): ReactElement
         state,
         targets: NO_TARGETS,
       }}
-      controls={
+      cards={<Card><Heading>{nameOfDeal(choices)}</Heading><Text tone="muted">{describeDeal(layout, choices)}</Text></Card>}
+ controls={
         <>
           <Choice
             label="Job"
-            caption={null}
             options={KINDS}
             value={kind}
             onChange={(kind) => choose({ kind })}
           />
           <Choice
             label="Level"
-            caption={null}
             options={LEVEL_OPTIONS}
             value={level}
             onChange={(level) => choose({ level })}
