@@ -17,14 +17,16 @@ const ROUGHNESS = 0.04;
 const SHARE_IF_PROVEN = 0.7;
 
 /** Work is counted in the solver's slices, of about half a millisecond each. */
-const SLICES = { hard: 750, gauging: 450, easier: 500, ifNone: 1400, inAll: 1100 };
+const SLICES = { easier: 500, ifNone: 1400, inAll: 1100 };
+const SLICES_FOR_LARGE: Record<Level, number> = { easy: 450, medium: 600, hard: 750 };
 const SLICES_A_DRAW: Record<Level, number> = { easy: 70, medium: 110, hard: 200 };
 
 const levelBelow = (par: number): number => Math.max(LEAST_AIM, Math.round(par / STEP));
 
 /** A job that is too short is better than one that is too long, or whose plan is still rough. */
 const missOf = ({ trial }: Drawn, aim: number): number =>
-  Math.max(aim - trial.guess(), 1.2 * (trial.guess() - aim)) + ROUGHNESS * (trial.moves() - trial.guess());
+  Math.max(aim - trial.guess(), 1.2 * (trial.guess() - aim)) +
+  ROUGHNESS * (trial.moves() - trial.guess());
 
 const nearest = (drawn: Drawn[], aim: number): Drawn =>
   drawn.reduce((a, b) => (missOf(b, aim) < missOf(a, aim) ? b : a));
@@ -38,7 +40,7 @@ function* drawLarge(draws: Draws, { most }: Dealer, deadline: number): Generator
     if (left <= 0) return;
     const isLarge = draws.size > most - 1;
     const isDealt = yield* draws.drawTowards(Infinity, Math.min(left, SLICES_A_DRAW.hard));
- if (isDealt && isLarge) large++;
+    if (isDealt && isLarge) large++;
   }
 }
 
@@ -60,7 +62,7 @@ export function* findJob(
   cars: number,
 ): Generator<void, Trial | null> {
   const draws = makeDraws(dealers, cars);
-  yield* drawLarge(draws, dealers[0], level === 'hard' ? SLICES.hard : SLICES.gauging);
+  yield* drawLarge(draws, dealers[0], SLICES_FOR_LARGE[level]);
   if (draws.all.length === 0) return null;
   let aim = Math.max(...parsOf(draws));
 
