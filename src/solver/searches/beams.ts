@@ -21,6 +21,8 @@ export function* searchByBeams(model: Model, progress: Progress): Generator<void
   const random = makeRandom(0);
   const { recipe } = model;
 
+  const mostRescues = (): number => model.rescues?.(progress.upperBound < Infinity) ?? RESCUES;
+
   function* tryRecipe(opening: readonly Move[]): Generator<void, void> {
     const plan = recipe && (yield* recipe(opening, progress.upperBound));
     if (plan) offerPlan(progress, plan);
@@ -30,7 +32,7 @@ export function* searchByBeams(model: Model, progress: Progress): Generator<void
   function* searchFromStart(width: number, patience: number): Generator<void, void> {
     const guide = model.makeGuide(random);
     let opening: Move[] = [];
-    for (let rescues = 0; rescues <= RESCUES; rescues++) {
+    for (let rescues = 0; rescues <= mostRescues(); rescues++) {
       const stall = yield* searchByBeam(guide, progress, { opening, width, patience });
       if (!stall) return;
       opening = stall.moves;

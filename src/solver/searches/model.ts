@@ -20,6 +20,8 @@ export interface Model<Position = unknown> {
   proofs: readonly Proof[];
   /** Their share of the work while the best plan is `gap` over the lower bound. Beams have the rest. */
   proofShare(gap: number): number;
+  /** How often a beam that stalls is carried on, where that should not be the usual dozen. */
+  rescues?(hasPlan: boolean): number;
   /** The least number of slices to spend on finding a proven plan's equal with less handling. */
   slicesToLighten?: number;
   makeProofSpace(visitor: Visitor): ProofSpace;

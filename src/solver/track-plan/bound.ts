@@ -2,7 +2,7 @@ import type { SingleCars } from './distances';
 import type { Cover, Line } from './lines';
 import { finishes, type Position, type Workshop } from './position';
 import type { Row } from './rows';
-import type { Leaving, Run } from './runs';
+import type { Leaving, Run } from './run';
 import { NEVER, type Distances } from './sketch';
 import { SHIFT_OF_LAYER, shiftOfVisits, VISITS } from './standing';
 import { LEFT, NONE, RIGHT, SIDES, type End, type Place } from './yard';

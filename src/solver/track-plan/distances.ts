@@ -19,6 +19,8 @@ export interface SingleCars {
    * locomotive's left and right.
    */
   toDeliver: number[][];
+  /** The same, with a lower bound for the cars of just this track. */
+  focusOn(track: number): Generator<void, SingleCars>;
 }
 
 /** The nodes of all the tables in `toFinish` together, with one layer each and with several. */
@@ -86,13 +88,21 @@ export function* measureSingleCars(yard: Yard, hasLayers: boolean): Generator<vo
   const { places, terminus } = yard;
   const stride = 2 * places.length;
   const size = (places.length + 2) * stride;
-  const single: SingleCars = { stride, size, toFinish: [], toDeliver: [] };
   const wanting = places.filter(({ targets }) => targets.length > 0);
-  if (wanting.length === 0) return single;
   const sketch = yield* makeSketch(yard);
   const layers = Math.min(MOST_LAYERS, MOST_LAYERED_NODES / (size * wanting.length));
   const deadEnds = hasLayers && layers > 1 ? shareLayers(yard, sketch, layers) : [];
   const endings = places.filter(({ mayEnd }) => mayEnd);
+
+  function* focusOn(track: number): Generator<void, SingleCars> {
+    const toFinish: Distances[] = [];
+    toFinish[track] =
+      single.toFinish[track] ??
+      (yield* measureLayers(sketch, goalsOf(sketch, places[track]!, endings), deadEnds));
+    return { ...single, toFinish };
+  }
+
+  const single: SingleCars = { stride, size, toFinish: [], toDeliver: [], focusOn };
   for (const [rank, place] of wanting.entries()) {
     const goals = goalsOf(sketch, place, endings);
     if (rank * size < MOST_NODES)

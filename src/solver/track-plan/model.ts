@@ -9,11 +9,12 @@ import { makeLineStore, placesOf } from './lines';
 import { makeMoveTable, STAND_STILL } from './moves';
 import { startOf, type Railway } from './position';
 import { makeProofSpace } from './proof-space';
+import { reduceJob } from './reduce';
 import { makeRowStore } from './rows';
 import { findStranded } from './stranded';
 import { makeStandings } from './standing';
 import { trimOverruns } from './trim';
-import { lengthOf, reduceJob, SIDES, type Yard } from './yard';
+import { lengthOf, SIDES, type Yard } from './yard';
 
 interface Effort {
   proofs: Proof[];
@@ -52,6 +53,7 @@ export function* makeModel(job: Job, errand: Errand = errandOf(job)): Generator<
     bound,
     freeMoves: yard.runningOn && bound > 0 ? 1 : 0,
     proofs,
+    rescues: (hasPlan) => (hasPlan ? 1 : Math.max(3, (job.targets.length ** 2) >> 7)),
     slicesToLighten: errand.slicesToLighten,
     proofShare: () => share,
     makeProofSpace: (visitor) => makeProofSpace(railway, single, visitor),

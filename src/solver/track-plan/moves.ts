@@ -64,8 +64,8 @@ export function makeMoveTable({ lines, from, onwardOf }: LineStore): MoveTable {
     return counts;
   }
 
-  // Half of each is kept for the beams.
+  // Most of each is kept for the beams.
   const hasRoom = (): boolean =>
-    lines.length < MOST_LINES / 2 && keys.length < 2 ** 30 / MOST_LINES;
+    lines.length < MOST_LINES / 8 && keys.length < 2 ** 30 / MOST_LINES;
   return { withStop, numberOf, lineOf, countsOf, hasRoom };
 }

@@ -1,21 +1,22 @@
 import { findFouling, freeOn } from '@/yard/rules';
 import type { Key, Move, ProofSpace, Visitor } from '../searches/model';
 import { makeBounds } from './bound';
-import { type SingleCars } from './distances';
+import type { SingleCars } from './distances';
+import { makeExpand } from './expand';
 import { findGoals } from './goals';
 import { placesOf, type Line } from './lines';
 import { makeMove, STAND_STILL } from './moves';
 import { hashOf, positionOf, startOf } from './position';
 import type { Position, Railway, Workshop } from './position';
 import { makeRowStore } from './rows';
-import { endsJob, leaveAlso, makeExpand, stopsOf, type Leaving, type Run } from './runs';
-import { UNFINISHED, makeStandings } from './standing';
+import { endsJob, hashAfter, leaveAlso, stopsOf, type Leaving, type Run } from './run';
+import { makeStandings, UNFINISHED } from './standing';
 import { LEFT, RIGHT, type Yard } from './yard';
 
 const BYTES_A_ROW = 450;
 /** A proof gives up where a train has more cars to leave, or more ways to leave them. */
 const MOST_CARS_BEHIND = 40;
-const MOST_LEAVINGS = 2000;
+const MOST_LEAVINGS = 5000;
 const MOST_MOVE = 2 ** 31 - 1;
 
 /** Cars that start where none may be left cannot be put back. Nor can every run round an oval. */
@@ -37,6 +38,7 @@ export function makeProofSpace(railway: Railway, single: SingleCars, visitor: Vi
   const standings = places.map((place) => standingOf(empty, place));
   let key: Key = [];
   let hasSkipped = false;
+  let leavingsMade = 0;
 
   const keyOf = ({ standings, sides, cover, isRunningOn }: Position): Key => [
     ...standings.map(({ row }) => row.id),
@@ -62,7 +64,6 @@ export function makeProofSpace(railway: Railway, single: SingleCars, visitor: Vi
     const { heading, place } = line;
     const room = line.room - locoLength - ahead.length;
     const tally = run.tally - (isExhaustive ? 0 : reliefOf(ahead, heading, place));
-    const hash = run.hash ^ (heading === LEFT ? ahead.hash : ahead.otherHash);
     for (let part: Line | null = line; part; part = part.before) key[part.place.index] = 0;
     key[SIDES_AT + heading] = ahead.id;
     counter.work += 6 + 2 * leavings.length;
@@ -85,10 +86,9 @@ export function makeProofSpace(railway: Railway, single: SingleCars, visitor: Vi
       key[COVER_AT] = cover.id;
       for (let at = leaving; at.before; at = at.before)
         key[at.at!.place.index] = at.standing!.row.id;
-      const behindHash = heading === LEFT ? behind.otherHash : behind.hash;
       const move = makeMove(line, leaving.stops ?? stopsOf(shop, leaving));
       if (move > MOST_MOVE || move < 0) hasSkipped = true;
-      else visit(move, hash ^ leaving.hash ^ behindHash ^ cover.hash, bound, 0);
+      else visit(move, hashAfter(run, leaving, cover), bound, 0);
       for (let at = leaving; at.before; at = at.before) key[at.at!.place.index] = 0;
       counter.work += 8;
     }
@@ -99,29 +99,31 @@ export function makeProofSpace(railway: Railway, single: SingleCars, visitor: Vi
   function driveOn(_: Position, { line, leavings }: Run): Leaving[] | null {
     const { place, heading } = line;
     const { count: hauled } = leavings[0]!.behind;
-    hasSkipped ||= hauled > MOST_CARS_BEHIND || leavings.length > MOST_LEAVINGS || !moves.hasRoom();
+    hasSkipped ||= hauled > MOST_CARS_BEHIND || !moves.hasRoom();
     if (hasSkipped) return null;
     if (place.keepClear || hauled === 0) return leavings;
     const bare = standingOf(empty, place);
     const more = leavings.slice();
-    for (let index = 0; index < leavings.length; index++) {
+    for (let index = 0; index < leavings.length && more.length < MOST_LEAVINGS; index++) {
       const leaving = leavings[index]!;
       const { behind } = leaving;
       for (let rest = behind, count = 1; rest.count > 0; count++) {
         rest = rest.rest;
         if (behind.length - rest.length > place.length) break;
         const cut = rows.cutOf(behind, 1 - heading, count);
-        more.push(leaveAlso(leaving, line, standingOf(cut, place), bare, rest));
+        more[more.length] = leaveAlso(leaving, line, standingOf(cut, place), bare, rest);
       }
     }
     counter.work += 4 * more.length;
+    hasSkipped = (leavingsMade += more.length) >= MOST_LEAVINGS;
     return more;
   }
 
-  const drive = makeExpand(shop, { stop, driveOn, runsToBuffers: true });
+  const drive = makeExpand(shop, { stop, driveOn, runsToBuffers: !yard.hasOval });
 
   function expand(from: Key, last: Move): Generator<void, void> {
     const position = read((key = from));
+    leavingsMade = 0;
     if (position.isRunningOn) {
       const standing = { ...position, isRunningOn: false };
       key[COVER_AT] = position.cover.id;
@@ -149,7 +151,7 @@ export function makeProofSpace(railway: Railway, single: SingleCars, visitor: Vi
     *start() {
       return keyOf(yield* startOf(shop));
     },
-    bytes: () => (hasSkipped ? Infinity : all.length * BYTES_A_ROW),
+    bytes: () => (hasSkipped || !moves.hasRoom() ? Infinity : all.length * BYTES_A_ROW),
     backwards: canUndo(yard) ? { goals, undo } : undefined,
   };
 }

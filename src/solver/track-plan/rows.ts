@@ -1,7 +1,7 @@
 import type { Millimetres } from '@/yard/length';
 import { scramble } from '../searches/random';
 import type { WorkCounter } from '../searches/slices';
-import type { Load } from './ranking';
+import type { Load } from './train-costs';
 import type { Standing } from './standing';
 import { LEFT, type CarClass, type End, type Yard } from './yard';
 

@@ -9,50 +9,52 @@ export const TRAIN = 3;
 /**
  * What each sign of work counts for in a guess, in moves. They were fitted by least squares to the
  * moves that narrow beams still needed, from positions in generated yards. Those with four values
- * have one for each of the places above. A run is cars that must move and can travel together.
+ * have one for each of the places above. A group is cars that must move and can travel together.
  */
 export const WEIGHTS = {
   /** Some cars must leave. */
-  any: [0.96, -0.02, -0.1, -0.34],
+  any: [1.16, 0.11, 0.1, -0.41],
   /** Some must still come. */
-  lacking: [0.68, -0.39, 0.51],
+  lacking: [0.53, -0.37, 0.37],
   /** And none has yet. */
-  bare: [-0.1, -0.42, -0.55],
-  run: [1.03, 0.58, 0.82, 0.67],
-  runsSquared: [0.03, 0.04, -0.01, 0.02],
-  car: [-0.03, 0.23, 0.16, 0.14],
-  /** A run whose cars have an order, a block or a spot. */
-  ranked: [0.44, 0.66, 0.34, 0.48],
-  /** A run for the same track as an earlier one: in no order, in the right order, or in the wrong one. */
-  again: [0.24, -0.1, -0.05, 0.2],
-  inOrder: [0.56, 0.12, 0.51, -0.11],
-  outOfOrder: [0.23, 0.34, 0.56, 0.75],
-  /** A run that stands on its own track, and yet must move. */
-  atHome: [0.08, 0.29, 0.15],
-  /** Each move that it would take to deliver a run alone: summed, and for the worst run. */
-  carry: [-0.08, 0.22, 0.42, 0.2],
-  worstCarry: [0.33, -0.01, -0.07, -0.1],
+  bare: [-0.19, -0.43, -0.65],
+  group: [1.13, 0.82, 0.82, 0.73],
+  groupsSquared: [0.04, 0.13, 0.01, 0.11],
+  car: [0.22, 0.18, 0.23, 0.05],
+  /** A group whose cars have an order, a block or a spot. */
+  ranked: [0.51, 0.73, 0.68, 0.55],
+  /** A group for the same track as an earlier one: in no order, in the right order, or in the wrong one. */
+  again: [0.38, 0.29, -0.07, -0.1],
+  inOrder: [0.78, 0.38, 0.68, -0.14],
+  outOfOrder: [-0.06, 0.58, 0.26, 0.87],
+  /** A group that stands on its own track, and yet must move. */
+  atHome: [0.02, -0.1, 0.32],
+  /** Each move that it would take to deliver a group alone: summed, and for the worst group. */
+  carry: [-0.02, 0.23, 0.63, 0.23],
+  worstCarry: [0.52, 0.22, -0.06, -0.06],
   /** The share of a track that the cars which must leave take up, squared, and that of those which stay. */
-  crowding: [0.45, 0.39, 0.04, -0.31],
-  filling: [-0.59, 0.19, -0.49],
+  crowding: [0.96, 0.05, 0.74, 0.17],
+  filling: [-0.83, 0.21, -0.99],
   /** Cars must leave a road by both of its ends. */
-  bothEnds: [0.57],
+  bothEnds: [0.76],
   /** There are cars on a road that none is sent to. */
-  blocking: [-0.21],
-  /** For the outermost run, and for every run, behind the locomotive as it sets off and ahead of it. */
-  outermostCarry: [0.09, 0.15],
-  trailing: [0.07],
+  blocking: [-0.65],
+  /** For the outermost group, and for every group, behind the locomotive as it sets off and ahead of it. */
+  outermostCarry: [0.11, 0.29],
+  trailing: [0.45],
   /** Cars with no target in the train. */
-  passenger: [0],
+  passenger: [0.3],
   /** The train has cars at both ends, stands across a turnout, or stands in a spur, a fan or a road. */
-  sandwiched: [0],
-  straddling: [0.3],
-  standing: [0.11, -0.3, 0.02],
+  sandwiched: [0.43],
+  straddling: [0.05],
+  standing: [0.39, -0.92, -0.6],
   /** The square of the train's length, in mean tracks. */
-  trainLength: [0.28],
-  /** The two lower bounds. */
-  visits: [0.07],
-  farthest: [0.24],
+  trainLength: [0.17],
+  /** Each mean car by which one side of the train, or all of it, is too long to clear any turnout. */
+  excess: [0.47, 0.06],
+  /** The bound by visits alone, and the whole bound. */
+  visits: [-0.07],
+  bound: [0.47],
 };
 
 export type Weights = typeof WEIGHTS;

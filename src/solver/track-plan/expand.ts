@@ -1,33 +1,12 @@
-import type { Millimetres } from '@/yard/length';
 import { NO_MOVE, type Move } from '../searches/model';
-import { endsSlice } from '../searches/slices';
-import { passes, type Cover, type Line } from './lines';
+import { endsSlice, WORK_A_SLICE } from '../searches/slices';
+import { passes, type Line } from './lines';
 import { STAND_STILL } from './moves';
-import { finishes, type Position, type Totals, type Workshop } from './position';
+import type { Position, Totals, Workshop } from './position';
 import type { Row } from './rows';
-import { UNFINISHED, type Standing } from './standing';
-import { LEFT, RIGHT, SIDES, type End, type Place, type Yard } from './yard';
-
-/** One way to leave cars along a line. Its totals are what that adds to the run's. */
-export interface Leaving extends Totals {
-  /** The cars still behind the locomotive. */
-  behind: Row;
-  /** The last stop: what stands there, the line up to it, and the stops before it. */
-  standing: Standing | null;
-  at: Line | null;
-  before: Leaving | null;
-  /** The length of the line that is too far back for the train to stand on. */
-  passed: Millimetres;
-  /** Its number in the `MoveTable`, once it has been asked for. */
-  stops: number | null;
-}
-
-/** A drive along one line. Its totals are those of the tracks, with every car on the line gathered. */
-export interface Run extends Totals {
-  line: Line;
-  ahead: Row;
-  leavings: Leaving[];
-}
+import { leaveNothing, type Leaving, type Run } from './run';
+import { UNFINISHED } from './standing';
+import { LEFT, RIGHT, SIDES, type End, type Place } from './yard';
 
 /** What a search does with the runs from a position. */
 export interface Driver {
@@ -40,40 +19,6 @@ export interface Driver {
   stop(position: Position, run: Run): void;
   /** The run's leavings, and some that also leave cars on its last track. Null ends the run there. */
   driveOn(position: Position, run: Run): Leaving[] | null;
-}
-
-/** The leaving with one more stop, where `behind` is what then remains. */
-export const leaveAlso = (
-  before: Leaving,
-  at: Line,
-  standing: Standing,
-  bare: Standing,
-  behind: Row,
-): Leaving => ({
-  tally: before.tally + standing.tally - bare.tally,
-  hash: before.hash ^ standing.hash,
-  cost: before.cost + standing.cost - bare.cost,
-  behind,
-  standing,
-  at,
-  before,
-  passed: at.room,
-  stops: null,
-});
-
-export function endsJob(yard: Yard, run: Run, leaving: Leaving, { places }: Cover): boolean {
-  const { line, ahead } = run;
-  const sides = line.heading === RIGHT ? [leaving.behind, ahead] : [ahead, leaving.behind];
-  return places.length === 1 && finishes(yard, run.tally + leaving.tally, line.place, sides);
-}
-
-export function stopsOf(shop: Workshop, leaving: Leaving): number {
-  const { before, at, standing } = leaving;
-  return (leaving.stops ??= shop.moves.withStop(
-    stopsOf(shop, before!),
-    at!.count - 1,
-    standing!.row.count,
-  ));
 }
 
 /** Where a run may go, given the tracks of the last one. */
@@ -93,7 +38,7 @@ export function makeExpand(shop: Workshop, driver: Driver) {
   const { yard, lines, moves, rows, standingOf } = shop;
   const { counter, empty } = rows;
   const { runningOn } = yard;
-  const runsToBuffers = driver.runsToBuffers && !yard.hasOval;
+  const { runsToBuffers } = driver;
 
   function enter(position: Position, from: Totals, ahead: Row, line: Line, leavings: Leaving[]) {
     let { tally, hash, cost } = from;
@@ -142,7 +87,7 @@ export function makeExpand(shop: Workshop, driver: Driver) {
     for (let index = 0; index < onward.length; index++) {
       const next = onward[index]!;
       if (count < covered.length ? next.place === covered[count] : !avoids?.(next.place))
-        pending.push(enter(position, run, run.ahead, next, leavings));
+        pending[pending.length] = enter(position, run, run.ahead, next, leavings);
     }
   }
 
@@ -152,22 +97,12 @@ export function makeExpand(shop: Workshop, driver: Driver) {
     const covered = heading === RIGHT || places.length === 1 ? places : places.slice().reverse();
     const avoids = position.isRunningOn ? isBehindRunningOn : undefined;
     const limits = { covered, avoids, repeats: last };
-    const nothing: Leaving = {
-      tally: 0,
-      hash: 0,
-      cost: 0,
-      behind: sides[1 - heading]!,
-      standing: null,
-      at: null,
-      before: null,
-      passed: 0,
-      stops: 0,
-    };
+    const nothing = leaveNothing(sides[1 - heading]!);
     const line = lines.from(covered[0]!, heading);
     const pending = [enter(position, position, sides[heading]!, line, [nothing])];
     for (let index = 0; index < pending.length; index++) {
       follow(position, pending[index]!, limits, pending);
-      if (endsSlice(counter)) yield;
+      if (counter.work >= WORK_A_SLICE && endsSlice(counter)) yield;
     }
   }
 
