@@ -1,6 +1,6 @@
-import { asSeen, LOCO, type Layout } from '@/yard/layout';
+import { asSeen, LOCO, type Layout, type TrackId } from '@/yard/layout';
 import type { Replay } from '@/yard/replay';
-import { openEndOf } from '@/yard/rules';
+import { exitsOf } from '@/yard/rules';
 import { countMet, endOf, spotOf, strangersOn, type Aim, type Target } from '@/yard/target';
 import { carLabel, isolated, listOf, trackTitle } from './names';
 import { trackInSentence } from './rules';
@@ -9,12 +9,12 @@ const MOST_NAMED = 3;
 
 /** "position 1", "block 2 from the left", "Door 1" or "at the left end". Empty where any will do. */
 export function describePlace(layout: Layout, target: Target): string {
-  const { carId, trackId, order, block } = target;
+  const { carId, order, block } = target;
   if (order === null && block === undefined) return isolated(spotOf(layout, target)?.name ?? '');
   const side = asSeen(layout, endOf(target));
   if (carId === LOCO) return `at the ${side} end`;
   const place = order === null ? `block ${block}` : `position ${order}`;
-  return openEndOf(layout, trackId) === endOf(target) ? place : `${place} from the ${side}`;
+  return exitsOf(layout).length > 1 ? `${place} from the ${side}` : place;
 }
 
 /** "Track B, position 1" */
@@ -24,6 +24,12 @@ export const describeDestination = (layout: Layout, target: Target): string =>
 /** "X to Track B, position 1" */
 export const describeTarget = (layout: Layout, target: Target): string =>
   `${carLabel(layout, target.carId)} to ${describeDestination(layout, target)}`;
+
+export const describeLocoEnd = (layout: Layout, target: Target | undefined): string =>
+  `The locomotive ends ${target ? `on ${describeDestination(layout, target)}` : 'anywhere'}`;
+
+export const describeKeptClear = (layout: Layout, trackId: TrackId, locoEnd: TrackId): string =>
+  `${trackTitle(layout, trackId)} is kept clear, so cars can end there only with the locomotive. It is bound for ${trackTitle(layout, locoEnd)}.`;
 
 /** Why a train's cars can stand in their blocks and yet meet no target. */
 export function describeStrangers(aim: Aim): string[] {

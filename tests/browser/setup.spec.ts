@@ -30,14 +30,20 @@ test('a flipped track plan is set up by what is seen', async ({ page, user }) =>
   await user.tap(track('Main'));
   await user.tap('In order', 'radio');
   await user.tap(car('Y'));
-  await user.hears(/^Locomotive, .*target Loop, met/);
-  await user.tap('Done with Main');
-  await user.tap(LOCOMOTIVE);
+  await user.sees('The locomotive ends on Loop');
+  await user.tap('Change');
   await user.tap('West', 'radio');
+  await user.tap(track('Loop'));
+  await user.sees(/^Loop is kept clear, .* It is bound for West\.$/);
+  await user.tap('Undo last change');
+  await user.tap(track('Loop'));
+  await user.tap(car('Y'));
   await user.tap('Start');
   await user.hearsOnly(/.+(?=, remaining$)/, [
-    'Locomotive to West',
-    'Y to Main, position 1 from the left',
+    'Y to Loop, position 1 from the left',
     'X to East, Coal',
   ]);
+  await user.tap('Solve');
+  await user.tap('Add to this plan');
+  await user.sees('3/3 met');
 });

@@ -7,6 +7,7 @@ import { replayPlan } from '@/yard/replay';
 import { optionsOf } from '@/yard/rules';
 import { inBlocks, withoutBlocks } from '@/yard/setup/blocks';
 import { allTargetsOf } from '@/yard/setup/implied';
+import { whyNotWithLoco } from '@/yard/setup/locomotive';
 import { carriedOn, optionsAfter } from '@/yard/setup/next-plan';
 import { placeLeftOf, turnedAsSeen, whyNotPlaced } from '@/yard/setup/placing';
 import { nextTarget, withTarget } from '@/yard/setup/sending';
@@ -73,6 +74,17 @@ describe('the locomotive', () => {
     expect(aims(station, { ...setupOf(station, plan), ...job })).toEqual(['X to East']);
     const dealt = makePlan({ start: standing({ West: '* X' }), ...job });
     expect(aims(station, setupOf(station, dealt))).toEqual(['X to East']);
+  });
+
+  test('goes with cars that are sent to a Keep clear track, unless it is bound elsewhere', () => {
+    const fields = { locoAnywhere: true, targets: [target('X', 'Loop')] };
+    const setup = setupOf(station, saved(station, setupOn(station, { West: '* X' }, fields)));
+    expect(aims(station, setup)).toEqual(['Locomotive to Loop', 'X to Loop']);
+    expect(aims(station, { ...setup, ...job })).not.toContain('Locomotive to Loop');
+    expect(whyNotWithLoco(station, setup, 'Loop')).toBeUndefined();
+    const bound = { ...setup, targets: [target(LOCO, 'East')] };
+    expect(whyNotWithLoco(station, bound, 'Loop')).toBe('East');
+    expect(whyNotWithLoco(station, bound, 'Main')).toBeUndefined();
   });
 
   test('leads a train in blocks on its track, whichever way that leaves', () => {
@@ -159,13 +171,12 @@ describe('others stay', () => {
   const fields = { othersStay: true, targets: [target('X', 'B', 1)] };
   const setup = setupOn(yard, { A: 'X Y', B: 'Z', C: 'W' }, fields);
 
-  test('but not where a train is built, or where no car may be left', () => {
+  test('but not where a train is built, or on a Keep clear track that the locomotive leaves', () => {
     expect(aims(yard, setup)).toEqual(['Y to Track A', 'X to Track B, position 1', 'W to Track C']);
     const passing = setupOn(station, { Loop: '* Y', Main: 'X' }, { othersStay: true });
-    expect(aims(station, { ...passing, targets: [target('X', 'East')] })).toEqual([
-      'Locomotive to Loop',
-      'X to East',
-    ]);
+    const targets = [target('X', 'East')];
+    expect(aims(station, { ...passing, targets })).toContain('Y to Loop');
+    expect(aims(station, { ...passing, targets, locoAnywhere: true })).toEqual(['X to East']);
   });
 
   test('can be turned off after saving, and does not bring back a target that was dropped', () => {
@@ -234,9 +245,7 @@ test.each([
   ['one lead', yard],
   ['a track plan', station],
 ])('on %s, any edits lose no car, can be saved, and open as they were left', (_, layout) => {
-  const trackId = fc.constantFrom(
-    ...layout.tracks.map(({ id }) => id).filter((id) => id !== 'Loop'),
-  );
+  const trackId = fc.constantFrom(...layout.tracks.map(({ id }) => id));
   const edit = fc.record({ verb: fc.nat(6), trackId, pick: fc.nat(20) });
   function apply(setup, { verb, trackId, pick }) {
     const placed = Object.values(setup.start).flat();

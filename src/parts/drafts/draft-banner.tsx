@@ -2,20 +2,22 @@ import type { ReactElement } from 'react';
 import { Button } from '@/ui/button';
 import { Fill, Row } from '@/ui/card';
 import { confirmDiscard } from '@/ui/confirm';
-import { Icon } from '@/ui/icon';
+import { Icon, type IconName } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE } from '@/ui/theme';
 
 interface DraftBannerProps {
+  icon?: IconName;
   text: string;
   action: string;
   onPress: () => void;
 }
 
-export function DraftBanner({ text, action, onPress }: DraftBannerProps): ReactElement {
+export function DraftBanner(props: DraftBannerProps): ReactElement {
+  const { icon = 'history', text, action, onPress } = props;
   return (
     <Row style={useStyles().banner}>
-      <Icon name="history" tone="muted" size={18} />
+      <Icon name={icon} tone="muted" size={18} />
       <Fill>
         <Text variant="smallStrong">{text}</Text>
       </Fill>

@@ -1,37 +1,55 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { DraftBanner } from '@/parts/drafts/draft-banner';
 import { Dialog } from '@/ui/dialog';
 import { Option } from '@/ui/option';
 import { trackTitle } from '@/wording/names';
+import { describeLocoEnd } from '@/wording/targets';
 import { LOCO, type TrackId } from '@/yard/layout';
-import { positionOf } from '@/yard/state';
-import { anywhereOn, targetsByCar } from '@/yard/target';
+import { locoTargetOf, trackOfLeavingTrain, usualEndOf } from '@/yard/setup/locomotive';
+import { anywhereOn } from '@/yard/target';
 import type { SetupDraft } from './use-setup-draft';
 import type { Targeting } from './use-targeting';
 
-interface LocoDialogProps {
+interface LocoProps {
   draft: SetupDraft;
   targeting: Targeting;
 }
 
-export function LocoDialog({ draft: { job, setup }, targeting }: LocoDialogProps): ReactElement {
-  const { layout, state } = job;
-  const home = positionOf(state, LOCO)!.trackId;
-  const asked = targetsByCar(setup.targets).get(LOCO)?.trackId;
-  const end = asked ?? (setup.locoAnywhere ? null : home);
-  const others = layout.tracks.filter(({ id }) => id !== home);
+/** Nobody asks for this target, so it is spelt out. */
+export function LocoBanner({ draft: { job, setup }, targeting }: LocoProps): ReactElement {
+  return (
+    <DraftBanner
+      icon="train"
+      text={describeLocoEnd(job.layout, locoTargetOf(job.layout, setup))}
+      action="Change"
+      onPress={() => targeting.edit(LOCO)}
+    />
+  );
+}
+
+export function LocoDialog({ draft: { job, setup }, targeting }: LocoProps): ReactElement {
+  const { layout } = job;
+  const usual = usualEndOf(layout, setup)!;
+  const hasTrain = trackOfLeavingTrain(layout, setup) !== undefined;
+  const end = locoTargetOf(layout, setup)?.trackId ?? null;
+  const others = layout.tracks.filter(({ id }) => id !== usual);
   const options = [
-    { trackId: home, label: 'Where it starts', detail: trackTitle(layout, home) },
-    { trackId: null, label: 'Anywhere' },
+    {
+      trackId: usual,
+      label: hasTrain ? 'With its train' : 'Where it starts',
+      detail: trackTitle(layout, usual),
+    },
+    ...(hasTrain ? [] : [{ trackId: null, label: 'Anywhere' }]),
     ...others.map(({ id }) => ({ trackId: id, label: trackTitle(layout, id) })),
   ];
   function choose(trackId: TrackId | null): void {
-    targeting.stopEditing();
+    targeting.edit(null);
     if (trackId === null) targeting.letLocoEndAnywhere();
     else targeting.setTarget(LOCO, anywhereOn(trackId, LOCO));
   }
   return (
-    <Dialog title="Target for the locomotive" onClose={targeting.stopEditing}>
+    <Dialog title="Target for the locomotive" onClose={() => targeting.edit(null)}>
       <View role="radiogroup" aria-label="Target track">
         {options.map(({ trackId, ...words }) => (
           <Option

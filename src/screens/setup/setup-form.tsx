@@ -13,13 +13,14 @@ import { dismissToast } from '@/ui/toast';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
 import { describeNameFault } from '@/wording/faults';
 import { isolated } from '@/wording/names';
-import type { Layout } from '@/yard/layout';
+import { LOCO, type Layout } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
 import { isAmong, parseName } from '@/yard/names';
 import type { Plan } from '@/yard/plan';
 import { planFieldsOf } from '@/yard/setup/setup';
 import { carsAway } from '@/yard/setup/trains';
-import { placedCars, sameState } from '@/yard/state';
+import { placedCars, positionOf, sameState } from '@/yard/state';
+import { LocoBanner } from './loco-dialog';
 import { saveSetup } from './save-setup';
 import { SetupControls, type Tab } from './setup-controls';
 import { SetupOptions } from './setup-options';
@@ -123,11 +124,19 @@ export function SetupForm(props: SetupFormProps): ReactElement {
     );
   }
   const isPlacing = tab === 'Cars';
+  const showsLoco = !isPlacing && positionOf(job.state, LOCO) !== null;
   const chosenTrack = isPlacing ? placing.trackId : targeting.sending?.trackId;
   return (
     <BoardScreen
       {...screen}
-      notice={draft.isRestored && <RestoredBanner onDiscard={draft.discard} />}
+      notice={
+        (draft.isRestored || showsLoco) && (
+          <>
+            {draft.isRestored && <RestoredBanner onDiscard={draft.discard} />}
+            {showsLoco && <LocoBanner draft={draft} targeting={targeting} />}
+          </>
+        )
+      }
       board={{
         ...job,
         tray: isPlacing ? carsAway(layout, job.state).map(({ id }) => id) : undefined,

@@ -3,11 +3,12 @@ import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Dialog } from '@/ui/dialog';
 import { Field } from '@/ui/field';
+import { Banner } from '@/ui/notice';
 import { carLabel, isolated, trackTitle } from '@/wording/names';
 import { describeEnd } from '@/wording/rules';
 import { carOf, type CarId, type TrackId } from '@/yard/layout';
 import { LIMITS } from '@/yard/limits';
-import { placesOf, whyNoCarsOn } from '@/yard/rules';
+import { standingPlaces } from '@/yard/rules';
 import { countBlocks, frontOfTrain, isCaboose } from '@/yard/setup/blocks';
 import { turnedAsSeen } from '@/yard/setup/placing';
 import { countedEndOf, rivalFor } from '@/yard/setup/sending';
@@ -29,14 +30,12 @@ export function TargetDialog({ draft, targeting, carId }: TargetDialogProps): Re
   const [trackId, setTrackId] = useState(old?.trackId ?? null);
   const [text, setText] = useState(String(old?.order ?? ''));
   const [place, setPlace] = useState({ block: old?.block, spotId: old && spotOf(layout, old)?.id });
-  const tracks = placesOf(layout).filter(
-    (id) => id === old?.trackId || !whyNoCarsOn(layout, rules, id),
-  );
+  const refusal = trackId !== null && trackId !== old?.trackId && targeting.whyNotTo(trackId);
 
   const isInTrain = trackId !== null && frontOfTrain(targets, trackId) !== null;
   const blockCount = isInTrain ? countBlocks(layout, targets, trackId) : 0;
   const block = place.block ?? Math.max(1, blockCount);
-  const takesOrder = trackId !== null && !isInTrain && place.spotId === undefined;
+  const takesOrder = trackId !== null && !refusal && !isInTrain && place.spotId === undefined;
   const order = takesOrder && text.trim() !== '' ? Number(text) : null;
   const isValid =
     order === null || (/^\s*\d+\s*$/.test(text) && order >= 1 && order <= LIMITS.cars);
@@ -49,9 +48,9 @@ export function TargetDialog({ draft, targeting, carId }: TargetDialogProps): Re
     return place.spotId === undefined ? plain : { ...plain, spotId: place.spotId };
   }
   function done(): void {
-    if (!isValid) return;
+    if (!isValid || refusal) return;
     targeting.setTarget(carId, trackId === null ? null : targetOn(trackId));
-    targeting.stopEditing();
+    targeting.edit(null);
   }
   const spotsOn = (to: TrackId) =>
     turnedAsSeen(layout, spotsOf(layout, to)).map(({ id, name }) => {
@@ -78,20 +77,29 @@ export function TargetDialog({ draft, targeting, carId }: TargetDialogProps): Re
           onSubmitEditing={done}
         />
       )}
-      <Button label="Done" kind="primary" grow={1} disabled={!isValid} onPress={done} />
+      <Button
+        label="Done"
+        kind="primary"
+        grow={1}
+        disabled={!isValid || Boolean(refusal)}
+        onPress={done}
+      />
     </>
   );
   return (
     <Dialog
       title={`Target for ${carOf(layout, carId).label}`}
-      onClose={targeting.stopEditing}
+      onClose={() => targeting.edit(null)}
       actions={actions}
     >
       <Choice
         label="Target track"
         options={[
           { value: null, label: 'No target' },
-          ...tracks.map((id) => ({ value: id, label: trackTitle(layout, id) })),
+          ...standingPlaces(layout, rules).map((id) => ({
+            value: id,
+            label: trackTitle(layout, id),
+          })),
         ]}
         value={trackId}
         onChange={(chosen) => {
@@ -99,6 +107,7 @@ export function TargetDialog({ draft, targeting, carId }: TargetDialogProps): Re
           setTrackId(chosen);
         }}
       />
+      {refusal && <Banner mood="bad" title={refusal} />}
       {spots.length > 0 && (
         <Choice
           label="Spot"

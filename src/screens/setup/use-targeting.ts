@@ -3,18 +3,20 @@ import type { BoardInput } from '@/board/board-types';
 import { announce } from '@/ui/announce';
 import { describeBlocked } from '@/wording/faults';
 import { carLabel } from '@/wording/names';
-import { describeTarget } from '@/wording/targets';
+import { describeKeptClear, describeLocoEnd, describeTarget } from '@/wording/targets';
 import { LOCO, type CarId, type TrackId } from '@/yard/layout';
 import { whyNoCarsOn } from '@/yard/rules';
+import { isKeptClear, isUsualEnd, locoTargetOf, whyNotWithLoco } from '@/yard/setup/locomotive';
 import { isSent, nextTarget, rivalFor, withTarget } from '@/yard/setup/sending';
-import { carsOn } from '@/yard/state';
 import { anywhereOn, isPlain, sameTargets, targetsByCar, type Target } from '@/yard/target';
 import { useSending, type Sender } from './use-sending';
 import type { SetupDraft } from './use-setup-draft';
 
 export interface Targeting extends Sender {
   edited: CarId | null;
-  stopEditing(): void;
+  edit(carId: CarId | null): void;
+  /** Why no car can be sent to a track. */
+  whyNotTo(trackId: TrackId): string | undefined;
   setTarget(carId: CarId, target: Target | null): void;
   letLocoEndAnywhere(): void;
   input: BoardInput;
@@ -29,8 +31,7 @@ export function useTargeting(draft: SetupDraft, earlier: readonly Target[]): Tar
   const [edited, setEdited] = useState<CarId | null>(null);
 
   function setTarget(carId: CarId, target: Target | null, isNoted = false): void {
-    const isWayHome = carId === LOCO && target && carsOn(job.state, target.trackId).includes(LOCO);
-    if (isWayHome) return freeLoco(false);
+    if (target && isUsualEnd(layout, setup, target)) return freeLoco(false);
     const next = withTarget(layout, targets, carId, target);
     if (sameTargets(next, targets)) return;
     const set = targetsByCar(next).get(carId);
@@ -46,15 +47,21 @@ export function useTargeting(draft: SetupDraft, earlier: readonly Target[]): Tar
   function freeLoco(locoAnywhere: boolean): void {
     const next = withTarget(layout, targets, LOCO, null);
     if (locoAnywhere === setup.locoAnywhere && sameTargets(next, targets)) return;
-    const words = `The locomotive ends ${locoAnywhere ? 'anywhere' : 'where it starts'}`;
-    change({ targets: next, locoAnywhere }, words, true);
+    const fields = { targets: next, locoAnywhere };
+    change(fields, describeLocoEnd(layout, locoTargetOf(layout, { ...setup, ...fields })));
   }
 
-  /** Says why, where cars cannot be sent. */
+  function whyNotTo(trackId: TrackId): string | undefined {
+    const locoEnd = whyNotWithLoco(layout, setup, trackId);
+    if (locoEnd !== undefined) return describeKeptClear(layout, trackId, locoEnd);
+    const refusal = !isKeptClear(layout, trackId) && whyNoCarsOn(layout, rules, trackId);
+    return refusal ? describeBlocked(layout, refusal) : undefined;
+  }
+
   function takesCars(trackId: TrackId): boolean {
-    const refusal = whyNoCarsOn(layout, rules, trackId);
-    if (refusal) refuse(describeBlocked(layout, refusal));
-    return !refusal;
+    const reason = whyNotTo(trackId);
+    if (reason) refuse(reason);
+    return !reason;
   }
 
   const input: BoardInput = {
@@ -84,7 +91,8 @@ export function useTargeting(draft: SetupDraft, earlier: readonly Target[]): Tar
   return {
     ...sender,
     edited,
-    stopEditing: () => setEdited(null),
+    edit: setEdited,
+    whyNotTo,
     setTarget,
     letLocoEndAnywhere: () => freeLoco(true),
     input,

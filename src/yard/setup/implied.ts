@@ -1,16 +1,13 @@
-/** The targets that nobody has to give: the locomotive's way home, and those of "Others stay". */
+/** The targets that nobody has to give: the locomotive's, and those of "Others stay". */
 import { LOCO, withoutLoco, type Layout, type TrackId } from '../layout';
-import { whyNoCarsOn } from '../rules';
-import { carsOn, positionOf } from '../state';
-import { anywhereOn, countedFrom, isPlain, targetsByCar, type Target } from '../target';
+import { carsOn } from '../state';
+import { anywhereOn, isPlain, targetsByCar, type Target } from '../target';
 import { frontOfTrain } from './blocks';
+import { isKeptClear, isUsualEnd, locoTargetOf } from './locomotive';
 import type { Setup } from './setup';
 
 const isWhereItStarts = ({ start }: Setup, target: Target): boolean =>
   isPlain(target) && carsOn(start, target.trackId).includes(target.carId);
-
-const isWayHome = (setup: Setup, target: Target): boolean =>
-  target.carId === LOCO && isWhereItStarts(setup, target);
 
 function tracksToStayOn(layout: Layout, setup: Setup): TrackId[] {
   if (!setup.othersStay) return [];
@@ -19,33 +16,25 @@ function tracksToStayOn(layout: Layout, setup: Setup): TrackId[] {
       .filter(({ carId, order, block }) => carId !== LOCO && (order ?? block) !== undefined)
       .map(({ trackId }) => trackId),
   );
+  const locoEnd = locoTargetOf(layout, setup)?.trackId;
   return Object.keys(setup.start).filter(
-    (trackId) => !withTrains.has(trackId) && !whyNoCarsOn(layout, setup, trackId),
+    (trackId) => !withTrains.has(trackId) && (trackId === locoEnd || !isKeptClear(layout, trackId)),
   );
-}
-
-function locoTargetOf({ start, targets, locoAnywhere }: Setup): Target[] {
-  const asked = targetsByCar(targets).get(LOCO);
-  const home = locoAnywhere ? null : positionOf(start, LOCO);
-  const target = asked ?? (home && anywhereOn(home.trackId, LOCO));
-  if (!target) return [];
-  const front = frontOfTrain(targets, target.trackId);
-  return [
-    front ? { ...anywhereOn(target.trackId, LOCO), order: 1, ...countedFrom(front) } : target,
-  ];
 }
 
 /** None while nothing is asked for, since the plan would then be finished before it began. */
 export function allTargetsOf(layout: Layout, setup: Setup): Target[] {
   const { start, targets } = setup;
-  if (targets.every((target) => isWayHome(setup, target))) return [];
+  if (targets.every((target) => isUsualEnd(layout, setup, target))) return [];
   const asked = targetsByCar(targets);
   const staying = tracksToStayOn(layout, setup).flatMap((trackId) =>
     withoutLoco(carsOn(start, trackId))
       .filter((carId) => !asked.has(carId))
       .map((carId) => anywhereOn(trackId, carId)),
   );
-  return [...targets.filter(({ carId }) => carId !== LOCO), ...staying, ...locoTargetOf(setup)];
+  return targets
+    .filter(({ carId }) => carId !== LOCO)
+    .concat(staying, locoTargetOf(layout, setup) ?? []);
 }
 
 /** Takes out what `allTargetsOf` would put back, so that it follows later changes. */
@@ -54,8 +43,8 @@ export function askedTargetsOf(layout: Layout, setup: Setup): Target[] {
   const leadsTrain = ({ carId, trackId }: Target): boolean =>
     carId === LOCO && frontOfTrain(setup.targets, trackId) !== null;
   const stays = (target: Target): boolean =>
-    mayStay.has(target.trackId) && isWhereItStarts(setup, target);
+    target.carId !== LOCO && mayStay.has(target.trackId) && isWhereItStarts(setup, target);
   return setup.targets
     .map((target) => (leadsTrain(target) ? anywhereOn(target.trackId, LOCO) : target))
-    .filter((target) => !isWayHome(setup, target) && !stays(target));
+    .filter((target) => !isUsualEnd(layout, setup, target) && !stays(target));
 }
