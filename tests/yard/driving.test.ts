@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describeBlocked } from '@/wording/faults';
+import { describeOthersMoved } from '@/wording/track-plan/sending';
 import { continuePlan } from '@/yard/continue-plan';
 import { LOCO } from '@/yard/layout';
 import { replayPlan } from '@/yard/replay';
@@ -63,6 +64,22 @@ describe('ways', () => {
     expect(linesTo(yard, 'East')).toBeUndefined();
     expect(linesTo(yard, 'East', partsAt(yard, 'X'))).toEqual(['Main East']);
     expect(linesTo(yard, 'West')).toEqual(['East Main West']);
+  });
+
+  test('a train that cannot clear a turnout backs out without the cars it stopped beside', () => {
+    const layout = makeTrackPlan({ tracks: { A: 45, B: 45 }, joins: 'A-B' });
+    const start = yardOf(layout, { A: 'X Y *', B: 'Z' });
+    const yard = after(start, drive('right', 'A B'));
+    const [way] = waysFrom(yard, null).either.get('A');
+    expect(way.sheds).toEqual(['Z']);
+    expect(samePosition(play(yard, way.drive).after, start.state)).toBe(true);
+  });
+
+  test('sending a car says which others end on another track', () => {
+    const step = play(yardOf(runRound(), { Main: '* X Y' }), drive('left', 'Main West'));
+    const there = play(yardOf(runRound(), { Loop: 'X *', Main: 'Y' }), drive('right', 'Loop East'));
+    expect(describeOthersMoved(runRound(), 'Y', [step])).toBe('Also moves X to West.');
+    expect(describeOthersMoved(runRound(), 'X', [there])).toBeUndefined();
   });
 
   test('thirty-three run-rounds in a row, all full of cars, have few ways to each track', () => {

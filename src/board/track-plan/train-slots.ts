@@ -1,4 +1,5 @@
 import { paintVehicles, type Layer, type Vehicle } from '@/drawing/layers';
+import { shortenToFit, textWidth } from '@/drawing/text-width';
 import type { Theme } from '@/ui/theme';
 import { carOf, LOCO, type CarId, type Layout } from '@/yard/layout';
 import type { Target } from '@/yard/target';
@@ -9,7 +10,7 @@ export const CAR_HEIGHT = 34;
 /** The room for a coupling between two vehicles. */
 export const KNOB = 22;
 const MOST_CAR_WIDTH = 76;
-const LEAST_SLOT = { ofLongTrain: 70, ofShortTrain: 98 };
+const LEAST_SLOT = { squeezed: 58, ofLongTrain: 70, ofShortTrain: 98 };
 const FADED = 0.35;
 
 /** A vehicle's part of the strip, from one coupling to the next. */
@@ -21,6 +22,24 @@ export interface Slot {
   bound: string;
 }
 
+/** With numbers alone for labels, where that tells the cars apart and brings them all into view. */
+function squeezed(slots: readonly Slot[], room: number, fontSize: number): Slot[] | undefined {
+  const width = Math.floor(room / slots.length);
+  const labels = slots.map(({ label }) => label.split(' ').pop()!);
+  const isLegible =
+    width >= LEAST_SLOT.squeezed &&
+    new Set(labels).size === labels.length &&
+    labels.every((label) => textWidth(label, fontSize) < width);
+  if (!isLegible) return undefined;
+  return slots.map(({ id, bound }, index) => ({
+    id,
+    left: index * width,
+    width,
+    label: labels[index]!,
+    bound: shortenToFit(bound.split(' · ')[0]!, 0.9 * fontSize, width),
+  }));
+}
+
 /** A train that has the room is drawn larger. `vehicles` are from the left as it is seen. */
 export function slotsOf(
   layout: Layout,
@@ -29,18 +48,18 @@ export function slotsOf(
   room: number,
   theme: Theme,
 ): Slot[] {
+  const fontSize = stripFont(theme).fontSize!;
   const share = Math.floor(room / (vehicles.length + 0.25));
   const least = Math.max(LEAST_SLOT.ofLongTrain, Math.min(LEAST_SLOT.ofShortTrain, share));
   let right = 0;
-  return vehicles.map((id) => {
+  const slots = vehicles.map((id) => {
     const words =
-      id === LOCO
-        ? { label: '', bound: '', width: 0 }
-        : wordsUnder(layout, targets, id, stripFont(theme).fontSize!);
+      id === LOCO ? { label: '', bound: '', width: 0 } : wordsUnder(layout, targets, id, fontSize);
     const width = Math.max(least, words.width);
     right += width;
     return { ...words, id, left: right - width, width };
   });
+  return (right > room && squeezed(slots, room, fontSize)) || slots;
 }
 
 export const widthOf = (slots: readonly Slot[]): number =>

@@ -26,7 +26,7 @@ export const DRIVING_TOPIC: Topic = {
     {
       heading: 'Leave cars',
       points: [
-        'Cars stay where they stand if they may, and otherwise on the next track that will do. Tap the faded cars to choose another.',
+        'Cars stay where they stand if they may, and otherwise on the next track that will do. Tap the faded cars to choose another. Then tap that track, or one beyond it.',
         '**Leave more** parts the next car too, to stay further on in the same run.',
         'Tap another coupling to part there instead, or the same one to couple up again.',
         'To push cars that stand on one of two lines, drive to their track first and then on.',
@@ -42,7 +42,7 @@ export const DRIVING_TOPIC: Topic = {
     },
     {
       heading: 'On a turnout',
-      text: 'A track that says **On turnout** is too short for the train, whose tail will stay on the track before it. The next move begins along those same tracks. A plan is not finished until the train is on one track again.',
+      text: 'A track that says **12 cm over** is that much too short. The train can still go there, with its tail across the turnout, and its next move begins along those same tracks. **Back out** goes back without the cars that it only stopped beside. A plan is not finished until the train is on one track again.',
     },
     {
       heading: 'Undo',

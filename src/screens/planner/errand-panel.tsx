@@ -36,6 +36,7 @@ interface ErrandPanelProps {
 export function ErrandPanel({ editing, errand, solving, onClose }: ErrandPanelProps): ReactElement {
   const { layout, plan } = editing;
   const { search, steps } = solving;
+  const rest = search.isWorking ? undefined : errand.describeRest(steps);
   const [obstacle] = search.latest?.obstacles ?? [];
 
   function add(): void {
@@ -55,6 +56,11 @@ export function ErrandPanel({ editing, errand, solving, onClose }: ErrandPanelPr
         work={search}
         onClose={onClose}
       />
+      {rest && (
+        <Text variant="barStrong" tone="caution" numberOfLines={3} aria-live="polite">
+          {rest}
+        </Text>
+      )}
       {obstacle && <Text variant="small">{describeObstacle(layout, obstacle)}</Text>}
       {/* The search soon ends, and its earlier plans disturb more cars. */}
       {!search.isWorking && (

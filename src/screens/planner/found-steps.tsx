@@ -30,7 +30,7 @@ export function FoundSteps({ layout, solving, children }: FoundStepsProps): Reac
         stepsBefore={stepsBefore}
         startTitle={
           added < steps.length
-            ? `Now. Step ${stepsBefore + 1} is driven on.`
+            ? `Now. The first drive is part of step ${stepsBefore + 1}.`
             : 'Now. Tap a step to preview it.'
         }
         selected={previewed}

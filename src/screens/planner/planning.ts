@@ -22,6 +22,8 @@ export interface Errand {
   /** What is said if no moves can do it. */
   refusal: string;
   search: Search;
+  /** What else these steps do, if anything. */
+  describeRest(steps: readonly Step[]): string | undefined;
   onAdded(plan: Plan): void;
 }
 

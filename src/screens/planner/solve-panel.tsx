@@ -21,7 +21,7 @@ function summarise(solving: Solving): { title: string; detail: string; tone?: To
     const title = search.isWorking ? 'Searching…' : 'Stopped';
     return { title, detail: 'No plan has been found yet.' };
   }
-  const title = added > 0 ? countOf(added, 'more move') : 'Only drive on';
+  const title = added > 0 ? countOf(added, 'more move') : 'One drive further';
   return added === lowerBound
     ? { title, detail: 'Shortest possible', tone: 'good' }
     : { title, detail: `${countOf(added, 'move')}; no plan is shorter than ${lowerBound}` };

@@ -12,7 +12,7 @@ interface Choosing<Choice> {
   choose(choice: Choice | null, spoken?: string): void;
   refuse(reason: string): void;
   /** Makes the moves, and tells a screen reader what the plan has become. */
-  make(moves: readonly Move[], describe: (plan: Plan) => string): void;
+  make(moves: readonly Move[], describe: (plan: Plan) => string): Plan | undefined;
 }
 
 /** What the user has chosen for the next move, and how each outcome is seen, felt and heard. */
@@ -40,10 +40,11 @@ export function useChoice<Choice>({ plan, job, add }: Editing): Choosing<Choice>
     make(made, describe) {
       wasRefused.current = false;
       const next = add(made);
-      if (!next) return;
+      if (!next) return undefined;
       dismissToast();
       feelMove();
       announce(describe(next));
+      return next;
     },
   };
 }

@@ -1,16 +1,16 @@
 /** What the Planner says while the user drives. */
-import { asSeen, LOCO, type CarId, type Layout, type Side, type TrackId } from '@/yard/layout';
+import { asSeen, trackOf } from '@/yard/layout';
+import type { CarId, Layout, Side, TrackId } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
-import type { Replay } from '@/yard/replay';
-import { carsOn, straddledTracks, type Yard, type YardState } from '@/yard/state';
+import { replayPlan } from '@/yard/replay';
+import { carsOn, straddledTracks, type Yard } from '@/yard/state';
 import type { Step } from '@/yard/step';
 import { allMet } from '@/yard/target';
 import type { DriveBlocked } from '@/yard/track-plan/drive';
 import type { Parting, Stay } from '@/yard/track-plan/lines';
 import { whyNotStay } from '@/yard/track-plan/parting';
 import { coveredTracks, facing } from '@/yard/track-plan/train';
-import type { Way } from '@/yard/track-plan/ways';
-import { notesOn } from '../cars';
+import { whyNotClear, type Way } from '@/yard/track-plan/ways';
 import { describeBlocked } from '../faults';
 import { carLabel, listOf, trackTitle } from '../names';
 import { cm, countOf } from '../numbers';
@@ -29,7 +29,7 @@ interface Verdict {
   text: string;
 }
 
-const nameCars = (layout: Layout, carIds: readonly CarId[]): string =>
+export const nameCars = (layout: Layout, carIds: readonly CarId[]): string =>
   carIds.length > MOST_NAMED
     ? countOf(carIds.length, 'car')
     : listOf(carIds.map((id) => carLabel(layout, id)));
@@ -43,9 +43,17 @@ export function verdictOnRefusal(blocked: DriveBlocked | null): Verdict | undefi
 }
 
 /** Nothing, where the fault lies with the track that cars would stay on. */
-export function verdictOnWay({ blocked, to, overhang }: Way): Verdict | undefined {
+export function verdictOnWay({ blocked, to, overhang, sheds }: Way): Verdict | undefined {
   if (blocked) return blocked.trackId === to ? verdictOnRefusal(blocked) : undefined;
-  return { fits: true, isCaution: overhang > 0, text: overhang > 0 ? 'On turnout' : 'Fits' };
+  if (overhang > 0) return { fits: true, isCaution: true, text: `${cm(overhang)} over` };
+  return { fits: true, text: sheds ? 'Back out' : 'Fits' };
+}
+
+/** As `verdictOnWay`, where there is room to spell it out. */
+export function describeFit(layout: Layout, way: Way): string {
+  if (way.blocked) return describeBlocked(layout, way.blocked);
+  if (way.overhang > 0) return `${cm(way.overhang)} over, so the train stands on the turnout`;
+  return way.sheds ? `Back out, leaving ${nameCars(layout, way.sheds)}` : 'Fits';
 }
 
 /** "Right to East" */
@@ -60,7 +68,7 @@ export function describeWay({ layout, state }: Yard, way: Way): { label: string;
   const load = pushed.length > 0 ? `Pushes ${nameCars(layout, pushed)}` : 'Disturbs no cars';
   return {
     label: `${SIDE_NAMES[asSeen(layout, go)]}${by ? ` by ${by}` : ', straight there'}`,
-    detail: `${load} · ${verdictOnWay(way)?.text}`,
+    detail: `${load} · ${describeFit(layout, way)}`,
   };
 }
 
@@ -72,23 +80,31 @@ export const titleOfStay = (layout: Layout, { carIds }: Stay): string =>
   `Leave ${nameCars(layout, carIds)} on`;
 
 /** Brief, since the train shows what stays, and a longer status would move it under the thumb. */
-export function describeNextForParting(layout: Layout, { go, stays }: Parting): string {
-  const refusal = stays.map((stay) => whyNotStay(layout, stay)).find(Boolean);
-  return refusal
-    ? `${describeBlocked(layout, refusal)}, and no track further on will do.`
-    : `Now drive ${asSeen(layout, go)}.`;
+export function describeNextForParting({ layout, state }: Yard, { go, stays }: Parting): string {
+  const last = stays[stays.length - 1]!;
+  const refusal = whyNotStay(layout, last);
+  if (refusal?.kind === 'keep-clear')
+    return `${describeBlocked(layout, refusal)}, so no car can be left.`;
+  if (refusal)
+    return `${describeBlocked(layout, refusal)} for ${nameCars(layout, last.carIds)}. Leave fewer.`;
+  const own = facing(go, coveredTracks(state));
+  if (own.includes(last.trackId)) return `Now drive ${asSeen(layout, go)}.`;
+  const taken = `Taken on to ${trackTitle(layout, last.trackId)}`;
+  return trackOf(layout, own[0]!).keepClear
+    ? `${taken}, as ${trackTitle(layout, own[0]!)} must be kept clear.`
+    : `${taken}, and left there.`;
 }
 
-export function describeParting(layout: Layout, parting: Parting | null): string {
+export function describeParting(yard: Yard, parting: Parting | null): string {
   if (!parting) return 'Coupled again';
-  const stays = parting.stays.map((stay) => describeStay(layout, stay));
-  return `${stays.join(', ')}. ${describeNextForParting(layout, parting)}`;
+  const stays = parting.stays.map((stay) => describeStay(yard.layout, stay));
+  return `${stays.join(', ')}. ${describeNextForParting(yard, parting)}`;
 }
 
-export function describeStraddle(layout: Layout, state: YardState): string | undefined {
-  const tracks = straddledTracks(state);
-  if (tracks.length === 0) return undefined;
-  return `The train stands on a turnout, over ${nameTracks(layout, tracks)}. It must be clear to finish.`;
+export function describeStraddle(yard: Yard): string | undefined {
+  const front = straddledTracks(yard.state).slice(-1)[0];
+  const fault = front === undefined ? null : whyNotClear(yard, front);
+  return fault ? `${describeBlocked(yard.layout, fault)}, so the plan cannot end here.` : undefined;
 }
 
 /** The way, and what stays. The board shows the rest. */
@@ -97,25 +113,11 @@ export function describeHintedDrive(layout: Layout, step: Step, parting: Parting
   return ['Hint:', phrasesFor(layout, step)[0], ...stays].join(' ');
 }
 
-export const describeCarChosen = (layout: Layout, carId: CarId): string =>
-  `${carLabel(layout, carId)} chosen. ${notesOn(layout, [carId])[0] ?? 'Now choose the track to leave it on.'}`;
-
-export function describeErrand(
-  layout: Layout,
-  carId: CarId,
-  trackId: TrackId,
-): { title: string; refusal: string } {
-  return {
-    title: `${carLabel(layout, carId)} to ${trackTitle(layout, trackId)}`,
-    refusal:
-      carId === LOCO
-        ? 'No moves can bring it there.'
-        : 'No moves can leave it there with the locomotive free.',
-  };
+export function describeWrongWay(layout: Layout, { go, stays }: Parting): string {
+  const { carIds, trackId } = stays[stays.length - 1]!;
+  const track = trackTitle(layout, trackId);
+  return `To leave ${nameCars(layout, carIds)} on ${track}, tap a track to the ${asSeen(layout, go)} of ${track}`;
 }
-
-export const describeWrongWay = (layout: Layout, { go, stays }: Parting): string =>
-  `${describeStay(layout, stays[stays.length - 1]!)}, so drive ${asSeen(layout, go)} from there`;
 
 export const describeOwnTrack = (layout: Layout, trackId: TrackId): string =>
   `The train is on ${trackTitle(layout, trackId)} already`;
@@ -124,10 +126,9 @@ export const describeDeadEnd = (layout: Layout, trackId: TrackId, go: Side): str
   `${trackTitle(layout, trackId)} has a buffer on the ${asSeen(layout, go)}, so only cars on the ${asSeen(layout, go)} of the locomotive can be left`;
 
 /** For a screen reader: the drive, the step that it is or extends, and how things then stand. */
-export function describeDriven(layout: Layout, plan: Plan, { fault }: Replay, step: Step): string {
-  const isFinished = !fault && allMet({ layout, state: step.after, targets: plan.targets });
-  const outcome = isFinished
-    ? describeFinish(plan.moves.length, plan.par)
-    : describeStraddle(layout, step.after);
+export function describeDriven(layout: Layout, plan: Plan, step: Step): string {
+  const job = { layout, rules: plan, state: step.after, targets: plan.targets };
+  const isFinished = !replayPlan(layout, plan).fault && allMet(job);
+  const outcome = isFinished ? describeFinish(plan.moves.length, plan.par) : describeStraddle(job);
   return [describeStep(layout, plan.moves.length, step), outcome].filter(Boolean).join(' ');
 }

@@ -100,10 +100,13 @@ export function partAt(yard: Yard, parting: Parting | null, carId: CarId): Parti
   );
 }
 
-/** The parting that leaves a car of the train where it stands. Null for any other car. */
-export function partToLeave(yard: Yard, carId: CarId): Parting | null {
-  const isAboard = withoutLoco(vehiclesOfTrain(yard.state)).includes(carId);
-  return isAboard ? partAt(yard, null, carId) : null;
+/** The parting that leaves a car of the train on a track. Null where none does. */
+export function partToLeave(yard: Yard, carId: CarId, trackId: TrackId): Parting | null {
+  if (!withoutLoco(vehiclesOfTrain(yard.state)).includes(carId)) return null;
+  const parting = partAt(yard, null, carId)!;
+  for (const open of tracksForStay(yard, parting, 0))
+    if (open === trackId) return moveStay(yard, parting, 0, trackId);
+  return null;
 }
 
 /** Leaves the next car too, further on in the same run. Null where it cannot be. */

@@ -1,11 +1,11 @@
-import { trackOf, type Layout, type Side, type TrackId } from '../layout';
+import { opposite, trackOf, type CarId, type Layout, type Side, type TrackId } from '../layout';
 import type { Millimetres } from '../length';
-import { carsOn, straddledTracks, type Yard } from '../state';
+import { ARRIVAL, carsOn, straddledTracks, type Yard } from '../state';
 import { tracksToHold, type Drive, type DriveBlocked } from './drive';
 import { disturbAlike, endOf, lackOf, lineAlong, linesBeyond } from './lines';
 import type { Line, Parting } from './lines';
 import { whyNotStay } from './parting';
-import { roomOn, trainOf } from './train';
+import { coveredTracks, facing, roomOn, trainOf, vehiclesOfTrain } from './train';
 
 /** A drive that is within one run, and how it would go. */
 export interface Way {
@@ -13,6 +13,8 @@ export interface Way {
   to: TrackId;
   /** The tracks on the way whose cars it takes along. */
   disturbs: readonly TrackId[];
+  /** Cars that it leaves though the train has not been parted. */
+  sheds?: readonly CarId[];
   /** How much of the train would stand short of `to`, on its turnout. */
   overhang: Millimetres;
   blocked: DriveBlocked | null;
@@ -36,7 +38,7 @@ function isBetter(layout: Layout, line: Line, other: Line): boolean {
   return (lackOf(line) - lackOf(other) || coversOf(line) - coversOf(other)) < 0;
 }
 
-function waysOneWay(yard: Yard, parting: Parting): Ways {
+function waysOneWay(yard: Yard, parting: Parting): Map<TrackId, Way[]> {
   const { layout } = yard;
   const { go, stays } = parting;
   const linesTo = new Map<TrackId, Line[]>();
@@ -81,11 +83,32 @@ function narrow({ state }: Yard, ways: readonly Way[]): Way[] {
   return carsOn(state, best.to).length > 0 ? clear : clear.slice(0, 1);
 }
 
+/** From a turnout back to the track of the train's tail, without the cars that it only stopped beside. */
+function backingOut(yard: Yard): Way | undefined {
+  const { state } = yard;
+  const [tail] = straddledTracks(state);
+  if (tail === undefined) return undefined;
+  const { heading, covers, coupled } = state[ARRIVAL]!;
+  const go = opposite(heading);
+  const train = facing(go, vehiclesOfTrain(state));
+  const carIds = train.slice(
+    0,
+    train.findIndex((id) => coupled.includes(id)),
+  );
+  if (carIds.length === 0) return undefined;
+  const stays = [{ carIds, trackId: covers[covers.length - 1]! }];
+  const way = waysOneWay(yard, { go, stays }).get(tail)?.[0];
+  return way && !way.blocked ? { ...way, sheds: carIds } : undefined;
+}
+
 /** For each track within one run, the nearest first: the way there, or those to ask between. */
 export function waysFrom(yard: Yard, parting: Parting | null): WaysFrom {
-  const waysTo = (go: Side): Ways =>
+  const waysTo = (go: Side): Map<TrackId, Way[]> =>
     parting && parting.go !== go ? new Map() : waysOneWay(yard, parting ?? { go, stays: [] });
-  const [left, right] = [waysTo('left'), waysTo('right')];
+  const sides = { left: waysTo('left'), right: waysTo('right') };
+  const back = parting ? undefined : backingOut(yard);
+  if (back && !sides[back.drive.go].has(back.to)) sides[back.drive.go].set(back.to, [back]);
+  const { left, right } = sides;
   const either = new Map(left);
   right.forEach((among, trackId) => {
     const leftward = left.get(trackId);
@@ -99,4 +122,12 @@ export function whyNotClear(yard: Yard, trackId: TrackId): DriveBlocked | null {
   if (!straddledTracks(yard.state).includes(trackId)) return null;
   const lacks = trainOf(yard).used - trackOf(yard.layout, trackId).length;
   return lacks > 0 ? { kind: 'cannot-clear', trackId, lacks } : null;
+}
+
+/** The one way to the track of the last stay, with those cars, if that lies ahead of the train. */
+export function wayToStay(yard: Yard, { go, stays }: Parting): Way | undefined {
+  const { trackId } = stays[stays.length - 1]!;
+  if (coveredTracks(yard.state).includes(trackId)) return undefined;
+  const [way, other] = waysOneWay(yard, { go, stays: stays.slice(0, -1) }).get(trackId) ?? [];
+  return other || way?.blocked ? undefined : way;
 }

@@ -24,10 +24,10 @@ const LEAST_WIDTH = 88;
 const MOST_SCALE = 1.3;
 
 function DestinationButton(props: Omit<Destination, 'rank'>): ReactElement {
-  const { label, title, detail, tone = 'muted', arrow, onPress } = props;
+  const { label, title, detail, fullDetail, tone = 'muted', arrow, onPress } = props;
   const styles = useStyles();
   return (
-    <Touchable label={`${label}, ${detail}`} style={styles.button} onPress={onPress}>
+    <Touchable label={`${label}, ${fullDetail}`} style={styles.button} onPress={onPress}>
       <View style={[styles.title, arrow === 'right' && styles.reversed]}>
         {arrow && <Icon name={ARROWS[arrow]} size={15} />}
         <Text variant="barStrong" numberOfLines={1} style={styles.shrinks}>
@@ -77,7 +77,13 @@ export function DestinationButtons(props: DestinationButtonsProps): ReactElement
               <DestinationButton key={destination.label} {...destination} />
             ))}
             {shown.length < destinations.length && (
-              <DestinationButton label={more} title={more} detail="tracks" onPress={showList} />
+              <DestinationButton
+                label={more}
+                title={more}
+                detail="tracks"
+                fullDetail="tracks"
+                onPress={showList}
+              />
             )}
           </View>
         </>
@@ -97,9 +103,9 @@ export function DestinationButtons(props: DestinationButtonsProps): ReactElement
       {isListed && (
         <Menu
           title="Where to"
-          items={destinations.map(({ label, detail, arrow, onPress }) => ({
+          items={destinations.map(({ label, fullDetail, arrow, onPress }) => ({
             label,
-            detail,
+            detail: fullDetail,
             icon: arrow ? ARROWS[arrow] : 'train',
             onPress,
           }))}

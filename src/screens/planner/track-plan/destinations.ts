@@ -1,7 +1,8 @@
 import type { Tone } from '@/ui/text';
 import { trackName, trackTitle } from '@/wording/names';
-import { nameOfWay, verdictOnWay } from '@/wording/track-plan/driving';
+import { describeFit, nameOfWay, verdictOnWay } from '@/wording/track-plan/driving';
 import { asSeen, type CarId, type Layout, type Side, type TrackId } from '@/yard/layout';
+import { LIMITS } from '@/yard/limits';
 import { positionOf } from '@/yard/state';
 import { targetsByCar, type Job } from '@/yard/target';
 import type { Way, WaysFrom } from '@/yard/track-plan/ways';
@@ -12,6 +13,8 @@ export interface Destination {
   label: string;
   title: string;
   detail: string;
+  /** The same, spelt out. */
+  fullDetail: string;
   tone?: Tone;
   /** As it is seen. */
   arrow?: Side;
@@ -22,8 +25,6 @@ export interface Destination {
 
 type Take = (among: readonly Way[]) => void;
 
-const BLOCKED_RANK = 1000;
-
 /** Each track within one run, those to the left first. */
 export const destinationsOfTrain = (layout: Layout, ways: WaysFrom, take: Take): Destination[] =>
   (['left', 'right'] as const).flatMap((arrow) =>
@@ -33,9 +34,10 @@ export const destinationsOfTrain = (layout: Layout, ways: WaysFrom, take: Take):
         label: nameOfWay(layout, way),
         title: trackName(layout, way.to),
         detail: verdictOnWay(way)?.text ?? 'Blocked',
+        fullDetail: describeFit(layout, way),
         tone: way.blocked ? 'bad' : way.overhang > 0 ? 'caution' : 'good',
         arrow,
-        rank: way.drive.line.length + (way.blocked ? BLOCKED_RANK : 0),
+        rank: way.drive.line.length + LIMITS.tracks * (way.blocked ? 2 : way.overhang > 0 ? 1 : 0),
         onPress: () => take(among),
       };
     }),
@@ -55,6 +57,7 @@ export function destinationsOfCar(
     label: title,
     title,
     detail,
+    fullDetail: detail,
     rank: 0,
     onPress,
   });

@@ -5,13 +5,14 @@ import type { Yard } from '@/yard/state';
 import type { Parting } from '@/yard/track-plan/lines';
 import { stayingCars, whyNotStay } from '@/yard/track-plan/parting';
 import { vehiclesOfTrain } from '@/yard/track-plan/train';
-import { whyNotClear, type WaysFrom } from '@/yard/track-plan/ways';
+import { wayToStay, whyNotClear, type WaysFrom } from '@/yard/track-plan/ways';
 
 type Marks = Pick<BoardProps, 'chosen' | 'faded' | 'ways' | 'verdictFor'>;
 
 /** What the board shows of where the train can go, and with which cars. */
 export function marksOfTrain(yard: Yard, parting: Parting | null, ways: WaysFrom): Marks {
   const faded = stayingCars(parting);
+  const toStay = parting && wayToStay(yard, parting);
   const open = [...ways.either.values()].flat().filter(({ blocked }) => !blocked);
   return {
     faded,
@@ -20,6 +21,7 @@ export function marksOfTrain(yard: Yard, parting: Parting | null, ways: WaysFrom
     verdictFor(trackId) {
       const among = ways.either.get(trackId);
       if (among) return verdictOnWay(among[0]!);
+      if (trackId === toStay?.to) return { fits: true, text: 'Leave here' };
       return parting ? undefined : verdictOnRefusal(whyNotClear(yard, trackId));
     },
   };

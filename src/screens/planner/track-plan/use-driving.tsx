@@ -4,14 +4,26 @@ import { announce } from '@/ui/announce';
 import { useLatest } from '@/ui/use-latest';
 import { describeBlocked } from '@/wording/faults';
 import * as words from '@/wording/track-plan/driving';
+import {
+  describeCarChosen,
+  describeErrand,
+  describeOthersMoved,
+} from '@/wording/track-plan/sending';
 import { LOCO, type CarId, type TrackId } from '@/yard/layout';
-import { replayPlan } from '@/yard/replay';
+
 import { applyMove, type Move } from '@/yard/rules';
+import type { Plan } from '@/yard/plan';
 import type { Drive } from '@/yard/track-plan/drive';
 import type { Parting } from '@/yard/track-plan/lines';
-import { partAgain, partingOf, partToLeave, whyNotStay } from '@/yard/track-plan/parting';
+import {
+  partAgain,
+  partingOf,
+  partToLeave,
+  stayingCars,
+  whyNotStay,
+} from '@/yard/track-plan/parting';
 import { coveredTracks } from '@/yard/track-plan/train';
-import { waysFrom, whyNotClear, type Way } from '@/yard/track-plan/ways';
+import { waysFrom, wayToStay, whyNotClear, type Way } from '@/yard/track-plan/ways';
 import type { Errand, Planning } from '../planning';
 import { useChoice } from '../use-choice';
 import type { Editing } from '../use-editing';
@@ -26,25 +38,28 @@ export function useDriving(editing: Editing): Planning {
   const { choice, choose, refuse, make } = useChoice<Choice>(editing);
   const { hint, carId, errand } = choice ?? {};
 
-  // A car that has just been sent is parted from the train, or the next drive would take it away.
-  const [sent, setSent] = useState<{ carId: CarId; by: Move | undefined }>();
-  const setOut = sent && sent.by === plan.moves[plan.moves.length - 1] ? sent.carId : undefined;
+  // A car that has just been brought to its track is parted from the train, or the next drive would take it away.
+  const [sent, setSent] = useState<{ carId: CarId; trackId: TrackId; by?: Move }>();
+  const setOut = sent && sent.by === plan.moves[plan.moves.length - 1] ? sent : undefined;
+  const keepParted = ({ moves }: Plan, id: CarId, trackId: TrackId): void =>
+    setSent({ carId: id, trackId, by: moves[moves.length - 1] });
   const parting = useMemo(() => {
     if (choice) return choice.parting ?? null;
-    return setOut === undefined ? null : partToLeave(job, setOut);
+    return setOut ? partToLeave(job, setOut.carId, setOut.trackId) : null;
   }, [choice, job, setOut]);
   const ways = useMemo(() => waysFrom(job, parting), [job, parting]);
   const [asked, setAsked] = useState<{ among: readonly Way[]; ways: unknown }>();
 
   function part(next: Parting | null): void {
     if (!next) setSent(undefined);
-    choose(next && { parting: next }, words.describeParting(layout, next));
+    choose(next && { parting: next }, words.describeParting(job, next));
   }
 
-  function drive(move: Move): void {
+  function drive(move: Move): Plan | undefined {
     const step = applyMove(layout, job.rules, state, move);
-    if (step.blocked) return refuse(describeBlocked(layout, step.blocked));
-    make([move], (next) => words.describeDriven(layout, next, replayPlan(layout, next), step));
+    if (!step.blocked) return make([move], (next) => words.describeDriven(layout, next, step));
+    refuse(describeBlocked(layout, step.blocked));
+    return undefined;
   }
 
   function take(among: readonly Way[]): void {
@@ -54,11 +69,20 @@ export function useDriving(editing: Editing): Planning {
 
   function propose(id: CarId, trackId: TrackId): void {
     const proposed: Errand = {
-      ...words.describeErrand(layout, id, trackId),
+      ...describeErrand(layout, id, trackId),
       search: (from) => sendCar(from, id, trackId),
-      onAdded: ({ moves }) => setSent({ carId: id, by: moves[moves.length - 1] }),
+      describeRest: (steps) => describeOthersMoved(layout, id, steps),
+      onAdded: (next) => keepParted(next, id, trackId),
     };
     choose({ carId: id, errand: proposed }, proposed.title);
+  }
+
+  /** A tap on the track where cars are to stay takes them there, and they are still parted. */
+  function driveToStay(parted: Parting, trackId: TrackId): void {
+    const way = wayToStay(job, parted);
+    if (way?.to !== trackId) return refuse(words.describeWrongWay(layout, parted));
+    const next = drive(way.drive);
+    if (next) keepParted(next, stayingCars(parted).pop()!, trackId);
   }
 
   function driveTo(trackId: TrackId): void {
@@ -66,7 +90,7 @@ export function useDriving(editing: Editing): Planning {
     const refusal = whyNotClear(job, trackId);
     if (hint?.to === trackId) drive(hint.move);
     else if (among) take(among);
-    else if (choice?.parting) refuse(words.describeWrongWay(layout, choice.parting));
+    else if (choice?.parting) driveToStay(choice.parting, trackId);
     else if (refusal) refuse(describeBlocked(layout, refusal));
     else if (coveredTracks(state).includes(trackId))
       refuse(words.describeOwnTrack(layout, trackId));
@@ -81,7 +105,7 @@ export function useDriving(editing: Editing): Planning {
 
   const input = readGestures(state, choice, {
     choose,
-    chooseCar: (id) => choose({ carId: id }, words.describeCarChosen(layout, id)),
+    chooseCar: (id) => choose({ carId: id }, describeCarChosen(layout, id)),
     takeLocomotive: () =>
       carId === undefined ? announce(words.HOW_TO_DRIVE) : choose(null, words.HOW_TO_DRIVE),
     driveTo,
@@ -90,9 +114,9 @@ export function useDriving(editing: Editing): Planning {
 
   function describeStatus(): string | undefined {
     if (hint) return words.describeHintedDrive(layout, hint, parting);
-    if (carId !== undefined) return words.describeCarChosen(layout, carId);
-    if (choice?.parting) return words.describeNextForParting(layout, choice.parting);
-    return words.describeStraddle(layout, state);
+    if (carId !== undefined) return describeCarChosen(layout, carId);
+    if (choice?.parting) return words.describeNextForParting(job, choice.parting);
+    return words.describeStraddle(job);
   }
 
   const marks = useMemo(
