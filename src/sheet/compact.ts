@@ -1,3 +1,4 @@
+import { termsFor } from '@/wording/rules';
 import { isTrackPlan, type Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
@@ -12,6 +13,7 @@ const ROOM_ON_A_PAGE = 30 * ROW_HEIGHT;
 /** Each page stands alone on a clipboard, with its own heading. */
 export function compactSheet(layout: Layout, plan: Plan): Html {
   const { headings, rowFor } = (isTrackPlan(layout) ? driveList : cutList)(layout, plan);
+  const { leeway } = termsFor(layout);
   const pages: Html[][] = [[]];
   let used = 0;
   replayPlan(layout, plan).steps.forEach((step, index) => {
@@ -27,6 +29,6 @@ export function compactSheet(layout: Layout, plan: Plan): Html {
   });
   return markup`${pages.map(
     (rows) => markup`<div class="compact"><h2>Switch list</h2>${masthead(layout, plan)}
-<table><thead><tr><th>Step</th>${headings}<th>Note</th></tr></thead>${rows}</table>${REMINDER}</div>`,
+<table><thead><tr><th>Step</th>${headings}<th>Note</th></tr></thead>${rows}</table>${!!leeway && markup`<p>${leeway}</p>`}${REMINDER}</div>`,
   )}`;
 }

@@ -27,7 +27,7 @@ const cautions = (layout: Layout, step: Step): string[] =>
     : tightFits(layout, step).map((fit) => describeTightFit(layout, fit));
 
 const orderLines = (order: Instruction): Html =>
-  markup`<p>${actionOf(order)}</p>${!!order.uncouple && markup`<p class="uncouple">${order.uncouple}</p>`}`;
+  markup`<p>${actionOf(order)}</p>${[order.uncouple, order.caveat].map((detail) => !!detail && markup`<p class="detail">${detail}</p>`)}`;
 
 function stepBlock(
   layout: Layout,
@@ -76,7 +76,7 @@ export function fullSheet(layout: Layout, plan: Plan, width: number): Html {
   const whole = (state: YardState): Html[] => diagram(yardAt(state), large, stencils);
   return markup`${masthead(layout, plan)}${measurements(layout, plan)}
 <h2>Starting positions <small>${termsFor(layout).bearings} Not to scale.</small></h2>${whole(start)}
-<h2>Steps <small>${steps.length ? 'An outline marks the cars just moved.' : 'None yet.'}</small></h2>
+<h2>Steps <small>${steps.length ? `An outline marks the cars just moved. ${termsFor(layout).leeway}` : 'None yet.'}</small></h2>
 <div class="${isTall ? 'tall' : ''}">${blocks}</div>
 <h2>Final positions ${fault && markup`<small>Not reached until the plan is mended.</small>`}</h2>${whole(end)}
 <section><h2>Targets <small>${finalStatus(layout, replay, plan.targets)}</small></h2>

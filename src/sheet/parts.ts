@@ -36,7 +36,7 @@ export function masthead(layout: Layout, plan: Plan): Html {
   const facts = [
     layout.name,
     countOf(plan.moves.length, 'step'),
-    ...(longest > 0 ? [`${termsFor(layout).longestTrain} ${cm(longest)}`] : []),
+    ...(longest > 0 ? [unbroken(`${termsFor(layout).longestTrain} ${cm(longest)}`)] : []),
     ...describeRules(plan),
   ];
   return markup`<h1>${plan.name}</h1>

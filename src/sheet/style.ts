@@ -64,7 +64,7 @@ p.spots { margin-top: 4pt; font-size: 8.5pt }
 .step { display: grid; grid-template: auto 1fr / minmax(0, 1fr) auto; column-gap: 10pt; padding: 4pt 0; border-bottom: 0.5pt solid #777; break-inside: avoid }
 .step h3 { display: flex; grid-column: 1 / -1; margin: 0 0 2pt; font-size: 9.5pt; font-weight: bold }
 .orders { padding-left: 18pt; font-size: 8.5pt }
-.uncouple { padding-left: 8pt; font-style: italic }
+.detail { padding-left: 8pt; font-style: italic }
 .tall h3 { grid-column: 1 }
 .tall .after { grid-area: 1 / 2 / 3 }`;
 
@@ -84,6 +84,7 @@ table { width: 100%; margin-top: 4pt; border-collapse: collapse; table-layout: f
 th, td { height: 19pt; padding: 0 3pt 0 0; border-bottom: 0.5pt solid #777; text-align: left; line-height: 1 }
 thead th { height: 14pt; border-bottom: 1.5pt solid; font-size: 8pt }
 thead th:first-child, thead th:last-child, thead .length { width: ${END_COLUMN}pt }
+table + p { margin-top: 6pt }
 tbody { break-inside: avoid }
 tbody:nth-of-type(5n) tr:last-child > * { border-bottom: 1pt solid }
 tbody tr:not(:last-child) > * { border: 0 }

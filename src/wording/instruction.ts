@@ -21,6 +21,8 @@ export interface Instruction {
   /** Where to uncouple for it, in words and as a fact. */
   uncouple?: string;
   parts?: Uncoupling;
+  /** What may have to be done as well, which the plan cannot know. */
+  caveat?: string;
   /** Where it is done. */
   trackId: TrackId;
   placard?: Placard;

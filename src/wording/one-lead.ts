@@ -14,6 +14,8 @@ const LEAD_TERMS: Terms = {
   outOfReach: 'Not connected',
   firstEnd: 'the lead end',
   bearings: 'The lead is on the left.',
+  leeway: '',
+  counting: '',
   tooFewTracks: 'A job needs two tracks that are connected to the lead',
   noRoom: 'the lead is too short or the tracks too full for cars to move',
 };

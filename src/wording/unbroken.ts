@@ -2,4 +2,4 @@
 export const unbroken = (text: string): string =>
   text
     .replace(/([^\s,.:+]) (?=#?\d|[A-Z]\d*(?:[\s,.]|$))/g, '$1\u00a0')
-    .replace(/(\d) (?=cars?\b)/g, '$1\u00a0');
+    .replace(/(\d) (?=(?:cars?|cm)\b)/g, '$1\u00a0');

@@ -10,6 +10,10 @@ export interface Terms {
   firstEnd: string;
   /** How to hold a diagram against the layout. */
   bearings: string;
+  /** What a sheet's orders take for granted, if anything. */
+  leeway: string;
+  /** What Compare counts, where that is not plain. */
+  counting: string;
   tooFewTracks: string;
   noRoom: string;
 }

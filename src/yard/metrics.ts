@@ -1,9 +1,9 @@
-import { hasTrack, type Layout } from './layout';
+import { hasTrack, lengthOfCars, withoutLoco, type Layout } from './layout';
 import type { Millimetres } from './length';
 import type { Plan } from './plan';
 import { replayPlan } from './replay';
 import { freeOn, trainOf } from './rules';
-import { sameState } from './state';
+import { carsOn, sameState } from './state';
 import { allMet, countMet } from './target';
 
 export interface PlanMetrics {
@@ -59,7 +59,7 @@ export function measurePlan(layout: Layout, plan: Plan): PlanMetrics {
     longestTrainPct: hasTrack(layout, train.trackId) ? null : percentOf(longest, train.room),
     minFree: loads.length ? Math.min(...loads.map(({ length, used }) => length - used)) : 0,
     crowdingPct: percentOf(
-      sum(loads.map(({ used }) => used)),
+      sum(layout.tracks.map(({ id }) => lengthOfCars(layout, withoutLoco(carsOn(end, id))))),
       sum(loads.map(({ length }) => length)),
     ),
     fullestTrackPct: Math.max(0, ...loads.map(({ length, used }) => percentOf(used, length))),

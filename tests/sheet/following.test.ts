@@ -89,6 +89,8 @@ test('a sheet’s words alone bring every car to where the app says it is', () =
   const said = RAILWAYS.flatMap((railway) => SEEDS.flatMap((seed) => followSheets(railway, seed)));
   const wordings = [
     /^Uncouple/,
+    /^On to/,
+    /^If cars/,
     /push it/,
     /push them/,
     /^Leave \d+ cars \(/,

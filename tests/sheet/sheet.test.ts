@@ -39,7 +39,7 @@ describe.each(['full', 'compact'])('the %s sheet', (kind) => {
   test('marks a tight fit, and a plan that needs review', () => {
     const sheetFor = (B) => sheetHtml(makeLayout({ tracks: { A: 100, B } }), plan, kind, 'A4');
     expect(sheetFor(27)).not.toContain('Tight fit');
-    expect(sheetFor(26.9)).toMatch(/Tight fit:\s0.9 cm/);
+    expect(sheetFor(26.9)).toMatch(/Tight fit:\s0.9\scm/);
     expect(sheetFor(20)).toContain('Needs review. Step 1: Track B lacks 6 cm');
   });
 });

@@ -81,17 +81,15 @@ export function makeFollower({ tracks, lengths }, isCoupled) {
 
   function followStep(sentences) {
     const at = sentences.findIndex((sentence) => /^(Left|Right) to /.test(sentence));
-    const [, way, last, by, load] =
-      /^(Left|Right) to (.+?)(?: by (.+?))?(?:, (pu(?:ll|sh)ing .*))?$/.exec(sentences[at]);
+    const [way] = sentences[at].split(' ');
     /** From the left to rear first, and back again. */
     const turn = (row) => (way === 'Right' ? [...row] : [...row].reverse());
-    const line = [turn(under)[0], ...(by ? itemsOf(by) : []), last];
-    line.slice(1).forEach((name, place) => {
-      must(tracks[line[place]][way].includes(name), `No way to ${name}`);
-    });
+    /** The tracks that the train has been sent over so far. */
+    const line = [turn(under)[0]];
     const rowOn = (name) => turn(tracks[name].row);
     const lift = (cars) => {
-      for (const name of line) tracks[name].row = tracks[name].row.filter((v) => !cars.includes(v));
+      for (const track of Object.values(tracks))
+        track.row = track.row.filter((v) => !cars.includes(v));
     };
     const setDown = (name, cars) => {
       lift(cars);
@@ -100,7 +98,6 @@ export function makeFollower({ tracks, lengths }, isCoupled) {
 
     /** Whatever stands on the tracks that the train has reached, rear first. */
     let row = turn(under).flatMap(rowOn);
-    let reached = under.length - 1;
     const holds = (place) => couplings.has(link(row[place], row[place + 1]));
     function train() {
       let [rear, front] = [row.indexOf(LOCOMOTIVE), row.indexOf(LOCOMOTIVE)];
@@ -114,22 +111,25 @@ export function makeFollower({ tracks, lengths }, isCoupled) {
       for (const car of cut) couplings.add(link(car, row[row.indexOf(car) + inwards]));
       must(train().includes(cut[0]), `Out of reach: ${words}`);
     }
-    function driveTo(name) {
-      must(line.includes(name), `${name} is not on the way`);
-      while (reached < line.indexOf(name)) {
+    function driveTo(stop, by) {
+      for (const name of [...(by ? itemsOf(by) : []), stop]) {
+        must(tracks[line.at(-1)][way].includes(name), `No way to ${name}`);
+        line.push(name);
+        if (under.includes(name)) continue;
         must(train().at(-1) === row.at(-1), `${row.at(-1)} is in the way`);
-        row = [...row, ...rowOn(line[++reached])];
+        row = [...row, ...rowOn(name)];
       }
     }
+    const beAt = (name) => must(line.at(-1) === name, `The train is not at ${name}`);
     function leave(words, name, isUnderWay) {
       const cut = cutIn(row, words);
       must(train()[0] === cut[0], `Not the train's rear: ${words}`);
-      if (isUnderWay) driveTo(name);
+      if (isUnderWay) beAt(name);
       couplings.delete(link(cut.at(-1), row[row.indexOf(cut.at(-1)) + 1]));
       lift(train());
       setDown(name, cut);
     }
-    function checkLoad() {
+    function checkLoad(load) {
       const [cars, loco] = [train(), train().indexOf(LOCOMOTIVE)];
       const sides = { pulling: cars.slice(0, loco), pushing: cars.slice(loco + 1) };
       for (const [verb, side] of Object.entries(sides)) {
@@ -139,11 +139,11 @@ export function makeFollower({ tracks, lengths }, isCoupled) {
       }
     }
 
-    let tail = last;
+    let tail;
     const orders = [
       [
         /^Couple to (.+) on (.+) and push (?:it|them) ahead$/,
-        (cars, name) => (driveTo(name), couple(cars)),
+        (cars, name) => (beAt(name), couple(cars)),
       ],
       [/^(?:Couple|Start coupled) to (.+)$/, couple],
       [/^Leave (.+) on (.+)$/, leave],
@@ -155,7 +155,15 @@ export function makeFollower({ tracks, lengths }, isCoupled) {
           couplings.delete(link(a, b));
         },
       ],
-      [/^(?:Left|Right) to /, checkLoad],
+      [
+        /^(?:Left|Right) to (.+?)(?: by (.+?))?(?:, (pu(?:ll|sh)ing .*))?$/,
+        (stop, by, load) => (checkLoad(load), driveTo(stop, by)),
+      ],
+      [/^On to (.+?)(?: by (.+))?$/, driveTo],
+      [
+        /^If cars there are in the way/,
+        () => must(train().at(-1) !== row.at(-1), 'None are there'),
+      ],
       [/^Stop .*, with the tail on (.+)$/, (name) => (tail = name)],
     ];
     sentences.forEach((sentence, place) => {
@@ -163,7 +171,8 @@ export function makeFollower({ tracks, lengths }, isCoupled) {
       obey(...pattern.exec(sentence).slice(1), place > at);
     });
 
-    driveTo(last);
+    const last = line.at(-1);
+    tail ??= last;
     const arriving = row.slice(row.indexOf(train()[0]));
     const covers = line.slice(line.indexOf(tail));
     lift(arriving);

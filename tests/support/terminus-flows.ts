@@ -7,7 +7,7 @@ import { drive, runRound, standing } from './track-plans';
 import { makePlan, target } from './yards';
 
 const STEPS = [
-  'Right to Release by Platform. Pull X. Leave X on Platform.',
+  'Right to Release by Platform. Pull X. On the way, leave X on Platform.',
   'Left to Branch by Loop.',
   'Right to Platform.',
   'Left to Branch. First couple to X. Then pull it.',
@@ -47,8 +47,7 @@ async function branchAndCompare(user) {
   await driveTo(user, 'Loop');
   await user.tap('More');
   await user.tap('All plans');
-  for (const name of ['Plan 1', 'Plan 1 (branch 4)']) await user.tap(`Select ${name}`, 'checkbox');
-  await user.tap('Compare 2');
+  await user.tap('Compare');
   await user.hears('Moves, Plan 1 (branch 4): 5, best');
   await user.hears('Longest train, Plan 1: 28 cm, best');
   await user.hears('Targets met, Plan 1: 2/2, best');
@@ -58,8 +57,9 @@ async function branchAndCompare(user) {
 async function runAcrossRestart(user) {
   await user.tap('Run Plan 1');
   await user.tap('Done, next');
-  await user.sees('Right to Release');
+  await user.sees('Right to Platform');
   await user.sees('Leave on Platform');
+  await user.sees('On to Release');
   await user.tap('Done, next');
   await openPlans(user);
   await user.tap('Run Plan 1');
@@ -77,7 +77,7 @@ async function print(user) {
   await user.readsSheet([
     /Longest train 28 cm/,
     /Left end: Branch Right end: Release/,
-    /Right to Release by Platform, pulling X Leave X on Platform/,
+    /Right to Platform, pulling X Leave X on Platform .*? On to Release/,
     /X to Goods Met/,
   ]);
 }

@@ -164,7 +164,7 @@ test('a plan’s figures leave out a lead that is not there, and room that must 
   const plan = makePlan({ start: standing({ West: '*', Main: 'X' }), moves: RUN_ROUND });
   expect(measurePlan(runRound({ keepClear: ['Loop'] }), plan)).toMatchObject({
     longestTrainPct: null,
-    crowdingPct: 28,
+    crowdingPct: 13,
     isIdle: false,
   });
   expect(measurePlan(runRound(), { ...plan, moves: RUN_ROUND.slice(0, 1) }).isIdle).toBe(true);

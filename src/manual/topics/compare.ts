@@ -5,7 +5,7 @@ export const COMPARE_TOPIC: Topic = {
   title: 'Compare plans',
   icon: 'compare',
   summary:
-    'Tick two or more plans in the list, and tap **Compare**. A star marks the best of each row.',
+    'Tick two or more plans in the list, and tap **Compare**. With only two, there is no need to tick. A star marks the best of each row.',
   sections: [
     {
       heading: 'Less is better',
@@ -15,7 +15,7 @@ export const COMPARE_TOPIC: Topic = {
         '**Cars moved**: the cars pulled, added up over the steps. Pushing them does not count again. On a track plan, each car that a step takes to another track.',
         '**Peak lead use**: the most that ever stands on the lead, with the locomotive if it counts.',
         '**Longest train** takes its place on a track plan: the locomotive, with the cars that one step takes to another track.',
-        '**Crowding %**: how much of all the yard’s track is taken at the end. Tracks to be kept clear do not count.',
+        '**Crowding %**: how much of all the yard’s track the cars take at the end. Tracks to be kept clear do not count.',
         '**Fullest track %**: the same, for the fullest track.',
       ],
     },

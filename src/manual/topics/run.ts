@@ -19,9 +19,10 @@ export const RUN_TOPIC: Topic = {
     {
       heading: 'Orders on a track plan',
       points: [
-        'Do them from the top down. What stands above the arrow comes before the train moves.',
+        'Do them from the top down. Each arrow takes the train as far as its next stop.',
         'Left and right are as the drawing shows them, so flip it to match where you stand.',
         'Cars that no order names stay where they are: stop beside them, without coupling.',
+        'Leave cars anywhere on their track, clear of its turnouts. If they are in the way later, push them along it.',
         '**Stop across the turnout**: the train is too long for its track. Go to the far end, and leave the turnout as it is set.',
       ],
     },

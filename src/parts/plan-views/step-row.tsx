@@ -6,7 +6,7 @@ import { Touchable } from '@/ui/touchable';
 
 export interface StepWords {
   title: string;
-  /** The rest of the sentence that the title begins. */
+  /** The rest of the sentence that the title begins, or the orders that follow it. */
   route?: string;
   fault?: string;
 }
@@ -38,6 +38,7 @@ interface StepRowProps extends StepWords {
 export const StepRow = memo(function StepRow(props: StepRowProps): ReactElement {
   const { title, route, fault, index, height, isSelected, onSelect } = props;
   const styles = useStyles();
+  const hasOrdersBelow = title.endsWith('.');
   const sentence = route ? `${title} ${route}` : title;
   return (
     <Touchable
@@ -48,7 +49,7 @@ export const StepRow = memo(function StepRow(props: StepRowProps): ReactElement 
     >
       <Text variant="button">{title}</Text>
       {route ? (
-        <Text variant="bar" tone={isSelected ? 'ink' : 'muted'}>
+        <Text variant="bar" tone={isSelected || hasOrdersBelow ? 'ink' : 'muted'}>
           {route}
         </Text>
       ) : null}

@@ -107,7 +107,7 @@ function Compare({ layout, plans }: { layout: Layout; plans: readonly Plan[] }):
           </View>
         </ScrollView>
         <Text variant="small" tone="muted">
-          {`★ marks the best of each row.${unstarred.length > 0 ? ` A plan that ${unstarred.join(' or ')} gets none.` : ''}`}
+          {`★ marks the best of each row.${unstarred.length > 0 ? ` A plan that ${unstarred.join(' or ')} gets none.` : ''} ${termsFor(layout).counting}`.trimEnd()}
         </Text>
         {differences.length > 0 && (
           <Banner

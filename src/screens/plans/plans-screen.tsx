@@ -32,11 +32,12 @@ function Plans({ layout }: { layout: Layout }): ReactElement {
     [],
   );
   const selected = entries.map(({ id }) => id).filter((id) => ticked.includes(id));
+  const compared = entries.length === 2 ? entries.map(({ id }) => id) : selected;
   const setUpPlan = (): void => router.push(routes.newPlan(layout.id));
   const compare = (): void =>
-    selected.length < 2
+    compared.length < 2
       ? showProblem('Tick two or more plans to compare them')
-      : router.push(routes.compare(selected));
+      : router.push(routes.compare(compared));
 
   return (
     <Screen

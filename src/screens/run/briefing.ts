@@ -59,9 +59,9 @@ function ordersAt(layout: Layout, plan: Plan, place: RunPlace): Briefing {
         orders: ordersOf(
           layout,
           plan,
-        )(place.done).map(({ action, uncouple, parts, placard }) => ({
+        )(place.done).map(({ action, uncouple, caveat, parts, placard }) => ({
           action,
-          detail: uncouple,
+          detail: uncouple ?? caveat,
           parts,
           placard,
         })),

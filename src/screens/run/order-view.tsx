@@ -38,8 +38,15 @@ function PlainOrder({ layout, action, detail, parts }: OrderProps): ReactElement
   );
 }
 
+const Detail = ({ text }: { text?: string }): ReactElement | null =>
+  text ? (
+    <Text variant="bar" tone="muted">
+      {text}
+    </Text>
+  ) : null;
+
 /** Which way to go, larger than all else. */
-function Direction({ title, text, arrow }: Placard): ReactElement {
+function Direction({ title, text, arrow, detail }: Placard & Pick<Order, 'detail'>): ReactElement {
   const styles = useStyles();
   const isTall = useIsTall();
   return (
@@ -54,6 +61,7 @@ function Direction({ title, text, arrow }: Placard): ReactElement {
       <Fill>
         <Heading variant={isTall ? 'display' : 'title'}>{title}</Heading>
         {text ? <Text variant={isTall ? 'button' : 'bar'}>{unbroken(text)}</Text> : null}
+        <Detail text={detail} />
       </Fill>
     </Row>
   );
@@ -73,11 +81,7 @@ function Task({ layout, placard, detail }: OrderProps & { placard: Placard }): R
           {placard.title}
         </Heading>
         <Text variant={isTall ? 'button' : 'barStrong'}>{unbroken(placard.text)}</Text>
-        {detail ? (
-          <Text variant="bar" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Detail text={detail} />
       </Fill>
     </Row>
   );
@@ -86,7 +90,11 @@ function Task({ layout, placard, detail }: OrderProps & { placard: Placard }): R
 export function OrderView(props: OrderProps): ReactElement {
   const { placard } = props;
   if (!placard) return <PlainOrder {...props} />;
-  return placard.arrow ? <Direction {...placard} /> : <Task {...props} placard={placard} />;
+  return placard.arrow ? (
+    <Direction {...placard} detail={props.detail} />
+  ) : (
+    <Task {...props} placard={placard} />
+  );
 }
 
 const useStyles = makeStyles(({ colors }) => ({

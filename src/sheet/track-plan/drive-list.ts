@@ -15,8 +15,12 @@ export function driveList(layout: Layout, plan: Plan): ListForm {
     headings: markup`<th class="cut">Orders</th><th class="length">Train</th>`,
     rowFor(step, index) {
       const orders = ordersAt(index);
-      const sentences = orders.map((order) => markup`${actionOf(order)}. `);
-      const words = orders.map(({ action }) => action).join('. ');
+      const sentences = orders.map(
+        (order) => markup`${actionOf(order)}. ${!!order.caveat && `${order.caveat}. `}`,
+      );
+      const words = orders
+        .flatMap(({ action, caveat }) => (caveat ? [action, caveat] : action))
+        .join('. ');
       return {
         cells: markup`<td class="words">${sentences}</td><td class="length">${cm(lengthOfTrain(layout, step))}</td>`,
         height: heightOf(words, TEXT_WIDTH - 3 * END_COLUMN),

@@ -1,8 +1,16 @@
 /** The words for a drive. */
-import { asSeen, LOCO, opposite, type CarId, type Layout, type Side } from '@/yard/layout';
+import {
+  asSeen,
+  LOCO,
+  opposite,
+  type CarId,
+  type Layout,
+  type Side,
+  type TrackId,
+} from '@/yard/layout';
 import type { Step } from '@/yard/step';
 import { joinedAt } from '@/yard/track-plan/joins';
-import { tasksOf, type Task } from '@/yard/track-plan/tasks';
+import { mayLackRoom, tasksOf, type Task } from '@/yard/track-plan/tasks';
 import { facing } from '@/yard/track-plan/train';
 import { carInOrder, describeUncoupling, labelInOrder } from '../instruction';
 import type { Instruction, NameCar } from '../instruction';
@@ -32,7 +40,7 @@ function nameCut({ layout, name }: Context, carIds: readonly CarId[]): string {
 /** "pulling X and pushing 3 cars" */
 export function describeLoad(
   { layout, name }: Context,
-  task: Extract<Task, { kind: 'drive' }>,
+  task: Extract<Task, { pulled: CarId[] }>,
   [pull, push]: [string, string],
 ): string {
   const label = name === carInOrder ? labelInOrder : name;
@@ -47,13 +55,12 @@ export function describeLoad(
   return listOf([...clause(pull, task.pulled), ...clause(push, task.pushed)]);
 }
 
-/** ["Right to East", "by Main"] */
-export function describeWay(layout: Layout, { legs, to }: Step): [where: string, by: string] {
-  const { direction, tracks } = legs[0]!;
-  const by = listOf(tracks.slice(1, -1).map((id) => trackTitle(layout, id)));
-  const side = SIDE_NAMES[asSeen(layout, direction)];
-  return [`${side} to ${trackTitle(layout, to)}`, by && `by ${by}`];
-}
+export const describeHeading = (layout: Layout, direction: Side, to: TrackId): string =>
+  `${SIDE_NAMES[asSeen(layout, direction)]} to ${trackTitle(layout, to)}`;
+
+/** "by Main and Throat", or nothing. */
+export const describeVia = (layout: Layout, trackIds: readonly TrackId[]): string =>
+  trackIds.length > 0 ? `by ${listOf(trackIds.map((id) => trackTitle(layout, id)))}` : '';
 
 export function instructionFor(context: Context, task: Task): Instruction {
   const { layout, step, name } = context;
@@ -68,14 +75,20 @@ export function instructionFor(context: Context, task: Task): Instruction {
   });
 
   switch (task.kind) {
-    case 'drive': {
-      const [title, by] = describeWay(layout, step);
-      const text = [by, describeLoad(context, task, ['pulling', 'pushing'])]
-        .filter(Boolean)
-        .join(', ');
-      const train = [...task.pulled].reverse().concat(LOCO, task.pushed);
-      const said = say(text ? `${title}${by ? '' : ','} ${text}` : title, title, text, train);
-      return { ...said, placard: { ...said.placard, arrow } };
+    case 'drive':
+    case 'drive-on': {
+      const isFirst = task.kind === 'drive';
+      const title = isFirst ? describeHeading(layout, direction, trackId) : `On to ${track}`;
+      const by = describeVia(layout, task.by);
+      const load = isFirst && describeLoad(context, task, ['pulling', 'pushing']);
+      const text = [by, load].filter(Boolean).join(', ');
+      const said = say(text ? `${title}${by ? '' : ','} ${text}` : title, title, text);
+      const needsRoom = trackId === step.to && mayLackRoom(layout, step);
+      return {
+        ...said,
+        placard: { ...said.placard, arrow },
+        caveat: needsRoom ? 'If cars there are in the way, push them along' : undefined,
+      };
     }
     case 'start':
     case 'couple':

@@ -34,6 +34,9 @@ export const TRACK_PLAN_WORDS: Words = {
     outOfReach: 'Not joined',
     firstEnd: 'the left',
     bearings: 'Left and right are as drawn here.',
+    leeway:
+      'Leave cars anywhere on their track, clear of its turnouts. A later step may push them along it.',
+    counting: 'Cars moved and Longest train count only cars that a step takes to another track.',
     tooFewTracks: 'A job needs two joined tracks where cars may be left',
     noRoom: 'the tracks are too short or too full for cars to move',
   },
@@ -44,8 +47,8 @@ export const TRACK_PLAN_WORDS: Words = {
     ...layout.tracks.map((track) => measure(layout, track)),
   ],
   phrasesFor,
-  headingFor: (layout, { from, to }) =>
-    `from ${trackTitle(layout, from)} to ${trackTitle(layout, to)}`,
+  headingFor: (layout, { legs, from, to }) =>
+    `from ${trackTitle(layout, legs[0]?.tracks[0] ?? from)} to ${trackTitle(layout, to)}`,
   describeWorking,
   instructionsFor,
   describeTrainLength: (layout, step) => `Train: ${cm(lengthOfTrain(layout, step))}`,
