@@ -20,7 +20,7 @@ const jobOf = (yard: Yard, carId: CarId, trackId: TrackId): Job => ({
 });
 
 /** The plain causes for which a car cannot be left on a track. They take no search. */
-export function whyNotSend(yard: Yard, carId: CarId, trackId: TrackId): Obstacle[] {
+function whyNotSend(yard: Yard, carId: CarId, trackId: TrackId): Obstacle[] {
   if (carId !== LOCO && trackOf(yard.layout, trackId).keepClear)
     return [{ kind: 'keep-clear', trackId, carIds: [carId] }];
   return findObstacles(jobOf(yard, carId, trackId));

@@ -61,10 +61,13 @@ export function describeObstacle(layout: Layout, obstacle: Obstacle): string {
     case 'keep-clear':
       return `${cars(...obstacle.carIds)} cannot be left on ${trackTitle(layout, obstacle.trackId)}, which must be kept clear`;
     case 'stranded': {
-      const { carId, trackId, endsOn, mustGetAway } = obstacle;
+      const { carId, trackId, endsOn, mustGetAway, cannotRunRound } = obstacle;
       const ending = endsOn === null ? '' : ` and end on ${trackTitle(layout, endsOn)}`;
-      const car = `car ${carLabel(layout, carId)} on ${trackTitle(layout, trackId)}`;
-      return `Even with no other cars in the way, the locomotive cannot put ${car}${mustGetAway ? ' and get away' : ending}`;
+      const aim = `on ${trackTitle(layout, trackId)}${mustGetAway ? ' and get away' : ending}`;
+      const car = `car ${carLabel(layout, carId)}`;
+      return cannotRunRound
+        ? `The locomotive has no way to run round ${car}, so it cannot put it ${aim}`
+        : `The tracks are too short for the locomotive to put ${car} ${aim}, even with no other cars about`;
     }
     default:
       return describeLeadObstacle(layout, obstacle);

@@ -3,7 +3,7 @@ import { extraLength, isLayoutChange, type Change, type Remedy } from '@/yard/ru
 import { carLabel } from './names';
 import { cm } from './numbers';
 import { CARS_MAY_WAIT, CARS_MAY_WAIT_NOW, describeLeadChange } from './one-lead';
-import { trackInSentence } from './rules';
+import { describeEnd, trackInSentence } from './rules';
 
 function describeChange(layout: Layout, change: Change): string {
   switch (change.kind) {
@@ -13,6 +13,10 @@ function describeChange(layout: Layout, change: Change): string {
     }
     case 'drop-target':
       return `drop the target of car ${carLabel(layout, change.carId)}`;
+    case 'join': {
+      const [track, next] = [change.trackId, change.next].map((id) => trackInSentence(layout, id));
+      return `make a run-round by joining ${describeEnd(layout, change.side, change.trackId)} of ${track} to ${next}`;
+    }
     case 'allow-cars':
       return `allow cars to be left on ${trackInSentence(layout, change.trackId)}`;
     case 'end-anywhere':

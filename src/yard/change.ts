@@ -1,4 +1,4 @@
-import { LOCO, type CarId, type Layout, type Track, type TrackId } from './layout';
+import { LOCO, type CarId, type Layout, type Side, type Track, type TrackId } from './layout';
 import type { Millimetres } from './length';
 import type { Job } from './target';
 import { LEAD, placeOf } from './one-lead/places';
@@ -7,6 +7,8 @@ import { LEAD, placeOf } from './one-lead/places';
 export type LayoutChange =
   | { kind: 'lengthen'; trackId: TrackId; length: Millimetres }
   | { kind: 'connect'; trackId: TrackId }
+  /** The end of the track on this side, now a buffer, leads on to `next`. */
+  | { kind: 'join'; trackId: TrackId; side: Side; next: TrackId }
   /** The track is no longer to be kept clear. */
   | { kind: 'allow-cars'; trackId: TrackId };
 
@@ -40,6 +42,12 @@ function applyChange(job: Job, change: Change): Job {
     }
     case 'connect':
       return { ...job, layout: withTrack(layout, change.trackId, { connected: true }) };
+    case 'join': {
+      const { trackId, side, next } = change;
+      const join =
+        side === 'right' ? { left: trackId, right: next } : { left: next, right: trackId };
+      return { ...job, layout: { ...layout, joins: [...(layout.joins ?? []), join] } };
+    }
     case 'allow-cars':
       return { ...job, layout: withTrack(layout, change.trackId, { keepClear: undefined }) };
     case 'end-anywhere':

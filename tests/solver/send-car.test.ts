@@ -73,6 +73,19 @@ test.each([
   expect(end).toMatchObject(standing({ [trackId]: carId }));
 });
 
+test('no other car is left on the track with it', () => {
+  const layout = makeTrackPlan({
+    loco: 18,
+    tracks: { Approach: 90, Platform: 70, Loop: 70, Release: 35, Coal: 45 },
+    joins: 'Approach-Platform Approach-Loop Platform-Release Loop-Release Approach-Coal',
+    keepClear: ['Approach'],
+    cars: { W: [15, 0], X: [15, 0], Y: [15, 0], Z: [15, 0] },
+  });
+  const { moves, end } = send(yardOf(layout, { Platform: '* Y Z X', Coal: 'W' }), 'X', 'Coal');
+  expect(moves).toHaveLength(3);
+  expect(carsOn(end, 'Coal')).toEqual(['X', 'W']);
+});
+
 test('the locomotive itself can be sent', () => {
   const { moves } = send(yardOf(station, { Mill: '*', Main: 'X' }), LOCO, 'East');
   expect(moves).toEqual([drive('left', 'Mill West'), drive('right', 'West Loop East')]);
@@ -87,7 +100,7 @@ test.each([
   ],
   [
     { joins: 'West-Main West-Loop' },
-    'Even with no other cars in the way, the locomotive cannot put car X on Loop and get away',
+    'The locomotive has no way to run round car X, so it cannot put it on Loop and get away',
   ],
 ])('a refusal has its cause: %j', (fields, words) => {
   const layout = runRound(fields);

@@ -170,7 +170,22 @@ describe('an impossible job', () => {
     const layout = runRound({ joins: 'West-Main West-Loop' });
     const job = jobOf(layout, { West: 'X *' }, to('X', 'Loop'), to(LOCO, 'West'));
     expect(causesOf(job)).toEqual([
-      'Even with no other cars in the way, the locomotive cannot put car X on Loop and end on West',
+      'The locomotive has no way to run round car X, so it cannot put it on Loop and end on West',
     ]);
+  });
+
+  test('may be mended by the join that makes a run-round', () => {
+    const layout = runRound({ joins: 'West-Main West-Loop Main-East' });
+    const job = jobOf(layout, { West: 'X *' }, to('X', 'Loop'), to(LOCO, 'West'));
+    expect(remediesOf(job)[0]).toBe('Make a run-round by joining the right end of Loop to East');
+  });
+
+  test('may have a run-round that is too short', () => {
+    const layout = runRound({ tracks: { West: 30, Main: 40, Loop: 40, East: 12 } });
+    const job = jobOf(layout, { West: 'X *' }, to('X', 'Loop'), to(LOCO, 'West'));
+    expect(causesOf(job)).toEqual([
+      'The tracks are too short for the locomotive to put car X on Loop and end on West, even with no other cars about',
+    ]);
+    expect(remediesOf(job)[0]).toBe('Make East 3 cm longer (15 cm)');
   });
 });

@@ -4,10 +4,11 @@ import type { Layout } from '@/yard/layout';
 const RANKS: Record<Change['kind'], number> = {
   lengthen: 0,
   connect: 1,
-  'allow-cars': 2,
-  'let-cars-wait': 3,
-  'end-anywhere': 4,
-  'drop-target': 5,
+  join: 2,
+  'allow-cars': 3,
+  'let-cars-wait': 4,
+  'end-anywhere': 5,
+  'drop-target': 6,
 };
 export const MOST_OF_A_KIND = 3;
 

@@ -31,7 +31,7 @@ const MOST_LAYERS = 255;
 const FAR = 20;
 
 /** The nodes where a car has reached its track, and the locomotive one of the `endings`. */
-function goalsOf({ spots, nodeOf }: Sketch, track: Place, endings: Place[]): number[] {
+export function goalsOf({ spots, nodeOf }: Sketch, track: Place, endings: Place[]): number[] {
   return endings.flatMap((ending) => {
     const inTrain = [LEFT, RIGHT].filter((side) => side !== ending.front);
     const finalSpots = ending === track ? inTrain.map((side) => spots - 2 + side) : [track.index];

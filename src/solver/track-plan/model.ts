@@ -59,9 +59,7 @@ export function* makeModel(job: Job, errand: Errand = errandOf(job)): Generator<
     makeProofSpace: (visitor) => makeProofSpace(railway, single, visitor),
     makeGuide: (random) => makeGuide(railway, single, random),
     tidy: (plan) => trimOverruns(shop, plan),
-    *findHiddenObstacles() {
-      return findStranded(yard, single);
-    },
+    findHiddenObstacles: () => findStranded(yard, single),
     readMove(move) {
       if (move === STAND_STILL) return null;
       const line = placesOf(moves.lineOf(move)).map(({ id }) => id);

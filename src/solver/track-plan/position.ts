@@ -112,6 +112,10 @@ function labourOf({ home, fondness, track }: CarClass, from: Place, to: Place): 
   return 1 + (from.index === home ? fondness : 0) - refund;
 }
 
+/** Such a car is better kept in the train than left astray, above all where others are sent. */
+const litterOf = ({ home, fondness, track }: CarClass, on: Place): number =>
+  track !== NONE || on.index === home ? 0 : fondness * (on.targets.length > 0 ? 0.75 : 0.25);
+
 /** Between equals, the shorter run is better. */
 const EACH_TRACK = 1 / 64;
 
@@ -124,7 +128,10 @@ export function handlingOf({ moves, rows }: Workshop, position: Position, move: 
   let behind = position.sides[1 - line.heading]!;
   let handling = EACH_TRACK * line.count;
   function carry(row: Row, count: number, from: Place, to: Place): Row {
-    for (; count > 0; count--, row = row.rest) handling += labourOf(row.last, from, to);
+    for (; count > 0; count--, row = row.rest) {
+      handling += labourOf(row.last, from, to);
+      if (to !== line.place) handling += litterOf(row.last, to);
+    }
     return row;
   }
   places.forEach((place, along) => {

@@ -18,12 +18,14 @@ export interface Sketch {
   sources: number[][];
 }
 
-export function* makeSketch({ places, classes, locoLength }: Yard): Generator<void, Sketch> {
+export function* makeSketch(yard: Yard, ignoresLengths = false): Generator<void, Sketch> {
+  const { places, classes } = yard;
   const tracks = places.length;
   const spots = tracks + 2;
   const size = spots * 2 * tracks;
   const wanted = classes.filter(({ track }) => track !== NONE);
-  const carLength = wanted.reduce((least, { length }) => Math.min(least, length), Infinity);
+  const carLength = ignoresLengths ? 0 : Math.min(...wanted.map(({ length }) => length));
+  const locoLength = ignoresLengths ? 0 : yard.locoLength;
   const fits = new Array<number>(size).fill(0);
   const sources = fits.map((): number[] => []);
   const counter = { work: 0 };

@@ -1,28 +1,46 @@
-import { LOCO } from '@/yard/layout';
+import { LOCO, type CarId } from '@/yard/layout';
 import type { Obstacle } from '@/yard/rules';
-import { carsOn } from '@/yard/state';
+import { positionOf } from '@/yard/state';
 import { targetsByCar } from '@/yard/target';
 import { coveredTracks, vehiclesOfTrain } from '@/yard/track-plan/train';
-import type { SingleCars } from './distances';
-import { NEVER } from './sketch';
+import { goalsOf, type SingleCars } from './distances';
+import { findDistances, makeSketch, NEVER, type Distances } from './sketch';
 import { LEFT, RIGHT, type Yard } from './yard';
 
-/** The cars that could not be brought to their tracks even if each were alone. */
-export function findStranded(yard: Yard, { stride, toFinish }: SingleCars): Obstacle[] {
-  const { job, errand, places, placeOf, classOf } = yard;
+const MOST_NAMED = 5;
+
+/** Cars that could not be brought to their tracks even if each were alone. */
+export function* findStranded(yard: Yard, single: SingleCars): Generator<void, Obstacle[]> {
+  const { job, errand, places, placeOf } = yard;
   const covered = coveredTracks(job.state).map((id) => placeOf.get(id)!.index);
   const setOffs = [2 * covered[0]! + RIGHT, 2 * covered[covered.length - 1]! + LEFT];
   const train = vehiclesOfTrain(job.state);
+
+  function isStranded(carId: CarId, table: Distances): boolean {
+    const side = train.indexOf(carId) < train.indexOf(LOCO) ? LEFT : RIGHT;
+    const spot = train.includes(carId)
+      ? places.length + side
+      : placeOf.get(positionOf(job.state, carId)!.trackId)!.index;
+    return setOffs.every((loco) => table[spot * single.stride + loco] === NEVER);
+  }
+
+  const stranded = places.flatMap(({ index, id, targets }) => {
+    const table = single.toFinish[index];
+    const hasToCome = (carId: CarId): boolean => positionOf(job.state, carId)!.trackId !== id;
+    return table ? targets.filter(({ carId }) => hasToCome(carId) && isStranded(carId, table)) : [];
+  });
+  if (stranded.length === 0) return [];
+
+  const roomy = yield* makeSketch(yard, true);
+  const endings = places.filter(({ mayEnd }) => mayEnd);
   const endsOn = targetsByCar(job.targets).get(LOCO)?.trackId ?? null;
-  return places.flatMap(({ id, index }) =>
-    carsOn(job.state, id).flatMap((carId): Obstacle[] => {
-      const track = classOf.get(carId)?.track ?? index;
-      const side = train.indexOf(carId) < train.indexOf(LOCO) ? LEFT : RIGHT;
-      const spot = covered.includes(index) ? places.length + side : index;
-      const table = track === index ? undefined : toFinish[track];
-      if (!table || setOffs.some((loco) => table[spot * stride + loco] !== NEVER)) return [];
-      const trackId = places[track]!.id;
-      return [{ kind: 'stranded', carId, trackId, endsOn, mustGetAway: errand.isGetaway }];
-    }),
-  );
+  const obstacles: Obstacle[] = [];
+  for (const { carId, trackId } of stranded.slice(0, MOST_NAMED)) {
+    const table = findDistances(roomy, [goalsOf(roomy, placeOf.get(trackId)!, endings)]);
+    const cannotRunRound = isStranded(carId, table);
+    const mustGetAway = errand.isGetaway;
+    obstacles.push({ kind: 'stranded', carId, trackId, endsOn, mustGetAway, cannotRunRound });
+    yield;
+  }
+  return obstacles;
 }

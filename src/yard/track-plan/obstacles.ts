@@ -16,6 +16,8 @@ export type PlanObstacle =
       trackId: TrackId;
       endsOn: TrackId | null;
       mustGetAway: boolean;
+      /** No longer tracks would help: it has no way to get to the car's other end. */
+      cannotRunRound: boolean;
     };
 
 function findUnjoined(job: Survey, linked: ReadonlySet<TrackId>): Obstacle[] {
