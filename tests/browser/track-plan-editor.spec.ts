@@ -62,3 +62,11 @@ test('a plan that is only drawn outlasts a restart, and is measured with Next al
     ['Main, 40', 'Down, 30', 'Up, 35', 'Loop, 42'].map((each) => `Track ${each}`),
   );
 });
+
+test('on a phone held sideways, the drawing and its tools stay in view', async ({ page, user }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.goto('/layout');
+  for (const button of ['Draw a track plan', 'Add a loop', 'Spur right']) await user.tap(button);
+  for (const name of [track('Main'), track('Spur'), 'Flip the drawing', 'Spur right'])
+    await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 0.9 });
+});

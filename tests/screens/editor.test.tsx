@@ -5,7 +5,7 @@ import { renderApp, runningLibrary, seed, settle } from '../support/jest/app';
 import { items } from '../support/jest/kv-store';
 import { user } from '../support/jest/user';
 import { makeTrackPlan, runRound, standing } from '../support/track-plans';
-import { crowdedYard, makeLayout, makePlan } from '../support/yards';
+import { crowdedYard, makeLayout, makePlan, move } from '../support/yards';
 
 async function edit(layout = makeLayout()) {
   await seed({ layout });
@@ -214,4 +214,29 @@ test('a track plan takes no join past the limit', async () => {
   await edit(makeTrackPlan({ tracks, joins }));
   await user.tap('Extend left');
   await user.sees('A layout holds 400 joins at most');
+});
+
+test('a refused Save marks what was blank then, and not a row that is added later', async () => {
+  await edit();
+  await user.tap('Add track');
+  await user.tap('Save');
+  await user.tap('Add track');
+  expect(countOf('Enter a name')).toBe(1);
+});
+
+test('plans that a change would break are named before it is saved, but none already broken', async () => {
+  const moves = [move('A', 'B', 'X', 'Y')];
+  const plans = [
+    makePlan({ moves }),
+    makePlan({ id: 'late', name: 'Late', moves }),
+    makePlan({ id: 'idle', name: 'Idle' }),
+    makePlan({ id: 'broken', name: 'Broken', moves: [move('A', 'B', 'X', 'Y', 'Z')] }),
+  ];
+  await seed({ layout: makeLayout({ lead: 45 }), plans });
+  await renderApp('/layout?id=layout');
+  await user.fill('Track 2 length', '20');
+  await user.sees(/” and 1 other plan will need review\. Step 1: Track B lacks 6.cm$/);
+  await user.fill('Track 2 length', '26');
+  await settle(1000);
+  expect(countOf(/will need review/)).toBe(0);
 });

@@ -2,7 +2,7 @@
 import { car, importPlan, startPlan, track } from './drivers';
 import { enterTerminus } from './enter-terminus';
 import { drive, runRound, standing } from './track-plans';
-import { makeLayout, makePlan, target } from './yards';
+import { makeLayout, makePlan, move, target } from './yards';
 
 async function openEditor(user, name) {
   await user.relaunch();
@@ -41,6 +41,7 @@ export const EDITOR_FLOWS = {
     await user.sees('It is used by “Morning local”.');
     await user.tap('OK');
     await user.tap('Left end: remove the join to West');
+    await user.sees(/^“Morning local” will need review\. Step 1: /);
     await user.tap('Plans');
     await user.tap(/Needs review/);
     await user.tap('Edit layout');
@@ -49,6 +50,20 @@ export const EDITOR_FLOWS = {
     await user.tap('Loop');
     await user.tap('Save');
     await user.hears(/^Locomotive, .*Loop/);
+  },
+
+  async 'the home screen leads back to a run that is part done'(user) {
+    const moves = [move('A', 'B', 'X'), move('A', 'B', 'Y')];
+    await importPlan(user, { layout: makeLayout(), plans: [makePlan({ moves })] });
+    await user.relaunch('/run?plan=plan');
+    for (let done = 0; done < 2; done++) await user.tap('Done, next');
+    await user.relaunch();
+    await user.sees('“Morning local” is at step 2 of 2.');
+    await user.tap('Resume run');
+    await user.tap('Done, next');
+    await user.tap('Close');
+    await user.hears(/^Mill Yard, /);
+    await user.hearsOnly(/^Resume run/, []);
   },
 
   async 'a one-lead yard is copied as a track plan, with its cars where they stood'(user) {

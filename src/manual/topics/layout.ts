@@ -67,7 +67,7 @@ export const LAYOUT_TOPIC: Topic = {
     },
     {
       heading: 'If the layout has plans',
-      text: 'A change that breaks a plan marks it **Needs review**. The plan keeps all its steps, and is well again once the layout fits it.',
+      text: 'A change that would break a plan is pointed out above **Save**. Once saved, it marks the plan **Needs review**. The plan keeps all its steps, and is well again once the layout fits it.',
     },
   ],
   related: ['track-plan', 'import', 'jmri', 'plans'],

@@ -25,6 +25,7 @@ export const START_TOPIC: Topic = {
         'Tap a layout to edit it, or **Plans** beside it to see its plans.',
         'Its three dots hold **Edit layout**, **Share layout** and **Delete**.',
         'A swipe to the left deletes it too. You are asked first, and told which plans go with it.',
+        '**Resume run** shows at the top while the plan that you last ran is part done.',
         '**Import** reads a spreadsheet, JMRI’s files or a backup. **Back up** saves all your work to a file.',
       ],
     },

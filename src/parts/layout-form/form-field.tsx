@@ -8,8 +8,8 @@ import { useHasPaused } from './use-pause';
 export interface Form {
   register(key: string, input: TextInputInstance | null): void;
   focusAfter(key: string): void;
-  /** After a refused save, blank fields show their errors too. */
-  isChecked: boolean;
+  /** The fields that held up a save. They show their errors even while blank. */
+  refused: ReadonlySet<string>;
 }
 
 export const FormContext = createContext<Form | null>(null);
@@ -46,7 +46,7 @@ export function useFormField(
     ...field,
     ...(isLength && TYPED_OVER),
     ref: (input) => form?.register(name, input),
-    error: form?.isChecked || isDue ? error : null,
+    error: form?.refused.has(name) || isDue ? error : null,
     onChangeText(text) {
       setTypedIn(true);
       field.onChangeText(text);

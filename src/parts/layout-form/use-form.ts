@@ -16,12 +16,22 @@ function focusOn(input: TextInputInstance | undefined, { isNext }: Wanted): void
     (input as unknown as Element | undefined)?.scrollIntoView({ block: 'center' });
 }
 
-/** Moves the focus between fields. `goTo` also takes a field that the next render will add. */
+export interface Focus {
+  form: Form;
+  wanted: Wanted | undefined;
+  /** Also takes a field that the next render will add. */
+  goTo(key: string): void;
+  /** Marks the fields that need mending, and goes to the first. False when there are none. */
+  refuse(keys: readonly string[]): boolean;
+}
+
+/** Moves the focus between fields. */
 export function useForm(
   order: () => readonly string[],
-  isChecked: boolean,
+
   firstKey?: string,
-): { form: Form; wanted: Wanted | undefined; goTo(key: string): void } {
+): Focus {
+  const [refused, setRefused] = useState<ReadonlySet<string>>(new Set());
   const [inputs] = useState(() => new Map<string, TextInputInstance>());
   const [wanted, setWanted] = useState<Wanted | undefined>(
     firstKey ? { key: firstKey } : undefined,
@@ -33,7 +43,7 @@ export function useForm(
   useEffect(() => wanted && focusOn(inputs.get(wanted.key), wanted), [wanted, inputs]);
   const form = useMemo(
     (): Form => ({
-      isChecked,
+      refused,
       register: (key, input) => void (input ? inputs.set(key, input) : inputs.delete(key)),
       focusAfter(key) {
         const keys = latestOrder.current();
@@ -42,7 +52,14 @@ export function useForm(
         else inputs.get(key)?.blur();
       },
     }),
-    [inputs, isChecked],
+    [inputs, refused],
   );
-  return { form, wanted, goTo: (key) => setWanted({ key }) };
+  const goTo = (key: string): void => setWanted({ key });
+  function refuse(keys: readonly string[]): boolean {
+    if (keys[0] === undefined) return false;
+    setRefused(new Set(keys));
+    goTo(keys[0]);
+    return true;
+  }
+  return { form, wanted, goTo, refuse };
 }

@@ -32,7 +32,7 @@ export function TypedLengths({ preview, table }: { preview: Preview; table: Tabl
   const { subject, columns } = table.settled;
   const types = typesIn(table);
   const ids = [lengthKey(), ...types.map(({ id }) => id)];
-  const { form, wanted } = useForm(() => ids.map((id) => fieldKey(id, 'cm')), false);
+  const { form, wanted } = useForm(() => ids.map((id) => fieldKey(id, 'cm')));
   function field(id: string) {
     const value = answers.lengths?.[id] ?? '';
     const length = parseLength(value);

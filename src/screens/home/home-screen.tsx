@@ -18,6 +18,7 @@ import { DamageBanner } from './damage-banner';
 import { KeepingNotice } from './keeping-notice';
 import { LayoutRow } from './layout-row';
 import { ReadyMadeYards, useAddReadyMade } from './ready-made-yards';
+import { RunNotice } from './run-notice';
 
 const createLayout = (): void => router.push(routes.newLayout());
 
@@ -70,6 +71,7 @@ export function HomeScreen(): ReactElement {
         ListHeaderComponent={
           <>
             <DamageBanner />
+            <RunNotice />
             <DraftNotice
               draftKey={draftKeys.layout()}
               text="A new layout is not saved yet."

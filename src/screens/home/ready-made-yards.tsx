@@ -7,6 +7,7 @@ import { routes } from '@/parts/navigation/routes';
 import { useLibrary } from '@/storage/hooks';
 import { Button } from '@/ui/button';
 import { Fill } from '@/ui/card';
+import { Dialog } from '@/ui/dialog';
 import { Column } from '@/ui/screen';
 import { Heading, Text } from '@/ui/text';
 import { makeStyles, RADIUS, SPACE } from '@/ui/theme';
@@ -26,7 +27,7 @@ export function useAddReadyMade(): (yard: ReadyMadeYard) => void {
   };
 }
 
-function YardCard({ yard }: { yard: ReadyMadeYard }): ReactElement {
+function YardCard({ yard, onChosen }: { yard: ReadyMadeYard; onChosen?(): void }): ReactElement {
   const styles = useStyles();
   const add = useAddReadyMade();
   const { layout, plan } = useMemo(() => yard.build(newStamp), [yard]);
@@ -34,7 +35,10 @@ function YardCard({ yard }: { yard: ReadyMadeYard }): ReactElement {
     <Touchable
       label={`Add ${yard.name}. ${yard.blurb}`}
       style={styles.card}
-      onPress={() => add(yard)}
+      onPress={() => {
+        onChosen?.();
+        add(yard);
+      }}
     >
       <YardPicture layout={layout} plan={plan} />
       <Fill style={styles.words}>
@@ -49,19 +53,27 @@ function YardCard({ yard }: { yard: ReadyMadeYard }): ReactElement {
 
 export function ReadyMadeYards(): ReactElement {
   const styles = useStyles();
-  const [showsAll, setShowsAll] = useState(false);
-  const cardOf = (yard: ReadyMadeYard): ReactElement => <YardCard key={yard.key} yard={yard} />;
+  const [showsPlans, setShowsPlans] = useState(false);
+  const close = (): void => setShowsPlans(false);
   return (
     <Column style={styles.section}>
       <Heading style={styles.heading}>Ready-made yards</Heading>
-      {READY_MADE_YARDS.map(cardOf)}
+      {READY_MADE_YARDS.map((yard) => (
+        <YardCard key={yard.key} yard={yard} />
+      ))}
       <Button
         label="Timesaver and other track plans"
-        icon={showsAll ? 'collapse' : 'expand'}
+        icon="trackPlan"
         kind="quiet"
-        onPress={() => setShowsAll(!showsAll)}
+        onPress={() => setShowsPlans(true)}
       />
-      {showsAll && READY_MADE_TRACK_PLANS.map(cardOf)}
+      {showsPlans && (
+        <Dialog title="Ready-made track plans" onClose={close}>
+          {READY_MADE_TRACK_PLANS.map((yard) => (
+            <YardCard key={yard.key} yard={yard} onChosen={close} />
+          ))}
+        </Dialog>
+      )}
     </Column>
   );
 }

@@ -58,7 +58,7 @@ export function JmriImport(props: JmriImportProps): ReactElement {
   const { add, isAdding } = useAdd();
   const [locationName, setLocationName] = useState<string>();
   const measure = useJmriMeasure(railway);
-  const [isChecked, setChecked] = useState(false);
+
   const { unit, scale } = measure;
   const location = locations.find(({ name }) => name === locationName || locations.length === 1);
   const [typed, setTyped] = useTyped(`JMRI ${location?.name}`);
@@ -69,15 +69,13 @@ export function JmriImport(props: JmriImportProps): ReactElement {
   const draft = jmriDraft(unusedName(location?.name ?? '', names, LIMITS.layoutName), yard, typed);
   const { measured, errors } = readDraft({ ...draft, scale: scale ?? undefined }, isAmong(names));
   const asked = askedKeys(yard);
-  const { form, wanted, goTo } = useForm(() => asked, isChecked);
+  const { form, wanted, refuse } = useForm(() => asked);
   const release = useLeaveGuard(Object.keys(typed).length > 0, () => setTyped(undefined));
   const counts = carCounts(railway);
   const lack = lackOf(railway);
 
   async function addYard(): Promise<void> {
-    const mistake = asked.find((key) => errors.has(key));
-    if (mistake) setChecked(true);
-    if (mistake) goTo(mistake);
+    refuse(asked.filter((key) => errors.has(key)));
     if (!yard || errors.size > 0) return;
     const { id, now } = newStamp();
     const { start, targets } = yard;

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { newId, now } from '@/device/stamp';
 import { BasicFields } from '@/parts/layout-form/basics';
 import { BASIC_FIELDS } from '@/parts/layout-form/draft';
@@ -46,8 +46,8 @@ export function RosterImport({ title, source, notice }: RosterImportProps): Reac
   const name = unusedName(title.replace(/\.\w+$/, ''), names, LIMITS.layoutName);
   const basics = { name, loco: '', lead: '', ...typed };
   const { measured, errors } = readDraft({ ...basics, tracks: [], cars: [] }, isAmong(names));
-  const [isChecked, setChecked] = useState(false);
-  const { form, goTo } = useForm(() => BASIC_FIELDS, isChecked);
+
+  const { form, refuse } = useForm(() => BASIC_FIELDS);
   function forget(): void {
     setTyped(undefined);
     preview.forget();
@@ -55,11 +55,7 @@ export function RosterImport({ title, source, notice }: RosterImportProps): Reac
   const release = useLeaveGuard(Object.keys(typed).length > 0 || preview.hasTyping, forget);
 
   async function addRows(): Promise<void> {
-    const [mistake] = errors.keys();
-    if (!layout && mistake) {
-      setChecked(true);
-      return goTo(mistake);
-    }
+    if (!layout && refuse([...errors.keys()])) return;
     const base = layout ?? { ...measured, id: newId(), createdAt: now() };
     const { cars, tracks } = additionsOf(preview);
     const joined = {

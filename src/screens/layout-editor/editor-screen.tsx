@@ -21,9 +21,10 @@ import { BasicsCard } from './basics-card';
 import { CarsCard } from './cars-card';
 import { keepUsedParts } from './deleting';
 import { makeDraftStore } from './draft-store';
+import { ReviewWarning } from './review-warning';
 import { WantedSpots } from './spots/spots-dialog';
 import { TrackPlanOffer } from './track-plan/offer';
-import { TrackPlanCards } from './track-plan/track-plan-cards';
+import { TrackPlanForm } from './track-plan/track-plan-form';
 import { TracksCard } from './tracks-card';
 import { useSaving } from './use-saving';
 
@@ -49,12 +50,17 @@ function Editor({ id }: { id: string }): ReactElement {
       hasLead: lead !== undefined,
     })),
   );
-  const { form, wanted, goTo, save, exportCars, ...leaving } = useSaving(editing, basedOn, field);
+  const { form, wanted, goTo, save, exportCars, showMistake, release } = useSaving(
+    editing,
+    basedOn,
+    field,
+  );
   useEffect(() => void keepUsedParts(editing, saved), [editing, saved]);
 
   const footer = (
     <>
       {note ? <Banner title={note} /> : null}
+      {basedOn && <ReviewWarning editing={editing} saved={basedOn} />}
       <ButtonRow>
         <Button
           label="Plans"
@@ -67,6 +73,17 @@ function Editor({ id }: { id: string }): ReactElement {
     </>
   );
   const list = { layoutId: id, store, wanted, goTo };
+  const above = (
+    <>
+      {isRestored && <RestoredBanner onDiscard={discard} />}
+      <BasicsCard store={store}>
+        {hasLead && (
+          <TrackPlanOffer editing={editing} isSaved={!!basedOn} {...{ showMistake, release }} />
+        )}
+      </BasicsCard>
+    </>
+  );
+  const below = <CarsCard {...list} onExport={exportCars} />;
   const onScale = (chosen: Scale): void => edit((draft) => ({ ...draft, scale: chosen }));
   return (
     <Screen
@@ -76,14 +93,15 @@ function Editor({ id }: { id: string }): ReactElement {
       footer={footer}
     >
       <ScaleContext value={{ scale, onScale }}>
-        <FormScroll form={form}>
-          {isRestored && <RestoredBanner onDiscard={discard} />}
-          <BasicsCard store={store}>
-            {hasLead && <TrackPlanOffer editing={editing} isSaved={!!basedOn} {...leaving} />}
-          </BasicsCard>
-          {hasLead ? <TracksCard {...list} /> : <TrackPlanCards {...list} />}
-          <CarsCard {...list} onExport={exportCars} />
-        </FormScroll>
+        {hasLead ? (
+          <FormScroll form={form}>
+            {above}
+            <TracksCard {...list} />
+            {below}
+          </FormScroll>
+        ) : (
+          <TrackPlanForm {...list} {...{ form, above, below }} />
+        )}
         <WantedSpots editing={editing} wanted={wanted} />
       </ScaleContext>
     </Screen>

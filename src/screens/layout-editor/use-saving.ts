@@ -1,9 +1,9 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 import { now } from '@/device/stamp';
 import { warningOn } from '@/parts/layout-form/basics';
 import { fieldOrder, isKeyOf, type Draft } from '@/parts/layout-form/draft';
-import { useForm } from '@/parts/layout-form/use-form';
+import { useForm, type Focus } from '@/parts/layout-form/use-form';
 import { showProblem } from '@/ui/toast';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
 import type { Layout } from '@/yard/layout';
@@ -22,7 +22,7 @@ function withoutSpareRow(draft: Draft, basedOn: Layout | undefined): Draft {
   return isSpare ? { ...draft, cars: draft.cars.slice(0, -1) } : draft;
 }
 
-interface Saving extends ReturnType<typeof useForm> {
+interface Saving extends Focus {
   /** Shows the first field that needs mending, if any does. */
   showMistake(): boolean;
   /** False when a field needs mending. */
@@ -36,18 +36,16 @@ interface Saving extends ReturnType<typeof useForm> {
 export function useSaving(editing: Editing, basedOn: Layout | undefined, field?: string): Saving {
   const { library, layoutId: id, store } = editing;
   const hasChanges = useStore(store, (state) => state.hasChanges);
-  const [isChecked, setChecked] = useState(false);
-  const focus = useForm(() => fieldOrder(store.getState().draft), isChecked, field);
+
+  const focus = useForm(() => fieldOrder(store.getState().draft), field);
   // The guard draws the navigator again, which need not hold up the key that set it.
   const release = useLeaveGuard(useDeferredValue(hasChanges), store.getState().forget);
 
   function showMistake(matters?: (key: string) => boolean): boolean {
     store.getState().edit((draft) => withoutSpareRow(draft, basedOn));
-    const mistake = [...store.getState().errors.keys()].find((key) => !matters || matters(key));
-    if (mistake === undefined) return false;
-    setChecked(true);
-    focus.goTo(mistake);
-    return true;
+    return focus.refuse(
+      [...store.getState().errors.keys()].filter((key) => !matters || matters(key)),
+    );
   }
 
   function exportCars(): void {

@@ -3,6 +3,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { feelMove } from '@/device/haptics';
+import { noteLastRun } from '@/parts/drafts/last-run';
 import { BoardScreen } from '@/parts/plan-views/board-screen';
 import { leadOn } from '@/parts/plan-views/onwards';
 import { PlanGate, type PlanProps } from '@/parts/plan-views/plan-gate';
@@ -39,6 +40,7 @@ function Run({ layout, plan }: PlanProps): ReactElement {
     feelMove();
     dismissToast();
     library.savePlan(withRunPlace(plan, next));
+    noteLastRun(plan.id);
   };
   const startAgain = (): void =>
     saveWithUndo(library, plan, withRunPlace(plan, -1), 'Back at the start');

@@ -1,20 +1,19 @@
-import { useDeferredValue, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { PlanPicture } from '@/board/track-plan/plan-picture';
 import { newId } from '@/device/stamp';
 import { draftOf, fieldKey } from '@/parts/layout-form/draft';
-import { asSeen, type Layout, type TrackId } from '@/yard/layout';
+import type { Form } from '@/parts/layout-form/form-field';
+import { asSeen, type Layout, type Side, type TrackId } from '@/yard/layout';
 import { parseLength } from '@/yard/length';
 import type { ListCardProps } from '../use-rows';
+import { DrawingAndForm } from './drawing-and-form';
 import { addAtEnd, nameIn, type PlanDraft } from './edits';
 import { PlanTools } from './plan-tools';
 import { TrackPanel } from './track-panel';
 import { useBuilding } from './use-building';
-
-/** Of the window's height, so that the chosen track's fields show under the drawing. */
-const DRAWING_SHARE = 0.45;
 
 const BLANK = {
   id: '',
@@ -37,8 +36,16 @@ const sketchOf = (plan: PlanDraft): Layout => ({
   }),
 });
 
-/** The drawing, and under it all that can be said of the chosen track or added to it. */
-export function TrackPlanCards({ layoutId, store, wanted, goTo }: ListCardProps): ReactElement {
+interface TrackPlanFormProps extends ListCardProps {
+  form: Form;
+  /** The cards that every layout has. */
+  above: ReactNode;
+  below: ReactNode;
+}
+
+/** The drawing, with all that can be said of the chosen track or added to it. */
+export function TrackPlanForm(props: TrackPlanFormProps): ReactElement {
+  const { layoutId, store, wanted, goTo, form, above, below } = props;
   // Only these, so that typing elsewhere in the form draws nothing here again.
   const {
     tracks,
@@ -63,23 +70,27 @@ export function TrackPlanCards({ layoutId, store, wanted, goTo }: ListCardProps)
   const index = tracks.findIndex((track) => track.id === id);
   const verdictFor = (other: TrackId) =>
     other !== id && misnamed.includes(other) ? { fits: false, text: 'Needs a name' } : undefined;
+  const ends = {
+    labelFor: (side: Side) => `Add a track at the ${asSeen(drawn, side)} end`,
+    onPress: (side: Side) => build((draft) => addAtEnd(draft, { id, side }, newId)),
+  };
+  const drawing = (maxHeight: number): ReactElement => (
+    <View>
+      <PlanPicture
+        layout={drawn}
+        chosen={id}
+        maxHeight={maxHeight}
+        verdictFor={verdictFor}
+        ends={ends}
+        onTapTrack={choose}
+      />
+      <PlanTools store={store} layout={layout} {...building} />
+    </View>
+  );
   return (
-    <>
-      <View>
-        <PlanPicture
-          layout={drawn}
-          chosen={id}
-          maxHeight={useWindowDimensions().height * DRAWING_SHARE}
-          verdictFor={verdictFor}
-          ends={{
-            labelFor: (side) => `Add a track at the ${asSeen(drawn, side)} end`,
-            onPress: (side) => build((draft) => addAtEnd(draft, { id, side }, newId)),
-          }}
-          onTapTrack={choose}
-        />
-        <PlanTools store={store} layout={layout} {...building} />
-      </View>
+    <DrawingAndForm drawing={drawing} form={form} above={above}>
       <TrackPanel {...{ layoutId, store, id, index, layout, build, goTo }} />
-    </>
+      {below}
+    </DrawingAndForm>
   );
 }
