@@ -15,7 +15,7 @@ test('a flipped track plan is set up by what is seen', async ({ page, user }) =>
 
   for (const label of 'XY') await user.tap(car(label));
   await user.tap(track('Loop'));
-  await user.sees('Loop must be kept clear');
+  await user.sees('Loop must be kept clear, unless the locomotive is with the cars');
   await user.tap(track('Main'));
   await user.hears(/^Car X, (Track )?Main position 1/);
   await user.dragCar(LOCOMOTIVE, /^Not in the yard/);

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { TRAY, type BoardInput } from '@/board/board-types';
-import { describeBlocked } from '@/wording/faults';
 import { carLabel, listOf, trackTitle } from '@/wording/names';
 import { countOf } from '@/wording/numbers';
 import { describeDestination } from '@/wording/targets';
@@ -11,6 +10,7 @@ import { depart } from '@/yard/setup/trains';
 import { carsOn, placeCars, positionOf, sameState } from '@/yard/state';
 import type { Position, YardState } from '@/yard/state';
 import type { SetupDraft } from './use-setup-draft';
+import { describeBadStart } from './warnings';
 
 const MOST_NAMED = 2;
 
@@ -41,7 +41,7 @@ export function usePlacing({ job, setup, change, refuse, clearNote }: SetupDraft
     if (isOut && carIds.includes(LOCO)) return refuse('The locomotive stays in the yard');
     const next = placeCars(start, turnedAsSeen(layout, carIds), isOut ? null : position);
     const refusal = whyNotPlaced(job, next);
-    if (refusal) return refuse(describeBlocked(layout, refusal));
+    if (refusal) return refuse(describeBadStart(layout, refusal));
     choose([]);
     if (sameState(next, start)) return;
     const cars = listOf(

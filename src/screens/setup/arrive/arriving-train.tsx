@@ -2,13 +2,13 @@ import { useRef, type ReactElement } from 'react';
 import { ScrollView, View, type ScrollViewInstance } from 'react-native';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
-import { describeBlocked } from '@/wording/faults';
 import { carLabels } from '@/wording/names';
 import { cm } from '@/wording/numbers';
 import { describeEnd } from '@/wording/rules';
 import { asSeen, type CarId, type Layout, type TrackId } from '@/yard/layout';
 import type { Millimetres } from '@/yard/length';
 import type { Blocked } from '@/yard/rules';
+import { describeBadStart } from '../warnings';
 import { TrainPicture } from './train-picture';
 
 interface ArrivingTrainProps {
@@ -27,7 +27,6 @@ export function ArrivingTrain(props: ArrivingTrainProps): ReactElement {
   const fault =
     refusal ?? (free < 0 ? { kind: 'track-lacks' as const, trackId, lacks: -free } : null);
   const advice = `In order from ${describeEnd(layout, asSeen(layout, 'left'))}. ${cm(free)} free.`;
-  const remedy = refusal?.kind === 'keep-clear' ? ', unless the locomotive is with the cars' : '';
   return (
     <View style={{ width: '100%', gap: SPACE.xs }}>
       {carIds.length > 0 && (
@@ -44,7 +43,7 @@ export function ArrivingTrain(props: ArrivingTrainProps): ReactElement {
         </ScrollView>
       )}
       <Text variant={fault ? 'barStrong' : 'bar'} tone={fault ? 'bad' : 'muted'} aria-live="polite">
-        {fault ? describeBlocked(layout, fault) + remedy : advice}
+        {fault ? describeBadStart(layout, fault) : advice}
       </Text>
     </View>
   );
