@@ -69,8 +69,8 @@ export interface Drawing extends Size {
   locomotive?: Vehicle;
   /** Tracks lie side by side, with their plates under them. Otherwise each has a row to itself. */
   hasColumns?: boolean;
-  /** With less room than this, a track may have to widen for its cars, and so shift the others. */
-  steadyWidth?: number;
+  /** With less room than this, rails are drawn shorter than their cars' scale. */
+  scaledWidth?: number;
   /** The tracks of a train that stands over several, in their stored order. */
   underTrain?: readonly TrackId[];
 }

@@ -3,7 +3,7 @@ import { carsOn, type YardState } from '@/yard/state';
 import type { Step } from '@/yard/step';
 import { fitsIn, type Size } from './box';
 import type { Drawing, Subject } from './drawing';
-import { letteredSizes, pictureSizes } from './sizes';
+import { letteredSizes, pictureSizes, SQUEEZED_PITCH } from './sizes';
 import { drawYard } from './yard';
 
 /** Widths for a car of the usual length, from a tablet's down to what a finger needs. */
@@ -12,8 +12,6 @@ const PITCHES = [96, 84, 74, 66, 58, 52, 47, 42, 38, 34, 30, 28, 27, 26, 25, 24,
 const LOW_PITCH = 34;
 /** For a yard that must be panned anyway. */
 const PANNED_PITCH = 30;
-/** Cars are made smaller to keep the tracks from shifting, but no smaller than this. */
-const STEADY_PITCH = 24;
 /** Room for this many more cars is kept where it can be, so that few moves change the scale. */
 const SPARE_CARS = 2;
 
@@ -29,8 +27,9 @@ export function fittingPitch(subject: Subject, room: Room, most = Infinity): num
     const isLow = pitch <= LOW_PITCH * text;
     const sizes = letteredSizes(subject.layout.cars, { ...room, pitch });
     const drawing = drawYard(subject, { ...sizes, spare: isLow ? 0 : SPARE_CARS * pitch });
-    const isSteady = (drawing.steadyWidth ?? 0) <= room.width || pitch <= STEADY_PITCH * text;
-    return isSteady && (isLow ? drawing.width <= room.width : fitsIn(drawing, room));
+    const hasRoomOnRails =
+      (drawing.scaledWidth ?? 0) <= room.width || pitch <= SQUEEZED_PITCH * text;
+    return hasRoomOnRails && (isLow ? drawing.width <= room.width : fitsIn(drawing, room));
   }
   const pitches = PITCHES.map((pitch) => pitch * text).filter((pitch) => pitch <= most);
   // Whatever fits does so with narrower cars too, so the choices can be halved.

@@ -1,6 +1,6 @@
 import type { TrackId } from '@/yard/layout';
 import type { Step } from '@/yard/step';
-import { clamp, type Box } from './box';
+import { clamp, CORNER, type Box } from './box';
 import { drawCut, startOfCars, widthOfCars } from './cars';
 import type { Drawing, DrawnCar, DrawnTrack, Subject } from './drawing';
 import { paintVehicles, type Layer } from './layers';
@@ -73,11 +73,13 @@ function boxesOfSetOuts({ layout }: Subject, { tracks, sizes }: Drawing, step: S
       const track = tracks.find(({ id }) => id === trackId);
       if (!track) return [];
       const { rail, area, cars, carsLeft, stand = 0, isReversed = false } = track;
-      const staying = cars.find(({ id }) => carIds.includes(id));
-      const width = widthOfCars(drawCut(layout, carIds, { x: 0, y: 0 }, sizes));
+      const staying = cars.filter(({ id }) => carIds.includes(id));
+      const roomy = widthOfCars(drawCut(layout, carIds, CORNER, sizes));
+      const width =
+        staying.length > 0 ? widthOfCars(staying) : Math.min(roomy, rail.right - rail.left);
       const isFromLeft = (direction === 'right') !== isReversed;
       const behind = carsLeft + (isFromLeft ? -width : widthOfCars(cars));
-      const x = staying?.x ?? (cars.length > 0 ? behind : startOfCars(rail, stand, width));
+      const x = staying[0]?.x ?? (cars.length > 0 ? behind : startOfCars(rail, stand, width));
       const height = sizes.carHeight + 1;
       return {
         x: clamp(x, area.x, area.x + area.width - width),

@@ -14,6 +14,9 @@ export const FONT_SIZE = {
 };
 export const BADGE_SIZE = 13;
 
+/** On a track plan, cars up to this wide are squeezed on a crowded track. Wider ones keep to scale. */
+export const SQUEEZED_PITCH = 38;
+
 /** A finger needs this much of a car. */
 const LEAST_CAR_WIDTH = 24;
 

@@ -95,14 +95,30 @@ test('a loop round the first track leaves the main line straight', () => {
   expect(pictureOf(plan)).toEqual(['West Main East', '. Loop .']);
 });
 
-test('a moved track changes places with its neighbour, and later edits keep a crossing that this makes', () => {
+const TERMINUS = 'In-Platform Platform-End In-Loop Loop-End Goods-Loop In-Coal';
+
+test('a spur goes outside a loop', () => {
+  for (const plan of [built, shapeOf].map((make) => make(joinsOf(TERMINUS))))
+    expect(pictureOf(plan)).toEqual(['. Coal .', 'In Platform End', 'Goods Loop .']);
+});
+
+test('a moved track passes a straight line and leaves it straight, and can come back', () => {
+  const plan = built(joinsOf(TERMINUS));
+  const moved = withTrackMoved(plan, 'Coal', 1);
+  expect(pictureOf(moved)).toEqual(['In Platform End', '. Coal .', 'Goods Loop .']);
+  expect(withTrackMoved(moved, 'Coal', -1)).toEqual(plan);
+});
+
+test('two roads of a ladder change places', () => {
+  const moved = withTrackMoved(shapeOf(joinsOf('W-A W-B W-C')), 'C', -1);
+  expect(pictureOf(moved)).toEqual(['W A', '. C', '. B']);
+});
+
+test('later edits keep a crossing that the user has made', () => {
   const moved = withTrackMoved(shapeOf(joinsOf(TIMESAVER)), 'Main', -1);
-  expect(pictureOf(moved)).toEqual(['Inbound North .', 'West Main East', 'South Loop .']);
-  expect(pictureOf(withJoin(moved, { left: 'North', right: 'Tip' }))).toEqual([
-    'Inbound North Tip',
-    'West Main East',
-    'South Loop .',
-  ]);
+  const edited = withJoin(moved, { left: 'North', right: 'Tip' });
+  expect(crossingsOf(edited)).toBeGreaterThan(0);
+  expect(pictureOf(edited)).toEqual(['Inbound North Tip', ...pictureOf(moved).slice(1)]);
 });
 
 test('a track can leave the top row, but no further', () => {

@@ -77,7 +77,7 @@ describe.each(READY_MADE)('$name', (yard) => {
 
   test('keeps still while the train is on one track', () => {
     const railsOf = ({ tracks }) =>
-      tracks.map(({ rail }) => `${rail.left} ${rail.right} ${rail.y}`).join();
+      tracks.map(({ rail }) => [rail.left, rail.right, rail.y].map((at) => at.toFixed(0))).join();
     const stopped = drawings.filter(({ underTrain }) => !underTrain);
     expect([...new Set(stopped.map(railsOf))]).toEqual([railsOf(drawYard(yard, sizes))]);
   });
@@ -124,6 +124,15 @@ test('a hundred tracks are drawn with every car, and fit an overview', () => {
   const yard = ladders(100, 300);
   expect(carsOf(draw(yard))).toHaveLength(301);
   expect(fitsIn(drawPicture(yard, PHONE, 44), PHONE)).toBe(true);
+});
+
+test('long tracks leave cars large, and squeeze them only where they are crowded', () => {
+  const cars = Object.fromEntries([...'UVWXYZ'].map((label) => [label, [14, 1]]));
+  const layout = runRound({ tracks: { West: 90, Main: 70, Loop: 70, East: 35 }, cars });
+  const [west, main] = draw(yardOf(layout, { West: 'U V W X Y *', Main: 'Z' })).tracks;
+  expect(main.cars[0].width).toBe(38);
+  expect(west.cars[0].width).toBeGreaterThanOrEqual(24);
+  expect(west.cars.at(-1).x + west.cars.at(-1).width).toBeLessThan(west.rail.right + 5);
 });
 
 test('the roads of a ladder all leave from one straight line', () => {

@@ -42,7 +42,7 @@ export function drawTrackPlan(subject: Subject, sizes: Sizes): Drawing {
     sizes,
     width,
     height: (lastRow ? lastRow.top + lastRow.height : 0) + sizes.margin,
-    steadyWidth: wantedWidth,
+    scaledWidth: wantedWidth,
     hasColumns: true,
     tracks,
     links: linksOf(layout, frame, tracks),

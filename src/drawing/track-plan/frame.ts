@@ -41,7 +41,7 @@ export function rowsFor(layout: Layout, grid: Grid, sizes: Sizes): Row[] {
   return Array.from({ length: grid.rowCount }, (_, row) => {
     const lines = lineCounts.get(row);
     const top = bottom;
-    const railDown = above + (row > 0 ? gap : gap / 3);
+    const railDown = above + (row > 0 ? gap : Math.round(gap / 3));
     const height = lines ? railDown + plateDownOf(sizes) + lines * sizes.lineHeight : 2.5 * curve;
     bottom += height;
     return { top, height, y: top + (lines ? railDown : height * 0.6) };

@@ -40,6 +40,8 @@ export interface Graph {
 
 export const neighboursOf = ({ left, right }: Node): Node[] => [...right, ...left];
 
+export const isSpur = ({ left, right }: Node): boolean => left.length + right.length === 1;
+
 export function graphOf({ tracks, joins = [] }: Shape): Graph {
   const nodes: Node[] = [];
   function add(column: number, facts?: Partial<Node>): Node {

@@ -4,7 +4,7 @@ import { graphOf, walk, type Shape } from './graph';
 
 type Rows = ReadonlyMap<TrackId, number>;
 
-const rowsOf = ({ cells }: Arrangement): Map<TrackId, number> =>
+const rowsOf = ({ cells }: Pick<Arrangement, 'cells'>): Map<TrackId, number> =>
   new Map(Array.from(cells, ([id, { row }]) => [id, row]));
 
 const withRows = <Plan extends Shape>(plan: Plan, rows: Rows): Plan => ({
@@ -50,15 +50,32 @@ export function withRowsKept<Plan extends Shape>(before: Shape, after: Plan): Pl
 /** A row that only links pass through may not take a track, so it tries the next ones too. */
 const STRIDES = [1, 2, 3];
 
-/** The track a row up (-1) or down (1), in exchange for any track there. The same plan if it cannot go. */
+/** A track that is in the way changes places, unless it is on a straight line, which is passed instead. */
+function rowsAfterMove({ cells, ways }: Arrangement, trackId: TrackId, by: number): Rows {
+  const { column, row } = cells.get(trackId)!;
+  const rows = rowsOf({ cells });
+  const trackIn = (wanted: number): TrackId | undefined =>
+    [...cells].find(([, cell]) => cell.column === column && cell.row === wanted)?.[0];
+  const other = trackIn(row + by);
+  if (other === undefined) return rows.set(trackId, row + by);
+  const isOnLine = ways.some(
+    ({ join: { left, right }, isClosing }) =>
+      !isClosing && (left === other || right === other) && rows.get(left) === rows.get(right),
+  );
+  if (!isOnLine) return rows.set(trackId, row + by).set(other, row);
+  const way = Math.sign(by);
+  const beyond = row + by + way;
+  if (trackIn(beyond) !== undefined)
+    for (const [id, cell] of cells)
+      if (way * (cell.row - beyond) >= 0) rows.set(id, cell.row + way);
+  return rows.set(trackId, beyond);
+}
+
+/** The track moved up (-1) or down (1). The same plan if it cannot go. */
 export function withTrackMoved<Plan extends Shape>(plan: Plan, trackId: TrackId, by: -1 | 1): Plan {
   const now = arrangementOf(plan);
-  const { column, row } = now.cells.get(trackId)!;
   for (const stride of STRIDES) {
-    const rows = rowsOf(now).set(trackId, row + by * stride);
-    for (const [id, cell] of now.cells)
-      if (cell.column === column && cell.row === row + by * stride) rows.set(id, row);
-    const moved = rowsOf(arrange(withRows(plan, rows)));
+    const moved = rowsOf(arrange(withRows(plan, rowsAfterMove(now, trackId, by * stride))));
     if ([...moved].some(([id, to]) => to !== now.cells.get(id)!.row)) return withRows(plan, moved);
   }
   return plan;

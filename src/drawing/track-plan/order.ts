@@ -1,4 +1,4 @@
-import { neighboursOf, walk, type Graph, type Node, type Visit } from './graph';
+import { isSpur, neighboursOf, walk, type Graph, type Node, type Visit } from './graph';
 
 /** What it costs to change the order of two tracks that have rows. A crossing costs 1. */
 const SWAP = 1 / 1024;
@@ -31,14 +31,23 @@ function costOf(upper: Node, lower: Node, swap: number): number {
   return crossings + (isSwapped ? swap : 0);
 }
 
-/** The places that a node could take in its column, the cheapest first, and then the nearest to its wish. */
+/** The places between two lines that run on past a dead end's buffer, as the sides of a loop do. */
+function enclosedPlaces(node: Node, column: readonly Node[]): [first: number, last: number] {
+  const buffer = node.left.length === 0 ? 'left' : 'right';
+  const runsOn = column.map((other) => node[buffer].length === 0 && other[buffer].length > 0);
+  return [runsOn.indexOf(true) + 1, runsOn.lastIndexOf(true)];
+}
+
+/** The places that a node could take in its column: the cheapest, then outside loops, then near its wish. */
 function placesFor(node: Node, column: readonly Node[], swap: number): [number, number][] {
   const costs = [0];
   for (const other of column) costs.push(costs[costs.length - 1]! + costOf(other, node, swap));
   for (let place = column.length - 1, below = 0; place >= 0; place--)
     costs[place]! += below += costOf(node, column[place]!, swap);
   const wished = column.filter((other) => other.wished <= node.wished).length;
-  const farness = (place: number): number => Math.abs(place - wished - 0.25);
+  const [first, last] = enclosedPlaces(node, column);
+  const farness = (place: number): number =>
+    Math.abs(place - wished - 0.25) + (place >= first && place <= last ? column.length : 0);
   return costs
     .map((cost, place): [number, number] => [place, cost])
     .sort(([a, aCost], [b, bCost]) => (aCost === bCost ? farness(a) - farness(b) : aCost - bCost));
@@ -95,11 +104,14 @@ export function orderColumns({ nodes }: Graph, maySwap: boolean): Order {
   const walked = walk(nodes, nearestFirst).map(([node]) => node);
   const isFixed = (node: Node): boolean => !maySwap && node.kept !== undefined;
   const turns = [...walked.filter(isFixed), ...walked.filter((node) => !isFixed(node))];
+  // A spur can keep outside a loop only if the loop is there first, but a large plan is solved sooner without.
+  const isLate = (node: Node): boolean => isSpur(node) && !isFixed(node);
+  const spursLast = [...turns.filter((node) => !isLate(node)), ...turns.filter(isLate)];
   const swap = maySwap ? SWAP : Infinity;
   const order =
     nodes.length > MOST_SEARCHED
       ? asWished(nodes)
-      : (search(turns, swap, 1) ?? search(turns, swap, Infinity)!);
+      : (search(spursLast, swap, 1) ?? search(turns, swap, 1) ?? search(turns, swap, Infinity)!);
   for (const column of order.columns) renumber(column);
   return order;
 }

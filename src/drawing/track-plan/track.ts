@@ -4,11 +4,12 @@ import { carsOn, straddledTracks } from '@/yard/state';
 import { joinedAt } from '@/yard/track-plan/joins';
 import { coveredTracks, facing } from '@/yard/track-plan/train';
 import { clamp } from '../box';
-import { drawCut, startOfCars, widthOfCars } from '../cars';
-import type { DrawnCar, DrawnTrack, Subject } from '../drawing';
+import { startOfCars, widthOfCars } from '../cars';
+import type { DrawnTrack, Subject } from '../drawing';
 import { FONT_SIZE, type Sizes } from '../sizes';
 import { textWidth } from '../text-width';
 import { plateDownOf, type Row } from './frame';
+import { carsWithin, loadOf, type Load } from './load';
 import { turnoutWidthOf, type Demand, type Span } from './widths';
 
 /** In cars. More of an empty rail would only push the rest out of view. */
@@ -23,10 +24,7 @@ const SPILL = 3;
 /** A track before it has a place. Its sides are as they are seen. */
 export interface Piece extends Demand {
   joins: Record<Side, readonly TrackId[]>;
-  railWidth: number;
-  plateWidth: number;
-  /** From 0, until `placeTrack` moves them. */
-  cars: DrawnCar[];
+  load: Load;
   /** Where its cars stand, from 0 at the left to 1 at the right. */
   stand: number;
 }
@@ -46,17 +44,17 @@ export function pieceOf(subject: Subject, id: TrackId, sizes: Sizes): Piece {
   const joinsAt = (side: Side): readonly TrackId[] => joinedAt(layout, id, asSeen(layout, side));
   const joins = { left: joinsAt('left'), right: joinsAt('right') };
   const carIds = facing(asSeen(layout, 'right'), carsOn(state, id));
-  const cars = drawCut(layout, carIds, { x: 0, y: 0 }, sizes);
+  const load = loadOf(layout, carIds, sizes);
 
   const longest = clamp(layout.cars.length + RAIL.spare, 2 * RAIL.spare, RAIL.most);
   const railWidth = clamp(length * scale, RAIL.least * pitch, longest * pitch);
   const nameWidth = PLATE.badge + textWidth(name, FONT_SIZE.stackedName);
   const plateWidth = text * clamp(nameWidth, PLATE.usual, PLATE.most);
   const onTurnout = straddledTracks(state).includes(id) ? turnoutWidthOf(sizes) / 5 : 0;
-  const least = Math.max(text * PLATE.least, widthOfCars(cars) - OVERHANG * text - onTurnout);
-  const wanted = Math.max(railWidth, plateWidth);
+  const least = Math.max(text * PLATE.least, widthOfCars(load.tight) - OVERHANG * text - onTurnout);
+
   const stand = standOf(subject, id, joins);
-  return { id, joins, railWidth, plateWidth, cars, stand, wanted, least };
+  return { id, joins, railWidth, plateWidth, load, stand, least };
 }
 
 /** The room that a track has been given, as it is seen. */
@@ -72,13 +70,11 @@ export interface Plot {
 }
 
 function railOf(piece: Piece, { span, edge, share }: Plot, sizes: Sizes): Span {
-  const { joins, cars, railWidth } = piece;
+  const { joins, load, railWidth } = piece;
   const room = span.right - span.left;
-  const least = Math.max(RAIL.least * sizes.pitch, widthOfCars(cars) - OVERHANG * sizes.text);
-  const width = Math.min(
-    room,
-    Math.max(least, railWidth * share, Math.min(railWidth, piece.least)),
-  );
+  const least = Math.max(RAIL.least * sizes.pitch, widthOfCars(load.tight) - OVERHANG * sizes.text);
+  // A short rail in a wide column need not shrink as much as the column's longest.
+  const width = Math.min(room, Math.max(least, railWidth * Math.sqrt(share)));
   const isOpen = (side: Side): boolean => joins[side].length > 0;
   const open = isOpen('left') === isOpen('right') ? undefined : isOpen('left') ? 'left' : 'right';
   // A dead end keeps to its turnout, unless it can line up with the edge of the drawing.
@@ -89,11 +85,12 @@ function railOf(piece: Piece, { span, edge, share }: Plot, sizes: Sizes): Span {
 
 export function placeTrack(subject: Subject, piece: Piece, plot: Plot, sizes: Sizes): DrawnTrack {
   const { layout } = subject;
-  const { id, joins, cars, stand } = piece;
+  const { id, joins, stand } = piece;
   const { span, area, row } = plot;
   const { keepClear } = trackOf(layout, id);
   const rail = railOf(piece, plot, sizes);
   const buffers = (['left', 'right'] as const).filter((side) => joins[side].length === 0);
+  const cars = carsWithin(piece.load, rail.right - rail.left + (OVERHANG * sizes.text) / 2);
   const width = widthOfCars(cars);
   const limitAt = (side: Side): number => (joins[side].length > 0 ? area : rail)[side];
   const start = clamp(startOfCars(rail, stand, width), limitAt('left'), limitAt('right') - width);

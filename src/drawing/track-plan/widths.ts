@@ -2,11 +2,13 @@ import type { TrackId } from '@/yard/layout';
 import { clamp } from '../box';
 import type { Sizes } from '../sizes';
 import type { Grid, Gutter } from './gutters';
+import { squeezeOf } from './load';
 
 /** How wide a track would like to be, and how narrow it can be. */
 export interface Demand {
   id: TrackId;
-  wanted: number;
+  railWidth: number;
+  plateWidth: number;
   least: number;
 }
 
@@ -30,14 +32,14 @@ const HALVINGS = 7;
 export const turnWidthOf = ({ curve }: Sizes): number => 1.5 * curve;
 
 /** The least room for a turnout. */
-export const turnoutWidthOf = ({ pitch, text }: Sizes): number =>
-  text > 0 ? clamp(0.8 * pitch, 24, 56) : 0.9 * pitch;
+export const turnoutWidthOf = (sizes: Sizes): number =>
+  sizes.text > 0 ? clamp(0.8 * sizes.pitch * squeezeOf(sizes), 24, 56) : 0.9 * sizes.pitch;
 
 /** A ladder gets more room than a turnout, so that it leans. */
 function gutterWidth(gutter: Gutter, sizes: Sizes, share: number): number {
   const { left, right } = gutter.turns;
   const { rise } = gutter;
-  const turnouts = rise === 0 ? 0.4 : 1 + share * Math.min(2, 0.3 * (rise - 1));
+  const turnouts = rise === 0 ? 0.4 : 1 + share ** 3 * Math.min(2, 0.3 * (rise - 1));
   return turnouts * turnoutWidthOf(sizes) + (left.length + right.length) * turnWidthOf(sizes);
 }
 
@@ -51,13 +53,15 @@ function stripsFor(grid: Grid, demands: readonly Demand[], sizes: Sizes, share: 
     if (index === grid.columnCount) return edge;
     return [index === 0 ? edge : gutterWidth(gutter, sizes, share), 0];
   });
+  // Plates give way only once the cars have.
+  const plateShare = Math.min(1, share / squeezeOf(sizes));
   // Tracks that have only their own column come first, since the others may then need no more.
   for (const isWide of [false, true]) {
-    for (const { id, wanted, least } of demands) {
+    for (const { id, railWidth, plateWidth, least } of demands) {
       const { first, last } = grid.reaches.get(id)!;
       if (first < last !== isWide) continue;
       const room = sum(strips.slice(2 * first + 1, 2 * last + 2));
-      const lacks = Math.max(least, wanted * share) - room;
+      const lacks = Math.max(least, railWidth * share, plateWidth * plateShare) - room;
       if (lacks > 0) strips[2 * grid.cells.get(id)!.column + 1]! += lacks;
     }
   }

@@ -1,9 +1,7 @@
-import { neighboursOf, walk, type Graph, type Node, type Visit } from './graph';
+import { isSpur, neighboursOf, walk, type Graph, type Node, type Visit } from './graph';
 
 /** How far from its neighbour's row a node looks for a free cell, downwards first. */
 const NEARBY = [0, 1, -1, 2, -2];
-
-const isSpur = ({ left, right }: Node): boolean => left.length + right.length === 1;
 
 /** The main line is what goes straight on, leads further, and has the fewest turnouts of its own. */
 function mainLineFirst(next: Node, [node, from]: Visit): number {
