@@ -58,7 +58,9 @@ export function Board(props: BoardProps): ReactElement {
   const window = useWindowDimensions();
   // On an upright phone this first guess is good enough, and the cars are drawn once.
   const [width, setWidth] = useState(window.width - 2 * MARGIN);
-  const [height, setHeight] = useState(window.height - BARS_HEIGHT);
+  const [guess] = useState(window.height - BARS_HEIGHT);
+  const [measured, setHeight] = useState<number>();
+  const height = measured ?? guess;
   function onLayout({ nativeEvent: { layout: size } }: LayoutChangeEvent): void {
     // A screen that is hidden behind another reports no size.
     if (size.width === 0) return;
@@ -85,7 +87,14 @@ export function Board(props: BoardProps): ReactElement {
   const view = { width, height: room.height - (isDocked ? CONTROLS_HEIGHT : 0) };
   const [viewport, roughCorner] = useViewport();
   const ride = useRide({ drawing, state, step });
-  useFollow(drawing, view, viewport, props.follows ? step : undefined, ride);
+  useFollow(
+    drawing,
+    view,
+    viewport,
+    props.follows ? step : undefined,
+    ride,
+    measured !== undefined,
+  );
   const { gestures, carried } = useGestures({
     input,
     map: { drawing, view, corner: viewport.corner, tray: tray && { ...tray, top: trayTop } },

@@ -27,6 +27,7 @@ export function useFollow(
   viewport: Viewport,
   follow: Step | undefined,
   ride: Ride | undefined,
+  isMeasured: boolean,
 ): void {
   const show = useEffectEvent((cars: readonly DrawnCar[]) => {
     if (cars.length === 0 || (fitsIn(drawing, view) && viewport.corner().y === 0)) return;
@@ -36,7 +37,7 @@ export function useFollow(
     viewport.panTo(to, Math.hypot(to.x - from.x, to.y - from.y) < view.height);
   });
   const showStep = useEffectEvent((step?: Step) => show(findCars(drawing, step?.carIds ?? [])));
-  useEffect(() => showStep(), []);
+  useEffect(() => showStep(), [isMeasured]);
   useEffect(() => follow && showStep(follow), [follow, view.height]);
   useEffect(() => void (ride && !follow && show(ride.cars)), [ride, follow]);
 }

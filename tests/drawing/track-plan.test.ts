@@ -76,10 +76,14 @@ describe.each(READY_MADE)('$name', (yard) => {
   });
 
   test('keeps still while the train is on one track', () => {
-    const railsOf = ({ tracks }) =>
-      tracks.map(({ rail }) => [rail.left, rail.right, rail.y].map((at) => at.toFixed(0))).join();
+    const endsOf = ({ tracks }) => tracks.flatMap(({ rail }) => [rail.left, rail.right, rail.y]);
+    const start = endsOf(drawYard(yard, sizes));
     const stopped = drawings.filter(({ underTrain }) => !underTrain);
-    expect([...new Set(stopped.map(railsOf))]).toEqual([railsOf(drawYard(yard, sizes))]);
+    const shifts = stopped.flatMap((each) =>
+      endsOf(each).map((end, at) => Math.abs(end - start[at])),
+    );
+    expect(stopped.length).toBeGreaterThan(10);
+    expect(Math.max(...shifts)).toBeLessThan(0.5);
   });
 
   test('has room for every name, and for a refusal', () => {
