@@ -2,6 +2,7 @@
 import fc from 'fast-check';
 import { expect, test } from '../support/browser/test';
 import { doubleTap, drag, slip, tapAt } from '../support/browser/touch';
+import { READY_MADE } from '../support/drawn-plans';
 import { backupOf } from '../support/drivers';
 import { ALDER } from '../support/jmri';
 import { makeLayout, makePlan, move, target, wordyYard } from '../support/yards';
@@ -16,8 +17,10 @@ const plans = [
   makePlan({ id: 'stuck', name: 'Stuck', targets: [target('Z', 'A', 1), target('X', 'B', 2)] }),
 ];
 const MILL = backupOf({ layout: makeLayout({ tracks: { A: 100, B: 20 } }), plans });
+const TRACK_PLANS = READY_MADE.map(({ layout, plan }) => backupOf({ layout, plans: [plan] }));
 const FILES = [
   [MILL],
+  [TRACK_PLANS[0]],
   [backupOf(wordyYard(4, 5))],
   ALDER,
   [{ name: 'cars.csv', text: 'Road,Number,Length (mm)\nATSF,142857,145\nSTL&SF,126873,161' }],
@@ -45,15 +48,20 @@ test(`${ACTIONS} random actions from seed ${SEED}`, async ({ page, user, faults 
   const below = (count) => draws.pop() % count;
   const pick = (items) => items[below(items.length)];
   await page.goto('/');
-  await user.choosesFiles('Import', [MILL]);
-  await user.tap('Add');
+  for (const backup of [MILL, TRACK_PLANS[1 + (SEED % (TRACK_PLANS.length - 1))]]) {
+    await user.choosesFiles('Import', [backup]);
+    await user.tap('Add');
+  }
   page.on('dialog', (leaving) => leaving.accept());
   page.on('filechooser', (chooser) =>
-    chooser.setFiles(
-      pick(FILES)
-        .slice(0, chooser.isMultiple() ? undefined : 1)
-        .map(({ name, text }) => ({ name, mimeType: '', buffer: Buffer.from(text) })),
-    ),
+    chooser
+      .setFiles(
+        pick(FILES)
+          .slice(0, chooser.isMultiple() ? undefined : 1)
+          .map(({ name, text }) => ({ name, mimeType: '', buffer: Buffer.from(text) })),
+      )
+      // The next random action may have reloaded the page already.
+      .catch(() => undefined),
   );
 
   // Of two controls it takes the kind that it has pressed less, so that it gets everywhere.
