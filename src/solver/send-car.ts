@@ -10,7 +10,6 @@ import { makeModel } from './track-plan/model';
 
 /** What it costs to leave another car on another track, beside 1 for each time that a car is moved. */
 const FONDNESS = { settled: 24, other: 6 };
-const SLICES_TO_LIGHTEN = 100;
 /** The user is waiting, so a plan that is not proven after this many more slices will do. */
 const SLICES_TO_PROVE = 1000;
 
@@ -47,7 +46,6 @@ export function* sendCar(
       : findGetaway(yard, trackId)),
     isGetaway: true,
     fondnessOf,
-    slicesToLighten: SLICES_TO_LIGHTEN,
   };
   const search = solve(jobOf(yard, carId, trackId), {
     findObstacles: () => whyNotSend(yard, carId, trackId),

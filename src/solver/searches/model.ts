@@ -22,8 +22,8 @@ export interface Model<Position = unknown> {
   proofShare(gap: number): number;
   /** How often a beam that stalls is carried on, where that should not be the usual dozen. */
   rescues?(hasPlan: boolean): number;
-  /** The least number of slices to spend on finding a proven plan's equal with less handling. */
-  slicesToLighten?: number;
+  /** The slices for lightening a proven plan: a share of those that it took, and at least so many. */
+  lightening?: { share?: number; least?: number };
   makeProofSpace(visitor: Visitor): ProofSpace;
   makeGuide(random: Random): Guide<Position>;
   /** Finishes a plan without searching, if it knows a way in fewer than `toBeat` moves in all. */

@@ -37,8 +37,8 @@ function* lightenEverMoreWidely(model: Model, progress: Progress): Generator<voi
 
 function* work(model: Model, progress: Progress): Generator<void, Progress> {
   const slices = yield* closeGap(model, progress);
-  const { share, least, most } = LIGHTENING;
-  const allowed = Math.min(most, Math.max(model.slicesToLighten ?? least, share * slices));
+  const { share, least, most } = { ...LIGHTENING, ...model.lightening };
+  const allowed = Math.min(most, Math.max(least, share * slices));
   if (progress.plan.length > 0) yield* forSlices(allowed, lightenEverMoreWidely(model, progress));
   return progress;
 }

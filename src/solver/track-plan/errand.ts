@@ -11,7 +11,6 @@ export interface Errand {
   isGetaway: boolean;
   /** What it costs to take a car off its target, or with no target, to leave it on another track. */
   fondnessOf(carId: CarId): number;
-  slicesToLighten?: number;
 }
 
 const FONDNESS_FOR_TARGET = 2;

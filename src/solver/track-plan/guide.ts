@@ -9,6 +9,9 @@ import { NONE } from './yard';
 
 /** The weight of the bound where it speaks of just one track's cars. */
 const FOCUSED = 0.8;
+/** Half of the wider beams lean on the bound, which sees ways that the rest of the guess dislikes. */
+const LEANING = 2;
+const NARROW = 4;
 /** A search for short plans only breaks ties by the cars that it leaves astray. */
 const ASTRAY = { shortening: 0.01, lightening: 0.1 };
 
@@ -26,9 +29,10 @@ export function makeGuide(railway: Railway, all: SingleCars, random: Random): Gu
   let single = all;
   let focus = NONE;
   return {
-    makeSpace(visitor) {
+    makeSpace(visitor, width) {
       const weights = drawWeights(random);
       if (focus !== NONE || railway.yard.errand.isGetaway) weights.bound = [FOCUSED];
+      else if (width > NARROW && random() < 0.5) weights.bound = [LEANING];
       const astray = visitor.weighsHandling ? ASTRAY.lightening : ASTRAY.shortening;
       return makeBeamSpace(railway, single, { weights, focus, astray }, visitor);
     },
