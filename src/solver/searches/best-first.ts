@@ -1,6 +1,7 @@
 import type { Model, Move, Visitor } from './model';
 import { makePositionTable, NONE } from './position-table';
 import { offerPlan, raiseLowerBound, type Progress } from './progress';
+import { NOTHING_LEFT } from './slices';
 
 /** The mark of an entry that a shorter way has replaced. The others are marked with their depth. */
 const REPLACED = -1;
@@ -42,7 +43,8 @@ export function* searchBestFirst(model: Model, progress: Progress): Generator<vo
       if (mark === REPLACED) continue;
       depth = mark + 1;
       visitor.boundCeiling = progress.upperBound - depth;
-      yield* table.expand(parent);
+      const rest = table.expand(parent);
+      if (rest !== NOTHING_LEFT) yield* rest;
       if (table.isFull()) return;
     }
   }

@@ -1,6 +1,7 @@
 import type { Model, Move } from './model';
 import { makePositionTable, NONE } from './position-table';
 import { offerPlan, raiseLowerBound, type Progress } from './progress';
+import { NOTHING_LEFT } from './slices';
 
 const FROM_START = 0;
 const FROM_GOAL = 1;
@@ -45,7 +46,8 @@ export function* searchFromBothEnds(model: Model, progress: Progress): Generator
     side = fronts[FROM_START]!.length <= fronts[FROM_GOAL]!.length ? FROM_START : FROM_GOAL;
     for (parent of fronts[side]!) {
       if (progress.upperBound <= length) return;
-      yield* table.expand(parent);
+      const rest = table.expand(parent);
+      if (rest !== NOTHING_LEFT) yield* rest;
       if (table.isFull()) return;
     }
     fronts[side] = next;

@@ -64,12 +64,13 @@ export function makePositionTable(space: ProofSpace, keyLength: number): Positio
 
   function find(hash: number): number {
     counter.work += 4;
+    const wanted = key;
     for (let entry = buckets[hash & LAST_BUCKET]!; entry !== NONE;) {
       const page = pages[entry >> PAGE_BITS]!;
       const at = (entry & IN_PAGE) * stride;
       if (page[at + HASH] === hash) {
         let index = keyLength - 1;
-        while (index >= 0 && page[at + KEY + index] === key[index]) index--;
+        while (index >= 0 && page[at + KEY + index] === wanted[index]) index--;
         if (index < 0) return entry;
       }
       entry = page[at + NEXT]!;

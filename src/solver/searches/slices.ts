@@ -29,3 +29,6 @@ export function* during<Progress, Outcome>(
     yield progress;
   }
 }
+
+/** Stands in for the rest of some work that was done at once, since a generator is slow to make and run. */
+export const NOTHING_LEFT: Generator<void, void> = (function* () {})();

@@ -65,7 +65,7 @@ function* measureLayers(
   const layers = deadEnds.reduce((count, { mostVisits }) => count * (mostVisits + 1), 1);
   const table = new Uint8Array(layers * size);
   const counter = { work: 0 };
-  table.set(findDistances(sketch, [goals]));
+  table.set(yield* findDistances(sketch, [goals]));
   for (let layer = 1; layer < layers; layer++) {
     const arrivals: number[][] = [];
     for (const place of deadEnds) {
@@ -78,7 +78,7 @@ function* measureLayers(
         if (left !== NEVER) (arrivals[left] ??= []).push(node);
       }
     }
-    table.set(findDistances(sketch, arrivals), layer * size);
+    table.set(yield* findDistances(sketch, arrivals), layer * size);
     if (endsSlice(counter, 3 * size)) yield;
   }
   return table;
@@ -109,7 +109,7 @@ export function* measureSingleCars(yard: Yard, hasLayers: boolean): Generator<vo
       single.toFinish[place.index] = yield* measureLayers(sketch, goals, deadEnds);
     yield;
     const clear = places.filter((ending) => ending !== place || place === terminus);
-    const distances = findDistances(sketch, [goalsOf(sketch, place, clear)]);
+    const distances = yield* findDistances(sketch, [goalsOf(sketch, place, clear)]);
     single.toDeliver[place.index] = Array.from(distances.subarray(-2 * stride), (moves) =>
       moves === NEVER ? FAR : moves - 1,
     );

@@ -22,7 +22,8 @@ export function effortFor({ places, classOf, locoLength, errand }: Yard): Effort
   const rescues = (hasPlan: boolean): number => (hasPlan ? 1 : Math.max(3, wanted ** 2 / 100));
   if (hasFewCars && wanted > 1 && lengthOf([...classOf.values()]) + locoLength >= CRAMPED * room) {
     const lightening = { share: 0.1 };
-    return { proofs: ['both-ends', 'best-first'], proofShare: () => 0.96, rescues, lightening };
+    const proofShare = (gap: number): number => (gap === Infinity ? 0.7 : 0.98);
+    return { proofs: ['both-ends', 'best-first'], proofShare, rescues, lightening };
   }
   const { near, far } = SHARES.find(({ mostTargets }) => wanted <= mostTargets)!;
   return {

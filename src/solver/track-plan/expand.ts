@@ -1,5 +1,5 @@
 import { NO_MOVE, type Move } from '../searches/model';
-import { endsSlice, WORK_A_SLICE } from '../searches/slices';
+import { endsSlice, NOTHING_LEFT, WORK_A_SLICE } from '../searches/slices';
 import { passes, type Line } from './lines';
 import { STAND_STILL } from './moves';
 import type { Position, Totals, Workshop } from './position';
@@ -91,7 +91,19 @@ export function makeExpand(shop: Workshop, driver: Driver) {
     }
   }
 
-  function* drive(position: Position, heading: End, last?: Line): Generator<void, void> {
+  /** Follows the runs from `index` on until the slice ends, and says how far it got. */
+  function followAll(position: Position, limits: Limits, pending: Run[], index: number): number {
+    while (index < pending.length && counter.work < WORK_A_SLICE)
+      follow(position, pending[index++]!, limits, pending);
+    return index;
+  }
+
+  function* followRest(position: Position, limits: Limits, pending: Run[], from: number) {
+    for (let index = from; endsSlice(counter); index = followAll(position, limits, pending, index))
+      yield;
+  }
+
+  function drive(position: Position, heading: End, last?: Line): Generator<void, void> {
     const { sides, cover } = position;
     const { places } = cover;
     const covered = heading === RIGHT || places.length === 1 ? places : places.slice().reverse();
@@ -100,10 +112,8 @@ export function makeExpand(shop: Workshop, driver: Driver) {
     const nothing = leaveNothing(sides[1 - heading]!);
     const line = lines.from(covered[0]!, heading);
     const pending = [enter(position, position, sides[heading]!, line, [nothing])];
-    for (let index = 0; index < pending.length; index++) {
-      follow(position, pending[index]!, limits, pending);
-      if (counter.work >= WORK_A_SLICE && endsSlice(counter)) yield;
-    }
+    const done = followAll(position, limits, pending, 0);
+    return counter.work < WORK_A_SLICE ? NOTHING_LEFT : followRest(position, limits, pending, done);
   }
 
   const isBehindRunningOn = ({ id }: Place): boolean => runningOn!.line.includes(id);

@@ -6,7 +6,7 @@ import { makeExpand } from './expand';
 import { findGoals } from './goals';
 import { placesOf, type Line } from './lines';
 import { makeMove, STAND_STILL } from './moves';
-import { hashOf, positionOf, startOf } from './position';
+import { hashOf, startOf } from './position';
 import type { Position, Railway, Workshop } from './position';
 import { makeRowStore } from './rows';
 import { endsJob, hashAfter, leaveAlso, stopsOf, type Leaving, type Run } from './run';
@@ -48,60 +48,67 @@ export function makeProofSpace(railway: Railway, single: SingleCars, visitor: Vi
 
   /** It holds only until the next call. */
   function read(from: Key): Position {
+    const known = standings;
+    let tally = 0;
+    let hash = 0;
     for (let index = SIDES_AT - 1; index >= 0; index--) {
       const id = from[index]!;
-      if (standings[index]!.row.id !== id) standings[index] = standingOf(all[id]!, places[index]!);
+      let standing = known[index]!;
+      if (standing.row.id !== id) known[index] = standing = standingOf(all[id]!, standing.place);
+      tally += standing.tally;
+      hash ^= standing.hash;
     }
-    const cover = from[COVER_AT]!;
+    const id = from[COVER_AT]!;
     const sides = [all[from[SIDES_AT + LEFT]!]!, all[from[SIDES_AT + RIGHT]!]!];
-    const position = positionOf(standings, sides, lines.covers[cover < 0 ? ~cover : cover]!);
-    position.isRunningOn = cover < 0;
-    return position;
+    const cover = lines.covers[id < 0 ? ~id : id]!;
+    return { tally, hash, cost: 0, standings, sides, cover, isRunningOn: id < 0 };
   }
 
   function stop(position: Position, run: Run): void {
     const { line, ahead, leavings } = run;
     const { heading, place } = line;
-    const room = line.room - locoLength - ahead.length;
-    const tally = run.tally - (isExhaustive ? 0 : reliefOf(ahead, heading, place));
-    for (let part: Line | null = line; part; part = part.before) key[part.place.index] = 0;
-    key[SIDES_AT + heading] = ahead.id;
-    counter.work += 6 + 2 * leavings.length;
-    for (let index = 0; index < leavings.length; index++) {
+    const after = key;
+    const length = locoLength + ahead.length;
+    const room = line.room - length;
+    const relieved = isExhaustive ? 0 : run.tally - reliefOf(ahead, heading, place);
+    for (let part: Line | null = line; part; part = part.before) after[part.place.index] = 0;
+    after[SIDES_AT + heading] = ahead.id;
+    let work = 6;
+    for (let index = 0, count = leavings.length; index < count; index++, work += 2) {
       const leaving = leavings[index]!;
       const { behind } = leaving;
       if (behind.length + leaving.passed > room) continue;
-      const length = locoLength + ahead.length + behind.length;
-      const cover = (length <= place.length && line.covers[1]) || lines.coverAt(line, length);
+      const whole = length + behind.length;
+      const cover = (whole <= place.length && line.covers[1]) || lines.coverAt(line, whole);
       let bound = 1;
       if (!isExhaustive) {
-        const after = tally + leaving.tally;
-        bound =
-          (after & UNFINISHED) <= 1 && endsJob(yard, run, leaving, cover)
-            ? 0
-            : boundAfter(position, run, leaving, cover, after, visitor.boundCeiling);
+        const tally = relieved + leaving.tally;
+        const { boundCeiling } = visitor;
+        const isEnd = (tally & UNFINISHED) <= 1 && endsJob(yard, run, leaving, cover);
+        bound = isEnd ? 0 : boundAfter(position, run, leaving, cover, tally, boundCeiling);
+        if (bound >= boundCeiling) continue;
       }
-      if (bound >= visitor.boundCeiling) continue;
-      key[SIDES_AT + 1 - heading] = behind.id;
-      key[COVER_AT] = cover.id;
-      for (let at = leaving; at.before; at = at.before)
-        key[at.at!.place.index] = at.standing!.row.id;
+      after[SIDES_AT + 1 - heading] = behind.id;
+      after[COVER_AT] = cover.id;
+      for (let at = leaving; at.at; at = at.before!) after[at.at.place.index] = at.standing!.row.id;
       const move = makeMove(line, leaving.stops ?? stopsOf(shop, leaving));
       if (move > MOST_MOVE || move < 0) hasSkipped = true;
       else visit(move, hashAfter(run, leaving, cover), bound, 0);
-      for (let at = leaving; at.before; at = at.before) key[at.at!.place.index] = 0;
-      counter.work += 8;
+      for (let at = leaving; at.at; at = at.before!) after[at.at.place.index] = 0;
+      work += 8;
     }
+    counter.work += work;
     for (let part: Line | null = line; part; part = part.before)
-      key[part.place.index] = standings[part.place.index]!.row.id;
+      after[part.place.index] = standings[part.place.index]!.row.id;
   }
 
   function driveOn(_: Position, { line, leavings }: Run): Leaving[] | null {
     const { place, heading } = line;
     const { count: hauled } = leavings[0]!.behind;
-    hasSkipped ||= hauled > MOST_CARS_BEHIND || !moves.hasRoom();
+    if ((leavingsMade += leavings.length) >= MOST_LEAVINGS || hauled > MOST_CARS_BEHIND)
+      hasSkipped = true;
     if (hasSkipped) return null;
-    if (place.keepClear || hauled === 0) return leavings;
+    if (hauled === 0 || place.keepClear) return leavings;
     const bare = standingOf(empty, place);
     const more = leavings.slice();
     for (let index = 0; index < leavings.length && more.length < MOST_LEAVINGS; index++) {
@@ -115,7 +122,7 @@ export function makeProofSpace(railway: Railway, single: SingleCars, visitor: Vi
       }
     }
     counter.work += 4 * more.length;
-    hasSkipped = (leavingsMade += more.length) >= MOST_LEAVINGS;
+    if (more.length >= MOST_LEAVINGS) hasSkipped = true;
     return more;
   }
 

@@ -18,6 +18,8 @@ export interface Sketch {
   sources: number[][];
 }
 
+const NO_EDGES: number[] = [];
+
 export function* makeSketch(yard: Yard, ignoresLengths = false): Generator<void, Sketch> {
   const { places, classes } = yard;
   const tracks = places.length;
@@ -27,7 +29,7 @@ export function* makeSketch(yard: Yard, ignoresLengths = false): Generator<void,
   const carLength = ignoresLengths ? 0 : Math.min(...wanted.map(({ length }) => length));
   const locoLength = ignoresLengths ? 0 : yard.locoLength;
   const fits = new Array<number>(size).fill(0);
-  const sources = fits.map((): number[] => []);
+  const sources = new Array<number[]>(size).fill(NO_EDGES);
   const counter = { work: 0 };
 
   const nodeOf = (spot: number, place: Place, heading: End): number =>
@@ -35,12 +37,17 @@ export function* makeSketch(yard: Yard, ignoresLengths = false): Generator<void,
   const holds = ({ length }: Place, spot: number): boolean =>
     locoLength + (spot >= tracks ? carLength : 0) <= length;
 
+  function addEdge(source: number, node: number): void {
+    if (sources[node] === NO_EDGES) sources[node] = [source];
+    else sources[node]!.push(source);
+  }
+
   /** A train that is too long for the next track can only turn back the way that it came. */
   function advance(source: number, spot: number, from: Place, to: Place, heading: End): void {
     if (spot === tracks + 1 - heading && !from.keepClear && carLength <= from.length)
-      sources[nodeOf(from.index, to, heading)]!.push(source);
+      addEdge(source, nodeOf(from.index, to, heading));
     const next = spot === to.index ? tracks + heading : spot;
-    sources[nodeOf(next, to, heading)]!.push(source);
+    addEdge(source, nodeOf(next, to, heading));
     if (source % 2 === 0 && !holds(to, next)) advance(source + 1, next, to, from, 1 - heading);
     counter.work += 6;
   }
@@ -61,23 +68,32 @@ export function* makeSketch(yard: Yard, ignoresLengths = false): Generator<void,
 /** The fewest moves from each node to a goal, when the first sets off on the node's heading. */
 export type Distances = Uint8Array;
 export const NEVER = 255;
+const STEPS_A_SLICE = 2000;
 
 /**
  * Breadth first from the goals. Driving on is free, and turning back costs a move. `goals` lists the
  * nodes where a move may end, by the number of moves that are then left.
  */
-export function findDistances(sketch: Sketch, goals: (number[] | undefined)[]): Distances {
+export function* findDistances(
+  sketch: Sketch,
+  goals: (number[] | undefined)[],
+): Generator<void, Distances> {
   const { size, fits, sources } = sketch;
   const distances = new Uint8Array(size).fill(NEVER);
   const isReached = new Uint8Array(size);
   // Twice a node where the train arrives, or that plus 1 for a node that it sets off from.
   let pending: number[] = [];
   let count = 0;
+  let steps = 0;
   for (let left = 0; count > 0 || left < goals.length; left++) {
     const distance = left < NEVER - 1 ? left + 1 : NEVER - 1;
     const later: number[] = [];
     for (const node of goals[left] ?? []) if (fits[node]) pending[count++] = 2 * node;
     while (count > 0) {
+      if (++steps === STEPS_A_SLICE) {
+        steps = 0;
+        yield;
+      }
       const entry = pending[--count]!;
       const node = entry >> 1;
       if (entry & 1) {

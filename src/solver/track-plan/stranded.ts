@@ -36,7 +36,7 @@ export function* findStranded(yard: Yard, single: SingleCars): Generator<void, O
   const endsOn = targetsByCar(job.targets).get(LOCO)?.trackId ?? null;
   const obstacles: Obstacle[] = [];
   for (const { carId, trackId } of stranded.slice(0, MOST_NAMED)) {
-    const table = findDistances(roomy, [goalsOf(roomy, placeOf.get(trackId)!, endings)]);
+    const table = yield* findDistances(roomy, [goalsOf(roomy, placeOf.get(trackId)!, endings)]);
     const cannotRunRound = isStranded(carId, table);
     const mustGetAway = errand.isGetaway;
     obstacles.push({ kind: 'stranded', carId, trackId, endsOn, mustGetAway, cannotRunRound });
