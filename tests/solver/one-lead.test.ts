@@ -72,6 +72,16 @@ test('no move lowers the bound by more than one, and a ceiling hides only the mo
   }
 });
 
+function expectFinished(job, model, plan) {
+  let { state } = job;
+  for (const move of plan) {
+    const step = applyMove(job.layout, job.rules, state, model.readMove(move, state));
+    expect(step.blocked).toBeNull();
+    state = step.after;
+  }
+  expect(countMet({ ...job, state })).toBe(job.targets.length);
+}
+
 test('the recipe’s plans are legal and finish the job, from any opening', () => {
   const random = makeRandom(2);
   const longTrains = drawYards('long-train', { shape: 'long-train', count: 12 }, 8).map(toJob);
@@ -87,16 +97,29 @@ test('the recipe’s plans are legal and finish the job, from any opening', () =
     }
     const plan = finish(model.recipe(opening, Infinity));
     if (!plan) continue;
-    let { state } = job;
-    for (const move of plan) {
-      const step = applyMove(job.layout, job.rules, state, model.readMove(move, state));
-      expect(step.blocked).toBeNull();
-      state = step.after;
-    }
-    expect(countMet({ ...job, state })).toBe(job.targets.length);
+    expectFinished(job, model, plan);
     finished++;
   }
   expect(finished).toBeGreaterThan(60);
+});
+
+test('rerouting shortens the recipe’s plans, and each that it offers is legal and finishes the job', () => {
+  const lengths = { before: 0, after: 0 };
+  const larger = [
+    ...smallYards('hold-club', { cars: [10, 12] }, 4),
+    ...smallYards('hold-blocks', { cars: [10, 12] }, 4),
+  ];
+  for (const job of [...jobs.filter(({ rules }) => rules.holdOnLead), ...larger.filter(isOpen)]) {
+    const model = finish(makeModel(job));
+    const plan = finish(model.recipe([], Infinity));
+    if (!plan?.length) continue;
+    const progress = { plan, upperBound: plan.length, lowerBound: 0 };
+    finish(model.polish(progress));
+    expectFinished(job, model, progress.plan);
+    lengths.before += plan.length;
+    lengths.after += progress.plan.length;
+  }
+  expect(lengths.after).toBeLessThan(0.85 * lengths.before);
 });
 
 test('a packing is found exactly when there is one', () => {

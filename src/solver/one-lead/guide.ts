@@ -23,7 +23,7 @@ function makeBeamSpace(
   const store = makePileStore(yard, ranking.costOf, MOST_PILES);
   const { counter } = store;
   const { visit } = visitor;
-  const { costOfNextStep } = ranking;
+  const { costOfNextSteps } = ranking;
   const lead = yard.lead.index;
 
   const onMove: OnMove = (position, from, to, count, left, made, bound) => {
@@ -34,9 +34,12 @@ function makeBeamSpace(
     const shortage = position.freeCarsUsed + usedNow - usedBefore - yard.freeCars;
     let cost = position.cost + left.cost + made.cost - source.cost - there.cost;
     if (shortage > 0) cost += shortage * ranking.shortage;
-    if (costOfNextStep && cost < visitor.costCeiling) {
-      cost += costOfNextStep(from === lead ? left : made, position.piles, from + to - lead);
-      counter.work += 1 + (lead >> 1);
+    if (costOfNextSteps && cost < visitor.costCeiling) {
+      cost +=
+        from === lead
+          ? costOfNextSteps(left, made, position.piles)
+          : costOfNextSteps(made, left, position.piles);
+      counter.work += 2 + lead;
     }
     if (cost >= visitor.costCeiling) return;
     const hash = position.hash ^ source.hash ^ there.hash ^ left.hash ^ made.hash;

@@ -11,6 +11,7 @@ import { makePileStore } from './pile-store';
 import { positionAfter } from './position';
 import { makeProofSpace } from './proof-space';
 import { finishByRecipe } from './recipe';
+import { reroute } from './rerouting/reroute';
 import { reduceJob } from './yard';
 
 /**
@@ -41,6 +42,7 @@ export function* makeModel(job: Job): Generator<void, JobModel> {
     makeProofSpace: (visitor) => makeProofSpace(yard, visitor),
     makeGuide: (random) => makeGuide(yard, random),
     recipe: (opening, toBeat) => finishByRecipe(yard, opening, toBeat),
+    polish: yard.holdOnLead ? (progress) => reroute(yard, progress) : undefined,
     findHiddenObstacles: () => findBoxedIn(yard, job.state),
     readMove(move, state) {
       const [from, to] = [yard.places[fromOf(move)]!.id, yard.places[toOf(move)]!.id];

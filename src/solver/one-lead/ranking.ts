@@ -1,4 +1,4 @@
-import { pileWith } from './bound';
+import { makeCostOfNextSteps, type CostOfNextSteps } from './next-steps';
 import { NO_TARGET, type CarClass, type Yard } from './yard';
 import type { SettledCars, Pile } from './pile';
 import type { Weights } from './weights';
@@ -8,37 +8,14 @@ export interface Ranking {
   costOf(pile: Pile): number;
   /** The cost of each free car that the settled cars need and the yard lacks. */
   shortage: number;
-  /** With cars waiting on the lead, the cost of what the next step can do with the outermost. */
-  costOfNextStep?(onLead: Pile, piles: Pile[], justWorked: number): number;
+  /** Only with cars waiting on the lead. */
+  costOfNextSteps?: CostOfNextSteps;
 }
 
 /** How far down a pile a car looks for the cars that it is in the way of. */
 const LOOK_DOWN = 8;
 /** Breaks ties, so that equal costs do not all go the same way. */
 const NOISE = 0.01;
-
-/** A step is wasted when no track ends in the car that the lead's outermost one must be coupled to. */
-function costOfNextStep(
-  yard: Yard,
-  { runs, car }: Pile,
-  piles: Pile[],
-  justWorked: number,
-): number {
-  if (runs === 0 || car!.target === NO_TARGET) return 0.5;
-  const { target, order, rank } = car!;
-  for (let track = piles.length - 2; track >= 0; track--) {
-    const pile = piles[track]!;
-    if (pile.target !== target || track === justWorked) continue;
-    if (rank && !order) {
-      if (pileWith(yard, pile, car!).runs === pile.runs) return 0;
-      continue;
-    }
-    const { settled } = pile;
-    const behind = pile.runs > 0 ? pile.position : settled.position || settled.place.lastOrder + 1;
-    if (!order || !behind || behind === order + 1) return 0;
-  }
-  return 1;
-}
 
 /** `emphasis` scales the cost of each place, to turn a beam towards the places that defeated the last. */
 export function makeRanking(yard: Yard, w: Weights, emphasis: readonly number[] = []): Ranking {
@@ -65,7 +42,10 @@ export function makeRanking(yard: Yard, w: Weights, emphasis: readonly number[] 
   function costOfSettling({ settled }: Pile, below: Pile, car: CarClass): number {
     const isBuried = car.target === NO_TARGET && !settled.position && settled.missing > 0;
     return (
-      costOfSettledCars(settled) - costOfSettledCars(below.settled) + (isBuried ? w.buriedFree : 0)
+      costOfSettledCars(settled) -
+      costOfSettledCars(below.settled) +
+      (isBuried ? w.buriedFree : 0) +
+      (settled.place === lead ? w.leadKept : 0)
     );
   }
 
@@ -139,6 +119,6 @@ export function makeRanking(yard: Yard, w: Weights, emphasis: readonly number[] 
   return {
     costOf,
     shortage: w.shortage * mostEmphasis,
-    ...(yard.holdOnLead && { costOfNextStep: costOfNextStep.bind(null, yard) }),
+    ...(yard.holdOnLead && { costOfNextSteps: makeCostOfNextSteps(yard, w) }),
   };
 }

@@ -1,3 +1,4 @@
+import type { Progress } from './progress';
 import type { Random } from './random';
 import type { WorkCounter } from './slices';
 
@@ -28,6 +29,8 @@ export interface Model<Position = unknown> {
   makeGuide(random: Random): Guide<Position>;
   /** Finishes a plan without searching, if it knows a way in fewer than `toBeat` moves in all. */
   recipe?: (opening: readonly Move[], toBeat: number) => Generator<void, Move[] | null>;
+  /** Offers shorter plans that it makes from the best one, until it finds no more. */
+  polish?: (progress: Progress) => Generator<void, void>;
 }
 
 export type Proof = 'best-first' | 'both-ends';

@@ -3,6 +3,7 @@ import { searchBestFirst } from './best-first';
 import { searchFromBothEnds } from './both-ends';
 import { lighten } from './lighten';
 import type { Model } from './model';
+import { withPolishing } from './polish';
 import { offerPlan, type Progress } from './progress';
 import { makeRandom } from './random';
 import { during, forSlices } from './slices';
@@ -15,7 +16,7 @@ const LIGHTENING = { share: 0.25, least: 30, most: 400, widths: [3, 12, 48] };
 
 /** Shares the work between the beams and the proofs until the bounds meet, and counts the slices. */
 function* closeGap(model: Model, progress: Progress): Generator<void, number> {
-  const beams = searchByBeams(model, progress);
+  const beams = withPolishing(model, progress, searchByBeams(model, progress));
   const proofs = model.proofs.map((proof) => PROOFS[proof](model, progress));
   let slices = 0;
   for (let credit = 0; progress.lowerBound < progress.upperBound; slices++) {
