@@ -5,7 +5,7 @@ import { findSettled, type CostOf, type Settled } from './standing';
 import { FAN, ROAD, SPUR } from './weights';
 import { LEFT, lengthOf, NONE, RIGHT, type CarClass, type Place } from './yard';
 
-/** A car with no target among those that must leave a dead end. */
+/** A car with no target among those that must leave a dead end, or on a road that trains may need. */
 const IN_THE_WAY = 0.1;
 
 export const kindOf = ({ buffer, joined }: Place): number =>
@@ -72,7 +72,8 @@ export function makeTrackCosts({ stride, toDeliver }: SingleCars, outlook: Outlo
     const staying = at === NONE ? null : groups.splice(at, 1)[0]!;
     const length = staying?.length ?? 0;
     const isWhole = (staying?.count ?? 0) === wanted;
-    if (wanted === 0) cost += cars.length > 0 ? weights.blocking[0]! : 0;
+    if (wanted === 0)
+      cost += groups.length > 0 ? weights.parked[0]! : cars.length > 0 ? IN_THE_WAY : 0;
     else if (groups.length === 0 && isSpoilt(place, cars, length, isWhole))
       cost += weights.group[ROAD]!;
     return cost + costOfStayers(place, ROAD, length, isWhole) + costOfLeavers(place, groups, ROAD);

@@ -37,8 +37,8 @@ export const WEIGHTS = {
   filling: [-0.83, 0.21, -0.99],
   /** Cars must leave a road by both of its ends. */
   bothEnds: [0.76],
-  /** There are cars on a road that none is sent to. */
-  blocking: [-0.65],
+  /** Groups wait on a road that none is sent to. */
+  parked: [-0.65],
   /** For the outermost group, and for every group, behind the locomotive as it sets off and ahead of it. */
   outermostCarry: [0.11, 0.29],
   trailing: [0.45],
