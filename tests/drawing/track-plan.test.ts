@@ -78,7 +78,10 @@ describe.each(READY_MADE)('$name', (yard) => {
   test('keeps still while the train is on one track', () => {
     const endsOf = ({ tracks }) => tracks.flatMap(({ rail }) => [rail.left, rail.right, rail.y]);
     const start = endsOf(drawYard(yard, sizes));
-    const stopped = drawings.filter(({ underTrain }) => !underTrain);
+    const stopped = [1, 2, 3, 4, 5, 6, 7, 8]
+      .flatMap((seed) => wander(yard, 20, seed))
+      .map(({ after }) => drawYard({ ...yard, state: after }, sizes))
+      .filter(({ underTrain }) => !underTrain);
     const shifts = stopped.flatMap((each) =>
       endsOf(each).map((end, at) => Math.abs(end - start[at])),
     );

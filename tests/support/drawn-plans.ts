@@ -15,8 +15,8 @@ export const READY_MADE = READY_MADE_TRACK_PLANS.map(({ key, name, build }) => {
 });
 
 /** The steps of a seeded wander: each a legal drive of a few tracks, which may leave cars on its first. */
-export function wander({ layout, rules, state: start }, count) {
-  const random = makeRandom(1);
+export function wander({ layout, rules, state: start }, count, seed = 1) {
+  const random = makeRandom(seed);
   const pick = (items) => items[Math.floor(random() * items.length)];
   const steps = [];
   for (let state = start, tries = 0; steps.length < count && tries < 50 * count; tries++) {
