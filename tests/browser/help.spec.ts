@@ -9,8 +9,8 @@ test('Help opens over unsaved changes, and either Back returns to them', async (
   for (const goBack of [() => user.tap('Back'), () => page.goBack()]) {
     await user.tap('Help');
     await reads(page, 'Measure a layout');
-    await user.tap('Next: Import a spreadsheet');
-    await reads(page, 'Import a spreadsheet');
+    await user.tap('Next: Build a track plan');
+    await reads(page, 'Build a track plan');
     await goBack();
     await user.readsField('Layout name', 'Mill Yard');
     await expect(page.getByRole('dialog')).toHaveCount(0);

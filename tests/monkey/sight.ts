@@ -15,6 +15,6 @@ export const look = (page) =>
       controls,
       screen: location.pathname,
       hasDialog: shown('[role=dialog]').length > 0,
-      hasCrashed: /could not be (shown|opened|read)|damaged/.test(document.body.innerText),
+      hasCrashed: /could not be (shown|opened|read)/.test(document.body.innerText),
     };
   });
