@@ -81,7 +81,7 @@ export const DRIVING_FLOWS = {
     await user.tap('Left by Loop');
     await user.hears(/^Car Z, (Track )?East position/);
     await user.tap('Undo');
-    await user.tap(/^Track Spur, .*11 cm over$/);
+    await user.tap(/^Track Spur, .*11 cm short$/);
     await user.sees('Spur lacks 11 cm to clear the turnout, so the plan cannot end here.');
     await user.sees('0/1 met');
     await user.tap(/^Track Spur, .*Lacks 11 cm$/);

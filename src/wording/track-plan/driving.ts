@@ -45,14 +45,14 @@ export function verdictOnRefusal(blocked: DriveBlocked | null): Verdict | undefi
 /** Nothing, where the fault lies with the track that cars would stay on. */
 export function verdictOnWay({ blocked, to, overhang, sheds }: Way): Verdict | undefined {
   if (blocked) return blocked.trackId === to ? verdictOnRefusal(blocked) : undefined;
-  if (overhang > 0) return { fits: true, isCaution: true, text: `${cm(overhang)} over` };
+  if (overhang > 0) return { fits: true, isCaution: true, text: `${cm(overhang)} short` };
   return { fits: true, text: sheds ? 'Back out' : 'Fits' };
 }
 
 /** As `verdictOnWay`, where there is room to spell it out. */
 export function describeFit(layout: Layout, way: Way): string {
   if (way.blocked) return describeBlocked(layout, way.blocked);
-  if (way.overhang > 0) return `${cm(way.overhang)} over, so the train stands on the turnout`;
+  if (way.overhang > 0) return `${cm(way.overhang)} short, so the train stands on the turnout`;
   return way.sheds ? `Back out, leaving ${nameCars(layout, way.sheds)}` : 'Fits';
 }
 
