@@ -4,7 +4,7 @@ import { FONT_SIZE } from '@/drawing/sizes';
 import { sizeToFit } from '@/drawing/text-width';
 import { Touchable } from '@/ui/touchable';
 import { useIsFirstFrame } from '@/ui/use-first-frame';
-import { markOfPlace } from '@/wording/badges';
+import { markOfPlace, markOfSpot } from '@/wording/badges';
 import type { CarId } from '@/yard/layout';
 import { nameOf, type CarFacts } from './car-words';
 import { GesturesContext, useScene } from './scene';
@@ -19,25 +19,27 @@ interface LetteringProps {
   isMet: boolean;
 }
 
-/** Over the car, where it is bound ("B", "B·2", "B(2)") or a tick. Under it, its caption. */
+/** Over the car, where it is bound ("B", "B·2", "B(2)") or a tick and its spot. Under it, its caption. */
 const Lettering = memo(function Lettering(props: LetteringProps): ReactNode {
   const { id, width, caption, captionSize, isMet } = props;
   const { layout, targets, badges, sizes, type, colors } = useScene();
   if (useIsFirstFrame()) return null;
   const target = targets.get(id);
   const badge = target && badges.get(target.trackId);
-  const bound = badge ? badge.mark + markOfPlace(layout, target) : '';
+  const said = !badge
+    ? ''
+    : isMet
+      ? `✓${markOfSpot(layout, target)}`
+      : badge.mark + markOfPlace(layout, target);
+  const fontSize = sizeToFit(said, FONT_SIZE.badge * sizes.text, width - BADGE_PADDING);
   const paint = isMet
-    ? { color: colors.good, backgroundColor: colors.goodWash }
-    : {
-        backgroundColor: badge?.colour,
-        fontSize: sizeToFit(bound, FONT_SIZE.badge * sizes.text, width - BADGE_PADDING),
-      };
+    ? { fontSize, color: colors.good, backgroundColor: colors.goodWash }
+    : { fontSize, backgroundColor: badge?.colour };
   return (
     <>
       {badge && (
         <Text style={[type.badge, paint]} allowFontScaling={false}>
-          {isMet ? '✓' : bound}
+          {said}
         </Text>
       )}
       {caption !== '' && (

@@ -71,7 +71,8 @@ export const Frame = memo(function Frame(props: FrameProps): ReactElement {
     />
   );
   const cards = !zoom.isOverview && props.children;
-  const hasRoomBelow = Boolean(cards) || height + CONTROLS_HEIGHT <= viewHeight;
+  // A bar that would be cut in half goes after the cards instead.
+  const hasRoomBelow = height + CONTROLS_HEIGHT <= viewHeight;
   return (
     <View style={styles.card}>
       <PanAndPinch
@@ -85,6 +86,7 @@ export const Frame = memo(function Frame(props: FrameProps): ReactElement {
           <>
             {!isDocked && hasRoomBelow && controls}
             {cards ? <View style={styles.cards}>{cards}</View> : null}
+            {!isDocked && !hasRoomBelow && cards ? controls : null}
           </>
         }
       >

@@ -10,7 +10,7 @@ import {
 } from '@/drawing/plate';
 import { FONT_SIZE } from '@/drawing/sizes';
 import { FONT } from '@/ui/fonts';
-import type { TrackId } from '@/yard/layout';
+import { hasTrack, type TrackId } from '@/yard/layout';
 import { useScene } from './scene';
 
 export interface PlateWords {
@@ -34,7 +34,7 @@ type PlateTextProps = { trackId: TrackId; width: number };
 export function WideText(props: PlateTextProps & PlateWords): ReactElement {
   const { trackId, width, name, used, free, verdict, tone } = props;
   const { layout, sizes, type, colors, badges } = useScene();
-  const badge = badges.get(trackId);
+  const badge = hasTrack(layout, trackId) ? badges.get(trackId) : undefined;
   const choices = [`${used} cm used · ${free}`, `${used} used · ${free}`, free];
   const spots = spotNamesOf(layout, trackId);
   const [shortName, figures] = fitPlate(

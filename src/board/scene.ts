@@ -31,17 +31,16 @@ export interface Scene {
   type: Record<'name' | 'figures' | 'caption' | 'badge', TextStyle>;
 }
 
-/** A place that is no track has a badge only while cars are bound for it, and changes no other's. */
-function badgesFor(layout: Layout, targets: readonly Target[]): Map<TrackId, Badge> {
+/** A place that is no track goes by its name. */
+function badgesFor(layout: Layout): Map<TrackId, Badge> {
   const marks = badgesOf(layout.tracks);
-  const ids = layout.tracks.map(({ id }) => id);
-  for (const id of placesOf(layout)) {
-    if (marks.has(id) || !targets.some(({ trackId }) => trackId === id)) continue;
-    const taken = Array.from(marks, ([trackId, name]) => ({ id: trackId, name }));
-    marks.set(id, badgesOf([...taken, { id, name: placeOf(layout, id).name }]).get(id)!);
-    ids.push(id);
-  }
-  return new Map(ids.map((id, index) => [id, { mark: marks.get(id)!, colour: liveryFor(index) }]));
+  const ids = new Set([...layout.tracks.map(({ id }) => id), ...placesOf(layout)]);
+  return new Map(
+    [...ids].map((id, index) => [
+      id,
+      { mark: marks.get(id) ?? placeOf(layout, id).name, colour: liveryFor(index) },
+    ]),
+  );
 }
 
 export const groundOf = ({ isDark }: Theme): Ground => (isDark ? 'dark' : 'light');
@@ -82,7 +81,7 @@ export function makeScene(
   return {
     layout,
     targets: targetsByCar(targets),
-    badges: badgesFor(layout, targets),
+    badges: badgesFor(layout),
 
     sizes,
     colors,

@@ -1,6 +1,7 @@
 import { shortLabelsOf } from '@/wording/short-labels';
 import type { CarKind } from '@/yard/car-looks';
-import { carOf, LOCO, spaceFor, type CarId, type Layout } from '@/yard/layout';
+import { carOf, LOCO, spaceFor, type Car, type CarId, type Layout } from '@/yard/layout';
+import type { Millimetres } from '@/yard/length';
 import type { Box, Point } from './box';
 import type { DrawnCar, Rail } from './drawing';
 import { FONT_SIZE, type Sizes } from './sizes';
@@ -12,6 +13,27 @@ const CAPTION_GAP = 3;
 const WHOLE_LABEL_SIZE = 9;
 /** A length that was mistyped must not push every other car out of sight. */
 const WIDEST_CAR = 320;
+
+const longestLabels = new WeakMap<readonly Car[], [space: Millimetres, ems: number][]>();
+
+/** For each length of car, the widest label that would otherwise be shortened. */
+function findLongestLabels(cars: readonly Car[]): [Millimetres, number][] {
+  const longest = new Map<Millimetres, number>();
+  for (const car of cars) {
+    if (shortLabelsOf(cars).get(car.id) === car.label) continue;
+    longest.set(spaceFor(car), Math.max(textWidth(car.label, 1), longest.get(spaceFor(car)) ?? 0));
+  }
+  longestLabels.set(cars, [...longest]);
+  return [...longest];
+}
+
+/** All labels are whole or none, so that they read alike. */
+const showsWholeLabels = (cars: readonly Car[], { scale, leastCarWidth, text }: Sizes): boolean =>
+  (longestLabels.get(cars) ?? findLongestLabels(cars)).every(
+    ([space, ems]) =>
+      ems * WHOLE_LABEL_SIZE * text + CAPTION_GAP <=
+      Math.round(Math.max(leastCarWidth, space * scale)),
+  );
 
 export const kindOf = ({ id, kind }: { id?: CarId; kind?: CarKind }): DrawnCar['kind'] =>
   id === LOCO ? 'locomotive' : kind;
@@ -32,7 +54,7 @@ export function drawCar(layout: Layout, id: CarId, { x, y }: Point, sizes: Sizes
   const least = FONT_SIZE.leastCaption * text;
   const width = Math.round(Math.max(leastCarWidth, scaled, textWidth(ending, least) + CAPTION_GAP));
   const room = width - CAPTION_GAP;
-  const caption = textWidth(label, WHOLE_LABEL_SIZE * text) <= room ? label : ending;
+  const caption = showsWholeLabels(layout.cars, sizes) ? label : ending;
   const captionSize = sizeToFit(caption, FONT_SIZE.caption * text, room);
   return { id, x, y, width, height, kind, colour, caption, captionSize };
 }

@@ -71,10 +71,11 @@ export function spotNamesOf(layout: Layout, trackId: TrackId): string[] {
   return layout.isFlipped ? names.reverse() : names;
 }
 
-/** "Door 1, Door 2, Coal", "Door 1, Door 2 +1" and so on, down to "3 spots". */
+/** "Spots: Door 1, Door 2", then "Spots: Door 1 +1", then "2 spots". They are a list, and mark no places. */
 export const spotChoices = (names: readonly string[]): string[] => [
   ...names.map(
-    (_, less) => names.slice(0, names.length - less).join(', ') + (less ? ` +${less}` : ''),
+    (_, less) =>
+      `Spots: ${names.slice(0, names.length - less).join(', ')}${less ? ` +${less}` : ''}`,
   ),
   countOf(names.length, 'spot'),
 ];

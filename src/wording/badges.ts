@@ -57,11 +57,17 @@ export function badgesOf(tracks: readonly Pick<Track, 'id' | 'name'>[]): Map<Tra
   return badges;
 }
 
+/** "D1" for a car that is bound for Door 1, and nothing for one with no spot. */
+export function markOfSpot(layout: Layout, target: Target): string {
+  const spot = spotOf(layout, target);
+  return spot ? badgesOf(trackOf(layout, target.trackId).spots!).get(spot.id)! : '';
+}
+
 /** What follows its track's mark over a car: "·2" for a position, "(2)" for a block, "·D1" for Door 1. */
 export function markOfPlace(layout: Layout, target: Target): string {
-  const { carId, trackId, order, block } = target;
+  const { carId, order, block } = target;
   if (order !== null && carId !== LOCO) return `·${order}`;
   if (block !== undefined) return `(${block})`;
-  const spot = spotOf(layout, target);
-  return spot ? `·${badgesOf(trackOf(layout, trackId).spots!).get(spot.id)}` : '';
+  const spot = markOfSpot(layout, target);
+  return spot && `·${spot}`;
 }

@@ -36,6 +36,16 @@ test('a small yard has larger cars, with their labels whole', () => {
   expect(car.caption).toBe('ATSF 604112');
 });
 
+test('labels are all whole, or all shortened', () => {
+  const subject = subjectOf(freightYard([4, 3, 2]));
+  const mixes = [30, 52, 66, 84, 140].map((pitch) => {
+    const cars = carsOf(drawYard(subject, letteredSizes(subject.layout.cars, { ...PHONE, pitch })));
+    return [...new Set(cars.map(({ id, caption }) => caption === carOf(subject.layout, id).label))];
+  });
+  expect(mixes.map(({ length }) => length)).toEqual([1, 1, 1, 1, 1]);
+  expect([mixes[0], mixes[4]]).toEqual([[false], [true]]);
+});
+
 test('each car is drawn once, on its rail, with a caption that fits under it', () => {
   fc.assert(
     fc.property(counts, fc.boolean(), fc.constantFrom(1, 1.6), (cars, holdOnLead, text) => {

@@ -37,8 +37,8 @@ export const PLANNER_TOPIC: Topic = {
       points: [
         'Each track shows its used and its free length.',
         'The lead’s gauge shows what stands on it, with the locomotive if it counts, and the peak so far.',
-        'Under a car is its label or, where that is too wide, the end of its number. Two cars with the same number also show how their labels begin: N·120 and C·120.',
-        'Over a car is the badge of its target track: B·2 is position 2 on track B, B(2) is its second block, and B·D1 its spot Door 1. A tick means that it is there. **Targets** lists those that remain and those that are met, and so does a tap on their count.',
+        'Under a car is its label or, where the labels are too wide, the end of its number. Two cars with the same number also show how their labels begin: N·120 and C·120.',
+        'Over a car is the badge of its target track: B·2 is position 2 on track B, B(2) is its second block, and B·D1 its spot Door 1. A tick means that it is there, and ✓D1 that it is at that spot. **Targets** lists those that remain and those that are met, and so does a tap on their count.',
         'The last move stays marked. Cars share one scale, unless a finger or a label needs one wider. A broken rail has more room than is drawn.',
       ],
     },
