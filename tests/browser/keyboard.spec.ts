@@ -51,6 +51,7 @@ test('typing after Next replaces the lengths that a new car came with', async ({
     await expect(page.getByRole('textbox', { name: /label$/ }).last()).toBeFocused();
     await page.keyboard.type(keys);
   }
+  await user.readsField('Car 2 label', 'Y');
   await user.readsField('Car 2 length', '16');
   await user.readsField('Car 2 clearance', '1');
 });

@@ -221,7 +221,7 @@ test('a refused Save marks what was blank then, and not a row that is added late
   await user.tap('Add track');
   await user.tap('Save');
   await user.tap('Add track');
-  expect(countOf('Enter a name')).toBe(1);
+  expect(countOf('Enter a length in cm')).toBe(1);
 });
 
 test('plans that a change would break are named before it is saved, but none already broken', async () => {
@@ -239,4 +239,14 @@ test('plans that a change would break are named before it is saved, but none alr
   await user.fill('Track 2 length', '26');
   await settle(1000);
   expect(countOf(/will need review/)).toBe(0);
+});
+
+test('a new track and a new car come with names, so that their lengths are enough', async () => {
+  await edit(makeLayout({ tracks: { 'Track a': 9, C: 9 }, cars: { X: [12, 1], 3: [12, 1] } }));
+  await user.tap('Add track');
+  await user.fill('Track 3 length', '40');
+  await user.tap('Add car');
+  await user.tap('Save');
+  const { tracks, cars } = await storedLayout();
+  expect([tracks[2].name, cars[2].label]).toEqual(['B', '4']);
 });

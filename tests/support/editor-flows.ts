@@ -87,7 +87,8 @@ export const EDITOR_FLOWS = {
     const targets = [...'XY'].map((id, at) => ({ ...target(id, 'B'), spotId: `s${at}` }));
     await importPlan(user, { layout, plans: [makePlan({ targets })] });
     await openEditor(user, 'Mill Yard');
-    await user.tap('Track 2 spots and kinds');
+    await user.tap('Spots and kinds');
+    await user.tap('Track B');
     await user.tap('Delete spot 1');
     await user.tap('OK');
     await user.tap('Move spot 1 down');

@@ -1,7 +1,7 @@
 import { enterCars, track } from './drivers';
 
 /** Names and measures the track that is chosen in the editor. */
-export async function measure(user, name, length) {
+async function measure(user, name, length) {
   await user.fill('Track name', name);
   await user.fill('Track length', String(length));
 }

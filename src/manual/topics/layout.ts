@@ -20,7 +20,7 @@ export const LAYOUT_TOPIC: Topic = {
     {
       heading: 'Tracks and cars',
       points: [
-        '**Add track** and **Add car** add a row. A new car takes the length and clearance of the last one.',
+        '**Add track** and **Add car** add a row, with a letter or a number that you can type over. A new car takes the length and clearance of the last one.',
         'The keyboard’s Next key goes from field to field, and after the last car adds another.',
         '**Add several like this** adds cars like the last one, numbered on from its label.',
         '**Cars from a spreadsheet** reads a file or pasted rows. **Export CSV** writes the cars to a file.',
@@ -41,7 +41,7 @@ export const LAYOUT_TOPIC: Topic = {
     },
     {
       heading: 'Named spots, and what a track takes',
-      text: 'Tap the pin under a track, or **Spots and kinds** on a track plan.',
+      text: 'Tap **Spots and kinds**, under the tracks.',
       points: [
         `**Add spot** names a place for one car, such as “Door 1”. A track has up to ${LIMITS.spots}, in the order that they lie. A plan can then send a car to one.`,
         'The arrows change the order. You are asked first if a plan sends cars to both spots, and a spot that a plan uses cannot be deleted.',

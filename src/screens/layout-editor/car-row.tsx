@@ -1,9 +1,9 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { CarPicture } from '@/board/car-picture';
 import { ConvertButton } from '@/parts/layout-form/convert';
 import { fieldKey, type CarDraft } from '@/parts/layout-form/draft';
-import { useFormField } from '@/parts/layout-form/form-field';
+import { TYPED_OVER, useFormField } from '@/parts/layout-form/form-field';
 import { IconButton } from '@/ui/button';
 import { Field, FieldNote } from '@/ui/field';
 import { Text } from '@/ui/text';
@@ -18,6 +18,9 @@ import { useFieldError, useRow, type RowProps } from './use-rows';
 const ONE_LINE = 384;
 
 const CAPTIONS = { label: 'Label', length: 'Length', clearance: 'Clearance' };
+
+/** A new car comes with a number, which typing replaces. */
+const SUGGESTED = /^\d{1,4}$/;
 
 interface CarRowProps extends RowProps {
   isFirst: boolean;
@@ -70,9 +73,11 @@ export const CarRow = memo(function CarRow(props: CarRowProps): ReactElement {
   const styles = useStyles();
   // Where a row wraps, the first one's captions no longer head columns.
   const wraps = useWindowDimensions().width < ONE_LINE * useTheme().textScale;
+  // Decided once: Android would select the text as soon as typing made it a number.
+  const [isSuggested] = useState(() => SUGGESTED.test(item.label));
   const hasCaptions = isFirst || wraps;
   const onNext = item.label.trim() ? props.onNext : undefined;
-  const label = useCarField(props, 'label', item.label, change, hasCaptions);
+  const label = useCarField(props, 'label', item.label, change, isFirst && !wraps);
   const length = useCarField(props, 'length', item.length, change, hasCaptions);
   const clearance = useCarField(props, 'clearance', item.clearance, change, hasCaptions, onNext);
   const fills = [
@@ -94,7 +99,13 @@ export const CarRow = memo(function CarRow(props: CarRowProps): ReactElement {
       <View style={styles.row}>
         <View style={[styles.name, wraps ? styles.whole : styles.wide]}>
           <LooksButton {...{ id, index, onOpen, wraps }} kind={item.kind} colour={item.colour} />
-          <Field {...label} autoCapitalize="characters" style={styles.label} />
+          <Field
+            {...(isSuggested && TYPED_OVER)}
+            {...label}
+            placeholder="Label"
+            autoCapitalize="characters"
+            style={styles.label}
+          />
         </View>
         <Field {...length} style={wraps ? styles.roomy : styles.length} />
         <Field {...clearance} style={wraps ? styles.roomy : styles.clearance} />
@@ -137,6 +148,6 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
   clearance: { width: TOUCH * textScale },
   roomy: { flexGrow: 1, flexBasis: 56 * textScale, maxWidth: 80 * textScale },
   buttons: { flexDirection: 'row', marginLeft: -2, marginRight: -SPACE.m - 2 },
-  atEnd: { marginLeft: 'auto' },
+  atEnd: { marginLeft: 'auto', marginRight: -SPACE.xs },
   belowCaptions: { marginTop: 17 * textScale + SPACE.xs },
 }));

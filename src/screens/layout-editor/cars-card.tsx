@@ -15,7 +15,7 @@ import { CarDialog } from './car-dialog';
 import { CarRow } from './car-row';
 import { ChooseCars } from './choose-cars';
 import { FromSpreadsheet } from './from-spreadsheet';
-import { labelsAfter } from './labels-after';
+import { labelsAfter, suggestCarLabel } from './labels-after';
 import { useRowIds, type ListCardProps } from './use-rows';
 
 const likeCar = (car: CarDraft | undefined, label: string): CarDraft => ({
@@ -40,7 +40,7 @@ export function CarsCard(props: ListCardProps & { onExport(): void }): ReactElem
   }
   const openIndex = rows.findIndex(({ id }) => id === openId);
 
-  function add(cars: readonly CarDraft[]): void {
+  function add(cars: readonly CarDraft[], field: 'label' | ''): void {
     if (cars.length > room) return showProblem(`A layout holds ${LIMITS.cars} cars at most`);
     const { edit } = store.getState();
     edit((draft) => ({ ...draft, cars: [...draft.cars, ...cars] }));
@@ -49,14 +49,19 @@ export function CarsCard(props: ListCardProps & { onExport(): void }): ReactElem
       edit((draft) => ({ ...draft, cars: draft.cars.filter(({ id }) => !ids.has(id)) }));
     if (cars.length > 1) showUndo(`Added ${countOf(cars.length, 'car')}`, remove);
     else dismissToast();
-    // With a label there is nothing to type, and the page only turns to the row.
-    const { id, label } = cars[cars.length - 1]!;
-    goTo(fieldKey(id, label ? '' : 'label'));
+    // With no field to type in, the page only turns to the row.
+    goTo(fieldKey(cars[cars.length - 1]!.id, field));
   }
-  const addOne = (): void => add([likeCar(store.getState().draft.cars[rows.length - 1], '')]);
+  const labels = (): string[] => store.getState().draft.cars.map(({ label }) => label);
+  const addOne = (label: string): void =>
+    add([likeCar(store.getState().draft.cars[rows.length - 1], label)], 'label');
+  // Next may only have meant "finished", so its row has no label, and Save leaves it out.
+  const addSpare = (): void => addOne('');
   function addSeveral(count: number, last: CarDraft, looks: CarLooks): void {
-    const taken = store.getState().draft.cars.map(({ label }) => label);
-    add(labelsAfter(last.label, count, taken).map((label) => changed(likeCar(last, label), looks)));
+    add(
+      labelsAfter(last.label, count, labels()).map((label) => changed(likeCar(last, label), looks)),
+      '',
+    );
   }
 
   return (
@@ -74,12 +79,17 @@ export function CarsCard(props: ListCardProps & { onExport(): void }): ReactElem
             key={id}
             {...{ layoutId, store, id, index, isFirst }}
             onOpen={setOpenId}
-            onNext={index === rows.length - 1 && room > 0 ? addOne : undefined}
+            onNext={index === rows.length - 1 && room > 0 ? addSpare : undefined}
           />
         )}
       />
       <ButtonRow>
-        <Button label="Add car" icon="add" grow={1} onPress={addOne} />
+        <Button
+          label="Add car"
+          icon="add"
+          grow={1}
+          onPress={() => addOne(suggestCarLabel(labels()))}
+        />
         {rows.length > 0 && room > 0 && (
           <Button label="Add several like this" grow={1} onPress={() => setDialog('several')} />
         )}

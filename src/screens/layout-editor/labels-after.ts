@@ -1,5 +1,5 @@
 import { LIMITS } from '@/yard/limits';
-import { nameKey } from '@/yard/names';
+import { nameKey, trackNameKey, unusedTrackName } from '@/yard/names';
 
 /** Labels that count on from `label`: "SP 09" gives "SP 10", and "Box" gives "Box 2". */
 export function labelsAfter(
@@ -22,3 +22,14 @@ export function labelsAfter(
   }
   return labels;
 }
+
+/** The first free letter. */
+export function suggestTrackName(taken: readonly string[]): string {
+  const keys = new Set(taken.map(trackNameKey));
+  const letter = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'].find((each) => !keys.has(trackNameKey(each)));
+  return letter ?? unusedTrackName('Spur', taken);
+}
+
+/** The car's number in the list. Counting on from a real label would make up a real-looking one. */
+export const suggestCarLabel = (taken: readonly string[]): string =>
+  labelsAfter(String(taken.length), 1, taken)[0]!;

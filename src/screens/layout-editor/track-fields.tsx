@@ -19,8 +19,8 @@ export function TrackFields(
   const nameError = useFieldError(store, id, 'name');
   const lengthError = useFieldError(store, id, 'length');
   const styles = useNameAndLength();
-  // On a track plan a track comes with a name, which is only a suggestion until it is measured.
-  const isSuggested = hasCaptions && item.length === '';
+  // A new track comes with a name, which is only a suggestion until it is measured.
+  const isSuggested = item.length === '';
   return (
     <View style={styles.line}>
       <FormField

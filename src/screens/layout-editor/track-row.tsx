@@ -4,14 +4,12 @@ import { IconButton } from '@/ui/button';
 import { Fill, Row } from '@/ui/card';
 import { makeStyles } from '@/ui/theme';
 import { Toggle } from '@/ui/toggle';
-import { spotsKey, SpotsSummary } from './spots/spots-summary';
+import { SpotsSummary } from './spots/spots-summary';
 import { TrackFields } from './track-fields';
 import { useRow, type RowProps } from './use-rows';
 
-export const TrackRow = memo(function TrackRow(
-  props: RowProps & { goTo(key: string): void },
-): ReactElement {
-  const { id, index, goTo } = props;
+export const TrackRow = memo(function TrackRow(props: RowProps): ReactElement {
+  const { index } = props;
   const { item, change, remove } = useRow(props, 'tracks');
   const styles = useStyles();
   const title = `Track ${index + 1}`;
@@ -28,14 +26,7 @@ export const TrackRow = memo(function TrackRow(
             onChange={(connected) => change({ connected })}
           />
         </Fill>
-        <Row style={styles.buttons}>
-          <IconButton
-            icon="spot"
-            label={`${title} spots and kinds`}
-            onPress={() => goTo(spotsKey(id))}
-          />
-          <IconButton icon="delete" label={`Delete track ${index + 1}`} onPress={remove} />
-        </Row>
+        <IconButton icon="delete" label={`Delete track ${index + 1}`} onPress={remove} />
       </Row>
     </View>
   );
@@ -43,5 +34,4 @@ export const TrackRow = memo(function TrackRow(
 
 const useStyles = makeStyles(({ colors }) => ({
   track: { borderBottomWidth: 1, borderColor: colors.line },
-  buttons: { gap: 0 },
 }));
