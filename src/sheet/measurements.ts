@@ -16,7 +16,7 @@ const carEntry = (car: Car): Html =>
     car.note ?? '',
   ]);
 
-const spotLists = (layout: Layout): Html[] =>
+export const spotLists = (layout: Layout): Html[] =>
   layout.tracks.flatMap(({ name, spots = [] }) => {
     const names = spots.map((spot) => isolated(spot.name)).join(', ');
     const text = `Spots on ${titleOfTrack(name)}, from ${describeEnd(layout, 'left')}: ${names}`;

@@ -98,6 +98,7 @@ const WORK_ORDER = `
 .errands .group { break-inside: avoid-column }
 .errand { display: flex; align-items: center; padding: 1pt 0; border-top: 0.5pt solid #777; break-inside: avoid }
 .errand p { flex: 1 1 0; margin-left: 5pt; line-height: 1.15 }
+.errand p span { font-size: 7.5pt }
 .errand small { display: block; font-size: 7.5pt }
 .goes { font-weight: bold }
 .free .goes { font-weight: normal; font-style: italic }

@@ -1,17 +1,19 @@
 import { describeLooks } from '@/wording/cars';
 import { describePlanFault } from '@/wording/faults';
 import { carLabel, trackTitle } from '@/wording/names';
+import { cm } from '@/wording/numbers';
 import { describePar } from '@/wording/progress';
 import { describeWorking, measurementsOf, termsFor } from '@/wording/rules';
 import { unbroken } from '@/wording/unbroken';
-import { describeErrand, lineupsOf } from '@/wording/work-order';
-import { carOf, LOCO, type CarId, type Layout, type TrackId } from '@/yard/layout';
+import { describeDeparture, describeErrand, lineupsOf } from '@/wording/work-order';
+import { carOf, LOCO, spaceFor, type CarId, type Layout, type TrackId } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
 import { placesOf } from '@/yard/rules';
 import { targetsByCar } from '@/yard/target';
 import { diagram, sizesFor } from './diagram';
 import { markup, type Html } from './html';
+import { spotLists } from './measurements';
 import { entry, REMINDER, standingAsSeen, TICK_BOX } from './parts';
 import { makeStencils, type Stencils } from './stencils';
 import { BESIDE_ORDERS, WHOLE_WIDTH } from './style';
@@ -37,7 +39,7 @@ function errand(page: Page, trackId: TrackId, carId: CarId): Html {
   const target = targetsByCar(plan.targets).get(carId);
   const details = [describeLooks(car), car.note].filter(Boolean).join(' · ');
   return markup`<div class="errand ${target ? '' : 'free'}">${TICK_BOX}${picture(page, carId)}
-<p><b>${unbroken(carLabel(layout, carId))}</b> <small>${details}</small></p>
+<p><b>${unbroken(carLabel(layout, carId))}</b> <span>${unbroken(cm(spaceFor(car)))}</span> <small>${details}</small></p>
 <p class="goes">${unbroken(describeErrand(layout, trackId, target))}</p></div>`;
 }
 
@@ -63,7 +65,12 @@ export function workOrder(layout: Layout, plan: Plan, width: number): Html {
   const page = { layout, plan, stencils: makeStencils() };
   const yard = { layout, rules: plan, state: plan.start };
   const { fault } = replayPlan(layout, plan);
-  const facts = [layout.name, plan.par && describePar(plan.par)].filter(Boolean);
+  const { par } = plan;
+  const deal = par?.dealNumber !== undefined && `Deal ${par.dealNumber}`;
+  const facts = [layout.name, deal, par && describePar(par)].filter(Boolean);
+  const departures = placesOf(layout)
+    .flatMap((trackId) => describeDeparture(layout, trackId, plan.targets) ?? [])
+    .map((text) => markup`<p><b>${unbroken(text)}</b></p>`);
   const errands = placesOf(layout).map((trackId) => {
     const standing = standingAsSeen(layout, plan.start, trackId);
     return trackGroup(
@@ -74,13 +81,13 @@ export function workOrder(layout: Layout, plan: Plan, width: number): Html {
   });
   const finish = placesOf(layout).map((id) => trackGroup(page, id, lineups(page, id)));
   const { bearings, firstEnd } = termsFor(layout);
-  return markup`<div class="work"><h2 class="sort">Work order</h2><h1>${plan.name}</h1><p>${facts.join(' · ')}</p>
+  return markup`<div class="work"><h2 class="sort">Work order</h2><h1>${plan.name}</h1><p>${facts.join(' · ')}</p>${departures}
 ${fault?.step === 0 && markup`<p class="warning">Needs review. ${describePlanFault(layout, fault)}</p>`}
 <h2>At the start <small>${bearings} Not to scale.</small></h2>
 ${diagram(yard, sizesFor([yard], { ...WHOLE_WIDTH, carHeight: BESIDE_ORDERS.carHeight, width }), page.stencils)}
-<h2>Where each car goes <small>By the track where it stands, from ${firstEnd}.</small></h2><div class="errands">${errands}</div>
+<h2>Where each car goes <small>By the track where it stands, from ${firstEnd}. Lengths include clearance.</small></h2><div class="errands">${errands}</div>
 ${finish.some(Boolean) && markup`<h2>Order at the finish</h2>${finish}`}
 <section><h2>Rules and lengths</h2><p>${unbroken(describeWorking(layout, plan).join(' '))}</p>
-<div class="list">${measurementsOf(layout, plan).map(([name, value]) => entry(name, value))}</div>${REMINDER}</section>
+<div class="list">${measurementsOf(layout, plan).map(([name, value]) => entry(name, value))}</div>${spotLists(layout)}${REMINDER}</section>
 </div>${page.stencils.definitions()}`;
 }

@@ -12,10 +12,10 @@ export function describeSpotting(layout: Layout, { trackId, targets }: Spotting)
   const places = targets.map(
     (target) => `${labelInOrder(layout, target.carId)} at ${describePlace(layout, target)}`,
   );
-  const text = `on ${trackTitle(layout, trackId)}: ${listOf(places)}`;
+  const text = `as this is the last move on ${trackTitle(layout, trackId)}: ${listOf(places)}`;
   const carIds = targets.map(({ carId }) => carId);
   return {
-    action: `${title} ${text}`,
+    action: `${title}, ${text}`,
     trackId,
     placard: { title, text, carIds: layout.isFlipped ? carIds.reverse() : carIds },
   };

@@ -1,7 +1,9 @@
 /** A job in words, for somebody who has not seen the app. */
 import { asSeen, LOCO, type Layout, type Side, type TrackId } from '@/yard/layout';
+import { boundFor, frontOfTrain } from '@/yard/setup/blocks';
 import { endOf, spotIndexOf, type Target } from '@/yard/target';
-import { describeEnd } from './rules';
+import { countOf } from './numbers';
+import { describeEnd, trackInSentence } from './rules';
 import { describeDestination, describePlace } from './targets';
 
 /** Where a car that stands on `trackId` is to end. */
@@ -9,6 +11,18 @@ export function describeErrand(layout: Layout, trackId: TrackId, target?: Target
   if (!target) return 'May end anywhere';
   const destination = describeDestination(layout, target);
   return `${target.trackId === trackId ? 'Ends on' : 'To'} ${destination}`;
+}
+
+/** Which train is to leave from a track, where one is made up there in blocks. */
+export function describeDeparture(
+  layout: Layout,
+  trackId: TrackId,
+  targets: readonly Target[],
+): string | null {
+  const front = frontOfTrain(targets, trackId);
+  if (!front) return null;
+  const cars = countOf(boundFor(targets, trackId).length, 'car');
+  return `Make up a train of ${cars} on ${trackInSentence(layout, trackId)}, ready to leave, with its front at ${describeEnd(layout, front, trackId)}.`;
 }
 
 export interface Lineup {

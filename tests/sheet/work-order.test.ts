@@ -26,7 +26,9 @@ describe('the work order', () => {
   test('says where each car stands and goes, and nothing of the steps', () => {
     const plan = makePlan({ targets: [target('Y', 'B', 1), target('Z', 'A')] });
     const text = textOf(makeLayout(), plan, 'work-order');
-    expect(text).toContain('Track A X May end anywhere Y To Track B, position 1 Z Ends on Track A');
+    expect(text).toContain(
+      'Track A X 13 cm May end anywhere Y 13 cm To Track B, position 1 Z 13 cm Ends on Track A',
+    );
     expect(text).toContain('Track B Positions count cars alone, from the lead end. Position 1 Y');
     expect(text).toContain('The lead has room for 45 cm of cars');
     const tooLong = [move('A', 'B', 'X', 'Y', 'Z')];
@@ -37,8 +39,8 @@ describe('the work order', () => {
   });
 
   test.each([
-    [false, 'West X To East, block 2 from the right Y', 'right'],
-    [true, 'West Locomotive To East, at the left end Y', 'left'],
+    [false, 'West X 13 cm To East, block 2 from the right Y', 'right'],
+    [true, 'West Locomotive 15 cm To East, at the left end Y', 'left'],
   ])('gives blocks and the locomotive as they are seen (flipped: %s)', (isFlipped, start, end) => {
     const targets = [
       { ...target('X', 'East'), block: 2 },
@@ -57,6 +59,9 @@ describe('the work order', () => {
     expect(text).toContain(
       `Blocks count from the ${end} end. The locomotive stands at the ${end} end. Front Locomotive Block 1 Y Z Block 2 X`,
     );
+    expect(text).toContain(
+      `a train of 3 cars on East, ready to leave, with its front at the ${end} end`,
+    );
     expect(text).toContain('Keep Loop clear');
   });
 
@@ -65,6 +70,13 @@ describe('the work order', () => {
     expect(textOf(makeLayout(), plan, 'work-order')).toContain(
       'Lead Positions count cars alone, from the locomotive. Position 1 Y',
     );
+  });
+
+  test('gives a deal’s number, and the spots that no car is sent to', () => {
+    const plan = makePlan({ par: { moves: 8, proven: true, dealNumber: 417 } });
+    const text = textOf(withDoors(makeLayout(), 'B'), plan, 'work-order');
+    expect(text).toContain('Mill Yard · Deal 417 · Par 8');
+    expect(text).toContain('Spots on Track B, from the lead end: Door 1, Door 2');
   });
 
   test('lists spots in their order', () => {
@@ -76,7 +88,8 @@ describe('the work order', () => {
 });
 
 describe.each(['full', 'compact'])('the %s sheet has cars placed at their spots', (kind) => {
-  const PLACING = /Place each car at its spot on [^:]+: X at Door 1 and Y at Door 2/g;
+  const PLACING =
+    /Place each car at its spot, as this is the last move on [^:]+: X at Door 1 and Y at Door 2/g;
   const around = (layout, plan) => textOf(layout, makePlan(plan), kind).split(PLACING);
 
   test('once, after the last step on their track', () => {

@@ -122,6 +122,9 @@ export const TERMINUS_FLOWS = {
     await user.tap('Preview sheets');
     await user.tap('Work order', 'radio');
     await user.tap('Share PDF');
-    await user.readsSheet([/Main X To Loop Y May end anywhere/, /^(?!.*Right to East)/]);
+    await user.readsSheet([
+      /Main X 13 cm To Loop Y 13 cm May end anywhere/,
+      /^(?!.*Right to East)/,
+    ]);
   },
 };

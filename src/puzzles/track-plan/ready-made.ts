@@ -43,7 +43,8 @@ const TIMESAVER = trackPlan({
 
 const TERMINUS = trackPlan({
   name: 'Branch terminus',
-  blurb: 'Run round the pick-up goods, shunt two sidings, and leave with the brake van last.',
+  blurb:
+    'Run round the pick-up goods, shunt two sidings, and leave with the brake van (caboose) last.',
   planName: 'Pick-up goods',
   loco: 12,
   looks: {

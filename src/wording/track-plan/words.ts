@@ -22,9 +22,9 @@ function describeWorking({ tracks }: Layout): string[] {
     .filter(({ keepClear }) => keepClear)
     .map(({ name }) => titleOfTrack(name));
   return [
-    'A move is one run in one direction.',
+    'A move is one run in one direction, however far, and may pick up and leave cars on the way.',
     ...(keptClear.length > 0 ? [`Keep ${listOf(keptClear)} clear: leave no car there.`] : []),
-    'Finish with the whole train on one track.',
+    'At the finish, nothing may stand across a turnout.',
   ];
 }
 
