@@ -1,7 +1,7 @@
 import { describeLooks } from '@/wording/cars';
 import { describePlanFault } from '@/wording/faults';
 import { carLabel, trackTitle } from '@/wording/names';
-import { cm } from '@/wording/numbers';
+import { cm, titleOfDeal } from '@/wording/numbers';
 import { describePar } from '@/wording/progress';
 import { describeWorking, measurementsOf, termsFor } from '@/wording/rules';
 import { unbroken } from '@/wording/unbroken';
@@ -66,7 +66,7 @@ export function workOrder(layout: Layout, plan: Plan, width: number): Html {
   const yard = { layout, rules: plan, state: plan.start };
   const { fault } = replayPlan(layout, plan);
   const { par } = plan;
-  const deal = par?.dealNumber !== undefined && `Deal ${par.dealNumber}`;
+  const deal = par?.dealNumber !== undefined && titleOfDeal(par.dealNumber);
   const facts = [layout.name, deal, par && describePar(par)].filter(Boolean);
   const departures = placesOf(layout)
     .flatMap((trackId) => describeDeparture(layout, trackId, plan.targets) ?? [])

@@ -22,3 +22,7 @@ export const percent = (value: number): string => `${formatNumber(value)}%`;
 /** "1 car", "2 cars" */
 export const countOf = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** "Deal 4711", or "Deal 4821 3507". */
+export const titleOfDeal = (number: number): string =>
+  `Deal ${String(number).replace(/^(\d{4})(\d{4})$/, '$1 $2')}`;

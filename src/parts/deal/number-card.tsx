@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { requestOf } from '@/puzzles/deal/request';
 import { Card } from '@/ui/card';
 import { Heading, Text } from '@/ui/text';
-import { titleOfDeal } from './words';
+import { titleOfDeal } from '@/wording/numbers';
 
 /** A dealt job's number, to pass on. */
 export function NumberCard({ number }: { number: number }): ReactElement {

@@ -10,18 +10,14 @@ export const KIND_NAMES: Record<JobKind, string> = {
   local: 'Local freight',
 };
 const BRIEFS: Record<JobKind, string> = {
-train: 'Put a few cars in order on one track.',
-sort: 'Send each car to a given track, in any order.',
-local: 'A train arrives with cars to set out, picks up others, and leaves. The rest stay.',
+  train: 'Put a few cars in order on one track.',
+  sort: 'Send each car to a given track, in any order.',
+  local: 'A train arrives with cars to set out, picks up others, and leaves. The rest stay.',
 };
 export const LEVEL_NAMES: Record<Level, string> = { easy: 'Easy', medium: 'Medium', hard: 'Hard' };
 
 export const nameOfDeal = ({ kind, level }: DealChoices): string =>
   `${KIND_NAMES[kind]} (${level})`;
-
-/** "Deal 4711", or "Deal 4821 3507". */
-export const titleOfDeal = (number: number): string =>
-  `Deal ${String(number).replace(/^(\d{4})(\d{4})$/, '$1 $2')}`;
 
 /** What is unusual about a deal's rules and start. */
 export function notesOnDeal(layout: Layout, { rules, isShuffled }: DealChoices): string[] {
@@ -30,8 +26,8 @@ export function notesOnDeal(layout: Layout, { rules, isShuffled }: DealChoices):
 }
 
 export function describeDeal(layout: Layout, choices: DealChoices): string {
-const notes = notesOnDeal(layout, choices);
-return BRIEFS[choices.kind] + (notes.length > 0 ? ` Options: ${notes.join(', ')}.` : '');
+  const notes = notesOnDeal(layout, choices);
+  return BRIEFS[choices.kind] + (notes.length > 0 ? ` Options: ${notes.join(', ')}.` : '');
 }
 
 export function describeRefusal(layout: Layout, refusal: DealRefusal): string {
