@@ -20,7 +20,7 @@ export function describeScore(moveCount: number, par: Par): string {
 }
 
 /** How the user did, once every target is met. */
-export function describeFinish(moveCount: number, par: Par | null): string {
+export function describeFinish(moveCount: number, par: Par | null = null): string {
   const finish = `All targets met in ${countOf(moveCount, 'move')}`;
   if (!par) return finish;
   const isBest = par.proven && moveCount === par.moves;

@@ -17,7 +17,7 @@ const ROUGHNESS = 0.04;
 const SHARE_IF_PROVEN = 0.7;
 
 /** Work is counted in the solver's slices, of about half a millisecond each. */
-const SLICES = { easier: 500, ifNone: 1400, inAll: 1100 };
+const SLICES = { easier: 500, ifNone: 1400, inAll: 1000 };
 const SLICES_FOR_LARGE: Record<Level, number> = { easy: 450, medium: 600, hard: 750 };
 const SLICES_A_DRAW: Record<Level, number> = { easy: 70, medium: 110, hard: 200 };
 

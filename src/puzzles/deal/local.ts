@@ -9,23 +9,24 @@ import type { Dice } from './dice';
 import { makeRooms, tracksFor, type Rooms } from './rooms';
 import { carsAt, locoOf } from './station';
 
-
 const MOST_WORKED = 12;
 /** From this size on, the pick-ups leave in several blocks. */
 const BLOCKED = 4;
 const MOST_BLOCKS = 3;
 
+function stateOf(homes: Map<Car, Track>): YardState {
+  const byTrack = groupBy([...homes.keys()], (car) => homes.get(car)!.id);
+  return Object.fromEntries([...byTrack].map(([trackId, cars]) => [trackId, idsOf(cars)]));
+}
 
 /** `blocks` are listed from the front, where the locomotive stands if it is one of the vehicles. */
 function leavingFrom({ track, front }: Berth, loco: CarId[], blocks: Car[][]): Target[] {
   const there = { trackId: track.id, ...countedFrom(front) };
   return [
     ...loco.map((carId) => ({ ...there, carId, order: 1 })),
-    ...blocks
-      .filter((cars) => cars.length > 0)
-      .flatMap((cars, at) =>
-        cars.map(({ id }) => ({ ...there, carId: id, order: null, block: at + 1 })),
-      ),
+    ...blocks.flatMap((cars, at) =>
+      cars.map(({ id }) => ({ ...there, carId: id, order: null, block: at + 1 })),
+    ),
   ];
 }
 
@@ -91,14 +92,7 @@ export function localDealer(
       starts.delete(car);
       spare.push(car);
     }
-    const standing = (): YardState =>
-      Object.fromEntries(
-        industries.map((track) => [
-          track.id,
-          idsOf([...starts.keys()].filter((car) => starts.get(car) === track)),
-        ]),
-      );
-    const rooms = makeRooms(layout, standing());
+    const rooms = makeRooms(layout, stateOf(starts));
     for (const car of spare.slice(1).reverse())
       if (starts.size < wantedOut) house(car, rooms, starts);
 
@@ -118,17 +112,16 @@ export function localDealer(
     if (pickUps.length === 0 || setOuts.length === 0) return null;
 
     const count = size >= BLOCKED ? MOST_BLOCKS : 1;
- const blocks = [...groupBy(pickUps, (car) => pickUps.indexOf(car) % count).values(), caboose];
+    const blocks = [...groupBy(pickUps, (car) => pickUps.indexOf(car) % count).values(), caboose];
     const spots = new Map(industries.map((track) => [track, dice.shuffle(track.spots ?? [])]));
     const spotting = [...ends].map(([car, track]): Target => {
       const spot = setOuts.includes(car) && spots.get(track)!.pop();
       return { ...anywhereOn(track.id, car.id), ...(spot && { spotId: spot.id }) };
     });
     const train = standAt(arrival, [...loco, ...idsOf([...setOuts, ...caboose])]);
-    const state = { ...stored, ...standing(), ...train };
+    const state = { ...stored, ...stateOf(starts), ...train };
     return { ...yard, state, targets: [...leavingFrom(departure, loco, blocks), ...spotting] };
   }
 
   return { least: 2, most: Math.max(2, Math.min(MOST_WORKED, freight.length)), draw };
 }
-

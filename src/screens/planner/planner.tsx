@@ -61,7 +61,7 @@ export function Planner({ editing, planning, help }: PlannerProps): ReactElement
   function describeStatus(): string | undefined {
     if (hints.isThinking) return 'Looking for a hint…';
     if (planning.status || !isFinished) return planning.status;
-    return `${describeFinish(steps.length, null)}. ${REAL_LAYOUT_REMINDER}`;
+    return `${describeFinish(steps.length)}. ${REAL_LAYOUT_REMINDER}`;
   }
 
   function panelOfSearch(): ReactElement | undefined {
