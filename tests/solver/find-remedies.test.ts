@@ -56,6 +56,32 @@ test('two changes that keep every target come before dropping one', () => {
   ]);
 });
 
+test('two cars sent to one spot are parted by dropping either target', () => {
+  const atDoor = (carId) => ({ ...target(carId, 'B'), spotId: 'door' });
+  const job = jobOf([atDoor('X'), atDoor('Y')], {});
+  const tracks = job.layout.tracks.map((track) => ({
+    ...track,
+    spots: [{ id: 'door', name: 'Door' }],
+  }));
+  expect(adviceOn({ ...job, layout: { ...job.layout, tracks } })).toEqual([
+    'Drop the target of car X',
+    'Drop the target of car Y',
+  ]);
+});
+
+test('a train sent to the lead is given the rule and the length that it needs', () => {
+  const train = [...'XYZ'].map((carId) => ({ ...target(carId, LEAD), block: 1 }));
+  expect(adviceOn(jobOf(train, {}))[0]).toBe('Let cars wait on the lead');
+  expect(adviceOn(jobOf(train, { holdOnLead: true, lead: 50 }))[0]).toBe(
+    'Make the lead 4 cm longer (54 cm)',
+  );
+});
+
+test('cars that a train in blocks crowds out are given room', () => {
+  const job = jobOf([{ ...target('Z', 'A'), block: 1 }], { tracks: { A: 100, B: 20 } });
+  expect(adviceOn(job)[0]).toBe('Make Track B 6 cm longer (26 cm)');
+});
+
 test('the only target is never dropped', () => {
   expect(adviceOn(jobOf([target('X', 'B', 4)], {}))).toEqual([]);
 });

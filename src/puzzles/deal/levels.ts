@@ -21,11 +21,12 @@ const SLICES = { easier: 500, ifNone: 1400, inAll: 1000 };
 const SLICES_FOR_LARGE: Record<Level, number> = { easy: 450, medium: 600, hard: 750 };
 const SLICES_A_DRAW: Record<Level, number> = { easy: 70, medium: 110, hard: 200 };
 
-const levelBelow = (par: number): number => Math.max(LEAST_AIM, Math.round(par / STEP));
+const levelBelow = (par: number, round = Math.round): number =>
+  Math.max(LEAST_AIM, round(par / STEP));
 
 /** A job that is too short is better than one that is too long, or whose plan is still rough. */
 const missOf = ({ trial }: Drawn, aim: number): number =>
-  Math.max(aim - trial.guess(), 1.2 * (trial.guess() - aim)) +
+  Math.max(aim - trial.guess(), 1.6 * (trial.guess() - aim)) +
   ROUGHNESS * (trial.moves() - trial.guess());
 
 const nearest = (drawn: Drawn[], aim: number): Drawn =>
@@ -69,7 +70,9 @@ export function* findJob(
   if (level !== 'hard') {
     const deadline = Math.min(SLICES.inAll, draws.spent + SLICES.easier);
     aim =
-      level === 'easy' ? levelBelow(levelBelow(aim)) : yield* aimOfMedium(draws, dealers[0], aim);
+      level === 'easy'
+        ? levelBelow(levelBelow(aim), Math.floor)
+        : yield* aimOfMedium(draws, dealers[0], aim);
     const { size, trial } = nearest(draws.all, aim);
     draws.size = (size * aim) / trial.guess();
     while (missOf(nearest(draws.all, aim), aim) > NEAR_ENOUGH * aim && draws.spent < deadline)
