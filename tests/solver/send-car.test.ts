@@ -37,7 +37,7 @@ test('it takes the fewest moves that breadth-first search finds', () => {
       expect(status === 'impossible' ? Infinity : lowerBound).toBe(fewest);
       lengths.add(fewest);
     }),
-    { seed: 14, numRuns: Number(process.env.RUNS ?? 120), unbiased: true },
+    { seed: 14, numRuns: 120, unbiased: true },
   );
   expect([...lengths]).toEqual(expect.arrayContaining([0, 1, 2, 3, 4, 5, Infinity]));
 });

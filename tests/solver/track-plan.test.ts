@@ -19,9 +19,9 @@ import { fewestDrives, smallTrackPlans } from '../support/drive-search';
 import { finish } from '../support/search';
 import { drive, makeTrackPlan, runRound, yardOf } from '../support/track-plans';
 
-const RUNS = Number(process.env.RUNS ?? 160);
+const RUNS = 160;
 const JOBS = fc
-  .sample(smallTrackPlans, { seed: Number(process.env.SEED ?? 15), numRuns: RUNS, unbiased: true })
+  .sample(smallTrackPlans, { seed: 15, numRuns: RUNS, unbiased: true })
   .map((job) => ({ job, fewest: fewestDrives(job) }));
 const modelled = JOBS.filter(({ job }) => findObstacles(job).length === 0);
 
@@ -104,6 +104,25 @@ test('the train turns back as soon as it is clear of the turnout', () => {
   });
   const job = jobOf(layout, { A: 'X *', Far: 'Y' }, to('X', 'B'), to('Y', 'Far'));
   expect(finish(solve(job)).moves).toEqual([drive('right', 'A Neck'), drive('left', 'Neck B')]);
+});
+
+test('of two roads that take equally few moves, the one with a settled car is left alone', () => {
+  for (const [taken, clear] of [
+    ['Main', 'Loop'],
+    ['Loop', 'Main'],
+  ]) {
+    const layout = runRound({ tracks: { West: 45, Main: 40, Loop: 40, East: 45 } });
+    const job = jobOf(
+      layout,
+      { West: '*', [taken]: 'Y', East: 'X' },
+      to('X', 'West'),
+      to('Y', taken),
+    );
+    expect(finish(solve(job)).moves).toEqual([
+      drive('right', `West ${clear} East`),
+      drive('left', `East ${clear} West`),
+    ]);
+  }
 });
 
 test.each(READY_MADE_TRACK_PLANS.map((each) => [each.name, each]))(

@@ -24,7 +24,7 @@ const sharesOf = (cars, [first, ...others]) =>
       ).flat();
 
 /** Every step that the rules allow. */
-export const drivesFrom = (layout, state) =>
+const drivesFrom = (layout, state) =>
   ['left', 'right'].flatMap((go) => {
     const behind = facing(go, vehiclesOfTrain(state)).indexOf(LOCO);
     return linesFrom(layout, facing(go, coveredTracks(state)), go)
@@ -33,7 +33,7 @@ export const drivesFrom = (layout, state) =>
       .filter(({ blocked }) => !blocked);
   });
 
-export const keyOf = (layout, state) =>
+const keyOf = (layout, state) =>
   [
     coveredTracks(state),
     vehiclesOfTrain(state),
@@ -41,7 +41,7 @@ export const keyOf = (layout, state) =>
   ].join('|');
 
 /** Each position that can be reached from some, nearest first. */
-export function* driveEverywhere(layout, states) {
+function* driveEverywhere(layout, states) {
   const found = new Map(states.map((state) => [keyOf(layout, state), { state, depth: 0 }]));
   for (const position of found.values()) {
     yield position;

@@ -9,7 +9,7 @@ export const SOLVE_TOPIC: Topic = {
   sections: [
     {
       heading: 'One move',
-      text: '**Hint** chooses the next cut, and marks its track **Move here**. Tap that track, or **Move**, to make the move.',
+      text: '**Hint** chooses the next move, and marks its track **Move here**. Tap that track, or **Move**, to make the move.',
     },
     {
       heading: 'All the moves',
@@ -34,6 +34,15 @@ export const SOLVE_TOPIC: Topic = {
         '**Apply** makes the change to this plan.',
         '**Edit layout** opens the track to change. Change the real one to match.',
         '**New plan** goes on from this position, with cars waiting on the lead.',
+      ],
+    },
+    {
+      heading: 'On a track plan',
+      points: [
+        'A move is one run in one direction. Solve runs round where it must, and brings the locomotive to its target too.',
+        'If its first move drives on the same way as your last step, it extends that step and is not counted.',
+        'An impossible job says when the locomotive has no way to run round a car, or when the tracks are too short for that.',
+        'Solve also tries a join that makes a run-round, allowing cars on a **Keep clear** track, and letting the locomotive end anywhere.',
       ],
     },
   ],

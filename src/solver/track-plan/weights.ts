@@ -7,9 +7,9 @@ export const ROAD = 2;
 export const TRAIN = 3;
 
 /**
- * What each sign of work counts for in a guess, in moves. They were fitted by least squares to the
- * moves that narrow beams still needed, from positions in generated yards. Those with four values
- * have one for each of the places above. A group is cars that must move and can travel together.
+ * What each sign of work counts for in a guess, in moves. They were fitted together, to shorten the
+ * plans of narrow beams in generated yards, so one alone may be negative. Those with three or four
+ * values have one for each of the places above. A group is cars that must move and can travel together.
  */
 export const WEIGHTS = {
   /** Some cars must leave. */
@@ -39,8 +39,9 @@ export const WEIGHTS = {
   bothEnds: [0.76],
   /** Groups wait on a road that none is sent to. */
   parked: [-0.65],
-  /** For the outermost group, and for every group, behind the locomotive as it sets off and ahead of it. */
+  /** The same for the train's outermost group: behind the locomotive as it sets off, and ahead of it. */
   outermostCarry: [0.11, 0.29],
+  /** Each group behind it. */
   trailing: [0.45],
   /** Cars with no target in the train. */
   passenger: [0.3],
