@@ -23,6 +23,6 @@ export const percent = (value: number): string => `${formatNumber(value)}%`;
 export const countOf = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 
-/** "Deal 4711", or "Deal 4821 3507". */
+/** "Deal 482 135", or "Deal 507 482 135". */
 export const titleOfDeal = (number: number): string =>
-  `Deal ${String(number).replace(/^(\d{4})(\d{4})$/, '$1 $2')}`;
+  `Deal ${String(number).replace(/(\d{3})(?=\d)/g, '$1 ')}`;

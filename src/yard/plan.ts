@@ -107,6 +107,10 @@ export const branchPlan = (
 export const duplicatePlan = (plan: Plan, stamp: Stamp, taken: readonly string[] = []): Plan =>
   newPlan(stamp, { ...plan, name: unusedName(plan.name, taken, LIMITS.planName, 'copy') });
 
+/** A dealt job that has only been looked at. */
+export const isUnworkedDeal = ({ par, moves, stepsRun }: Plan): boolean =>
+  par?.dealNumber !== undefined && moves.length === 0 && stepsRun === null;
+
 export const usesCar = (plan: Plan, carId: CarId): boolean =>
   positionOf(plan.start, carId) !== null;
 

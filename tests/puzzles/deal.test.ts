@@ -119,17 +119,42 @@ describe('on a yard with three cabooses and a fuel dealer', () => {
       kind: KINDS[car.id] ?? (car.id < 'Y' ? 'boxcar' : 'flat'),
     })),
   };
+  const state = { Yard: [...'SVK'], Fuel: ['T'], Mill: ['W'], Team: [...'YL'] };
   const dealMany = (kind) =>
     Array.from(
       { length: 9 },
       (_, at) =>
-        deal(layout, { kind, level: LEVELS[at % 3], isShuffled: at % 2 === 0 }, at / 9).value,
+        deal(layout, { kind, level: LEVELS[at % 3], isShuffled: at % 2 === 0 }, at / 9, state)
+          .value,
     );
 
   test('a train has a caboose last, or none', () => {
     const trains = dealMany('train').map((job) => job.targets.map((each) => kindOf(job, each)));
     for (const kinds of trains) expect(kinds.slice(0, -1)).not.toContain('caboose');
     expect(trains.some((kinds) => kinds.includes('caboose'))).toBe(true);
+  });
+
+  test('unless the cars are shuffled, a local moves none but its own, and works no coach', () => {
+    const cars = layout.cars.map((car) =>
+      'VWX'.includes(car.id) ? { ...car, kind: 'coach' } : car,
+    );
+    for (const level of LEVELS) {
+      const job = deal({ ...layout, cars }, { kind: 'local', level }, 0.4, state).value;
+      expect(job.state).toEqual({ ...state, Yard: expect.any(Array) });
+      expect(job.state.Yard.slice(-3)).toEqual(state.Yard);
+      const coaches = job.targets.filter((each) => kindOf(job, each) === 'coach');
+      expect(coaches.map(({ carId, trackId }) => carId + trackId)).toEqual(['VYard', 'WMill']);
+    }
+  });
+
+  test('a local fetches a caboose that stands in the yard, and is refused with no car to bring', () => {
+    const few = { ...layout, cars: layout.cars.filter(({ id }) => 'KST'.includes(id)) };
+    const { value } = deal(few, { kind: 'local' }, 0.4, { Fuel: ['T'], Team: ['K'] });
+    expect(value.state).toEqual({ Yard: ['S'], Fuel: ['T'], Team: ['K'] });
+    expect(value.targets).toContainEqual({ carId: 'K', trackId: 'Yard', order: null, block: 2 });
+    const settled = { Fuel: ['T', 'S'], Team: ['K'] };
+    expect(deal(few, { kind: 'local' }, 0.4, settled).fault).toBe('no-freight');
+    expect(deal(few, { kind: 'local', isShuffled: true }, 0.4, settled).ok).toBe(true);
   });
 
   test('a sort sends no car to a track that does not take it', () => {
@@ -150,10 +175,12 @@ describe('on a yard with three cabooses and a fuel dealer', () => {
       const { state, targets } = job;
       expect(targets.map(({ carId }) => carId).sort()).toEqual(placedCars(state).sort());
       const caboose = state.Yard.at(-1);
-      expect(targets.filter((each) => kindOf(job, each) === 'caboose')).toMatchObject([
-        { carId: caboose, trackId: 'Yard' },
-      ]);
-      const setOuts = targets.filter(({ carId }) => state.Yard.slice(0, -1).includes(carId));
+      expect(
+        targets.filter((each) => each.trackId === 'Yard' && kindOf(job, each) === 'caboose'),
+      ).toMatchObject([{ carId: caboose, trackId: 'Yard' }]);
+      const setOuts = targets.filter(
+        ({ carId, trackId }) => trackId !== 'Yard' && state.Yard.includes(carId),
+      );
       const pickUps = targets.filter(
         ({ carId, trackId }) => trackId === 'Yard' && carId !== caboose,
       );
@@ -200,18 +227,27 @@ describe('a deal’s number', () => {
           ]) {
             const choices = { kind, level, rules, isShuffled };
             const number = drawNumber(layout, plan.start, choices, chance);
-            expect(requestOf(parseDealNumber(String(number)))).toMatchObject(choices);
+            expect(requestOf(parseDealNumber(String(number)).value)).toMatchObject(choices);
           }
   });
 
   test.each([
-    [' 4821 3507 ', 48213507],
-    ['7', 7],
-    ['', null],
-    ['123456', null],
-    ['1.5', null],
-    ['01234567', null],
-  ])('“%s” reads as %s', (text, number) => expect(parseDealNumber(text)).toBe(number));
+    [' 100 008 ', { ok: true, value: 100008 }],
+    ['', { fault: 'not-a-number' }],
+    ['1000080', { fault: 'not-a-number' }],
+    ['000000', { fault: 'not-a-number' }],
+  ])('“%s” reads as %j', (text, read) => expect(parseDealNumber(text)).toMatchObject(read));
+
+  test('with any one digit wrong is refused', () => {
+    const choices = { kind: 'sort', level: 'easy', rules: DEFAULT_RULES, isShuffled: false };
+    const digits = [...String(drawNumber(layout, plan.start, choices, 0.5))];
+    const typed = digits.flatMap((_, at) =>
+      [...'0123456789'].map((digit) => digits.with(at, digit).join('')),
+    );
+    expect([...new Set(typed.filter((text) => parseDealNumber(text).ok))]).toEqual([
+      digits.join(''),
+    ]);
+  });
 
   test('knows the start that it was dealt from, unless the cars were shuffled', () => {
     const choices = { kind: 'sort', level: 'easy', rules: DEFAULT_RULES, isShuffled: false };
@@ -221,8 +257,8 @@ describe('a deal’s number', () => {
       true,
       false,
     ]);
-    expect(finish(dealJob(layout, elsewhere, 4711))).toEqual(
-      finish(dealJob(layout, plan.start, 4711)),
+    expect(finish(dealJob(layout, elsewhere, 100008))).toEqual(
+      finish(dealJob(layout, plan.start, 100008)),
     );
   });
 

@@ -43,7 +43,7 @@ async function spendEvening(user, yardName) {
   await user.relaunch();
   await user.tap(`Plans for ${yardName}`);
   await user.sees(/^Run: step 1 of/);
-  await user.tap('More for Build a train (easy)');
+  await user.tap(/^More for Deal .*: Build a train \(easy\)/);
   await user.tap('Next plan from here');
   await user.tap('Start');
   await user.hears('Undo');
@@ -51,7 +51,7 @@ async function spendEvening(user, yardName) {
   await user.tap('Deal a job from here');
   await user.tap('Sort the yard', 'radio');
   await user.tap('Deal');
-  await user.sees('Sort the yard (medium)');
+  await user.sees(/: Sort the yard \(medium\)$/);
 }
 
 export const FLOWS = Object.entries({

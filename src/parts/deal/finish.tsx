@@ -37,7 +37,11 @@ export function Finish({ layout, plan, par, state }: FinishProps): ReactElement 
         <Text variant="title" tone="good" role="heading" aria-level={2}>
           {score[0]!.toUpperCase() + score.slice(1)}
         </Text>
-        <Text variant="bar">{par.proven && moves === par.moves ? `${countOf(moves, 'move')}, the fewest possible` : `${countOf(moves, 'move')} · ${describePar(par)}`}</Text>
+        <Text variant="bar">
+          {par.proven && moves === par.moves
+            ? `${countOf(moves, 'move')}, the fewest possible`
+            : `${countOf(moves, 'move')} · ${describePar(par)}`}
+        </Text>
       </View>
       <Button
         label={isDealing ? 'Dealing…' : 'Deal another'}

@@ -8,7 +8,7 @@ import type { Dealers } from './dealer';
 import { makeDice, type Dice } from './dice';
 import { findJob } from './levels';
 
-import { requestOf, type JobKind } from './request';
+import { requestOf, type DealChoices } from './request';
 import { localDealers } from './service';
 import { sortDealer } from './sort';
 import { spreadCars } from './spread';
@@ -21,9 +21,12 @@ export interface Deal extends Job {
   par: Par;
 }
 
-
-function* dealersOf(kind: JobKind, yard: Yard, dice: Dice): Generator<void, Dealers> {
-  if (kind === 'local') return yield* localDealers(yard, dice);
+function* dealersOf(
+  { kind, isShuffled }: DealChoices,
+  yard: Yard,
+  dice: Dice,
+): Generator<void, Dealers> {
+  if (kind === 'local') return yield* localDealers(yard, isShuffled, dice);
   if (kind === 'sort') return [sortDealer(yard, dice)];
   return [trainDealer(yard, dice), trainDealer(yard, dice, 1)];
 }
@@ -42,7 +45,8 @@ export function* dealJob(
   standing: YardState,
   number: number,
 ): Generator<void, Result<Deal, DealRefusal>, void> {
-  const { kind, level, rules, isShuffled, seed } = requestOf(number);
+  const request = requestOf(number);
+  const { kind, level, rules, isShuffled, seed } = request;
   const dice = makeDice(seed);
   if (layout.cars.length === 0) return fail('no-cars');
   if (sidingsOf(layout).length < 2) return fail('too-few-tracks');
@@ -54,7 +58,7 @@ export function* dealJob(
   const cars = kind === 'local' ? layout.cars.length : carsInReach(yard).length;
   if (cars === 0) return fail('no-cars');
 
-  const found = yield* findJob(yield* dealersOf(kind, yard, dice), level, cars);
+  const found = yield* findJob(yield* dealersOf(request, yard, dice), level, cars);
   if (!found) return fail(kind === 'local' ? 'no-freight' : 'no-room');
   const par = { moves: found.moves(), proven: found.isProven(), dealNumber: number };
   return succeed({ ...found.job, par });

@@ -1,4 +1,5 @@
-import type { Car, CarId } from '@/yard/layout';
+import { spaceFor, type Car, type CarId } from '@/yard/layout';
+import type { Millimetres } from '@/yard/length';
 import type { Job } from '@/yard/target';
 
 /** Draws jobs of one kind at random. Only the solver can tell whether one can be done. */
@@ -14,5 +15,8 @@ export interface Dealer {
 export type Dealers = [usual: Dealer, fallback?: Dealer];
 
 export const idsOf = (cars: readonly Car[]): CarId[] => cars.map(({ id }) => id);
+
+export const lengthOf = (cars: readonly Car[]): Millimetres =>
+  cars.reduce((length, car) => length + spaceFor(car), 0);
 
 export const isCaboose = ({ kind }: Car): boolean => kind === 'caboose';

@@ -32,21 +32,22 @@ export function makeDraws([usual, fallback = usual]: Dealers, cars: number): Dra
 
   const seen = new Set<string>();
 
-function isNew(job: Job): boolean {
-const key = JSON.stringify([job.state, job.targets]);
- if (seen.has(key)) return false;
- seen.add(key);
- return true;
-}
+  function isNew(job: Job): boolean {
+    const key = JSON.stringify([job.state, job.targets]);
+    if (seen.has(key)) return false;
+    seen.add(key);
+    return true;
+  }
 
-function* drawTowards(aim: number, slices: number): Generator<void, boolean> {
+  function* drawTowards(aim: number, slices: number): Generator<void, boolean> {
     if (draws.all.length === 0 && draws.spent > SLICES_BEFORE_FALLBACK) dealer = fallback;
     const size = within(draws.size, least, most);
     const job = dealer.draw(Math.round(size));
     yield;
     // Even a plan that needs no search takes a while to build in a large yard.
     const allowed = slices + (cars >> 2);
-    const trial = job && isNew(job) && !isSolved(job) ? yield* solveWithin(job, allowed, 1.1 * aim + 1) : null;
+    const trial =
+      job && isNew(job) && !isSolved(job) ? yield* solveWithin(job, allowed, 1.1 * aim + 1) : null;
     draws.spent += 1 + (cars >> 4) + (trial?.slices() ?? 0);
     if (!trial || trial.moves() === Infinity) {
       draws.size = size * (!trial ? 0.97 : trial.isProven() ? 0.92 : 0.7);

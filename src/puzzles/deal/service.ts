@@ -20,19 +20,21 @@ function* mayWork({ draw, least }: Dealer): Generator<void, boolean> {
 }
 
 /**
- * Runs the most lifelike service that the tracks allow. Where the cars that stand in the yard leave
- * it no room, it falls back on a yard with only those that it works.
+ * Runs the most lifelike service that the tracks allow. Where shuffled cars leave it no room, it
+ * falls back on a yard with only those that it works.
  */
-export function* localDealers(yard: Yard, dice: Dice): Generator<void, Dealers> {
+export function* localDealers(
+  yard: Yard,
+  isShuffled: boolean,
+  dice: Dice,
+): Generator<void, Dealers> {
   const { services, industries } = stationOf(yard.layout);
   const cleared = { ...yard, state: placeCars(yard.state, idsOf(carsInReach(yard)), null) };
-  const dealersFor = (service: Service): Required<Dealers> => [
-    localDealer(yard, service, industries, dice),
-    localDealer(cleared, service, industries, dice),
-  ];
-  for (const service of services.slice(0, -1)) {
-    const dealers = dealersFor(service);
-    if (yield* mayWork(dealers[1])) return dealers;
-  }
-  return dealersFor(services[services.length - 1]!);
+  const onCleared = (service: Service): Dealer =>
+    localDealer(cleared, { ...service, industries, isShuffled: true }, dice);
+  let at = 0;
+  while (at < services.length - 1 && !(yield* mayWork(onCleared(services[at]!)))) at++;
+  const service = services[at]!;
+  const usual = localDealer(yard, { ...service, industries, isShuffled }, dice);
+  return isShuffled ? [usual, onCleared(service)] : [usual];
 }

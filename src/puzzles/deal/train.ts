@@ -1,9 +1,9 @@
-import { lengthOfCars, type Car, type CarId, type Track } from '@/yard/layout';
+import type { Car, CarId, Track } from '@/yard/layout';
 import { openEndOf } from '@/yard/rules';
 import type { Yard } from '@/yard/state';
 import { countedFrom, type Job, type Target } from '@/yard/target';
 import { isInglenook } from '../ready-made';
-import { idsOf, isCaboose, type Dealer } from './dealer';
+import { idsOf, isCaboose, lengthOf, type Dealer } from './dealer';
 import type { Dice } from './dice';
 import { takesCar } from './rooms';
 import { carsAt, carsInReach, locoOf, trainTracksOf } from './station';
@@ -32,7 +32,6 @@ export function trainDealer(yard: Yard, dice: Dice, fewest = usualFewest(yard)):
   const cars = carsInReach(yard);
   const loco = locoOf(state);
   const tracks = trainTracksOf(layout);
-  const lengthOf = (train: Car[]): number => lengthOfCars(layout, idsOf(train));
   const countFitting = (track: Track): number =>
     Math.floor((track.length * cars.length) / lengthOf(cars));
   const places = new Map(tracks.map((track) => [track, countFitting(track)]));

@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useDealing } from '@/parts/deal/use-dealing';
-import { describeDeal, KIND_NAMES, LEVEL_NAMES, nameOfDeal } from '@/parts/deal/words';
+import { describeDeal, KIND_NAMES, LEVEL_NAMES } from '@/parts/deal/words';
 import { HelpButton } from '@/parts/navigation/help';
 import { Missing } from '@/parts/navigation/missing';
 import { routes } from '@/parts/navigation/routes';
@@ -12,12 +13,13 @@ import { JOB_KINDS, LEVELS, type DealChoices } from '@/puzzles/deal/request';
 import { spreadCars } from '@/puzzles/deal/spread';
 import { useLayout, usePlanEntries, usePlans } from '@/storage/hooks';
 import { Button, ButtonRow } from '@/ui/button';
-import { Card } from '@/ui/card';
+
 import { Choice } from '@/ui/choice';
 import { Screen } from '@/ui/screen';
-import { Heading, Text } from '@/ui/text';
+import { Text } from '@/ui/text';
+import { SPACE } from '@/ui/theme';
 import type { Layout } from '@/yard/layout';
-import type { Plan } from '@/yard/plan';
+import { isUnworkedDeal, type Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
 import { DEFAULT_RULES, rulesNeededFor, rulesOf } from '@/yard/rules';
 import { placedCars, type YardState } from '@/yard/state';
@@ -27,6 +29,10 @@ import { OptionsDialog } from './options-dialog';
 
 const KINDS = JOB_KINDS.map((value) => ({ value, label: KIND_NAMES[value] }));
 const LEVEL_OPTIONS = LEVELS.map((value) => ({ value, label: LEVEL_NAMES[value] }));
+/** Of the window's height. With large text the choices scroll, and Deal stays in view. */
+const CHOICES_SHARE = 0.4;
+/** How far back the last plan that was worked is looked for. */
+const NEWEST_PLANS = 10;
 const NO_TARGETS: readonly Target[] = [];
 
 function describeSpread({ cars }: Layout, state: YardState): string {
@@ -38,6 +44,7 @@ function describeSpread({ cars }: Layout, state: YardState): string {
 
 function Dealer({ layout, plan }: { layout: Layout; plan?: Plan }): ReactElement {
   const { isDealing, deal, dealNumber } = useDealing(layout, plan);
+  const { height } = useWindowDimensions();
   const [dialog, setDialog] = useState<'options' | 'number' | null>(null);
   const [chosen, setChosen] = useState<DealChoices>({
     kind: 'train',
@@ -72,21 +79,31 @@ function Dealer({ layout, plan }: { layout: Layout; plan?: Plan }): ReactElement
         state,
         targets: NO_TARGETS,
       }}
-      cards={<Card><Heading>{nameOfDeal(choices)}</Heading><Text tone="muted">{describeDeal(layout, choices)}</Text></Card>}
- controls={
+      controls={
         <>
-          <Choice
-            label="Job"
-            options={KINDS}
-            value={kind}
-            onChange={(kind) => choose({ kind })}
-          />
-          <Choice
-            label="Level"
-            options={LEVEL_OPTIONS}
-            value={level}
-            onChange={(level) => choose({ level })}
-          />
+          <ScrollView
+            tabIndex={0}
+            style={{ maxHeight: CHOICES_SHARE * height, flexShrink: 1 }}
+            contentContainerStyle={{ gap: SPACE.s }}
+          >
+            <Choice
+              caption={null}
+              label="Job"
+              options={KINDS}
+              value={kind}
+              onChange={(kind) => choose({ kind })}
+            />
+            <Text variant="small" tone="muted">
+              {describeDeal(layout, choices)}
+            </Text>
+            <Choice
+              caption={null}
+              label="Level"
+              options={LEVEL_OPTIONS}
+              value={level}
+              onChange={(level) => choose({ level })}
+            />
+          </ScrollView>
           <ButtonRow>
             <Button label="Options" kind="quiet" onPress={() => setDialog('options')} />
             <Button label="By number" kind="quiet" onPress={() => setDialog('number')} />
@@ -120,16 +137,18 @@ function Dealer({ layout, plan }: { layout: Layout; plan?: Plan }): ReactElement
   );
 }
 
-/** Deals from the end of the plan that the route names, or else of the layout's newest plan. */
+/** Deals from the end of the plan that the route names, or else of the newest that is no idle deal. */
 export function DealScreen(): ReactElement {
   const params = useLocalSearchParams<{ layout?: string; plan?: string }>();
   const layout = useLayout(params.layout);
   const newest = usePlans(
     usePlanEntries(params.layout)
-      .slice(-1)
+      .slice(-NEWEST_PLANS)
       .map(({ id }) => id),
   );
   if (params.plan) return <PlanGate screen={Dealer} />;
   if (!layout) return <Missing what="layout" />;
-  return newest ? <Dealer layout={layout} plan={newest[0]} /> : <Screen title="Opening…" />;
+  if (!newest) return <Screen title="Opening…" />;
+  const last = newest.filter((plan) => !isUnworkedDeal(plan)).pop() ?? newest[0];
+  return <Dealer layout={layout} plan={last} />;
 }

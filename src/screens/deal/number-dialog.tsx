@@ -1,18 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { nameOfDeal, notesOnDeal } from '@/parts/deal/words';
-import { beginsFrom, parseDealNumber, requestOf } from '@/puzzles/deal/request';
+import { beginsFrom, parseDealNumber, requestOf, type NumberFault } from '@/puzzles/deal/request';
 import { spreadCars } from '@/puzzles/deal/spread';
 import { usePlanEntries, usePlans } from '@/storage/hooks';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 import { Field } from '@/ui/field';
+import { quoted } from '@/wording/names';
 import type { Layout } from '@/yard/layout';
 import { replayPlan } from '@/yard/replay';
 import type { YardState } from '@/yard/state';
 
 /** A deal's start is looked for in the layout's first plan, and in so many of its newest. */
 const NEWEST_PLANS = 20;
-const NOT_A_NUMBER = 'A deal’s number has up to five digits, or eight';
+const FAULTS: Record<NumberFault, string> = {
+  'not-a-number': 'A deal’s number has six digits, or nine',
+  mistyped: 'No deal has that number. Check each digit.',
+};
 const OTHER_START =
   'That deal begins on another layout, or with the cars standing as no plan here has them. Check the number, or ask for a deal with the cars shuffled.';
 
@@ -30,17 +34,27 @@ export function NumberDialog({ layout, state, onDeal, onClose }: NumberDialogPro
   const ids = usePlanEntries(layout.id).map(({ id }) => id);
   const plans = usePlans(ids.filter((_, at) => at === 0 || at >= ids.length - NEWEST_PLANS));
   const number = parseDealNumber(text);
-  const request = number === null ? null : requestOf(number);
+
+  /** Where the deal begins, with a word on that if it is not what the screen shows. */
+  function findStart(dealt: number): [YardState, ...string[]] | undefined {
+    const starts: [YardState, ...string[]][] = [
+      [state],
+      ...(plans ?? []).flatMap((plan): [YardState, string][] => [
+        [plan.start, `from the start of ${quoted(plan.name)}`],
+        [replayPlan(layout, plan).end, `from the end of ${quoted(plan.name)}`],
+      ]),
+      [spreadCars(layout), 'with the cars spread over the tracks'],
+    ];
+    return starts.find(([each]) => beginsFrom(layout, each, dealt));
+  }
+  const [start, ...origin] = (number.ok && findStart(number.value)) || [];
+  const request = number.ok && start ? requestOf(number.value) : null;
 
   function deal(): void {
-    if (number === null) return setError(NOT_A_NUMBER);
-    const known = (plans ?? []).flatMap((plan) => [plan.start, replayPlan(layout, plan).end]);
-    const start = [state, ...known, spreadCars(layout)].find((each) =>
-      beginsFrom(layout, each, number),
-    );
+    if (!number.ok) return setError(FAULTS[number.fault]);
     if (!start) return setError(OTHER_START);
     onClose();
-    onDeal(start, number);
+    onDeal(start, number.value);
   }
 
   return (
@@ -56,7 +70,7 @@ export function NumberDialog({ layout, state, onDeal, onClose }: NumberDialogPro
         value={text}
         hint={
           request
-            ? [nameOfDeal(request), ...notesOnDeal(layout, request)].join(', ')
+            ? [nameOfDeal(request), ...notesOnDeal(layout, request), ...origin].join(', ')
             : 'The same number gives the same job to everyone who has this layout.'
         }
         error={error}

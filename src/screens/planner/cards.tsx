@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { NumberCard } from '@/parts/deal/number-card';
+import { DealCard } from '@/parts/deal/deal-card';
 import { routes } from '@/parts/navigation/routes';
 import type { PlanProps } from '@/parts/plan-views/plan-gate';
 import { TargetsCard } from '@/parts/plan-views/targets-card';
@@ -21,6 +21,7 @@ export function Cards({ layout, plan, state, needsReview }: CardsProps): ReactEl
   const { height } = useWindowDimensions();
   // A phone on its side has room for the targets alone.
   const isRoomy = useIsWide() && height >= 600;
+  const number = plan.par?.dealNumber;
   return (
     <>
       {isRoomy && <LatestSteps layout={layout} plan={plan} />}
@@ -32,7 +33,7 @@ export function Cards({ layout, plan, state, needsReview }: CardsProps): ReactEl
           onPress={() => router.push(routes.setup(plan.id))}
         />
       </TargetsCard>
-      {plan.par?.dealNumber !== undefined && <NumberCard number={plan.par.dealNumber} />}
+      {number !== undefined && <DealCard layout={layout} plan={plan} number={number} />}
     </>
   );
 }
