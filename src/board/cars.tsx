@@ -48,8 +48,8 @@ interface CarsProps {
   /** The parent's corner. */
   origin?: Point;
   chosen: readonly CarId[];
-  /** The cars that stand where their targets say. */
-  met?: readonly CarId[];
+  /** The cars that stand where their targets say, with spaces between. As text, it compares by value. */
+  met?: string;
   /** Cars outside this are not drawn, but for the one that a drag began on. */
   near?: Box;
   carried?: CarId;
@@ -62,7 +62,7 @@ export function Cars(props: CarsProps): ReactElement {
   const gestures = use(GesturesContext);
   const box = boxOfCars(cars, sizes);
   const chosenIds = new Set(chosen);
-  const metIds = new Set(met);
+  const metIds = new Set(met?.split(' '));
   const places = placesOf(cars, props.countsFrom);
   const buttons = (
     <View collapsable={false} style={[styles.cars, placeAt(box, origin)]}>

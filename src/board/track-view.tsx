@@ -4,7 +4,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { sameBox, type Box } from '@/drawing/box';
 import type { DrawnTrack } from '@/drawing/drawing';
 import type { CarId } from '@/yard/layout';
-import { sameCars } from '@/yard/state';
+
 import { Cars } from './cars';
 import { placeAt } from './place';
 import { Backdrop, Plate } from './plate';
@@ -14,7 +14,7 @@ interface TrackViewProps extends PlateWords {
   track: DrawnTrack;
   isStacked: boolean | undefined;
   chosen: readonly CarId[];
-  met: readonly CarId[];
+  met: string;
   near: Box | undefined;
   carried: CarId | undefined;
   scrollX: SharedValue<number> | undefined;
@@ -35,7 +35,7 @@ const looksSame = (a: DrawnTrack, b: DrawnTrack): boolean =>
 const isUnchanged = (a: TrackViewProps, b: TrackViewProps): boolean =>
   (Object.keys({ ...a, ...b }) as (keyof TrackViewProps)[]).every((key) => {
     if (key === 'track') return looksSame(a.track, b.track);
-    return key === 'met' ? sameCars(a.met, b.met) : a[key] === b[key];
+    return a[key] === b[key];
   });
 
 /** A track's words and buttons, over the painted yard. */

@@ -92,7 +92,10 @@ export function YardView(props: YardViewProps): ReactElement {
         key={track.id}
         track={track}
         chosen={track.cars.some(({ id }) => chosenIds.has(id)) ? chosen : NONE}
-        met={track.cars.map(({ id }) => id).filter(isPlaced)}
+        met={track.cars
+          .map(({ id }) => id)
+          .filter(isPlaced)
+          .join(' ')}
         near={isLong ? near : undefined}
         carried={holdsCarried ? carried : undefined}
         isStacked={hasColumns}
