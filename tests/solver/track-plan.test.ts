@@ -153,6 +153,23 @@ test.each([
   });
 });
 
+test.each([
+  ['sorted', 60, (_, at) => to(`C${at}`, (at * 7) & 4 ? 'B' : 'C')],
+  ['put in order', 16, (_, at) => to(`C${at}`, 'B', { order: ((at * 7) % 16) + 1 })],
+])('a long train can be %s', (_, length, targetOf) => {
+  const targets = Array.from({ length }, targetOf);
+  const train = targets.map(({ carId }) => carId);
+  const layout = makeTrackPlan({
+    tracks: { A: 900, B: 900, C: 900, D: 900 },
+    joins: 'A-B A-C A-D',
+    cars: Object.fromEntries(train.map((carId) => [carId, [12, 1]])),
+  });
+  const search = solve(jobOf(layout, { A: `* ${train.join(' ')}` }, ...targets));
+  let slices = 0;
+  while (search.next().value.status === 'unknown' && slices < 2000) slices++;
+  expect(slices).toBeLessThan(2000);
+});
+
 describe('an impossible job', () => {
   const causesOf = (job) =>
     finish(solve(job)).obstacles.map((obstacle) => describeObstacle(job.layout, obstacle));

@@ -6,6 +6,8 @@ type Effort = Pick<Model, 'proofs' | 'proofShare' | 'rescues' | 'lightening'>;
 /** Few cars that fill this share of all the track have few moves, and few positions to meet in. */
 const CRAMPED = 0.3;
 const FEW_CARS = 7;
+/** Past either of these, a beam is carried on until it has dug out every car. */
+const LONG = { targets: 30, train: 12 };
 /** A proof is likelier with fewer targets, and with a gap of no more than one move each way. */
 const SHARES = [
   { mostTargets: 9, near: 0.75, far: 0.55 },
@@ -18,8 +20,10 @@ export function effortFor({ places, classOf, locoLength, errand }: Yard): Effort
   const room = places.reduce((sum, { length }) => sum + length, 0);
   const wanted = places.reduce((sum, { targets }) => sum + targets.length, 0);
   const hasFewCars = classOf.size <= FEW_CARS;
-  // A wider beam does better than a rescued one, except where it would take too long to a first plan.
-  const rescues = (hasPlan: boolean): number => (hasPlan ? 1 : Math.max(3, wanted ** 2 / 100));
+  const isLong = wanted > LONG.targets || places.some(({ ranked }) => ranked > LONG.train);
+  // A wider beam does better than a rescued one, except for a first plan that is slow in coming.
+  const rescues = (hasPlan: boolean): number =>
+    hasPlan ? 1 : isLong ? 3 + 2 * wanted : Math.max(3, wanted ** 2 / 100);
   if (hasFewCars && wanted > 1 && lengthOf([...classOf.values()]) + locoLength >= CRAMPED * room) {
     const lightening = { share: 0.1 };
     const proofShare = (gap: number): number => (gap === Infinity ? 0.7 : 0.98);

@@ -13,11 +13,15 @@ export interface Group {
 export interface Outlook {
   weights: Weights;
   focus: number;
+  /** The car that goes on that track next, when nothing else is to matter beside it. */
+  next: CarClass | null;
   /** What it costs, for each unit of fondness, that a car with no target is away from home. */
   astray: number;
 }
 
 export const EMPHASIS = 1.7;
+/** What the `next` car costs as it gets nearer, and what cars in its way on its track do. */
+export const URGENT = { inTheWay: 70, standing: 50, buried: 40, outermost: 15, carry: 3 };
 /** More groups than this in one row are no harder to part. */
 const MANY = 8;
 

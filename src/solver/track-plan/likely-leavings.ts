@@ -1,14 +1,22 @@
 import type { Driver } from './expand';
 import type { Position, Workshop } from './position';
+import type { Row } from './rows';
 import { leaveAlso, type Leaving, type Run } from './run';
 
-/** A beam leaves no more cars than this at one stop, unless it leaves them all. */
-export const LONGEST_CUT = 24;
+/** A beam tries every cut up to this long, a few longer ones that end with a group, and the longest. */
+export const LONGEST_CUT = 16;
+export const FURTHER_CUTS = 8;
 const MOST_LEAVINGS = 60;
 /** It drives on from a track after only so many lines, and after any that gathers fewer cars. */
 const WAYS_THROUGH = 4;
 /** In a larger yard it takes one way through, and runs on to buffers even round an oval. */
 const MOST_TRACKS = 16;
+
+/** Whether the row's last car is of another group than the one before it, whichever way it stands. */
+export const isBetweenGroups = ({ count, last, rest }: Row): boolean =>
+  count === 1 ||
+  last.track !== rest.last.track ||
+  Math.abs(last.firstSlot - rest.last.firstSlot) > 1;
 
 /** Of the leavings that keep equally many cars, the cheapest. */
 function thin(leavings: Leaving[]): Leaving[] {
@@ -56,10 +64,12 @@ export function makeLikelyLeavings(shop: Workshop, weighsHandling = false): Like
     for (let index = 0; index < earlier.length; index++) {
       const leaving = earlier[index]!;
       const { behind } = leaving;
-      for (let rest = behind, count = 1; rest.count > 0; count++) {
+      for (let rest = behind, count = 1, further = FURTHER_CUTS; rest.count > 0; count++) {
+        const longer = rest;
         rest = rest.rest;
         if (behind.length - rest.length > place.length) break;
-        if (count > LONGEST_CUT && (rest.count > 0 || leaving.before)) continue;
+        if (count > LONGEST_CUT && rest.count > 0 && !(isBetweenGroups(longer) && further-- > 0))
+          continue;
         const standing = standingOf(rows.cutOf(behind, 1 - heading, count), place);
         const slot = more.length < spared ? more.length : (slots[rest.count] ??= more.length);
         if (slot === more.length || leaving.cost + standing.cost - bare.cost < more[slot]!.cost)

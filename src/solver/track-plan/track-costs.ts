@@ -1,6 +1,14 @@
 import type { Millimetres } from '@/yard/length';
 import type { SingleCars } from './distances';
-import { costOfGroups, countFree, EMPHASIS, groupsOf, type Group, type Outlook } from './groups';
+import {
+  costOfGroups,
+  countFree,
+  EMPHASIS,
+  groupsOf,
+  URGENT,
+  type Group,
+  type Outlook,
+} from './groups';
 import { findSettled, type CostOf, type Settled } from './standing';
 import { FAN, ROAD, SPUR } from './weights';
 import { LEFT, lengthOf, NONE, RIGHT, type CarClass, type Place } from './yard';
@@ -13,7 +21,7 @@ export const kindOf = ({ buffer, joined }: Place): number =>
 
 /** The part of the guess at the moves left that comes from the cars on one track. */
 export function makeTrackCosts({ stride, toDeliver }: SingleCars, outlook: Outlook): CostOf {
-  const { weights, focus, astray } = outlook;
+  const { weights, focus, next, astray } = outlook;
 
   /** By the best way in, and the best way on from there. */
   function carryFrom({ index, buffer }: Place, track: number): number {
@@ -79,12 +87,24 @@ export function makeTrackCosts({ stride, toDeliver }: SingleCars, outlook: Outlo
     return cost + costOfStayers(place, ROAD, length, isWhole) + costOfLeavers(place, groups, ROAD);
   }
 
+  function urgencyOf(
+    place: Place,
+    cars: CarClass[],
+    settled: Settled | null,
+    car: CarClass,
+  ): number {
+    if (place.index !== focus) return URGENT.standing * cars.filter((each) => each === car).length;
+    const { count } = settled ?? findSettled(place, cars, LEFT);
+    return count < cars.length ? URGENT.inTheWay : 0;
+  }
+
   return (place, cars, settled) => {
     let cost = settled ? costInDeadEnd(place, cars, settled) : costOnRoad(place, cars);
     for (let index = 0; index < cars.length; index++) {
       const { track, home, fondness } = cars[index]!;
       if (track === NONE && home !== place.index) cost += astray * fondness;
     }
+    if (next) cost += urgencyOf(place, cars, settled, next);
     return place.index === focus ? cost * EMPHASIS : cost;
   };
 }
