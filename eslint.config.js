@@ -57,6 +57,21 @@ const OF_THE_LEAD = [
   'Literal[value=/(yard|wording).one-lead|^..one-lead./]',
 ];
 
+/** The only files, besides a kind's own folders, that may ask which kind a layout is. */
+const ASK_THE_KIND = [
+  '{yard,solver}/**',
+  '**/track-plan/*',
+  'wording/{rules,faults}.ts',
+  'records/plan.ts',
+  'puzzles/{ready-made.ts,deal/station.ts}',
+  'transfer/backup/check-layout.ts',
+  'drawing/yard.ts',
+  'sheet/compact.ts',
+  'storage/documents/packed-steps.ts',
+  'screens/{planner/planner,layout-editor/editor}-screen.tsx',
+];
+const FOR_ONE_KIND = 'This holds for one kind of layout only. Ask yard/rules or wording/rules.';
+
 const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 
 module.exports = defineConfig([
@@ -117,10 +132,22 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-syntax': [
         'error',
-        ...OF_THE_LEAD.map((selector) => ({
-          selector,
-          message: 'This holds for one kind of layout only. Ask yard/rules or wording/rules.',
-        })),
+        ...OF_THE_LEAD.map((selector) => ({ selector, message: FOR_ONE_KIND })),
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ASK_THE_KIND.map((files) => `src/${files}`),
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '/track-plan/', message: FOR_ONE_KIND },
+            { regex: '^@/yard/', importNames: ['isTrackPlan', 'isDrive'], message: FOR_ONE_KIND },
+          ],
+        },
       ],
     },
   },
