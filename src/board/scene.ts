@@ -32,7 +32,7 @@ export interface Scene {
 }
 
 /** A place that is no track goes by its name. */
-function badgesFor(layout: Layout): Map<TrackId, Badge> {
+export function badgesFor(layout: Layout): Map<TrackId, Badge> {
   const marks = badgesOf(layout.tracks);
   const ids = new Set([...layout.tracks.map(({ id }) => id), ...placesOf(layout)]);
   return new Map(

@@ -5,7 +5,7 @@ import type { Instruction } from '@/wording/instruction';
 import { ordersOf } from '@/wording/orders';
 import { describeTrainLength, termsFor } from '@/wording/rules';
 import { describeTightFit, headingOfStep } from '@/wording/steps';
-import { describeDestination, finalStatus } from '@/wording/targets';
+import { describeGoal, finalStatus } from '@/wording/targets';
 import { unbroken } from '@/wording/unbroken';
 import type { Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
@@ -45,7 +45,7 @@ function stepBlock(
 const targetEntries = (layout: Layout, plan: Plan, { end, fault }: Replay): Html[] =>
   inYardOrder(layout, plan.targets).map((target) =>
     entry(
-      `${describeCar(layout, target.carId)} to ${describeDestination(layout, target)}`,
+      `${describeCar(layout, target.carId)} ${describeGoal(layout, target, plan.start)}`,
       fault
         ? 'Not checked'
         : isMet({ layout, state: end, targets: plan.targets }, target)

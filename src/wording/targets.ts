@@ -1,7 +1,16 @@
 import { asSeen, LOCO, type Layout, type TrackId } from '@/yard/layout';
 import type { Replay } from '@/yard/replay';
 import { exitsOf } from '@/yard/rules';
-import { countMet, endOf, spotOf, strangersOn, type Aim, type Target } from '@/yard/target';
+import { carsOn, type YardState } from '@/yard/state';
+import {
+  countMet,
+  endOf,
+  isPlain,
+  spotOf,
+  strangersOn,
+  type Aim,
+  type Target,
+} from '@/yard/target';
 import { carLabel, isolated, listOf, trackTitle } from './names';
 import { trackInSentence } from './rules';
 
@@ -21,9 +30,16 @@ export function describePlace(layout: Layout, target: Target): string {
 export const describeDestination = (layout: Layout, target: Target): string =>
   [trackTitle(layout, target.trackId), describePlace(layout, target)].filter(Boolean).join(', ');
 
+/** "to Track B, position 1", or "stays on Track A" for a car that need only be where it starts. */
+export function describeGoal(layout: Layout, target: Target, start: YardState = {}): string {
+  const { carId, trackId } = target;
+  const stays = carId !== LOCO && isPlain(target) && carsOn(start, trackId).includes(carId);
+  return `${stays ? 'stays on' : 'to'} ${describeDestination(layout, target)}`;
+}
+
 /** "X to Track B, position 1" */
-export const describeTarget = (layout: Layout, target: Target): string =>
-  `${carLabel(layout, target.carId)} to ${describeDestination(layout, target)}`;
+export const describeTarget = (layout: Layout, target: Target, start?: YardState): string =>
+  `${carLabel(layout, target.carId)} ${describeGoal(layout, target, start)}`;
 
 export const describeLocoEnd = (layout: Layout, target: Target | undefined): string =>
   `The locomotive ends ${target ? `on ${describeDestination(layout, target)}` : 'anywhere'}`;

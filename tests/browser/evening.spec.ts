@@ -32,7 +32,9 @@ async function solve(user) {
 /** The app is closed in the middle of a setup, which must come back as it was. */
 async function restart(page, user) {
   page.once('dialog', (leaving) => leaving.accept());
-  await page.reload();
+  await page.goto('/');
+  await user.sees(/^The plan after .+ is not started yet/);
+  await user.tap('Continue');
   await user.sees('Your unsaved changes are back.');
 }
 
@@ -93,7 +95,7 @@ test('five nights on one lead, with two trains that take turns', async ({ page, 
       await user.tap('Others stay', 'switch');
     }
     await user.tap('Start');
-    await user.hears('S to Track C, met');
+    await user.hears('S stays on Track C, met');
     await solve(user);
     expect(await readYard(page, 4)).toEqual({ B: [middle, front, caboose], C: ['S'] });
     trains[night % 2] = [middle, front, caboose];

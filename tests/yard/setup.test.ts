@@ -87,6 +87,16 @@ describe('the locomotive', () => {
     expect(whyNotWithLoco(station, bound, 'Main')).toBeUndefined();
   });
 
+  test('goes to the front of a train in blocks, unless the user has chosen otherwise', () => {
+    const targets = sendAll(station, [['X', block(1, 'Main', 'right')]]);
+    const setup = setupOn(station, { West: '* X' }, { targets });
+    const reopened = (fields) => setupOf(station, saved(station, { ...setup, ...fields }));
+    expect(aims(station, reopened({}))[0]).toBe('Locomotive to Main, at the right end');
+    expect(aims(station, reopened({ locoAnywhere: true }))).toHaveLength(1);
+    const home = reopened({ targets: [...targets, target(LOCO, 'West')] });
+    expect(aims(station, home)[0]).toBe('Locomotive to West');
+  });
+
   test('leads a train in blocks on its track, whichever way that leaves', () => {
     const targets = sendAll(station, [['X', block(1, 'Main', 'right')]]);
     const setup = setupOf(station, saved(station, setupOn(station, { Main: '* X' }, { targets })));

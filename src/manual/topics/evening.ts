@@ -17,6 +17,7 @@ export const EVENING_TOPIC: Topic = {
         'Tap **Start**, and then **Solve** or switch the cars yourself.',
       ],
       points: [
+        'Should the app close before you start, **Continue** on the Layouts or Plans list brings the setup back.',
         'The options carry over. So do all of a track’s targets, while any of them is unmet.',
         'On a track plan, the train must stand on one track before the next plan can start.',
       ],
@@ -27,7 +28,7 @@ export const EVENING_TOPIC: Topic = {
         'Type any part of a label to find a car.',
         'Trains that have departed head the list, from earlier nights too. One tap takes a whole train, and **Turn round** reverses it.',
         'The list says what the track lacks as soon as a car would not fit.',
-        'Cars arrive ahead of any that stand at the track’s open end.',
+        'Cars arrive ahead of any that stand at the track’s open end. Those are shown faded.',
         'On a track plan the locomotive stays when its train departs. Tap it in the list to give it a place in the new one.',
       ],
     },
@@ -41,7 +42,7 @@ export const EVENING_TOPIC: Topic = {
       ],
       points: [
         'A car whose kind is caboose or brake van goes last, whenever you tap it.',
-        'On a track plan, choose the side that the train leaves by. If that track is the locomotive’s target, it must end at the front.',
+        'On a track plan, choose the side that the train leaves by. The locomotive ends at its front, unless you give it another target.',
         'To move a car to another block, tap it while no track is chosen.',
       ],
     },
@@ -55,7 +56,7 @@ export const EVENING_TOPIC: Topic = {
     },
     {
       heading: 'Others stay',
-      text: 'This switch is on the **Targets** tab once a car has a target. Each car with none must then end on the track where it starts, unless a train is made up there in blocks or in order.',
+      text: 'This switch is under **Options**, and on the **Targets** tab once a car has a target. Each car with none must then end on the track where it starts, unless a train is made up there in blocks or in order.',
     },
   ],
   related: ['setup', 'run', 'sheets'],

@@ -31,7 +31,7 @@ export const SETUP_TOPIC: Topic = {
       heading: 'On a track plan',
       points: [
         'Tap cars in order from the left. Place the locomotive as you would a car.',
-        'The locomotive must end where it starts, as the top of the **Targets** tab says. Tap **Change** for another track, or **Anywhere**.',
+        'The locomotive must end where it starts, or with a train in blocks, as the top of the **Targets** tab says. Tap **Change** for another track, or **Anywhere**.',
         'Orders count from a dead end’s open end, and otherwise from the left. A target names its end, and keeps it when you flip or change the layout.',
         'Cars can start or end on a track that is kept clear only with the locomotive. Send a train there, and the locomotive goes too.',
       ],

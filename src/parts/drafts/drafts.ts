@@ -8,10 +8,18 @@ const PREFIX = 'shunting-planner/draft/';
 /** A run of key presses shares one write. */
 const WRITE_AFTER_MS = 250;
 
+/** The setup of a plan, of the one that follows it from `step`, or with no plan, of a new one. */
+export interface KeptSetup {
+  layoutId: string;
+  planId?: string;
+  step?: number;
+}
+
 /** With no id, the draft is of a new one. */
 export const draftKeys = {
   layout: (id = 'new'): string => `layout/${id}`,
-  setup: (layoutId: string, planId = 'new'): string => `setup/${layoutId}/${planId}`,
+  setup: ({ layoutId, planId = 'new', step }: KeptSetup): string =>
+    `setup/${layoutId}/${planId}${step === undefined ? '' : `/after/${step}`}`,
 };
 
 const unwritten = new Map<string, unknown>();
@@ -56,12 +64,24 @@ export function loadDraft<Draft>(
 
 export const hasDraft = (key: string): boolean => loadDraft(key, v.unknown()) !== undefined;
 
-/** Removes the drafts whose keys name a layout or a plan. Returns what brings them back. */
-export function dropDraftsOf(id: string): () => void {
+function keptKeys(): string[] {
   writeDrafts();
   const keys = keyValues.keys().filter((key) => key.startsWith(PREFIX));
-  const dropped = keys
-    .map((key) => key.slice(PREFIX.length))
+  return keys.map((key) => key.slice(PREFIX.length));
+}
+
+export const keptSetups = (): KeptSetup[] =>
+  keptKeys().flatMap((key) => {
+    const [what, layoutId = '', planId, , step] = key.split('/');
+    if (what !== 'setup') return [];
+    return planId === 'new'
+      ? { layoutId }
+      : { layoutId, planId, step: step ? Number(step) : undefined };
+  });
+
+/** Removes the drafts whose keys name a layout or a plan. Returns what brings them back. */
+export function dropDraftsOf(id: string): () => void {
+  const dropped = keptKeys()
     .filter((key) => key.split('/').includes(id))
     .map((key) => ({ key, draft: loadDraft(key, v.unknown()) }));
   for (const { key } of dropped) keepDraft(key, undefined);

@@ -7,13 +7,17 @@ import {
   type ReactNode,
 } from 'react';
 import { View } from 'react-native';
+import { badgesFor, type Badge as BoardBadge } from '@/board/scene';
 import { Button } from '@/ui/button';
 import { Card, Row } from '@/ui/card';
 import { Badge } from '@/ui/notice';
+import { LETTERING } from '@/ui/palette';
 import { Heading, Text } from '@/ui/text';
-import { makeStyles, SPACE } from '@/ui/theme';
+import { makeStyles, RADIUS, SPACE } from '@/ui/theme';
+import { markOfPlace } from '@/wording/badges';
 import { describeStrangers, describeTarget, targetStatus } from '@/wording/targets';
 
+import type { YardState } from '@/yard/state';
 import { allMet, countMet, inYardOrder, isMet, type Aim, type Target } from '@/yard/target';
 
 const SHOWN_AT_FIRST = 30;
@@ -30,19 +34,31 @@ export function TargetsBadge({ needsReview, ...aim }: TargetsProps): ReactElemen
 
 type Standing = 'met' | 'remaining' | 'not checked';
 
-const TargetLine = memo(function TargetLine(props: { text: string; standing: Standing }) {
-  const { text, standing } = props;
+interface TargetLineProps extends BoardBadge {
+  text: string;
+  standing: Standing;
+}
+
+/** It ends in the badge that the board shows over the car, so the list is the badges' key. */
+const TargetLine = memo(function TargetLine({ text, standing, mark, colour }: TargetLineProps) {
   const isDone = standing === 'met';
+  const badge = [useStyles().badge, { backgroundColor: colour }];
   return (
-    <Text
-      role="listitem"
-      aria-label={`${text}, ${standing}`}
-      tone={isDone ? 'good' : 'ink'}
-    >{`${isDone ? '✓' : '○'}  ${text}`}</Text>
+    <Row accessible role="listitem" aria-label={`${text}, ${standing}`}>
+      <Text
+        tone={isDone ? 'good' : 'ink'}
+        style={{ flex: 1 }}
+      >{`${isDone ? '✓' : '○'}  ${text}`}</Text>
+      {!isDone && (
+        <Text variant="barStrong" style={badge}>
+          {mark}
+        </Text>
+      )}
+    </Row>
   );
 });
 
-type TargetsCardProps = TargetsProps & { children?: ReactNode };
+type TargetsCardProps = TargetsProps & { start: YardState; children?: ReactNode };
 
 /**
  * Its children show when there are no targets. It is
@@ -72,6 +88,7 @@ export function TargetsCard(props: TargetsCardProps): ReactElement | null {
 /** The remaining targets, and then those met. */
 export function TargetList({
   layout,
+  start,
   state,
   targets,
   needsReview,
@@ -79,6 +96,7 @@ export function TargetList({
   const styles = useStyles();
   const [showsAll, setShowsAll] = useState(false);
   const ordered = useMemo(() => inYardOrder(layout, targets), [layout, targets]);
+  const badges = useMemo(() => badgesFor(layout), [layout]);
   const isDone = (target: Target): boolean =>
     !needsReview && isMet({ layout, state, targets }, target);
   const remaining = ordered.filter((target) => !isDone(target));
@@ -98,7 +116,9 @@ export function TargetList({
         {shown.map((target, index) => (
           <TargetLine
             key={target.carId}
-            text={describeTarget(layout, target)}
+            text={describeTarget(layout, target, start)}
+            mark={badges.get(target.trackId)!.mark + markOfPlace(layout, target)}
+            colour={badges.get(target.trackId)!.colour}
             standing={needsReview ? 'not checked' : index < remaining.length ? 'remaining' : 'met'}
           />
         ))}
@@ -112,5 +132,14 @@ export function TargetList({
 
 const useStyles = makeStyles(() => ({
   header: { justifyContent: 'space-between', flexWrap: 'wrap' },
+  badge: {
+    minWidth: 20,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: RADIUS.round,
+    overflow: 'hidden',
+    textAlign: 'center',
+    color: LETTERING,
+  },
   list: { gap: SPACE.xs + 2 },
 }));

@@ -5,6 +5,7 @@ import { EXAMPLE_YARD } from '@/puzzles/ready-made';
 import { chooseToImport } from '@/parts/files/chosen-files';
 import { DraftNotice } from '@/parts/drafts/draft-notice';
 import { draftKeys } from '@/parts/drafts/drafts';
+import { SetupNotices } from '@/parts/drafts/setup-notices';
 import { HelpButton } from '@/parts/navigation/help';
 import { routes } from '@/parts/navigation/routes';
 import { useIsSharing } from '@/parts/files/sharing';
@@ -77,6 +78,7 @@ export function HomeScreen(): ReactElement {
               text="A new layout is not saved yet."
               onContinue={createLayout}
             />
+            <SetupNotices />
           </>
         }
         ListEmptyComponent={NoLayouts}

@@ -25,7 +25,13 @@ export function Cards({ layout, plan, state, needsReview }: CardsProps): ReactEl
   return (
     <>
       {isRoomy && <LatestSteps layout={layout} plan={plan} />}
-      <TargetsCard layout={layout} state={state} targets={plan.targets} needsReview={needsReview}>
+      <TargetsCard
+        layout={layout}
+        start={plan.start}
+        state={state}
+        targets={plan.targets}
+        needsReview={needsReview}
+      >
         <Text tone="muted">Give cars a target track, and Solve can find the moves.</Text>
         <Button
           label="Set targets"

@@ -123,7 +123,14 @@ export function Planner({ editing, planning, help }: PlannerProps): ReactElement
       parent={routes.plans(layout.id)}
       actions={
         <>
-          {!fault && <TargetsButton layout={layout} state={board.state} targets={targets} />}
+          {!fault && (
+            <TargetsButton
+              layout={layout}
+              start={plan.start}
+              state={board.state}
+              targets={targets}
+            />
+          )}
           <PlanMenu
             label="More"
             plan={plan}

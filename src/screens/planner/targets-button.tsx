@@ -5,10 +5,11 @@ import { Dialog } from '@/ui/dialog';
 import { TOUCH } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { targetStatus } from '@/wording/targets';
+import type { YardState } from '@/yard/state';
 import type { Aim } from '@/yard/target';
 
 /** The count of targets met, which opens their list: in a large yard, that lies far below. */
-export function TargetsButton(props: Aim): ReactElement {
+export function TargetsButton(props: Aim & { start: YardState }): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const badge = <TargetsBadge {...props} />;
   if (props.targets.length === 0) return badge;

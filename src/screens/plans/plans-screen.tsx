@@ -1,8 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { DraftNotice } from '@/parts/drafts/draft-notice';
-import { draftKeys } from '@/parts/drafts/drafts';
+import { SetupNotices } from '@/parts/drafts/setup-notices';
 import { HelpButton } from '@/parts/navigation/help';
 import { Missing } from '@/parts/navigation/missing';
 import { routes } from '@/parts/navigation/routes';
@@ -85,13 +84,7 @@ function Plans({ layout }: { layout: Layout }): ReactElement {
             onTick={toggle}
           />
         )}
-        ListHeaderComponent={
-          <DraftNotice
-            draftKey={draftKeys.setup(layout.id)}
-            text="A new plan is not started yet."
-            onContinue={setUpPlan}
-          />
-        }
+        ListHeaderComponent={<SetupNotices layoutId={layout.id} />}
         ListEmptyComponent={NoPlans}
       />
     </Screen>

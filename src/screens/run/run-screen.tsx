@@ -113,7 +113,11 @@ function Run({ layout, plan }: PlanProps): ReactElement {
         follows: true,
         verdictFor: (id) => (id === step?.to ? { fits: true, text: 'To here' } : undefined),
       }}
-      cards={showsTargets && <TargetsCard layout={layout} state={state} targets={plan.targets} />}
+      cards={
+        showsTargets && (
+          <TargetsCard layout={layout} start={plan.start} state={state} targets={plan.targets} />
+        )
+      }
       fillsPanel={!showsTargets}
       controls={
         <>

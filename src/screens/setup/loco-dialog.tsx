@@ -7,6 +7,7 @@ import { trackTitle } from '@/wording/names';
 import { describeLocoEnd } from '@/wording/targets';
 import { LOCO, type TrackId } from '@/yard/layout';
 import { locoTargetOf, trackOfLeavingTrain, usualEndOf } from '@/yard/setup/locomotive';
+import { carsOn } from '@/yard/state';
 import { anywhereOn } from '@/yard/target';
 import type { SetupDraft } from './use-setup-draft';
 import type { Targeting } from './use-targeting';
@@ -31,16 +32,17 @@ export function LocoBanner({ draft: { job, setup }, targeting }: LocoProps): Rea
 export function LocoDialog({ draft: { job, setup }, targeting }: LocoProps): ReactElement {
   const { layout } = job;
   const usual = usualEndOf(layout, setup)!;
-  const hasTrain = trackOfLeavingTrain(layout, setup) !== undefined;
+  const isTied = trackOfLeavingTrain(layout, setup) !== undefined;
+  const isHome = carsOn(job.state, usual).includes(LOCO);
   const end = locoTargetOf(layout, setup)?.trackId ?? null;
   const others = layout.tracks.filter(({ id }) => id !== usual);
   const options = [
     {
       trackId: usual,
-      label: hasTrain ? 'With its train' : 'Where it starts',
+      label: isHome ? 'Where it starts' : 'With its train',
       detail: trackTitle(layout, usual),
     },
-    ...(hasTrain ? [] : [{ trackId: null, label: 'Anywhere' }]),
+    ...(isTied ? [] : [{ trackId: null, label: 'Anywhere' }]),
     ...others.map(({ id }) => ({ trackId: id, label: trackTitle(layout, id) })),
   ];
   function choose(trackId: TrackId | null): void {

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { BoardScreen } from '@/parts/plan-views/board-screen';
 import { RestoredBanner } from '@/parts/drafts/draft-banner';
-import { draftKeys } from '@/parts/drafts/drafts';
+import { draftKeys, type KeptSetup } from '@/parts/drafts/drafts';
 import { HelpButton } from '@/parts/navigation/help';
 import { routes, showInPlanner } from '@/parts/navigation/routes';
 import { usePlanNames } from '@/parts/plan-views/use-plan-names';
@@ -42,15 +42,19 @@ interface SetupFormProps {
   /** The plan that this one follows. */
   earlier?: Plan;
   /** Tells this setup's draft from those of the layout's other plans. */
-  draftName?: string;
+  draftOf?: Omit<KeptSetup, 'layoutId'>;
 }
 
 export function SetupForm(props: SetupFormProps): ReactElement {
-  const { layout, begin, firstTab, earlier, draftName } = props;
+  const { layout, begin, firstTab, earlier, draftOf } = props;
   const library = useLibrary();
   const names = usePlanNames(layout.id);
   const [initial] = useState(begin);
-  const draft = useSetupDraft(draftKeys.setup(layout.id, draftName), layout, initial);
+  const draft = useSetupDraft(
+    draftKeys.setup({ layoutId: layout.id, ...draftOf }),
+    layout,
+    initial,
+  );
   const { setup, job } = draft;
   const [tab, setTab] = useState(firstTab);
   const release = useLeaveGuard(draft.hasChanges, draft.forget);

@@ -5,6 +5,7 @@ import { Scroll } from '@/ui/screen';
 import { Toggle } from '@/ui/toggle';
 import { describeOption } from '@/wording/rules';
 import { optionsOf } from '@/yard/rules';
+import { setOthersStay } from './targeting-prompt';
 import type { SetupDraft } from './use-setup-draft';
 
 interface SetupOptionsProps {
@@ -32,6 +33,12 @@ export function SetupOptions({ draft, hasSteps, nameError }: SetupOptionsProps):
             onChange={(isOn) => draft.change({ [option.key]: isOn })}
           />
         ))}
+        <Toggle
+          label="Others stay"
+          hint="Each car with no target must end on the track where it starts."
+          value={draft.setup.othersStay}
+          onChange={(isOn) => setOthersStay(draft, isOn)}
+        />
       </Card>
     </Scroll>
   );

@@ -21,18 +21,18 @@ import { SetupForm } from './setup-form';
 
 interface NewPlanProps {
   layout: Layout;
-  draftName?: string;
+  draftOf?: { planId: string; step: number };
   earlier: Plan | undefined;
   takeOver: (earlier: Plan) => Partial<Plan>;
 }
 
-function NewPlan({ layout, draftName, earlier, takeOver }: NewPlanProps): ReactElement {
+function NewPlan({ layout, draftOf, earlier, takeOver }: NewPlanProps): ReactElement {
   const names = usePlanNames(layout.id);
   const name = unusedName(`Plan ${names.length + 1}`, names, LIMITS.planName);
   return (
     <SetupForm
       layout={layout}
-      draftName={draftName}
+      draftOf={draftOf}
       firstTab="Cars"
       earlier={earlier}
       begin={() =>
@@ -51,7 +51,7 @@ function FromEmptyYard({ layout }: { layout: Layout }): ReactElement {
 
 /** Begins the next plan from where a step leaves the cars. */
 function FromStep({ layout, plan, step }: PlanProps & { step: number }): ReactElement {
-  const state = stateAt(replayPlan(layout, plan), step);
+  const state = stateAt(replayPlan(layout, plan), Math.min(step, plan.moves.length));
   const refusal = whyNoNextPlan(layout, state);
   if (refusal) {
     return (
@@ -65,7 +65,7 @@ function FromStep({ layout, plan, step }: PlanProps & { step: number }): ReactEl
   return (
     <NewPlan
       layout={layout}
-      draftName={`${plan.id}/after/${step}`}
+      draftOf={{ planId: plan.id, step }}
       earlier={plan}
       takeOver={() => carriedOn(layout, plan, state)}
     />
@@ -74,12 +74,16 @@ function FromStep({ layout, plan, step }: PlanProps & { step: number }): ReactEl
 
 function FromPlan({ layout, plan }: PlanProps): ReactElement {
   const { step, tab } = useLocalSearchParams<{ step?: string; tab?: string }>();
-  if (step !== undefined)
-    return (
-      <FromStep layout={layout} plan={plan} step={Math.min(Number(step), plan.moves.length)} />
-    );
+  if (step !== undefined) return <FromStep layout={layout} plan={plan} step={Number(step)} />;
   const firstTab = tab !== 'Cars' && placedCars(plan.start).length > 0 ? 'Targets' : 'Cars';
-  return <SetupForm layout={layout} draftName={plan.id} firstTab={firstTab} begin={() => plan} />;
+  return (
+    <SetupForm
+      layout={layout}
+      draftOf={{ planId: plan.id }}
+      firstTab={firstTab}
+      begin={() => plan}
+    />
+  );
 }
 
 export function SetupScreen(): ReactElement {

@@ -8,22 +8,24 @@ import { isolated, trackTitle } from '@/wording/names';
 import { describeEnd } from '@/wording/rules';
 import { asSeen, type Layout } from '@/yard/layout';
 import { exitsOf } from '@/yard/rules';
+import { boundFor, countBlocks, isCaboose } from '@/yard/setup/blocks';
 import { countedEndOf, type Sending, type Way } from '@/yard/setup/sending';
 import { spotsOf, type Target } from '@/yard/target';
 import { Prompt } from './prompt';
 import type { Sender } from './use-sending';
 import type { SetupDraft } from './use-setup-draft';
 
+export const setOthersStay = (draft: SetupDraft, othersStay: boolean): void =>
+  draft.change(
+    { othersStay },
+    `Cars with no target ${othersStay ? 'stay on their tracks' : 'may end anywhere'}`,
+    true,
+  );
+
 /** While no track is chosen. */
 export function TargetingPrompt({ draft }: { draft: SetupDraft }): ReactElement {
   const { targets, othersStay } = draft.setup;
-  const setOthersStay = (isOn: boolean): void =>
-    draft.change(
-      { othersStay: isOn },
-      isOn ? 'Cars with no target stay on their tracks' : 'Cars with no target may end anywhere',
-      true,
-    );
-  if (targets.length === 0) {
+  if (targets.length === 0 && !othersStay) {
     const text = 'Tap a car to set its target, or a track to send several cars there.';
     return <Prompt note={draft.note} text={text} />;
   }
@@ -32,7 +34,12 @@ export function TargetingPrompt({ draft }: { draft: SetupDraft }): ReactElement 
       <Text variant="barStrong" aria-hidden>
         Others stay
       </Text>
-      <Toggle label="Others stay" caption={null} value={othersStay} onChange={setOthersStay} />
+      <Toggle
+        label="Others stay"
+        caption={null}
+        value={othersStay}
+        onChange={(isOn) => setOthersStay(draft, isOn)}
+      />
     </Prompt>
   );
 }
@@ -50,8 +57,13 @@ function adviceFor(layout: Layout, targets: readonly Target[], sending: Sending)
       );
       return `Tap the cars in order, from ${end} of ${title}.`;
     }
-    case 'blocks':
-      return `Block ${sending.block}${sending.block === 1 ? ', at the front' : ''}: tap its cars.`;
+    case 'blocks': {
+      const { trackId, block } = sending;
+      const hasCaboose = boundFor(targets, trackId).some(({ carId }) => isCaboose(layout, carId));
+      return hasCaboose && block > countBlocks(layout, targets, trackId)
+        ? `The caboose stays last. Any cars for block ${block}?`
+        : `Block ${block}${block === 1 ? ', at the front' : ''}: tap its cars.`;
+    }
     case 'spots':
       return sending.spot
         ? `Tap the car for ${isolated(sending.spot.name)}.`

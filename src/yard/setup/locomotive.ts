@@ -12,9 +12,14 @@ export const isKeptClear = (layout: Layout, trackId: TrackId): boolean =>
 export const trackOfLeavingTrain = (layout: Layout, { targets }: Setup): TrackId | undefined =>
   targets.find(({ carId, trackId }) => carId !== LOCO && isKeptClear(layout, trackId))?.trackId;
 
-/** Where the locomotive ends unless the user sends it elsewhere. */
-export const usualEndOf = (layout: Layout, setup: Setup): TrackId | undefined =>
-  trackOfLeavingTrain(layout, setup) ?? positionOf(setup.start, LOCO)?.trackId;
+/** Unless the user sends it elsewhere, it ends with the train that it makes up, or where it starts. */
+export function usualEndOf(layout: Layout, setup: Setup): TrackId | undefined {
+  const home = positionOf(setup.start, LOCO)?.trackId;
+  if (home === undefined) return undefined;
+  const trains = new Set(setup.targets.flatMap(({ block, trackId }) => (block ? trackId : [])));
+  const blocked = [home, ...layout.tracks.map(({ id }) => id)].find((id) => trains.has(id));
+  return trackOfLeavingTrain(layout, setup) ?? blocked ?? home;
+}
 
 export const isUsualEnd = (layout: Layout, setup: Setup, target: Target): boolean =>
   target.carId === LOCO && isPlain(target) && target.trackId === usualEndOf(layout, setup);

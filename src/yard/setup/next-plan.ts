@@ -17,7 +17,10 @@ function unfinishedTargets(aim: Aim): Target[] {
 /** For the plan that starts where some step of `plan` leaves the cars. */
 export function carriedOn(layout: Layout, plan: Plan, state: YardState): Partial<Plan> {
   const targets = unfinishedTargets({ layout, state, targets: plan.targets });
-  const next = withinLayout(layout, { ...setupOf(layout, plan), start: state, targets });
+  const setup = setupOf(layout, plan);
+  // A dealt job may leave the locomotive free, which is no choice of the user's for later ones.
+  const locoAnywhere = setup.locoAnywhere && (plan.locoAnywhere ?? targets.length > 0);
+  const next = withinLayout(layout, { ...setup, start: state, targets, locoAnywhere });
   return planFieldsOf(layout, { ...next, targets: askedTargetsOf(layout, next) });
 }
 

@@ -96,7 +96,8 @@ export function ArriveDialog(props: ArriveDialogProps): ReactElement {
         free={free}
         refusal={refusal}
         // The keyboard leaves a small phone no room for both the picture and what is found.
-        carIds={search ? [] : chosen}
+        carIds={search ? [] : turnedAsSeen(layout, standing)}
+        chosen={chosen}
       />
       <Button
         label="Turn round"

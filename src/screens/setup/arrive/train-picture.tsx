@@ -7,23 +7,26 @@ import { isolated } from '@/wording/names';
 import { shortLabelsOf } from '@/wording/short-labels';
 import { carOf, type CarId, type Layout } from '@/yard/layout';
 
-const CAR_WIDTH = 38;
+export const CAR_WIDTH = 38;
 
 interface TrainPictureProps {
   layout: Layout;
   /** From left to right, as they are seen. */
   carIds: readonly CarId[];
+  faded?: readonly CarId[];
 }
 
 /** Cars in a line, each over the end of its label. */
-export function TrainPicture({ layout, carIds }: TrainPictureProps): ReactElement {
+export function TrainPicture({ layout, carIds, faded }: TrainPictureProps): ReactElement {
   const styles = useStyles();
   const endings = shortLabelsOf(layout.cars);
   return (
     <View aria-hidden style={styles.train}>
       {carIds.map((id) => (
         <View key={id} style={styles.car}>
-          <CarPicture car={carOf(layout, id)} width={CAR_WIDTH} />
+          <View style={faded?.includes(id) && styles.faded}>
+            <CarPicture car={carOf(layout, id)} width={CAR_WIDTH} />
+          </View>
           <Text variant="bar">{isolated(endings.get(id) ?? ' ')}</Text>
         </View>
       ))}
@@ -33,5 +36,6 @@ export function TrainPicture({ layout, carIds }: TrainPictureProps): ReactElemen
 
 const useStyles = makeStyles(() => ({
   train: { flexDirection: 'row', gap: 1, overflow: 'hidden' },
+  faded: { opacity: 0.35 },
   car: { alignItems: 'center' },
 }));
