@@ -34,7 +34,7 @@ function describeLocal(layout: Layout, isShuffled: boolean): string {
   const { arrival, departure } = stationOf(layout).services[0]!;
   const [first, last] = [arrival, departure].map(({ track }) => trackTitle(layout, track.id));
   const there = first === last ? 'there' : `there and on ${last}`;
-  return `A train arrives on ${first}, ${work} It takes in the cars ${there}.`;
+  return `A train arrives on ${first}, ${work} The cars ${there} are part of it.`;
 }
 
 export function describeDeal(layout: Layout, choices: DealChoices): string {

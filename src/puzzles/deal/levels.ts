@@ -17,7 +17,7 @@ const ROUGHNESS = 0.04;
 const SHARE_IF_PROVEN = 0.7;
 
 /** Work is counted in the solver's slices, of about half a millisecond each. */
-const SLICES = { easier: 500, ifNone: 1400, inAll: 1000 };
+const SLICES = { easier: 500, aLook: 25, ifNone: 1400, inAll: 1000 };
 const SLICES_FOR_LARGE: Record<Level, number> = { easy: 450, medium: 600, hard: 750 };
 const SLICES_A_DRAW: Record<Level, number> = { easy: 70, medium: 110, hard: 200 };
 
@@ -68,19 +68,28 @@ export function* findJob(
   let aim = Math.max(...parsOf(draws));
 
   if (level !== 'hard') {
-    const deadline = Math.min(SLICES.inAll, draws.spent + SLICES.easier);
     aim =
       level === 'easy'
         ? levelBelow(levelBelow(aim), Math.floor)
         : yield* aimOfMedium(draws, dealers[0], aim);
     const { size, trial } = nearest(draws.all, aim);
     draws.size = (size * aim) / trial.guess();
-    while (missOf(nearest(draws.all, aim), aim) > NEAR_ENOUGH * aim && draws.spent < deadline)
-      yield* draws.drawTowards(aim, SLICES_A_DRAW[level]);
   }
 
-  const { trial } = nearest(draws.all, aim);
-  yield* trial.goOn(SLICES.inAll - draws.spent);
+  // A par can turn out other than it was guessed, and another job is then the nearest.
+  const deadline = level === 'hard' ? 0 : draws.spent + SLICES.easier;
+  let chosen = nearest(draws.all, aim);
+  while (draws.spent < SLICES.inAll) {
+    if (missOf(chosen, aim) > NEAR_ENOUGH * aim && draws.spent < deadline)
+      yield* draws.drawTowards(aim, SLICES_A_DRAW[level]);
+    else if (chosen.trial.isProven()) break;
+    else {
+      yield* chosen.trial.goOn(SLICES.aLook);
+      draws.spent += SLICES.aLook;
+    }
+    if (level !== 'hard') chosen = nearest(draws.all, aim);
+  }
+  const { trial } = chosen;
   const proven = draws.all.filter(
     (each) => each.trial.isProven() && each.trial.moves() >= SHARE_IF_PROVEN * aim,
   );

@@ -15,7 +15,7 @@ export interface Trial {
   goOn(slices: number): Generator<void, void>;
 }
 
-const MOST_OVER_BOUND = 1.3;
+const MOST_OVER_BOUND = 1.1;
 
 /** Stops early when the job is known to take more than `mostMoves`. */
 export function* solveWithin(
