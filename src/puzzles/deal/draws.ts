@@ -46,8 +46,11 @@ export function makeDraws([usual, fallback = usual]: Dealers, cars: number): Dra
     yield;
     // Even a plan that needs no search takes a while to build in a large yard.
     const allowed = slices + (cars >> 2);
+    // A job over the aim is still of use while it is the shortest so far.
+    const shortest = Math.min(...draws.all.map(({ trial }) => trial.guess()));
+    const mostMoves = Math.max(1.1 * aim + 1, shortest - 1);
     const trial =
-      job && isNew(job) && !isSolved(job) ? yield* solveWithin(job, allowed, 1.1 * aim + 1) : null;
+      job && isNew(job) && !isSolved(job) ? yield* solveWithin(job, allowed, mostMoves) : null;
     draws.spent += 1 + (cars >> 4) + (trial?.slices() ?? 0);
     if (!trial || trial.moves() === Infinity) {
       draws.size = size * (!trial ? 0.97 : trial.isProven() ? 0.92 : 0.7);

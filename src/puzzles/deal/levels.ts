@@ -19,7 +19,7 @@ const SHARE_IF_PROVEN = 0.7;
 /** Work is counted in the solver's slices, of about half a millisecond each. */
 const SLICES = { easier: 500, aLook: 25, ifNone: 1400, inAll: 1000 };
 const SLICES_FOR_LARGE: Record<Level, number> = { easy: 450, medium: 600, hard: 750 };
-const SLICES_A_DRAW: Record<Level, number> = { easy: 70, medium: 110, hard: 200 };
+const SLICES_A_DRAW = { small: 110, large: 200 };
 
 const levelBelow = (par: number, round = Math.round): number =>
   Math.max(LEAST_AIM, round(par / STEP));
@@ -40,7 +40,7 @@ function* drawLarge(draws: Draws, { most }: Dealer, deadline: number): Generator
     const left = (draws.all.length > 0 ? deadline : SLICES.ifNone) - draws.spent;
     if (left <= 0) return;
     const isLarge = draws.size > most - 1;
-    const isDealt = yield* draws.drawTowards(Infinity, Math.min(left, SLICES_A_DRAW.hard));
+    const isDealt = yield* draws.drawTowards(Infinity, Math.min(left, SLICES_A_DRAW.large));
     if (isDealt && isLarge) large++;
   }
 }
@@ -50,7 +50,7 @@ function* aimOfMedium(draws: Draws, { least }: Dealer, hard: number): Generator<
   if (least === 1) return levelBelow(hard);
   for (let small = 0; small < SMALL_DRAWS; small++) {
     draws.size = least;
-    yield* draws.drawTowards(levelBelow(hard), SLICES_A_DRAW.easy);
+    yield* draws.drawTowards(levelBelow(hard), SLICES_A_DRAW.small);
   }
   const aboveEasiest = Math.min(LEAST_STEP * Math.min(...parsOf(draws)), hard / LEAST_STEP);
   return Math.max(levelBelow(hard), Math.ceil(aboveEasiest));
@@ -81,7 +81,7 @@ export function* findJob(
   let chosen = nearest(draws.all, aim);
   while (draws.spent < SLICES.inAll) {
     if (missOf(chosen, aim) > NEAR_ENOUGH * aim && draws.spent < deadline)
-      yield* draws.drawTowards(aim, SLICES_A_DRAW[level]);
+      yield* draws.drawTowards(aim, SLICES_A_DRAW.small);
     else if (chosen.trial.isProven()) break;
     else {
       yield* chosen.trial.goOn(SLICES.aLook);
