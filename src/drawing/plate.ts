@@ -1,5 +1,5 @@
 import { countOf } from '@/wording/numbers';
-import { hasTrack, trackOf, type Layout, type TrackId } from '@/yard/layout';
+import { hasTrack, trackOf, turnedAsSeen, type Layout, type TrackId } from '@/yard/layout';
 import { BADGE_SIZE, FONT_SIZE, type Sizes } from './sizes';
 import { shortenToFit, textWidth } from './text-width';
 
@@ -68,7 +68,7 @@ export const badgeWidthOf = (mark: string, { text }: Sizes): number =>
 export function spotNamesOf(layout: Layout, trackId: TrackId): string[] {
   const spots = hasTrack(layout, trackId) ? trackOf(layout, trackId).spots : undefined;
   const names = (spots ?? []).map(({ name }) => name);
-  return layout.isFlipped ? names.reverse() : names;
+  return turnedAsSeen(layout, names);
 }
 
 /** "Spots: Door 1, Door 2", then "Spots: Door 1 +1", then "2 spots". They are a list, and mark no places. */

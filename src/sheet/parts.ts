@@ -4,7 +4,7 @@ import { cm, countOf } from '@/wording/numbers';
 import { describeRules, termsFor } from '@/wording/rules';
 import { REAL_LAYOUT_REMINDER } from '@/wording/steps';
 import { unbroken } from '@/wording/unbroken';
-import type { CarId, Layout, TrackId } from '@/yard/layout';
+import { turnedAsSeen, type CarId, type Layout, type TrackId } from '@/yard/layout';
 import { longestTrain } from '@/yard/metrics';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
@@ -19,10 +19,8 @@ export const actionOf = ({ action, placard }: Instruction): Html =>
   placard?.arrow ? markup`<b>${unbroken(action)}</b>` : markup`${unbroken(action)}`;
 
 /** A track's cars in the order in which its diagram shows them. */
-export function standingAsSeen(layout: Layout, state: YardState, trackId: TrackId): CarId[] {
-  const standing = [...carsOn(state, trackId)];
-  return layout.isFlipped ? standing.reverse() : standing;
-}
+export const standingAsSeen = (layout: Layout, state: YardState, trackId: TrackId): CarId[] =>
+  turnedAsSeen(layout, carsOn(state, trackId));
 
 /** A line of a list, with any details in small type below it. */
 export function entry(name: string, value: string, details: readonly string[] = []): Html {

@@ -25,7 +25,9 @@ function cutsAcross({ tracks, height }: Drawing): number[] {
 function cutsDown({ tracks, width }: Drawing, widest: number): number[] {
   const ends = tracks.map(({ plate }) => plate.x + plate.width);
   const isClear = (x: number): boolean =>
-    tracks.every(({ plate, cars }) => [plate, ...cars].every((box) => x <= box.x || x >= box.x + box.width));
+    tracks.every(({ plate, cars }) =>
+      [plate, ...cars].every((box) => x <= box.x || x >= box.x + box.width),
+    );
   const couplings = tracks.flatMap(({ cars }) => cars.map(({ x }) => x));
   const cuts = [0];
   for (let left = 0; width - left > widest; cuts.push(left)) {

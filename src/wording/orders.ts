@@ -1,4 +1,4 @@
-import type { Layout } from '@/yard/layout';
+import { turnedAsSeen, type Layout } from '@/yard/layout';
 import type { Plan } from '@/yard/plan';
 import { replayPlan } from '@/yard/replay';
 import { spottingsOf, type Spotting } from '@/yard/spotting';
@@ -17,7 +17,7 @@ export function describeSpotting(layout: Layout, { trackId, targets }: Spotting)
   return {
     action: `${title}, ${text}`,
     trackId,
-    placard: { title, text, carIds: layout.isFlipped ? carIds.reverse() : carIds },
+    placard: { title, text, carIds: turnedAsSeen(layout, carIds) },
   };
 }
 

@@ -95,6 +95,10 @@ export const opposite = (side: Side): Side => (side === 'left' ? 'right' : 'left
 export const asSeen = (layout: Pick<Layout, 'isFlipped'>, side: Side): Side =>
   layout.isFlipped ? opposite(side) : side;
 
+/** Turns a list from left to right as it is stored into one as it is seen, and back again. */
+export const turnedAsSeen = <Item>(layout: Layout, items: readonly Item[]): Item[] =>
+  layout.isFlipped ? [...items].reverse() : [...items];
+
 /** On a track plan the locomotive stands among the cars, under an id that no car can have. */
 export const LOCO: CarId = '(loco)';
 

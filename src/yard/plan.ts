@@ -5,7 +5,7 @@ import { DEFAULT_RULES, tracksOfMove } from './rules';
 import type { Move, Rules } from './rules';
 import type { Departure } from './setup/trains';
 import { carsOn, positionOf, type YardState } from './state';
-import { spotIndexOf, type Target } from './target';
+import type { Target } from './target';
 
 /** The solver's move count for a dealt job. */
 export interface Par {

@@ -1,12 +1,8 @@
 /** Standing cars on tracks, by what the user sees: on a flipped layout, left is the stored right. */
-import { LOCO, withoutLoco, type CarId, type Layout, type TrackId } from '../layout';
+import { LOCO, turnedAsSeen, withoutLoco, type CarId, type Layout, type TrackId } from '../layout';
 import { findFouling, firstEndOf, whyNotAStart, type Blocked } from '../rules';
 import { carsOn, positionOf, type Position, type Yard, type YardState } from '../state';
 import { anywhereOn, countedFrom, type Target } from '../target';
-
-/** Turns a list from left to right as it is seen into one as it is stored, and back again. */
-export const turnedAsSeen = <Item>(layout: Layout, items: readonly Item[]): readonly Item[] =>
-  layout.isFlipped ? [...items].reverse() : items;
 
 /** Just left of a car, or with none, right of all that stands there. */
 export function placeLeftOf({ layout, state }: Yard, trackId: TrackId, carId?: CarId): Position {

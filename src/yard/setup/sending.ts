@@ -1,9 +1,9 @@
 /** Giving targets one car after another, as a finger does. */
-import { LOCO, type CarId, type Layout, type Side, type Spot, type TrackId } from '../layout';
+import { LOCO, turnedAsSeen } from '../layout';
+import type { CarId, Layout, Side, Spot, TrackId } from '../layout';
 import { firstEndOf } from '../rules';
 import { anywhereOn, countedFrom, endOf, spotsOf, targetsByCar, type Target } from '../target';
 import { boundFor, frontOfTrain, inBlocks, isCaboose } from './blocks';
-import { turnedAsSeen } from './placing';
 
 type Targets = readonly Target[];
 

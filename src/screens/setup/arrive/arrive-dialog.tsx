@@ -10,9 +10,17 @@ import { SPACE } from '@/ui/theme';
 import { carLabel } from '@/wording/names';
 import { cm, countOf } from '@/wording/numbers';
 import { trackInSentence } from '@/wording/rules';
-import { carOf, LOCO, spaceFor, withoutLoco, type CarId, type TrackId } from '@/yard/layout';
+import {
+  carOf,
+  LOCO,
+  spaceFor,
+  withoutLoco,
+  turnedAsSeen,
+  type CarId,
+  type TrackId,
+} from '@/yard/layout';
 import { freeOn } from '@/yard/rules';
-import { turnedAsSeen, whyNotPlaced } from '@/yard/setup/placing';
+import { whyNotPlaced } from '@/yard/setup/placing';
 import { arrive, carsAway, type Departure } from '@/yard/setup/trains';
 import { carsOn, positionOf, type Yard, type YardState } from '@/yard/state';
 import { ArrivingTrain } from './arriving-train';

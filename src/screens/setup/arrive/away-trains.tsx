@@ -6,8 +6,7 @@ import { makeStyles, RADIUS, SPACE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { carLabel, listOf, titleOfTrack } from '@/wording/names';
 import { countOf } from '@/wording/numbers';
-import { withoutLoco, type CarId, type Layout } from '@/yard/layout';
-import { turnedAsSeen } from '@/yard/setup/placing';
+import { withoutLoco, turnedAsSeen, type CarId, type Layout } from '@/yard/layout';
 import type { Departure } from '@/yard/setup/trains';
 import { TrainPicture } from './train-picture';
 
