@@ -1,3 +1,4 @@
+import { LIGHT } from '@/ui/palette';
 import { expect, test } from '../support/browser/test';
 
 test('the Timesaver is begun by a hint, solved in the fewest moves, and run', async ({
@@ -7,10 +8,20 @@ test('the Timesaver is begun by a hint, solved in the fewest moves, and run', as
   await page.goto('/');
   await user.tap('Timesaver and other track plans');
   await user.tap(/^Add Timesaver/);
-  await user.tap('Hint');
-  await user.tap('Move as hinted');
-  await user.sees(/^Step 1 · /);
+  // The second hint is remembered from the first, and has its way marked just the same.
+  const way = page
+    .getByRole('group', { name: 'Yard diagram' })
+    .locator(`path[fill=none][stroke="${LIGHT.signal}"]`);
+  for (const step of [1, 2]) {
+    await user.tap('Hint');
+    await expect(way).not.toHaveCount(0);
+    await user.tap('Move as hinted');
+    await user.sees(new RegExp(`^Step ${step} · `));
+    await expect(way).toHaveCount(0);
+  }
   await user.tap('Undo');
+  await user.tap('Undo');
+  await user.sees(/^Step 0 · /);
 
   await user.tap('Solve');
   await user.sees('Shortest possible');

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { runSliced } from '@/device/run-sliced';
 import { hasPlan } from '@/solver/answer';
 import { solve } from '@/solver/solve';
-import { applyMoves } from '@/yard/rules';
+import { applyMove, applyMoves } from '@/yard/rules';
 import { samePosition } from '@/yard/state';
 import type { Step } from '@/yard/step';
 import type { Job } from '@/yard/target';
@@ -44,7 +44,8 @@ export function useHint(job: Job, onHint: (step: Step | undefined) => void): Hin
     const next = holds
       ? route.steps.filter((step) => samePosition(step.before, job.state)).pop()
       : undefined;
-    if (next) onHint(next);
+    // Made afresh, since the board knows the next step by the very state that it starts from.
+    if (next) onHint(applyMove(job.layout, job.rules, job.state, next.move));
     else setAsked(job);
   }
   return { isThinking, ask };
