@@ -42,7 +42,7 @@ export const DRIVING_TOPIC: Topic = {
     },
     {
       heading: 'On a turnout',
-      text: 'A track that says “12 cm short” cannot hold the whole train, which can still go there, with its tail across the turnout, and its next move begins along those same tracks. **Back out** goes back without the cars that it only stopped beside. A plan is not finished until the train is on one track again.',
+      text: 'A track that says “12 cm short” cannot hold the whole train. It can still go there, and then stands with its tail across the turnout. Its next move begins along those same tracks. **Back out** goes back without the cars that it only stopped beside. A plan is not finished until the train is on one track again.',
     },
     {
       heading: 'Undo',

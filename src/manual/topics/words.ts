@@ -9,7 +9,7 @@ export const WORDS_TOPIC: Topic = {
     {
       heading: 'The yard',
       points: [
-        'The lead, or headshunt, is the track that the locomotive pulls cars onto. Every other track is a dead end off it.',
+        'The lead, or headshunt, is the track that the locomotive pulls cars onto. In a yard with one lead, every other track is a dead end off it.',
         'A car is a wagon, and a turnout is a set of points. Switching is shunting.',
         'A car’s clearance is the slack that you allow for it. It counts with the car’s length, on the lead and on every track.',
       ],
