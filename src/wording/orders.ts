@@ -12,7 +12,7 @@ export function describeSpotting(layout: Layout, { trackId, targets }: Spotting)
   const places = targets.map(
     (target) => `${labelInOrder(layout, target.carId)} at ${describePlace(layout, target)}`,
   );
-  const text = `as this is the last move on ${trackTitle(layout, trackId)}: ${listOf(places)}`;
+  const text = `before you draw away, as this is the last move on ${trackTitle(layout, trackId)}: ${listOf(places)}`;
   const carIds = targets.map(({ carId }) => carId);
   return {
     action: `${title}, ${text}`,

@@ -18,7 +18,7 @@ function describeChange(layout: Layout, change: Change): string {
       return `make a run-round by joining ${describeEnd(layout, change.side, change.trackId)} of ${track} to ${next}`;
     }
     case 'allow-cars':
-      return `allow cars to be left on ${trackInSentence(layout, change.trackId)}`;
+      return `turn off Keep clear on ${trackInSentence(layout, change.trackId)}`;
     case 'end-anywhere':
       return 'let the locomotive end anywhere';
     default:

@@ -71,7 +71,9 @@ test('a deal’s number gives the same job, with its lead rule, on a new device'
   await user.tap('Deal this job');
   await user.sees('No deal has that number. Check each digit.');
   await user.fill('Deal number', number);
-  await user.sees(`${name}, cars may wait on the lead, from the start of “Morning local”`);
+  await user.sees(
+    `${name}, cars may wait on the lead, from the start of “Morning local”. You will have to stand the cars afresh.`,
+  );
   await user.tap('Deal this job');
   expect(await jobOn(page, name)).toEqual(job);
 });

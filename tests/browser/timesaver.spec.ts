@@ -1,5 +1,9 @@
 import { LIGHT } from '@/ui/palette';
+import { LOCO } from '@/yard/layout';
 import { expect, test } from '../support/browser/test';
+import { importPlan } from '../support/drivers';
+import { runRound, standing } from '../support/track-plans';
+import { makePlan, target } from '../support/yards';
 
 test('the Timesaver is begun by a hint, solved in the fewest moves, and run', async ({
   page,
@@ -38,4 +42,24 @@ test('the Timesaver is begun by a hint, solved in the fewest moves, and run', as
   }
   await page.getByRole('button', { name: 'Done, next' }).press('Enter');
   await expect(page.getByText('Finished', { exact: true }).first()).toBeVisible();
+});
+
+test('a remedy that needs no length opens its track with no keyboard', async ({ page, user }) => {
+  await page.goto('/');
+  await importPlan(user, {
+    layout: runRound({ keepClear: ['Main', 'Loop'] }),
+    plans: [
+      makePlan({
+        start: standing({ West: 'X *' }),
+        targets: [target('X', 'Loop'), target(LOCO, 'West')],
+      }),
+    ],
+  });
+  await user.tap('Solve');
+  await user.tap('Edit layout: Turn off Keep clear on Loop');
+  await user.readsField('Track name', 'Loop');
+  await expect(page.locator('input:focus')).toHaveCount(0);
+  await user.tap('Keep clear', 'switch');
+  await user.tap('Save');
+  await user.sees('Shortest possible');
 });

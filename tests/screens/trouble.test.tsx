@@ -51,7 +51,7 @@ test('what a plan uses cannot be deleted, and the rest can', async () => {
   await openOn(EDITOR);
   for (const name of ['Delete car 1', 'Delete track 1']) {
     await user.tap(name);
-    await user.sees('It is used by “Morning local”.');
+    await user.sees(/^It is used by “Morning local”\./);
     await user.tap('OK');
   }
   await user.tap('Delete track 2');

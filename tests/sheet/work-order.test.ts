@@ -89,7 +89,7 @@ describe('the work order', () => {
 
 describe.each(['full', 'compact'])('the %s sheet has cars placed at their spots', (kind) => {
   const PLACING =
-    /Place each car at its spot, as this is the last move on [^:]+: X at Door 1 and Y at Door 2/g;
+    /Place each car at its spot, before you draw away, as this is the last move on [^:]+: X at Door 1 and Y at Door 2/g;
   const around = (layout, plan) => textOf(layout, makePlan(plan), kind).split(PLACING);
 
   test('once, after the last step on their track', () => {

@@ -181,7 +181,7 @@ describe('an impossible job', () => {
     const job = jobOf(layout, { West: '*', Main: 'X' }, to('X', 'Loop'), to(LOCO, 'East'));
     expect(causesOf(job)).toEqual(['Car X cannot be left on Loop, which must be kept clear']);
     expect(remediesOf(job)).toEqual([
-      'Allow cars to be left on Loop',
+      'Turn off Keep clear on Loop',
       'Let the locomotive end anywhere',
     ]);
   });

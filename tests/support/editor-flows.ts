@@ -38,7 +38,7 @@ export const EDITOR_FLOWS = {
     await openEditor(user, 'Mill Yard');
     await user.tap(track('Loop'));
     await user.tap('Delete track');
-    await user.sees('It is used by “Morning local”.');
+    await user.sees(/^It is used by “Morning local”\./);
     await user.tap('OK');
     await user.tap('Left end: remove the join to West');
     await user.sees(/^“Morning local” will need review\. Step 1: /);

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { formatLength } from '@/wording/numbers';
+import type { LayoutChange } from '@/yard/change';
 import { CAR_COLOURS, CAR_KINDS } from '@/yard/car-looks';
 import { SCALES, type Scale } from '@/yard/convert';
 import { newTrack, type Car, type Layout, type TrackId } from '@/yard/layout';
@@ -59,12 +60,14 @@ export const spotKey = (trackId: TrackId, spotId: string): string =>
 export const isKeyOf = (rowId: string, key = ''): boolean => key.startsWith(fieldKey(rowId, ''));
 
 /** The key of the field for the length of a track or the lead. */
-export const lengthField = (trackId: TrackId): string =>
+const lengthField = (trackId: TrackId): string =>
   trackId === LEAD ? 'lead' : fieldKey(trackId, 'length');
 
-/** Where to begin mending a fault. One that no length cures only shows its track, with no keyboard. */
-export const fieldAtFault = ({ kind, trackId }: PlanFault['cause']): string =>
-  kind === 'not-joined' || kind === 'keep-clear' ? fieldKey(trackId, '') : lengthField(trackId);
+const CURED_BY_NO_LENGTH = ['not-joined', 'keep-clear', 'join', 'allow-cars'];
+
+/** Where to begin on a fault or a remedy. One that needs no length only shows its track, with no keyboard. */
+export const fieldToMend = ({ kind, trackId }: PlanFault['cause'] | LayoutChange): string =>
+  CURED_BY_NO_LENGTH.includes(kind) ? fieldKey(trackId, '') : lengthField(trackId);
 
 /** A field that the change sets to undefined goes altogether, as it does in storage. */
 export const changed = <Row extends object>(row: Row, change: Partial<NoInfer<Row>>): Row =>

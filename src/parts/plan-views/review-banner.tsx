@@ -5,12 +5,12 @@ import { Banner } from '@/ui/notice';
 import { describePlanFault } from '@/wording/faults';
 import type { Layout } from '@/yard/layout';
 import type { PlanFault } from '@/yard/replay';
-import { fieldAtFault } from '@/parts/layout-form/draft';
+import { fieldToMend } from '@/parts/layout-form/draft';
 import { routes } from '@/parts/navigation/routes';
 
 /** The editor, at the track that a plan no longer fits. */
 export function editorAtFault(layout: Layout, fault: PlanFault): Href {
-  return routes.layout(layout.id, fieldAtFault(fault.cause), describePlanFault(layout, fault));
+  return routes.layout(layout.id, fieldToMend(fault.cause), describePlanFault(layout, fault));
 }
 
 interface FaultProps {

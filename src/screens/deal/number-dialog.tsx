@@ -50,6 +50,14 @@ export function NumberDialog({ layout, state, onDeal, onClose }: NumberDialogPro
   const [start, ...origin] = (number.ok && findStart(number.value)) || [];
   const request = number.ok && start ? requestOf(number.value) : null;
 
+  function describeNumber(): string {
+    if (!request)
+      return 'On this layout, from the same start, a number gives everyone the same job.';
+    const deal = [nameOfDeal(request), ...notesOnDeal(layout, request), ...origin].join(', ');
+    const isRestaged = request.isShuffled || origin.length > 0;
+    return isRestaged ? `${deal}. You will have to stand the cars afresh.` : deal;
+  }
+
   function deal(): void {
     if (!number.ok) return setError(FAULTS[number.fault]);
     if (!start) return setError(OTHER_START);
@@ -68,11 +76,7 @@ export function NumberDialog({ layout, state, onDeal, onClose }: NumberDialogPro
       <Field
         label="Deal number"
         value={text}
-        hint={
-          request
-            ? [nameOfDeal(request), ...notesOnDeal(layout, request), ...origin].join(', ')
-            : 'The same number gives the same job to everyone who has this layout.'
-        }
+        hint={describeNumber()}
         error={error}
         inputMode="numeric"
         onChangeText={(typed) => {

@@ -81,7 +81,7 @@ export async function deletePart(editing: Editing, part: Part): Promise<void> {
   if (users.length > 0) {
     await confirm({
       title: `This ${part.noun} cannot be deleted`,
-      message: `It is used by ${namesOf(users)}.`,
+      message: `It is used by ${namesOf(users)}. Change or delete what uses it first.`,
       confirm: 'OK',
       cancel: null,
     });

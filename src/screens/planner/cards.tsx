@@ -22,8 +22,12 @@ export function Cards({ layout, plan, state, needsReview }: CardsProps): ReactEl
   // A phone on its side has room for the targets alone.
   const isRoomy = useIsWide() && height >= 600;
   const number = plan.par?.dealNumber;
+  const deal = number !== undefined && <DealCard layout={layout} plan={plan} number={number} />;
+  // Before the first move, what has arrived matters more than the targets.
+  const isBegun = plan.moves.length > 0;
   return (
     <>
+      {!isBegun && deal}
       {isRoomy && <LatestSteps layout={layout} plan={plan} />}
       <TargetsCard
         layout={layout}
@@ -39,7 +43,7 @@ export function Cards({ layout, plan, state, needsReview }: CardsProps): ReactEl
           onPress={() => router.push(routes.setup(plan.id))}
         />
       </TargetsCard>
-      {number !== undefined && <DealCard layout={layout} plan={plan} number={number} />}
+      {isBegun && deal}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { newStamp, now } from '@/device/stamp';
 import { routes, showInPlanner } from '@/parts/navigation/routes';
 import { saveWithUndo } from '@/parts/undo/save-with-undo';
 import { usePlanNames } from '@/parts/plan-views/use-plan-names';
-import { lengthField } from '@/parts/layout-form/draft';
+import { fieldToMend } from '@/parts/layout-form/draft';
 import { useLibrary } from '@/storage/hooks';
 import { describeApplied, describeRemedy, NEW_RULES_NOTE } from '@/wording/remedies';
 import { LIMITS } from '@/yard/limits';
@@ -28,7 +28,7 @@ export function useRemedyAction(plan: Plan, job: Job): (remedy: Remedy) => Remed
     if (onLayout) {
       const editor = routes.layout(
         layout.id,
-        lengthField(onLayout.trackId),
+        fieldToMend(onLayout),
         describeRemedy(layout, remedy),
       );
       return { label: 'Edit layout', onPress: () => router.push(editor) };
