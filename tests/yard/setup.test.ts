@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { PlanRecord } from '@/records/plan';
 import { describeStrangers, describeTarget } from '@/wording/targets';
 import { findInconsistency } from '@/yard/consistency';
-import { LOCO } from '@/yard/layout';
+import { LOCO, turnedAsSeen } from '@/yard/layout';
 import { replayPlan } from '@/yard/replay';
 import { optionsOf } from '@/yard/rules';
 import { inBlocks, withoutBlocks } from '@/yard/setup/blocks';
