@@ -9,7 +9,7 @@ import { inBlocks, withoutBlocks } from '@/yard/setup/blocks';
 import { allTargetsOf } from '@/yard/setup/implied';
 import { whyNotWithLoco } from '@/yard/setup/locomotive';
 import { carriedOn, optionsAfter } from '@/yard/setup/next-plan';
-import { placeLeftOf, turnedAsSeen, whyNotPlaced } from '@/yard/setup/placing';
+import { placeLeftOf, whyNotPlaced } from '@/yard/setup/placing';
 import { nextTarget, withTarget } from '@/yard/setup/sending';
 import { planFieldsOf, setupOf, withinLayout } from '@/yard/setup/setup';
 import { arrive, depart, trainsAway } from '@/yard/setup/trains';
