@@ -81,7 +81,7 @@ export const Plate = memo(function Plate(props: PlateProps): ReactElement {
   const { sizes } = useScene();
   const gestures = use(GesturesContext);
   const line = [styles.line, sizes.plateLines > 1 && styles.wraps];
-  const content = <Words {...props} line={line} />;
+  const content = !useIsFirstFrame() && <Words {...props} line={line} />;
   const label = verdict ? `${props.label}, ${verdict}` : props.label;
   // The button reaches behind the cars, so that it is tall enough for a thumb.
   const [above, below] = isStacked ? [sizes.captionHeight, 0] : [0, height - 2];

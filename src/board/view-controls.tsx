@@ -4,6 +4,7 @@ import type { Point } from '@/drawing/box';
 import { IconButton } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { SPACE, TOUCH } from '@/ui/theme';
+import { useIsFirstFrame } from '@/ui/use-first-frame';
 
 export const CONTROLS_HEIGHT = TOUCH;
 
@@ -26,6 +27,7 @@ interface ViewControlsProps {
 /** What a pinch and a swipe do, as buttons. A yard that is all in view needs only one of them. */
 export function ViewControls(props: ViewControlsProps): ReactElement {
   const { pansAcross, pansDown, onPan, onZoomIn, onZoomOut } = props;
+  if (useIsFirstFrame()) return <View style={styles.bar} />;
   return (
     <View style={styles.bar}>
       <Text variant="bar" tone="muted" numberOfLines={2} style={styles.caption}>

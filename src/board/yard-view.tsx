@@ -1,10 +1,11 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { use, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { grown, overlap, within, type Box } from '@/drawing/box';
 import type { Drawing } from '@/drawing/drawing';
 import { carsOf } from '@/drawing/paint-yard';
 import type { Ride } from '@/drawing/ride';
+import { useIsFirstFrame } from '@/ui/use-first-frame';
 import type { CarId, TrackId } from '@/yard/layout';
 import type { Yard } from '@/yard/state';
 import type { Step } from '@/yard/step';
@@ -13,6 +14,7 @@ import { NONE, type Verdict, type Ways } from './board-types';
 import { PaintedCars } from './painted-cars';
 import { PaintedRails } from './painted-rails';
 import { Rings } from './rings';
+import { GesturesContext } from './scene';
 import { TrackView } from './track-view';
 import { wordsFor } from './track-words';
 import { STRIDE } from './use-viewport';
@@ -45,6 +47,7 @@ export function YardView(props: YardViewProps): ReactElement {
   const { yard, drawing, view, scrollX, step, ride, chosen, carried, lifted, verdictFor } = props;
   const { faded, ways } = props;
   const { width, height, hasColumns } = drawing;
+  const isTouched = use(GesturesContext) !== null;
   const isLarge = (length: number, room: number): boolean =>
     length > Math.max(LEAST_DRAWN, VIEWS_DRAWN * room);
   const [isLong, isTall] = [isLarge(width, view.width), isLarge(height, view.height)];
@@ -81,7 +84,9 @@ export function YardView(props: YardViewProps): ReactElement {
   };
   const chosenIds = new Set(chosen);
   const fitting: TrackId[] = [];
-  const tracks = drawing.tracks.map((track) => {
+  // With nothing to tap, the first frame needs only the paint.
+  const isPaintAlone = useIsFirstFrame() && !isTouched;
+  const tracks = (isPaintAlone ? [] : drawing.tracks).map((track) => {
     // The track that a drag began on has to stay, or the gesture would end with it.
     const holdsCarried = track.cars.some(({ id }) => id === carried);
     if (!overlap(track.area, box) && !holdsCarried) return null;

@@ -94,7 +94,13 @@ const PlanCard = memo(function PlanCard(props: PlanRowProps & { plan: Plan | und
         style={styles.side}
         onPress={() => onTick(entry.id)}
       >
-        <Icon name={isTicked ? 'ticked' : 'unticked'} tone={isTicked ? 'ink' : 'muted'} size={22} />
+        {!isFirstFrame && (
+          <Icon
+            name={isTicked ? 'ticked' : 'unticked'}
+            tone={isTicked ? 'ink' : 'muted'}
+            size={22}
+          />
+        )}
       </Touchable>
       <Touchable
         label={[entry.name, status, review, run].filter(Boolean).join(', ')}
