@@ -5,6 +5,7 @@ import { readBackup, writeBackup } from '@/transfer/backup/backup';
 import { makePlan, move, target } from '../support/yards';
 import { RELEASED } from '../transfer/format-1';
 import { failWrites, onStatement, pathOf } from './expo-sqlite';
+import { FORMAT_2 } from './format-2';
 import { cleanUp, countRows, open, openWith, storedContents, withFile } from './harness';
 import { contentsOf, layout, plan, yard } from './samples';
 
@@ -83,14 +84,17 @@ test('one upgrade reaches the records of a database and of a backup alike', asyn
   }
 });
 
+test('a file and a backup of format 2 open whole', async () => {
+  const written = (name) => join(__dirname, 'format-2', name);
+  copyFileSync(written('sqlite.db'), pathOf());
+  expect(await storedContents()).toEqual(FORMAT_2);
+  expect(readBackup(readFileSync(written('backup.json'), 'utf8')).value).toEqual(FORMAT_2);
+});
+
 test('the fields of format 2 outlast a relaunch and a backup', async () => {
-  const cars = layout.cars.map((car) => ({ ...car, fullName: `Santa Fe boxcar ${car.id}` }));
-  const items = [
-    { layout: { ...layout, cars, scale: 'N' }, plans: [{ ...plan, hasRunFurther: true }] },
-  ];
-  await openWith(...items);
-  expect(await storedContents()).toEqual(items);
-  expect(readBackup(writeBackup(items).value).value).toEqual(items);
+  await openWith(...FORMAT_2);
+  expect(await storedContents()).toEqual(FORMAT_2);
+  expect(readBackup(writeBackup(FORMAT_2).value).value).toEqual(FORMAT_2);
 });
 
 test('a field declared later needs no other change, and the database still opens', async () => {
